@@ -1,0 +1,73 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
+
+/** The directories of src/ that each directory may import, besides itself, errors/ and encoding/. */
+const ALLOWED_LAYERS = {
+  encoding: [],
+  errors: [],
+  engines: [],
+  formats: ['engines'],
+  services: [],
+  storage: ['services', 'engines'],
+  sessions: ['engines', 'storage', 'services'],
+  i18n: ['services', 'storage'],
+  ui: ['i18n', 'services'],
+};
+const REACT_FREE_LAYERS = ['encoding', 'errors', 'engines', 'formats', 'sessions', 'storage'];
+
+const layerZones = Object.entries(ALLOWED_LAYERS).map(([layer, allowedLayers]) => ({
+  target: `./src/${layer}`,
+  from: './src',
+  except: [layer, 'errors', 'encoding', ...allowedLayers].map((name) => `./${name}`),
+}));
+const releaseZone = { target: ['./src', './modules/database-driver/src'], from: ['./dev', './test', './bench'] };
+
+module.exports = defineConfig([
+  globalIgnores(['ios', 'android', 'dist', '.output', '**/.expo', '**/target', '**/generated', 'dev/.data']),
+  expoConfig,
+  {
+    // TypeScript reports the same faults, and these rules parse every imported package.
+    rules: {
+      'import/namespace': 'off',
+      'import/default': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      'no-nested-ternary': 'error',
+    },
+  },
+  {
+    files: ['src/**', 'modules/database-driver/src/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'import/no-restricted-paths': ['error', { zones: [...layerZones, releaseZone] }],
+      'import/no-nodejs-modules': 'error',
+      'no-console': 'error',
+      'no-restricted-globals': [
+        'error',
+        ...['Buffer', 'crypto', 'WebAssembly'].map((name) => ({ name, message: 'Hermes does not provide it.' })),
+      ],
+    },
+  },
+  {
+    files: REACT_FREE_LAYERS.map((layer) => `src/${layer}/**`),
+    rules: {
+      'no-restricted-imports': ['error', { patterns: [{ regex: '^(react|expo)(-|$)' }] }],
+    },
+  },
+]);

@@ -1,0 +1,17 @@
+/** Failures that the app itself detects. Each code has a text in the `errors` translation namespace. */
+export type AppErrorCode = 'fileTooLarge' | 'fileAccessFailed' | 'keychainFailed' | 'readOnlyProfile';
+
+/** Values that the translated text of an error interpolates. They never include a secret. */
+export type AppErrorValues = Record<string, string | number>;
+
+export class AppError extends Error {
+  override readonly name = 'AppError';
+  readonly code: AppErrorCode;
+  readonly values: AppErrorValues;
+
+  constructor(code: AppErrorCode, message: string, values: AppErrorValues = {}) {
+    super(message);
+    this.code = code;
+    this.values = values;
+  }
+}

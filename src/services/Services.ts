@@ -1,0 +1,83 @@
+import type { DriverTransport } from '../../modules/database-driver/src';
+import type { FileLocation, FileStore } from './FileStore';
+
+export type Unsubscribe = () => void;
+
+export interface KeyValueStore {
+  getString(key: string): string | undefined;
+  getAllKeys(): string[];
+  set(key: string, value: string): void;
+  remove(key: string): void;
+}
+
+/** The system keychain. A key consists of letters, digits, `.`, `-` and `_`. */
+export interface SecretStore {
+  getSecret(key: string): Promise<string | null>;
+  setSecret(key: string, value: string): Promise<void>;
+  deleteSecret(key: string): Promise<void>;
+}
+
+/** A file outside the sandbox. Nothing is read until `copyTo`, so a caller can refuse it by its size first. */
+export interface PickedDocument {
+  name: string;
+  /** Null when the document provider does not report it. */
+  byteCount: number | null;
+  copyTo(destination: FileLocation): Promise<void>;
+}
+
+export interface DocumentPicker {
+  /** Offers files of every type, because keys and databases often have no extension. Returns null on cancel. */
+  pickDocument(): Promise<PickedDocument | null>;
+}
+
+export interface ShareSheet {
+  shareFile(location: FileLocation, mimeType: string): Promise<void>;
+  shareText(text: string): Promise<void>;
+}
+
+export interface Clipboard {
+  getText(): Promise<string>;
+  setText(text: string): Promise<void>;
+}
+
+export type AppStatus = 'active' | 'inactive' | 'background';
+
+export interface Lifecycle {
+  subscribeToAppStatus(listener: (status: AppStatus) => void): Unsubscribe;
+  /** Reports every network change, including one from Wi-Fi to cellular. */
+  subscribeToNetwork(listener: (network: { isConnected: boolean }) => void): Unsubscribe;
+}
+
+export interface Device {
+  appVersion: string;
+  totalMemoryByteCount: number | null;
+  /** Returns the user's BCP 47 language tags in order of preference. */
+  getLanguageTags(): string[];
+  isChinaMainlandStorefront(): Promise<boolean>;
+}
+
+export interface AppLock {
+  /** True when the device has biometrics or a passcode. */
+  canAuthenticate(): Promise<boolean>;
+  authenticateUser(promptText: string): Promise<boolean>;
+  setSnapshotHidden(isHidden: boolean): Promise<void>;
+}
+
+export type HapticKind = 'success' | 'error' | 'longPress' | 'selection';
+
+/** What only a device provides. `index.ts` passes the real services; the preview and the tests pass stand-ins. */
+export interface Services {
+  driverTransport: DriverTransport;
+  keyValueStore: KeyValueStore;
+  secretStore: SecretStore;
+  files: FileStore;
+  documentPicker: DocumentPicker;
+  shareSheet: ShareSheet;
+  clipboard: Clipboard;
+  lifecycle: Lifecycle;
+  device: Device;
+  appLock: AppLock;
+  createUuid(): string;
+  playHaptic(kind: HapticKind): void;
+  openUrl(url: string): Promise<void>;
+}
