@@ -22,6 +22,7 @@ export interface PickedDocument {
   name: string;
   /** Null when the document provider does not report it. */
   byteCount: number | null;
+  /** Call it at most once: iOS moves its temporary copy of the document. */
   copyTo(destination: FileLocation): Promise<void>;
 }
 

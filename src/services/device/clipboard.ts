@@ -1,0 +1,9 @@
+import { getStringAsync, setStringAsync } from 'expo-clipboard';
+import type { Clipboard } from '../Services';
+
+export const clipboard: Clipboard = {
+  getText: () => getStringAsync(),
+  async setText(text) {
+    await setStringAsync(text);
+  },
+};
