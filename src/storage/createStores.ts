@@ -1,12 +1,20 @@
 import type { Services } from '../services/Services';
+import { type CollectionStore, createCollectionStore } from './createCollectionStore';
+import { createFirstLaunchStore, type FirstLaunch } from './createFirstLaunchStore';
+import { createProfileSecretStore, type ProfileSecretStore } from './createProfileSecretStore';
 import { createSettingsStore, type Settings } from './createSettingsStore';
+import { createTrustStores, type TrustStores } from './createTrustStores';
 import type { ValueStore } from './createValueStore';
+import { type Profile, profileSchema } from './Profile';
 import type { ReadableStore } from './ReadableStore';
 import { RecordStorage, type UnreadableRecord } from './RecordStorage';
 
-export interface Stores {
+export interface Stores extends TrustStores {
   unreadableRecords: ReadableStore<UnreadableRecord[]>;
   settings: ValueStore<Settings>;
+  firstLaunch: ValueStore<FirstLaunch>;
+  profiles: CollectionStore<Profile>;
+  profileSecrets: ProfileSecretStore;
 }
 
 export function createStores(services: Pick<Services, 'keyValueStore' | 'secretStore' | 'createUuid'>): Stores {
@@ -14,5 +22,9 @@ export function createStores(services: Pick<Services, 'keyValueStore' | 'secretS
   return {
     unreadableRecords: storage.unreadableRecords,
     settings: createSettingsStore(storage),
+    firstLaunch: createFirstLaunchStore(storage),
+    profiles: createCollectionStore(storage, 'profiles', profileSchema),
+    profileSecrets: createProfileSecretStore(services),
+    ...createTrustStores(storage),
   };
 }

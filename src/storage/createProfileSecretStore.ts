@@ -1,0 +1,51 @@
+import { z } from 'zod';
+import { AppError } from '../errors/AppError';
+import type { Services } from '../services/Services';
+
+const profileSecretsSchema = z.object({
+  password: z.string().optional(),
+  /** The key of an SSH profile, or of a database profile's client certificate. */
+  privateKey: z.string().optional(),
+  passphrase: z.string().optional(),
+});
+
+export type ProfileSecrets = z.infer<typeof profileSecretsSchema>;
+
+/** Each method rejects with `keychainFailed` when the keychain does. */
+export interface ProfileSecretStore {
+  /** Returns null when nothing is stored under `secretRef`, as after a restore onto another device. */
+  read(secretRef: string | null): Promise<ProfileSecrets | null>;
+  /** Stores `secrets` under a new key and returns that key. */
+  add(secrets: ProfileSecrets): Promise<string>;
+  remove(secretRef: string | null): Promise<void>;
+}
+
+/** The cause is left out of the message, because a parse error quotes the text that it could not parse. */
+async function accessKeychain<Result>(operation: string, access: () => Promise<Result>): Promise<Result> {
+  try {
+    return await access();
+  } catch {
+    throw new AppError('keychainFailed', `keychain ${operation} failed`);
+  }
+}
+
+export function createProfileSecretStore(services: Pick<Services, 'secretStore' | 'createUuid'>): ProfileSecretStore {
+  const { secretStore } = services;
+  return {
+    read: (secretRef) =>
+      accessKeychain('read', async () => {
+        const text = secretRef === null ? null : await secretStore.getSecret(secretRef);
+        return text === null ? null : profileSecretsSchema.parse(JSON.parse(text));
+      }),
+    add: (secrets) =>
+      accessKeychain('write', async () => {
+        const secretRef = `profile.${services.createUuid()}`;
+        await secretStore.setSecret(secretRef, JSON.stringify(secrets));
+        return secretRef;
+      }),
+    remove: (secretRef) =>
+      accessKeychain('delete', async () => {
+        if (secretRef !== null) await secretStore.deleteSecret(secretRef);
+      }),
+  };
+}
