@@ -1,0 +1,64 @@
+import type { ExpoConfig } from 'expo/config';
+import englishPermissions from './assets/permissions/en.json';
+
+const APPLICATION_ID = 'app.databasesshworkbench';
+const LANGUAGES = ['en', 'es', 'fr', 'de', 'ja', 'zh-Hans', 'ru'];
+
+const config: ExpoConfig = {
+  name: 'Workbench',
+  slug: 'database-ssh-workbench',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon/icon.png',
+  locales: Object.fromEntries(LANGUAGES.map((language) => [language, `./assets/permissions/${language}.json`])),
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    infoPlist: {
+      ...englishPermissions.ios,
+      CFBundleAllowMixedLocalizations: true,
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/icon/android-foreground.png',
+      monochromeImage: './assets/icon/android-foreground.png',
+      backgroundColor: '#3F4FDB',
+    },
+    permissions: ['android.permission.ACCESS_LOCAL_NETWORK'],
+    // The project template and expo-screen-capture declare these for features that the app does not use.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_IMAGES',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  extra: { isChinaMainlandBuild: process.env.STOREFRONT === 'china-mainland' },
+  plugins: [
+    // Android cannot limit cleartext HTTP to the local network, so the app checks each endpoint itself.
+    ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
+    ['expo-localization', { supportedLocales: LANGUAGES }],
+    'expo-local-authentication',
+    'expo-secure-store',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/icon/splash.png',
+        imageWidth: 112,
+        backgroundColor: '#F3F4F8',
+        dark: { image: './assets/icon/splash.png', backgroundColor: '#0B0D12' },
+      },
+    ],
+    'llama.rn',
+    '@kesha-antonov/react-native-background-downloader',
+    './plugins/withBackgroundDownloadHandler',
+  ],
+};
+
+export default config;
