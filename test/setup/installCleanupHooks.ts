@@ -1,0 +1,10 @@
+import { openCleanupScope } from './registerCleanup';
+
+const closeFileScope = openCleanupScope();
+let closeTestScope: (() => Promise<void>) | undefined;
+
+beforeEach(() => {
+  closeTestScope = openCleanupScope();
+});
+afterEach(() => closeTestScope?.());
+afterAll(closeFileScope);
