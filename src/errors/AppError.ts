@@ -1,5 +1,12 @@
 /** Failures that the app itself detects. Each code has a text in the `errors` translation namespace. */
-export type AppErrorCode = 'fileTooLarge' | 'fileAccessFailed' | 'keychainFailed' | 'readOnlyProfile';
+export type AppErrorCode =
+  | 'fileTooLarge'
+  | 'fileAccessFailed'
+  | 'keychainFailed'
+  | 'readOnlyProfile'
+  | 'columnNotFound'
+  | 'tableNotFound'
+  | 'rowTooLarge';
 
 /** Values that the translated text of an error interpolates. They never include a secret. */
 export type AppErrorValues = Record<string, string | number>;

@@ -1,0 +1,17 @@
+import type { SqlDialect } from '../sql/SqlDialect';
+import { createMysqlCatalogLoader } from './createMysqlCatalogLoader';
+import { readMysqlDefault } from './mysqlColumns';
+import { mysqlEdit } from './mysqlEdit';
+import { formatMysqlLiteral, quoteMysqlIdentifier } from './mysqlQuoting';
+import { getMysqlTypeCategory } from './mysqlTypes';
+import { mysqlValues } from './mysqlValues';
+
+export const mysqlDialect: SqlDialect = {
+  quoteIdentifier: quoteMysqlIdentifier,
+  formatLiteral: formatMysqlLiteral,
+  formatPlaceholder: null,
+  getTypeCategory: getMysqlTypeCategory,
+  loadCatalog: createMysqlCatalogLoader(readMysqlDefault),
+  values: mysqlValues,
+  edit: mysqlEdit,
+};

@@ -1,0 +1,32 @@
+import type { Column } from '../sql/catalog/Catalog';
+import { isNumericCategory } from '../sql/catalog/catalogLookup';
+import { isNumberText } from '../sql/values/decimals';
+import type { ValueDialect } from '../sql/values/ValueDialect';
+import { quoteMysqlIdentifier } from './mysqlQuoting';
+
+/** ENUM and SET sort by position but compare as text, and a TIMESTAMP's text is ambiguous when daylight saving ends. */
+const UNSEEKABLE_TYPE_NAMES = ['enum', 'set', 'timestamp', 'float', 'double', 'bit'];
+
+function formatAsText(column: Column): string {
+  const name = quoteMysqlIdentifier(column.name);
+  if (column.category === 'text') return name;
+  return column.shortTypeName === 'bit' ? `CAST(${name} + 0 AS CHAR)` : `CAST(${name} AS CHAR)`;
+}
+
+export const mysqlValues: ValueDialect = {
+  booleanTexts: { true: '1', false: '0' },
+  enforcesColumnTypes: true,
+  parseText: (_column, text) => text,
+  formatValue(column, cell, bind) {
+    // The server compares a number with a string as two doubles, and stores a string in BIT as its bytes.
+    const isNumericColumn = isNumericCategory(column.category) || column.category === 'boolean';
+    return isNumericColumn && typeof cell === 'string' && isNumberText(cell) ? cell : bind(cell);
+  },
+  formatComparable(column) {
+    // A FLOAT is widened to DOUBLE for a comparison, so a stored 0.1 does not equal 0.1.
+    if (column.floatBitCount === 32) return `(${formatAsText(column)} + 0)`;
+    return column.isComparable ? quoteMysqlIdentifier(column.name) : formatAsText(column);
+  },
+  formatAsText,
+  canSeek: (column) => !UNSEEKABLE_TYPE_NAMES.includes(column.shortTypeName),
+};

@@ -1,0 +1,21 @@
+import { quoteStandardIdentifier } from '../sql/quoteText';
+import type { SqlDialect } from '../sql/SqlDialect';
+import { formatPostgresqlLiteral } from './formatPostgresqlLiteral';
+import { loadPostgresqlCatalog } from './loadPostgresqlCatalog';
+import { getPostgresqlTypeCategory } from './postgresqlTypes';
+import { postgresqlValues } from './postgresqlValues';
+
+export const postgresqlDialect: SqlDialect = {
+  quoteIdentifier: quoteStandardIdentifier,
+  formatLiteral: formatPostgresqlLiteral,
+  formatPlaceholder: (position) => `$${position}`,
+  getTypeCategory: getPostgresqlTypeCategory,
+  loadCatalog: loadPostgresqlCatalog,
+  values: postgresqlValues,
+  edit: {
+    beginSql: 'BEGIN',
+    rowLockClause: 'FOR NO KEY UPDATE',
+    defaultValuesClause: 'DEFAULT VALUES',
+    warningCheck: null,
+  },
+};

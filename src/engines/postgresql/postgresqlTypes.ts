@@ -1,0 +1,67 @@
+import type { ColumnType, TypeCategory } from '../sql/catalog/Catalog';
+import { getIntegerRange } from '../sql/catalog/getIntegerRange';
+import type { ResultRecord } from '../sql/catalog/queryRecords';
+
+type TypeTraits = Partial<ColumnType> & { category: TypeCategory };
+
+const BASE_TYPES = new Map<string, TypeTraits>([
+  ['int2', { category: 'integer', integerRange: getIntegerRange(16) }],
+  ['int4', { category: 'integer', integerRange: getIntegerRange(32) }],
+  ['int8', { category: 'integer', integerRange: getIntegerRange(64) }],
+  ['oid', { category: 'integer', integerRange: getIntegerRange(32, true) }],
+  ['numeric', { category: 'decimal', hasSpecialValues: true }],
+  ['float4', { category: 'float', floatBitCount: 32, hasSpecialValues: true }],
+  ['float8', { category: 'float', floatBitCount: 64, hasSpecialValues: true }],
+  ['money', { category: 'other', scale: 2 }],
+  ['bool', { category: 'boolean' }],
+  ['text', { category: 'text' }],
+  ['citext', { category: 'text' }],
+  ['varchar', { category: 'text' }],
+  ['bpchar', { category: 'text' }],
+  ['name', { category: 'text', maxByteCount: 63 }],
+  ['char', { category: 'text', maxByteCount: 1 }],
+  ['date', { category: 'date', hasSpecialValues: true }],
+  ['time', { category: 'time', scale: 6 }],
+  ['timetz', { category: 'time', scale: 6, hasTimeZone: true }],
+  ['timestamp', { category: 'timestamp', scale: 6, hasSpecialValues: true }],
+  ['timestamptz', { category: 'timestamp', scale: 6, hasSpecialValues: true, hasTimeZone: true }],
+  ['interval', { category: 'other', scale: 6 }],
+  ['json', { category: 'json' }],
+  ['jsonb', { category: 'json' }],
+  ['uuid', { category: 'uuid' }],
+  ['bytea', { category: 'binary' }],
+]);
+
+export function getPostgresqlTypeCategory(typeName: string): TypeCategory {
+  return BASE_TYPES.get(typeName)?.category ?? 'other';
+}
+
+/** Reads the parenthesized modifiers in the output of `format_type`. */
+function parseModifiers(category: TypeCategory, formattedName: string): Partial<ColumnType> {
+  const [, first, second] = /\((\d+)(?:,(-?\d+))?\)/.exec(formattedName) ?? [];
+  if (first === undefined) return {};
+  if (category === 'decimal') return { precision: Number(first), scale: Number(second ?? 0) };
+  if (category === 'text') return { maxLength: Number(first) };
+  return /^(time|interval)/.test(formattedName) ? { scale: Number(first) } : {};
+}
+
+/** Reads a row of the `types` catalog statement. */
+export function readPostgresqlType(record: ResultRecord): ColumnType {
+  const baseName = record.getText('base_name');
+  const traits = BASE_TYPES.get(baseName) ?? { category: 'other' };
+  const type: ColumnType = {
+    typeName: record.getText('name'),
+    shortTypeName: baseName,
+    isComparable: record.getBoolean('is_comparable'),
+    ...traits,
+    ...parseModifiers(traits.category, record.getText('formatted_base_name')),
+  };
+  if (record.getBoolean('is_array')) {
+    const { typeName, isComparable, scale } = type;
+    return { typeName, shortTypeName: `${baseName}[]`, category: 'other', isComparable, scale };
+  }
+  if (record.getBoolean('is_enum')) {
+    return { ...type, shortTypeName: 'enum', category: 'enum', enumValues: record.getList('enum_values') };
+  }
+  return type;
+}

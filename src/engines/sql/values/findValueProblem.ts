@@ -1,0 +1,121 @@
+import { encodeUtf8, parseHex } from '../../../encoding/bytes';
+import { isValidJson } from '../../../encoding/formatJson';
+import type { ColumnType, TypeCategory } from '../catalog/Catalog';
+import { isExactAsFloat, isIntegerInRange, isIntegerText, parseDecimal } from './decimals';
+
+export type ValueProblem =
+  | { code: 'notInteger' | 'notNumber' | 'notBoolean' | 'notEnumValue' | 'notJson' | 'notUuid' | 'notHex' }
+  | { code: 'notDate' | 'notTime' | 'notTimestamp' | 'timeZoneNotStored' | 'floatNotExact' }
+  | { code: 'outOfRange'; min: string; max: string }
+  | { code: 'tooManyIntegerDigits' | 'tooManyFractionDigits' | 'tooLong' | 'tooManyBytes'; limit: number };
+
+type ValueCheck = (type: ColumnType, text: string) => ValueProblem | null;
+
+const DATE_PATTERN = /^(\d{4,6})-(\d\d)-(\d\d)$/;
+const TIME_PATTERN = /^(-?\d{1,3}):[0-5]\d(?::[0-5]\d(?:\.\d+)?)? ?(Z|[+-]\d\d(?::?\d\d){0,2})?$/;
+const UUID_PATTERN = /^[0-9a-f]{8}(?:-?[0-9a-f]{4}){3}-?[0-9a-f]{12}$/i;
+const INFINITY_PATTERN = /^[+-]?infinity$/i;
+const ERA_PATTERN = / BC$/;
+
+const checkInteger: ValueCheck = ({ integerRange }, text) => {
+  if (!isIntegerText(text)) return { code: 'notInteger' };
+  return integerRange && !isIntegerInRange(text, integerRange) ? { code: 'outOfRange', ...integerRange } : null;
+};
+
+const checkNumber: ValueCheck = ({ precision, scale, floatBitCount, integerRange, hasSpecialValues }, text) => {
+  if (hasSpecialValues && (text === 'NaN' || INFINITY_PATTERN.test(text))) return null;
+  const decimal = parseDecimal(text);
+  if (!decimal) return { code: 'notNumber' };
+  if (decimal.digits === '') return null;
+  if (scale !== undefined && -decimal.exponent > scale) return { code: 'tooManyFractionDigits', limit: scale };
+  const integerDigitLimit = (precision ?? Infinity) - (scale ?? 0);
+  if (decimal.digits.length + decimal.exponent > integerDigitLimit) {
+    return { code: 'tooManyIntegerDigits', limit: integerDigitLimit };
+  }
+  if (integerRange && isIntegerInRange(text, integerRange)) return null;
+  return floatBitCount && !isExactAsFloat(decimal, floatBitCount) ? { code: 'floatNotExact' } : null;
+};
+
+const checkBoolean: ValueCheck = (type, text) => {
+  if (type.integerRange) return isIntegerText(text) ? checkInteger(type, text) : { code: 'notBoolean' };
+  return /^(t|f|true|false|1|0)$/i.test(text) ? null : { code: 'notBoolean' };
+};
+
+const checkLength: ValueCheck = ({ maxLength, maxByteCount }, text) => {
+  if (maxLength !== undefined && text.length > maxLength && Array.from(text).length > maxLength) {
+    return { code: 'tooLong', limit: maxLength };
+  }
+  // A UTF-16 code unit takes at most 3 bytes in UTF-8.
+  if (maxByteCount !== undefined && text.length * 3 > maxByteCount && encodeUtf8(text).length > maxByteCount) {
+    return { code: 'tooManyBytes', limit: maxByteCount };
+  }
+  return null;
+};
+
+/** Checks every fraction in `text`: seconds, an amount of money, or the elements of an array. */
+const checkFractions: ValueCheck = ({ scale }, text) => {
+  const hasExcessDigit =
+    scale !== undefined && text.match(/\.\d+/g)?.some((part) => /[1-9]/.test(part.slice(scale + 1)));
+  return hasExcessDigit ? { code: 'tooManyFractionDigits', limit: scale } : null;
+};
+
+function isCalendarDate(text: string): boolean {
+  const [year = 0, month = 0, day = 0] = DATE_PATTERN.exec(text)?.slice(1).map(Number) ?? [];
+  const isLeapYear = year % 4 === 0 && (year % 100 !== 0 || year % 400 === 0);
+  const dayCount = [31, isLeapYear ? 29 : 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31][month - 1] ?? 0;
+  return day >= 1 && day <= dayCount;
+}
+
+function removeEra(type: ColumnType, text: string): string {
+  return type.hasSpecialValues ? text.replace(ERA_PATTERN, '') : text;
+}
+
+const checkDate: ValueCheck = (type, text) => {
+  if (type.hasSpecialValues && INFINITY_PATTERN.test(text)) return null;
+  return isCalendarDate(removeEra(type, text)) ? null : { code: 'notDate' };
+};
+
+const checkTime: ValueCheck = (type, text) => {
+  const [, hourText, offset] = TIME_PATTERN.exec(text) ?? [];
+  if (hourText === undefined) return { code: 'notTime' };
+  const isTimeOfDay = /^([01]?\d|2[0-3])$/.test(hourText) || (type.category === 'time' && /^24:00(:00)?$/.test(text));
+  if (type.isDuration ? Math.abs(Number(hourText)) > 838 : !isTimeOfDay) return { code: 'notTime' };
+  return offset && !type.hasTimeZone ? { code: 'timeZoneNotStored' } : checkFractions(type, text);
+};
+
+const checkTimestamp: ValueCheck = (type, text) => {
+  if (type.hasSpecialValues && INFINITY_PATTERN.test(text)) return null;
+  const [, dateText = '', timeText = '00:00'] = /^([\d-]+)(?:[ T](.+))?$/.exec(removeEra(type, text)) ?? [];
+  const timeProblem = checkTime(type, timeText);
+  return !isCalendarDate(dateText) || timeProblem?.code === 'notTime' ? { code: 'notTimestamp' } : timeProblem;
+};
+
+const checkBinary: ValueCheck = ({ maxByteCount = Infinity }, text) => {
+  const bytes = parseHex(text);
+  if (!bytes) return { code: 'notHex' };
+  return bytes.length > maxByteCount ? { code: 'tooManyBytes', limit: maxByteCount } : null;
+};
+
+const VALUE_CHECKS: Record<TypeCategory, ValueCheck> = {
+  integer: checkInteger,
+  decimal: checkNumber,
+  float: checkNumber,
+  boolean: checkBoolean,
+  text: checkLength,
+  enum: (type, text) => (type.enumValues?.includes(text) ? null : { code: 'notEnumValue' }),
+  date: checkDate,
+  time: checkTime,
+  timestamp: checkTimestamp,
+  json: (_type, text) => (isValidJson(text) ? null : { code: 'notJson' }),
+  uuid: (_type, text) => (UUID_PATTERN.test(text) ? null : { code: 'notUuid' }),
+  binary: checkBinary,
+  other: checkFractions,
+};
+
+/**
+ * Returns why a column of `type` would reject, round or truncate `text`, or null. Engines do the last two without an
+ * error. `text` is in canonical form: plain numbers, ISO dates, and hexadecimal digits for binary.
+ */
+export function findValueProblem(type: ColumnType, text: string): ValueProblem | null {
+  return VALUE_CHECKS[type.category](type, text);
+}

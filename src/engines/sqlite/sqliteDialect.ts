@@ -1,0 +1,16 @@
+import { quoteStandardIdentifier } from '../sql/quoteText';
+import type { SqlDialect } from '../sql/SqlDialect';
+import { formatSqliteLiteral } from './formatSqliteLiteral';
+import { loadSqliteCatalog } from './loadSqliteCatalog';
+import { getSqliteTypeCategory } from './sqliteTypes';
+import { sqliteValues } from './sqliteValues';
+
+export const sqliteDialect: SqlDialect = {
+  quoteIdentifier: quoteStandardIdentifier,
+  formatLiteral: formatSqliteLiteral,
+  formatPlaceholder: (position) => `?${position}`,
+  getTypeCategory: getSqliteTypeCategory,
+  loadCatalog: loadSqliteCatalog,
+  values: sqliteValues,
+  edit: { beginSql: 'BEGIN IMMEDIATE', rowLockClause: '', defaultValuesClause: 'DEFAULT VALUES', warningCheck: null },
+};
