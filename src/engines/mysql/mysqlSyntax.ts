@@ -1,0 +1,78 @@
+import { Lexer, type TokenRule } from '../sql/syntax/Lexer';
+import type { SqlSyntax } from '../sql/syntax/SqlSyntax';
+import { createFunctionNameSet, createKeywordSet } from '../sql/syntax/standardWords';
+import {
+  BACKTICK_IDENTIFIER_RULE,
+  BLOCK_COMMENT_RULE,
+  createDelimitedRule,
+  DOUBLE_QUOTED_IDENTIFIER_RULE,
+  NUMBER_RULE,
+  STANDARD_STRING_RULE,
+  WORD_RULE,
+} from '../sql/syntax/tokenRules';
+
+const SINGLE_QUOTED_RULE = createDelimitedRule('string', /[bBnNxX]?'/, /[^'\\]*(?:(?:\\[^]|'')[^'\\]*)*'(?!')/);
+const DOUBLE_QUOTED_RULE = createDelimitedRule('string', /"/, /[^"\\]*(?:(?:\\[^]|"")[^"\\]*)*"(?!")/);
+
+function createLexer(quoteRules: TokenRule[]): Lexer {
+  return new Lexer([
+    ...quoteRules,
+    WORD_RULE,
+    NUMBER_RULE,
+    BACKTICK_IDENTIFIER_RULE,
+    // Two hyphens start a comment only before whitespace or a control character: 1--1 is 2.
+    { kind: 'comment', pattern: /(?:#|--(?![!-~\u0080-\uffff]))[^\n]*/ },
+    { kind: 'executableComment', pattern: /\/\*M?!\d*/ },
+    BLOCK_COMMENT_RULE,
+    { kind: 'parameter', pattern: /@@?[\w$.\u0080-\uffff]+|\\N/ },
+    { kind: 'symbol', pattern: /<=>|->>?|<<|>>|<>|[<>!:]=|\|\||&&/ },
+  ]);
+}
+
+const defaultLexer = createLexer([SINGLE_QUOTED_RULE, DOUBLE_QUOTED_RULE]);
+const ansiQuotesLexer = createLexer([SINGLE_QUOTED_RULE, DOUBLE_QUOTED_IDENTIFIER_RULE]);
+const noBackslashLexer = createLexer([STANDARD_STRING_RULE, DOUBLE_QUOTED_IDENTIFIER_RULE]);
+
+function selectLexer(sqlMode: string): Lexer {
+  if (/NO_BACKSLASH_ESCAPES/i.test(sqlMode)) return noBackslashLexer;
+  return /ANSI/i.test(sqlMode) ? ansiQuotesLexer : defaultLexer;
+}
+
+export const mysqlSyntax: SqlSyntax = {
+  languageName: 'mysql',
+  lexer: defaultLexer,
+  quotingSetting: {
+    alternativeLexers: [ansiQuotesLexer, noBackslashLexer],
+    valueSql: 'SELECT @@SESSION.sql_mode',
+    assignmentPattern: /^SET\s+(?:SESSION\s+|@@(?:SESSION\.)?)?sql_mode\s*=\s*['"]([\w,]*)['"]$/i,
+    selectLexer,
+  },
+  clientCommandPattern: /DELIMITER[ \t]+(\S+)/iy,
+  compoundStatementPattern:
+    /^(?:CREATE|ALTER) (?:OR REPLACE )?(?:DEFINER = (?:\S+ ){1,3})?(?:AGGREGATE )?(?:PROCEDURE|FUNCTION|TRIGGER|EVENT) |^BEGIN NOT ATOMIC/,
+  statementRules: [
+    { pattern: /^BEGIN NOT ATOMIC| (?:OUTFILE|DUMPFILE) ['"]/, kind: 'other' },
+    { pattern: /^SET (?:PASSWORD|DEFAULT ROLE|STATEMENT|RESOURCE GROUP) /, kind: 'other' },
+    { pattern: /^SET (?:.* , )?(?:@@)?(?:GLOBAL|PERSIST|PERSIST_ONLY)[ .]/, kind: 'other' },
+    { pattern: /^(?:\( )*(?:SELECT|WITH) (?:.* )?INTO @|^DROP PREPARE /, kind: 'session' },
+    { pattern: /^LOAD (?:DATA|XML) /, kind: 'dataChange' },
+  ],
+  unsafeFunctionPattern:
+    /^(?:get_lock|nextval|setval|sys_(?:exec|eval)|spider_\w*(?:direct_sql|copy_tables)|group_replication_(?:set|switch|reset|enable|disable)_\w+|asynchronous_connection_failover_\w+|keyring_key_(?:generate|store|remove)|audit_log_(?:filter_\w+|rotate))$/i,
+  hasTransactionalDefinitions: false,
+  keywords: createKeywordSet(`
+    SHOW TABLES DATABASES COLUMNS PROCESSLIST VARIABLES DESCRIBE USE INTERVAL REGEXP DIV ANY REPLACE IGNORE DUPLICATE
+    TRUNCATE START GRANT REVOKE IDENTIFIED DATABASE SCHEMA PROCEDURE FUNCTION RETURNS RETURN CALL DECLARE DELIMITER
+    MODIFY CHANGE FORCE ENGINE AUTO_INCREMENT UNSIGNED TINYINT MEDIUMINT DATETIME LONGTEXT BLOB ENUM JSON`),
+  functionNames: createFunctionNameSet(`
+    now curdate date year month day hour date_format date_add date_sub datediff timestampdiff str_to_date from_unixtime
+    unix_timestamp extract ifnull group_concat greatest least ceil floor power sqrt mod rand char_length locate instr
+    substring_index lpad rpad format convert hex unhex md5 sha2 regexp_replace json_extract json_unquote json_object
+    json_array json_arrayagg json_contains json_set stddev variance uuid last_insert_id version`),
+};
+
+export const mariadbSyntax: SqlSyntax = {
+  ...mysqlSyntax,
+  languageName: 'mariadb',
+  keywords: new Set([...mysqlSyntax.keywords, 'RETURNING', 'SEQUENCE']),
+};

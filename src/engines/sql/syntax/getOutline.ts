@@ -1,0 +1,16 @@
+import type { Token, TokenKind } from './Lexer';
+import { isCodeToken } from './tokenizeSql';
+
+const PLACEHOLDERS: Partial<Record<TokenKind, string>> = { string: "'", quotedIdentifier: '"' };
+
+export function getOutlineTerms(tokens: Token[]): string[] {
+  return tokens.filter(isCodeToken).map((token) => PLACEHOLDERS[token.kind] ?? token.text.toUpperCase());
+}
+
+/**
+ * Returns the form of a statement that patterns are tested against: uppercase tokens joined by single spaces, with no
+ * comments, and a lone quote in place of each quoted token. `select "a"/* b *\/,'c'` becomes `SELECT " , '`.
+ */
+export function getOutline(tokens: Token[]): string {
+  return getOutlineTerms(tokens).join(' ');
+}
