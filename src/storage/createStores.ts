@@ -1,7 +1,10 @@
 import type { Services } from '../services/Services';
 import { type CollectionStore, createCollectionStore } from './createCollectionStore';
 import { createFirstLaunchStore, type FirstLaunch } from './createFirstLaunchStore';
+import { createHistoryStore, type HistoryStore } from './createHistoryStore';
 import { createProfileSecretStore, type ProfileSecretStore } from './createProfileSecretStore';
+import { createQueryDraftStore, type QueryDraftStore } from './createQueryDraftStore';
+import { createSavedQueryStore, type SavedQueryStore } from './createSavedQueryStore';
 import { createSettingsStore, type Settings } from './createSettingsStore';
 import { createTrustStores, type TrustStores } from './createTrustStores';
 import type { ValueStore } from './createValueStore';
@@ -15,16 +18,23 @@ export interface Stores extends TrustStores {
   firstLaunch: ValueStore<FirstLaunch>;
   profiles: CollectionStore<Profile>;
   profileSecrets: ProfileSecretStore;
+  history: HistoryStore;
+  savedQueries: SavedQueryStore;
+  queryDrafts: QueryDraftStore;
 }
 
 export function createStores(services: Pick<Services, 'keyValueStore' | 'secretStore' | 'createUuid'>): Stores {
   const storage = new RecordStorage(services.keyValueStore);
+  const settings = createSettingsStore(storage);
   return {
     unreadableRecords: storage.unreadableRecords,
-    settings: createSettingsStore(storage),
+    settings,
     firstLaunch: createFirstLaunchStore(storage),
     profiles: createCollectionStore(storage, 'profiles', profileSchema),
     profileSecrets: createProfileSecretStore(services),
+    history: createHistoryStore(storage, settings, services.createUuid),
+    savedQueries: createSavedQueryStore(storage),
+    queryDrafts: createQueryDraftStore(storage),
     ...createTrustStores(storage),
   };
 }
