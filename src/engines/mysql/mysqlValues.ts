@@ -16,6 +16,8 @@ function formatAsText(column: Column): string {
 export const mysqlValues: ValueDialect = {
   booleanTexts: { true: '1', false: '0' },
   enforcesColumnTypes: true,
+  containsOperator: 'LIKE',
+  canSeekByRowValue: false,
   parseText: (_column, text) => text,
   formatValue(column, cell, bind) {
     // The server compares a number with a string as two doubles, and stores a string in BIT as its bytes.
@@ -28,5 +30,10 @@ export const mysqlValues: ValueDialect = {
     return column.isComparable ? quoteMysqlIdentifier(column.name) : formatAsText(column);
   },
   formatAsText,
+  formatNullTest(column, operator) {
+    const name = quoteMysqlIdentifier(column.name);
+    // On a NOT NULL column, IS NULL matches the zero date.
+    return operator === 'IS NULL' && !column.isNullable ? `${name} <=> NULL` : `${name} ${operator}`;
+  },
   canSeek: (column) => !UNSEEKABLE_TYPE_NAMES.includes(column.shortTypeName),
 };

@@ -14,6 +14,8 @@ function quoteColumnName(column: Column): string {
 export const sqliteValues: ValueDialect = {
   booleanTexts: { true: '1', false: '0' },
   enforcesColumnTypes: false,
+  containsOperator: 'LIKE',
+  canSeekByRowValue: true,
   // A column without affinity, such as an expression in a view, never converts text to a number.
   parseText(column, text) {
     const decimal = column.category !== 'text' && CANONICAL_NUMBER_PATTERN.test(text) ? parseDecimal(text) : null;
@@ -24,5 +26,6 @@ export const sqliteValues: ValueDialect = {
   formatValue: (_column, cell, bind) => bind(cell),
   formatComparable: quoteColumnName,
   formatAsText: quoteColumnName,
+  formatNullTest: (column, operator) => `${quoteColumnName(column)} ${operator}`,
   canSeek: () => true,
 };

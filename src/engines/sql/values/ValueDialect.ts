@@ -9,6 +9,10 @@ export interface ValueDialect {
   booleanTexts: { true: string; false: string };
   /** False when a column stores a value that does not fit its declared type, unchanged. */
   enforcesColumnTypes: boolean;
+  /** The case-insensitive form of LIKE. */
+  containsOperator: string;
+  /** True when `(a, b) > (1, 2)` can start an index scan. */
+  canSeekByRowValue: boolean;
   /** Returns the cell for text that the user typed. */
   parseText(column: Column, text: string): NonNullCell;
   /** Returns `cell` as an expression that can be assigned to the column or compared with it. */
@@ -17,6 +21,7 @@ export interface ValueDialect {
   formatComparable(column: Column): string;
   /** Returns an expression of the column for the left side of LIKE. */
   formatAsText(column: Column): string;
+  formatNullTest(column: Column, operator: 'IS NULL' | 'IS NOT NULL'): string;
   /** True when `>` with a value read from the column agrees with ORDER BY, which keyset paging requires. */
   canSeek(column: Column): boolean;
 }
