@@ -1,0 +1,8 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getErrorText } from './getErrorText';
+
+export function useErrorText(): (error: unknown) => string {
+  const { t } = useTranslation('errors');
+  return useCallback((error) => getErrorText(t, error), [t]);
+}

@@ -1,0 +1,68 @@
+import { Children, createContext, Fragment, isValidElement, type ReactNode, use } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Separator, SEPARATOR_INSET } from './Separator';
+import type { ColorName } from './theme/colors';
+import { CARD_PADDING, RADIUS } from './theme/metrics';
+import { useTheme } from './theme/ThemeProvider';
+
+/** A sheet provides `surfaceRaised`, so that its cards stand out from it in the dark theme. */
+export const CardColorContext = createContext<ColorName>('surface');
+
+function useCardColor(): string {
+  return useTheme().colors[use(CardColorContext)];
+}
+
+interface CardProps {
+  children: ReactNode;
+  /** Pads free-form content. Otherwise each child is a row, and separators are drawn between them. */
+  isPadded?: boolean;
+  separatorInset?: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Card({
+  children,
+  isPadded = false,
+  separatorInset = SEPARATOR_INSET.text,
+  style,
+}: CardProps): ReactNode {
+  const backgroundColor = useCardColor();
+  return (
+    <View style={[styles.top, styles.bottom, isPadded && styles.padded, { backgroundColor }, style]}>
+      {Children.toArray(children).map((child, index) => (
+        <Fragment key={isValidElement(child) ? child.key : index}>
+          {index > 0 && !isPadded && <Separator inset={separatorInset} />}
+          {child}
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
+interface CardItemProps extends Omit<CardProps, 'isPadded'> {
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+/** One row of a card whose rows are the items of a virtualized list. */
+export function CardItem({
+  children,
+  isFirst,
+  isLast,
+  separatorInset = SEPARATOR_INSET.text,
+  style,
+}: CardItemProps): ReactNode {
+  const backgroundColor = useCardColor();
+  return (
+    <View style={[isFirst && styles.top, isLast && styles.bottom, { backgroundColor }, style]}>
+      {children}
+      {!isLast && <Separator inset={separatorInset} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card, overflow: 'hidden' },
+  bottom: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card, overflow: 'hidden' },
+  padded: { padding: CARD_PADDING, gap: 8 },
+});

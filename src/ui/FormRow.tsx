@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { FieldError } from './FieldError';
+import { Text } from './Text';
+import { TextInput, type TextInputProps } from './TextInput';
+import { createStyles } from './theme/createStyles';
+import { CARD_PADDING, LIST_ROW_HEIGHT } from './theme/metrics';
+
+export interface FormRowProps extends TextInputProps {
+  error?: string;
+  /** A control after the input, such as a button that reveals a password. */
+  control?: ReactNode;
+}
+
+/** A labeled input as a row of a `Card`. */
+export function FormRow({ error, control, style, ...inputProps }: FormRowProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View>
+      <View style={styles.row}>
+        <Text color={error ? 'danger' : 'textMuted'} style={styles.label}>
+          {inputProps.label}
+        </Text>
+        <View style={styles.inputLine}>
+          <TextInput style={[styles.input, style]} {...inputProps} />
+          {control}
+        </View>
+      </View>
+      <FieldError message={error} style={styles.error} />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ fontScale, isLargeText }) => ({
+  row: {
+    flexDirection: isLargeText ? 'column' : 'row',
+    alignItems: isLargeText ? 'stretch' : 'center',
+    columnGap: 10,
+    paddingLeft: CARD_PADDING,
+  },
+  label: isLargeText ? { paddingTop: 10 } : { minWidth: 88 * fontScale, maxWidth: '50%', paddingVertical: 6 },
+  inputLine: { flex: isLargeText ? undefined : 1, flexDirection: 'row', alignItems: 'center' },
+  input: { flex: 1, minHeight: LIST_ROW_HEIGHT, paddingVertical: 12, paddingRight: CARD_PADDING },
+  error: { paddingHorizontal: CARD_PADDING, paddingBottom: 10 },
+}));

@@ -1,0 +1,69 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { BAR_MAX_FONT_SCALE } from './theme/typography';
+import { Touchable } from './Touchable';
+
+export interface HeaderProps {
+  title?: string;
+  /** A line under the title, usually a `StatusLine`. */
+  subtitle?: ReactNode;
+  /** Makes the title a button with a disclosure mark. */
+  onTitlePress?: () => void;
+  onBack?: () => void;
+  leading?: ReactNode;
+  /** `IconButton`s or a `HeaderButton` at the end. */
+  actions?: ReactNode;
+}
+
+export function Header({ title, subtitle, onTitlePress, onBack, leading, actions }: HeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const [leadingWidth, setLeadingWidth] = useState(0);
+  const [actionsWidth, setActionsWidth] = useState(0);
+  const heading = title !== undefined && (
+    <Text role="heading" variant="header" numberOfLines={1} maxFontScale={BAR_MAX_FONT_SCALE} style={styles.title}>
+      {title}
+    </Text>
+  );
+
+  // The spacers center the title between sides of unequal width, and collapse before a long title is truncated.
+  return (
+    <View style={styles.header}>
+      <View style={styles.side} onLayout={(event) => setLeadingWidth(event.nativeEvent.layout.width)}>
+        {onBack && <IconButton icon={ChevronLeft} iconSize={26} label={t('back')} onPress={onBack} />}
+        {leading}
+      </View>
+      <View style={[styles.spacer, { width: Math.max(0, actionsWidth - leadingWidth) }]} />
+      <View style={styles.center}>
+        {title !== undefined && onTitlePress ? (
+          <Touchable label={title} aria-expanded={false} hitSlop={12} style={styles.titleButton} onPress={onTitlePress}>
+            {heading}
+            <Icon icon={ChevronDown} size={16} color="textMuted" />
+          </Touchable>
+        ) : (
+          heading
+        )}
+        {subtitle ? <View style={styles.subtitle}>{subtitle}</View> : null}
+      </View>
+      <View style={[styles.spacer, { width: Math.max(0, leadingWidth - actionsWidth) }]} />
+      <View style={styles.side} onLayout={(event) => setActionsWidth(event.nativeEvent.layout.width)}>
+        {actions}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', minHeight: 52, paddingHorizontal: 6, paddingVertical: 4 },
+  side: { flexDirection: 'row', alignItems: 'center' },
+  spacer: { flexShrink: 10000 },
+  center: { flexGrow: 1, flexShrink: 1, alignItems: 'center', paddingHorizontal: 4 },
+  titleButton: { flexDirection: 'row', alignItems: 'center', gap: 4, maxWidth: '100%' },
+  title: { flexShrink: 1, maxWidth: '100%' },
+  subtitle: { maxWidth: '100%', pointerEvents: 'none' },
+});

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ColorName } from './theme/colors';
+import { useTheme } from './theme/ThemeProvider';
+
+interface ScreenProps {
+  children: ReactNode;
+  /** A bar, usually an `ActionBar`, whose surface extends under the home indicator. */
+  footer?: ReactNode;
+  background?: ColorName;
+}
+
+/** The root of a screen. Its content stays inside the safe area and above the keyboard. */
+export function Screen({ children, footer, background = 'background' }: ScreenProps): ReactNode {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const sidePadding = { paddingLeft: insets.left, paddingRight: insets.right };
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.fill, { backgroundColor: colors[background] }]}
+    >
+      <View style={[styles.fill, sidePadding, { paddingTop: insets.top }]}>{children}</View>
+      <View
+        style={[sidePadding, { paddingBottom: insets.bottom }, footer ? { backgroundColor: colors.surface } : null]}
+      >
+        {footer}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

@@ -1,0 +1,77 @@
+import { FiberProvider } from 'its-fine';
+import { type ReactNode, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { createRequiredContext } from '../../services/createRequiredContext';
+
+export interface SheetPresence {
+  /** False while the sheet animates out. */
+  isOpen: boolean;
+  onExited: () => void;
+}
+
+type SheetRenderer = (presence: SheetPresence) => ReactNode;
+
+interface SheetEntry {
+  id: string;
+  isOpen: boolean;
+  render: SheetRenderer;
+}
+
+interface SheetStack {
+  /** Puts a sheet on top of the stack, or updates the sheet that has `id`. */
+  showSheet(id: string, render: SheetRenderer): void;
+  closeSheet(id: string): void;
+}
+
+const [SheetStackContext, useSheetStack] = createRequiredContext<SheetStack>('SheetStackContext');
+export { useSheetStack };
+
+/**
+ * Draws all sheets above `children`, in the app's own window. Native modals would not do: iOS presents only one from
+ * a view controller, so a trust prompt, a document picker or a share sheet would fail while a sheet is open or closing.
+ */
+export function SheetHost({ children }: { children: ReactNode }): ReactNode {
+  const [entries, setEntries] = useState<SheetEntry[]>([]);
+  const stack = useMemo<SheetStack>(
+    () => ({
+      showSheet(id, render) {
+        const shownEntry = { id, render, isOpen: true };
+        setEntries((current) =>
+          current.some((entry) => entry.id === id)
+            ? current.map((entry) => (entry.id === id ? shownEntry : entry))
+            : [...current, shownEntry],
+        );
+      },
+      closeSheet(id) {
+        setEntries((current) => current.map((entry) => (entry.id === id ? { ...entry, isOpen: false } : entry)));
+      },
+    }),
+    [],
+  );
+  const topEntry = entries.filter((entry) => entry.isOpen).at(-1);
+
+  return (
+    <FiberProvider>
+      <SheetStackContext value={stack}>
+        <View aria-hidden={topEntry !== undefined} collapsable={false} style={styles.content}>
+          {children}
+        </View>
+        {entries.map(({ id, isOpen, render }) => (
+          <View
+            key={id}
+            aria-hidden={id !== topEntry?.id}
+            collapsable={false}
+            style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
+          >
+            {render({ isOpen, onExited: () => setEntries((current) => current.filter((entry) => entry.id !== id)) })}
+          </View>
+        ))}
+      </SheetStackContext>
+    </FiberProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  closing: { pointerEvents: 'none' },
+});
