@@ -4,6 +4,7 @@ import { readMysqlDefault } from './mysqlColumns';
 import { mysqlEdit } from './mysqlEdit';
 import { formatMysqlLiteral, quoteMysqlIdentifier } from './mysqlQuoting';
 import { getMysqlTypeCategory } from './mysqlTypes';
+import { mysqlSyntax } from './mysqlSyntax';
 import { mysqlValues } from './mysqlValues';
 
 export const mysqlDialect: SqlDialect = {
@@ -12,6 +13,7 @@ export const mysqlDialect: SqlDialect = {
   formatPlaceholder: null,
   getTypeCategory: getMysqlTypeCategory,
   loadCatalog: createMysqlCatalogLoader(readMysqlDefault),
+  syntax: mysqlSyntax,
   values: mysqlValues,
   edit: mysqlEdit,
 };

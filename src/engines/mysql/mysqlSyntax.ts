@@ -60,6 +60,7 @@ export const mysqlSyntax: SqlSyntax = {
   unsafeFunctionPattern:
     /^(?:get_lock|nextval|setval|sys_(?:exec|eval)|spider_\w*(?:direct_sql|copy_tables)|group_replication_(?:set|switch|reset|enable|disable)_\w+|asynchronous_connection_failover_\w+|keyring_key_(?:generate|store|remove)|audit_log_(?:filter_\w+|rotate))$/i,
   hasTransactionalDefinitions: false,
+  foldsIdentifierCase: false,
   keywords: createKeywordSet(`
     SHOW TABLES DATABASES COLUMNS PROCESSLIST VARIABLES DESCRIBE USE INTERVAL REGEXP DIV ANY REPLACE IGNORE DUPLICATE
     TRUNCATE START GRANT REVOKE IDENTIFIED DATABASE SCHEMA PROCEDURE FUNCTION RETURNS RETURN CALL DECLARE DELIMITER

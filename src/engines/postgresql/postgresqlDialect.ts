@@ -3,6 +3,7 @@ import type { SqlDialect } from '../sql/SqlDialect';
 import { formatPostgresqlLiteral } from './formatPostgresqlLiteral';
 import { loadPostgresqlCatalog } from './loadPostgresqlCatalog';
 import { getPostgresqlTypeCategory } from './postgresqlTypes';
+import { postgresqlSyntax } from './postgresqlSyntax';
 import { postgresqlValues } from './postgresqlValues';
 
 export const postgresqlDialect: SqlDialect = {
@@ -11,6 +12,7 @@ export const postgresqlDialect: SqlDialect = {
   formatPlaceholder: (position) => `$${position}`,
   getTypeCategory: getPostgresqlTypeCategory,
   loadCatalog: loadPostgresqlCatalog,
+  syntax: postgresqlSyntax,
   values: postgresqlValues,
   edit: {
     beginSql: 'BEGIN',

@@ -43,6 +43,7 @@ export const postgresqlSyntax: SqlSyntax = {
   ],
   unsafeFunctionPattern: new RegExp(`^(?:${UNSAFE_FUNCTION_NAMES.join('|')})$`, 'i'),
   hasTransactionalDefinitions: true,
+  foldsIdentifierCase: true,
   keywords: createKeywordSet(`
     RETURNING ILIKE INTERVAL LATERAL FILTER ANY ARRAY CONFLICT DO NOTHING NULLS FIRST LAST FETCH ONLY TRUNCATE MERGE
     MATCHED COPY SHOW GRANT REVOKE VACUUM REFRESH MATERIALIZED CONCURRENTLY SCHEMA DATABASE SEQUENCE EXTENSION FUNCTION

@@ -2,6 +2,7 @@ import type { Cell } from '../../../modules/database-driver/src';
 import type { Catalog, TypeCategory } from './catalog/Catalog';
 import type { EditDialect } from './edit/EditDialect';
 import type { SqlExecutor } from './SqlExecutor';
+import type { SqlSyntax } from './syntax/SqlSyntax';
 import type { ValueDialect } from './values/ValueDialect';
 
 /** What differs between the SQL engines. Shared code asks a dialect and never tests an engine's name. */
@@ -15,6 +16,7 @@ export interface SqlDialect {
   getTypeCategory(typeName: string): TypeCategory;
   /** Loads the default schema when `schemaName` is null. */
   loadCatalog(executor: SqlExecutor, schemaName: string | null): Promise<Catalog>;
+  syntax: SqlSyntax;
   values: ValueDialect;
   edit: EditDialect;
 }

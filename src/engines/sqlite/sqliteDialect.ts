@@ -3,6 +3,7 @@ import type { SqlDialect } from '../sql/SqlDialect';
 import { formatSqliteLiteral } from './formatSqliteLiteral';
 import { loadSqliteCatalog } from './loadSqliteCatalog';
 import { getSqliteTypeCategory } from './sqliteTypes';
+import { sqliteSyntax } from './sqliteSyntax';
 import { sqliteValues } from './sqliteValues';
 
 export const sqliteDialect: SqlDialect = {
@@ -11,6 +12,7 @@ export const sqliteDialect: SqlDialect = {
   formatPlaceholder: (position) => `?${position}`,
   getTypeCategory: getSqliteTypeCategory,
   loadCatalog: loadSqliteCatalog,
+  syntax: sqliteSyntax,
   values: sqliteValues,
   edit: { beginSql: 'BEGIN IMMEDIATE', rowLockClause: '', defaultValuesClause: 'DEFAULT VALUES', warningCheck: null },
 };

@@ -39,6 +39,7 @@ export const sqliteSyntax: SqlSyntax = {
   ],
   unsafeFunctionPattern: /^(?:load_extension|fts3_tokenizer)$/i,
   hasTransactionalDefinitions: true,
+  foldsIdentifierCase: false,
   keywords: createKeywordSet(`
     RETURNING PRAGMA GLOB MATCH FILTER CONFLICT DO NOTHING REPLACE IGNORE NULLS FIRST LAST AUTOINCREMENT WITHOUT ROWID
     STRICT VIRTUAL VACUUM REINDEX ATTACH DETACH INSTEAD OF MATERIALIZED BLOB`),

@@ -37,6 +37,8 @@ export interface SqlSyntax {
   /** Matches the name of a built-in function that has side effects or runs SQL text. */
   unsafeFunctionPattern: RegExp;
   hasTransactionalDefinitions: boolean;
+  /** True when the engine reads an unquoted name as lowercase. */
+  foldsIdentifierCase: boolean;
   /** Uppercase, the most used first. */
   keywords: ReadonlySet<string>;
   /** Lowercase, the most used first. */

@@ -40,7 +40,7 @@ describe('PostgreSQL', () => {
     'EXPLAIN (ANALYZE, FORMAT JSON) SELECT 1',
     'EXPLAIN ANALYZE (SELECT 1)',
     'SELECT * FROM pg_catalog.pg_replication_slots',
-    String.raw`SELECT 'C:\', 'pg_terminate_backend(1)'`,
+    String.raw`SELECT 'pg_terminate_backend(1)', 'C:\'`,
   ])('allows %s', (text) => {
     expect(isReadOnlyScript(text, postgresqlSyntax)).toBe(true);
   });

@@ -1,0 +1,9 @@
+/** The statements that a session adds to the batches that it sends. */
+export interface SessionDialect {
+  /** Runs once on each connection, in the same round trip as its first batch. */
+  setupSql: string[];
+  /** Follows `setupSql` on a read-only profile. */
+  readOnlySetupSql: string[];
+  /** Surrounds each statement of a read-only profile, so that the engine itself refuses a write. */
+  readOnlyGuard: { beforeSql: string[]; afterSql: string[] };
+}
