@@ -2,11 +2,30 @@
 export type AppErrorCode =
   | 'fileTooLarge'
   | 'fileAccessFailed'
+  | 'exportWriteFailed'
+  | 'csvUndecodable'
+  | 'csvUnclosedQuote'
   | 'keychainFailed'
   | 'readOnlyProfile'
   | 'columnNotFound'
   | 'tableNotFound'
-  | 'rowTooLarge';
+  | 'rowTooLarge'
+  | 'connectionCancelled'
+  | 'editorBusy'
+  | 'invalidCertificateFile'
+  | 'invalidClientKeyFile'
+  | 'invalidConnectionUrl'
+  | 'invalidProfileEntry'
+  | 'invalidProfileFile'
+  | 'profileFileTooNew'
+  | 'profileInUse'
+  | 'sqliteFileMissing'
+  | 'sshHopFailed'
+  | 'tooManyProfiles'
+  | 'transactionLost'
+  | 'tunnelCycle'
+  | 'tunnelMissing'
+  | 'unreadableTextFile';
 
 /** Values that the translated text of an error interpolates. They never include a secret. */
 export type AppErrorValues = Record<string, string | number>;

@@ -17,7 +17,9 @@ const CODES_WITH_DETAIL = new Set<DriverErrorCode>([
 
 /** Returns the text that users see for any caught value. An engine's own message is shown untranslated. */
 export function getErrorText(t: TFunction<'errors'>, error: unknown): string {
-  if (error instanceof AppError) return t(error.code, error.values);
+  if (error instanceof AppError) {
+    return t(error.code, error.cause ? { ...error.values, cause: getErrorText(t, error.cause) } : error.values);
+  }
   if (error instanceof DriverError) return error.code === 'server' ? error.message : t(error.code);
   return t('unexpected', { message: getErrorMessage(error) });
 }

@@ -3,6 +3,7 @@ import { createMysqlCatalogLoader } from './createMysqlCatalogLoader';
 import { readMysqlDefault } from './mysqlColumns';
 import { mysqlEdit } from './mysqlEdit';
 import { formatMysqlLiteral, quoteMysqlIdentifier } from './mysqlQuoting';
+import { mysqlSession } from './mysqlSession';
 import { getMysqlTypeCategory } from './mysqlTypes';
 import { mysqlSyntax } from './mysqlSyntax';
 import { mysqlValues } from './mysqlValues';
@@ -15,5 +16,6 @@ export const mysqlDialect: SqlDialect = {
   loadCatalog: createMysqlCatalogLoader(readMysqlDefault),
   syntax: mysqlSyntax,
   values: mysqlValues,
+  session: mysqlSession,
   edit: mysqlEdit,
 };

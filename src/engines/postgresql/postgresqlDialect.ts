@@ -2,6 +2,7 @@ import { quoteStandardIdentifier } from '../sql/quoteText';
 import type { SqlDialect } from '../sql/SqlDialect';
 import { formatPostgresqlLiteral } from './formatPostgresqlLiteral';
 import { loadPostgresqlCatalog } from './loadPostgresqlCatalog';
+import { postgresqlSession } from './postgresqlSession';
 import { getPostgresqlTypeCategory } from './postgresqlTypes';
 import { postgresqlSyntax } from './postgresqlSyntax';
 import { postgresqlValues } from './postgresqlValues';
@@ -14,6 +15,7 @@ export const postgresqlDialect: SqlDialect = {
   loadCatalog: loadPostgresqlCatalog,
   syntax: postgresqlSyntax,
   values: postgresqlValues,
+  session: postgresqlSession,
   edit: {
     beginSql: 'BEGIN',
     rowLockClause: 'FOR NO KEY UPDATE',

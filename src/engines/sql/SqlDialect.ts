@@ -1,6 +1,7 @@
 import type { Cell } from '../../../modules/database-driver/src';
 import type { Catalog, TypeCategory } from './catalog/Catalog';
 import type { EditDialect } from './edit/EditDialect';
+import type { SessionDialect } from './SessionDialect';
 import type { SqlExecutor } from './SqlExecutor';
 import type { SqlSyntax } from './syntax/SqlSyntax';
 import type { ValueDialect } from './values/ValueDialect';
@@ -19,4 +20,5 @@ export interface SqlDialect {
   syntax: SqlSyntax;
   values: ValueDialect;
   edit: EditDialect;
+  session: SessionDialect;
 }

@@ -2,6 +2,7 @@ import { quoteStandardIdentifier } from '../sql/quoteText';
 import type { SqlDialect } from '../sql/SqlDialect';
 import { formatSqliteLiteral } from './formatSqliteLiteral';
 import { loadSqliteCatalog } from './loadSqliteCatalog';
+import { sqliteSession } from './sqliteSession';
 import { getSqliteTypeCategory } from './sqliteTypes';
 import { sqliteSyntax } from './sqliteSyntax';
 import { sqliteValues } from './sqliteValues';
@@ -14,5 +15,6 @@ export const sqliteDialect: SqlDialect = {
   loadCatalog: loadSqliteCatalog,
   syntax: sqliteSyntax,
   values: sqliteValues,
+  session: sqliteSession,
   edit: { beginSql: 'BEGIN IMMEDIATE', rowLockClause: '', defaultValuesClause: 'DEFAULT VALUES', warningCheck: null },
 };

@@ -1,0 +1,29 @@
+import { createTestProfile } from '../../test/setup/sessions/createTestProfile';
+import { getSshRoute } from './getSshRoute';
+import { isProfileReadOnly } from './isProfileReadOnly';
+
+const outer = createTestProfile('ssh', { id: 'outer' });
+const inner = createTestProfile('ssh', { id: 'inner', tunnelProfileId: 'outer' });
+const database = createTestProfile('postgresql', { tunnelProfileId: 'inner' });
+
+test('the route lists the first hop first', () => {
+  expect(getSshRoute(database, [database, inner, outer])).toEqual([outer, inner]);
+});
+
+test('a cycle is refused', () => {
+  const profiles = [inner, { ...outer, tunnelProfileId: 'inner' }];
+
+  expect(() => getSshRoute(database, profiles)).toThrow(expect.objectContaining({ code: 'tunnelCycle' }));
+});
+
+test('a missing hop is refused', () => {
+  expect(() => getSshRoute(database, [inner])).toThrow(expect.objectContaining({ code: 'tunnelMissing' }));
+});
+
+test.each([
+  ['writable hops', [inner, outer], false],
+  ['a read-only jump host', [inner, { ...outer, isReadOnly: true }], true],
+  ['a missing hop', [inner], true],
+])('read-only mode of a database behind %s', (_description, profiles, expected) => {
+  expect(isProfileReadOnly(database, profiles)).toBe(expected);
+});

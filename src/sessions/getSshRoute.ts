@@ -1,0 +1,27 @@
+import { AppError } from '../errors/AppError';
+import type { Profile, SshProfile } from '../storage/Profile';
+
+/**
+ * Returns the SSH profiles that a connection to `profile` passes through, first hop first.
+ * A broken link throws, so a profile that names a tunnel never connects without it.
+ */
+export function getSshRoute(profile: Profile, profiles: readonly Profile[]): SshProfile[] {
+  const route: SshProfile[] = [];
+  const visitedIds = new Set([profile.id]);
+  let nextId = profile.engine === 'sqlite' ? null : profile.tunnelProfileId;
+
+  while (nextId !== null) {
+    const hopId = nextId;
+    if (visitedIds.has(hopId)) {
+      throw new AppError('tunnelCycle', `tunnelProfileId ${hopId} forms a cycle`, { name: profile.name });
+    }
+    const hop = profiles.find(({ id }) => id === hopId);
+    if (hop?.kind !== 'ssh') {
+      throw new AppError('tunnelMissing', `tunnelProfileId ${hopId} is not an SSH profile`, { name: profile.name });
+    }
+    visitedIds.add(hopId);
+    route.unshift(hop);
+    nextId = hop.tunnelProfileId;
+  }
+  return route;
+}
