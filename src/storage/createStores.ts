@@ -2,6 +2,7 @@ import type { Services } from '../services/Services';
 import { type CollectionStore, createCollectionStore } from './createCollectionStore';
 import { createFirstLaunchStore, type FirstLaunch } from './createFirstLaunchStore';
 import { createHistoryStore, type HistoryStore } from './createHistoryStore';
+import { createPendingEditStore, type PendingEditStore } from './createPendingEditStore';
 import { createProfileSecretStore, type ProfileSecretStore } from './createProfileSecretStore';
 import { createQueryDraftStore, type QueryDraftStore } from './createQueryDraftStore';
 import { createSavedQueryStore, type SavedQueryStore } from './createSavedQueryStore';
@@ -19,6 +20,7 @@ export interface Stores extends TrustStores {
   profiles: CollectionStore<Profile>;
   profileSecrets: ProfileSecretStore;
   history: HistoryStore;
+  pendingEdits: PendingEditStore;
   savedQueries: SavedQueryStore;
   queryDrafts: QueryDraftStore;
 }
@@ -33,6 +35,7 @@ export function createStores(services: Pick<Services, 'keyValueStore' | 'secretS
     profiles: createCollectionStore(storage, 'profiles', profileSchema),
     profileSecrets: createProfileSecretStore(services),
     history: createHistoryStore(storage, settings, services.createUuid),
+    pendingEdits: createPendingEditStore(storage),
     savedQueries: createSavedQueryStore(storage),
     queryDrafts: createQueryDraftStore(storage),
     ...createTrustStores(storage),
