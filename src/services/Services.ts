@@ -1,4 +1,6 @@
+import type { ComponentType } from 'react';
 import type { DriverTransport } from '../../modules/database-driver/src';
+import type { CodeEditorProps } from './CodeEditor';
 import type { FileLocation, FileStore } from './FileStore';
 
 export type Unsubscribe = () => void;
@@ -78,6 +80,7 @@ export interface Services {
   lifecycle: Lifecycle;
   device: Device;
   appLock: AppLock;
+  CodeEditor: ComponentType<CodeEditorProps>;
   createUuid(): string;
   playHaptic(kind: HapticKind): void;
   openUrl(url: string): Promise<void>;

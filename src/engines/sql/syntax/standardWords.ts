@@ -12,7 +12,7 @@ const STANDARD_FUNCTION_NAMES = `
   concat_ws round abs sign row_number rank dense_rank lag lead first_value last_value nth_value ntile percent_rank
   cume_dist`;
 
-function createWordSet(words: string): ReadonlySet<string> {
+export function createWordSet(words: string): ReadonlySet<string> {
   return new Set(words.trim().split(/\s+/));
 }
 

@@ -1,0 +1,62 @@
+import { randomUUID } from 'node:crypto';
+import type { Device, HapticKind, Services } from '../../src/services/Services';
+import { createTestAppLock, type TestAppLock } from './services/createTestAppLock';
+import { createTestClipboard } from './services/createTestClipboard';
+import { createTestDocumentPicker, type TestDocumentPicker } from './services/createTestDocumentPicker';
+import { createTestFileStore, type TestFileStore } from './services/createTestFileStore';
+import { createTestKeyValueStore, type TestKeyValueStore } from './services/createTestKeyValueStore';
+import { createTestLifecycle, type TestLifecycle } from './services/createTestLifecycle';
+import { createTestSecretStore, type TestSecretStore } from './services/createTestSecretStore';
+import { createTestShareSheet, type TestShareSheet } from './services/createTestShareSheet';
+import { createTestTransport, type TestTransport } from './services/createTestTransport';
+import { TestCodeEditor } from './services/TestCodeEditor';
+
+export interface TestServices extends Services {
+  driverTransport: TestTransport;
+  keyValueStore: TestKeyValueStore;
+  secretStore: TestSecretStore;
+  files: TestFileStore;
+  documentPicker: TestDocumentPicker;
+  shareSheet: TestShareSheet;
+  lifecycle: TestLifecycle;
+  appLock: TestAppLock;
+  readonly playedHaptics: HapticKind[];
+  readonly openedUrls: string[];
+}
+
+const DEFAULT_DEVICE: Device = {
+  appVersion: '1.0.0',
+  totalMemoryByteCount: 8 * 1024 ** 3,
+  getLanguageTags: () => ['en-US'],
+  isChinaMainlandStorefront: async () => false,
+};
+
+/** Returns the services of a fresh install: the real driver, and stand-ins that a test can control and inspect. */
+export function createTestServices({ device }: { device?: Partial<Device> } = {}): TestServices {
+  const files = createTestFileStore();
+  const playedHaptics: HapticKind[] = [];
+  const openedUrls: string[] = [];
+
+  return {
+    driverTransport: createTestTransport(),
+    keyValueStore: createTestKeyValueStore(),
+    secretStore: createTestSecretStore(),
+    files,
+    documentPicker: createTestDocumentPicker(files),
+    shareSheet: createTestShareSheet(files),
+    clipboard: createTestClipboard(),
+    lifecycle: createTestLifecycle(),
+    device: { ...DEFAULT_DEVICE, ...device },
+    appLock: createTestAppLock(),
+    CodeEditor: TestCodeEditor,
+    createUuid: () => randomUUID(),
+    playedHaptics,
+    playHaptic(kind) {
+      playedHaptics.push(kind);
+    },
+    openedUrls,
+    async openUrl(url) {
+      openedUrls.push(url);
+    },
+  };
+}
