@@ -1,0 +1,26 @@
+import type { DocumentPicker, PickedDocument } from '../../../src/services/Services';
+import type { NodeFileStore } from '../createNodeFileStore';
+
+interface QueuedFile {
+  name: string;
+  content: string | Uint8Array;
+  /** The size that the picker reports. The default is the size of `content`. */
+  byteCount?: number | null;
+}
+
+export interface TestDocumentPicker extends DocumentPicker {
+  /** Sets the file that the user picks next. With no file queued, the user cancels. */
+  queueFile(file: QueuedFile): void;
+}
+
+export function createTestDocumentPicker(files: NodeFileStore): TestDocumentPicker {
+  const documents: PickedDocument[] = [];
+
+  return {
+    queueFile({ name, content, byteCount = Buffer.byteLength(content) }) {
+      const bytes = typeof content === 'string' ? Buffer.from(content) : content;
+      documents.push({ name, byteCount, copyTo: (destination) => files.writeBytes(destination, bytes) });
+    },
+    pickDocument: async () => documents.shift() ?? null,
+  };
+}

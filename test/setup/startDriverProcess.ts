@@ -1,0 +1,49 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { existsSync } from 'node:fs';
+import { getHostDriverPath } from '../../modules/database-driver/scripts/getHostDriverPath';
+import type { DriverTransport } from '../../modules/database-driver/src';
+
+export interface DriverProcess extends DriverTransport {
+  readonly pid: number | undefined;
+  /** Kills the process, which drops its connections as the end of an app does. Pending requests get no reply. */
+  stop(): Promise<void>;
+}
+
+/** Runs the Rust library as a child process and exchanges one JSON message a line with it. */
+export function startDriverProcess(profile: 'debug' | 'release' = 'debug'): DriverProcess {
+  const path = getHostDriverPath(profile);
+  if (!existsSync(path)) throw new Error(`${path} does not exist; run npm run build:driver`);
+
+  const child = spawn(path, { stdio: ['pipe', 'pipe', 'inherit'] });
+  const exit = once(child, 'exit');
+  const listeners = new Set<(message: string) => void>();
+  let partialLine = '';
+
+  // node:readline would also split at U+2028, which JSON strings contain unescaped.
+  child.stdout.setEncoding('utf8').on('data', (text: string) => {
+    const lines = text.split('\n');
+    lines[0] = partialLine + lines[0];
+    partialLine = lines.pop() ?? '';
+    for (const line of lines) listeners.forEach((listener) => listener(line));
+  });
+  child.stdin.on('error', (error) => {
+    if (!child.killed) throw new Error(`driver process ${child.pid} stopped reading requests: ${error.message}`);
+  });
+
+  return {
+    pid: child.pid,
+    send(request) {
+      child.stdin.write(`${request}\n`);
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    async stop() {
+      listeners.clear();
+      child.kill('SIGKILL');
+      await exit;
+    },
+  };
+}
