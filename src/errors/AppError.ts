@@ -2,7 +2,6 @@
 export type AppErrorCode =
   | 'fileTooLarge'
   | 'fileAccessFailed'
-  | 'exportWriteFailed'
   | 'csvUndecodable'
   | 'csvUnclosedQuote'
   | 'keychainFailed'

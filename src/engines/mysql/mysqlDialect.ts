@@ -6,6 +6,7 @@ import { formatMysqlLiteral, quoteMysqlIdentifier } from './mysqlQuoting';
 import { mysqlSession } from './mysqlSession';
 import { getMysqlTypeCategory } from './mysqlTypes';
 import { mysqlSyntax } from './mysqlSyntax';
+import { mysqlImport } from './mysqlImport';
 import { mysqlValues } from './mysqlValues';
 
 export const mysqlDialect: SqlDialect = {
@@ -16,6 +17,7 @@ export const mysqlDialect: SqlDialect = {
   loadCatalog: createMysqlCatalogLoader(readMysqlDefault),
   syntax: mysqlSyntax,
   values: mysqlValues,
+  import: mysqlImport,
   session: mysqlSession,
   edit: mysqlEdit,
 };

@@ -5,6 +5,7 @@ import { loadPostgresqlCatalog } from './loadPostgresqlCatalog';
 import { postgresqlSession } from './postgresqlSession';
 import { getPostgresqlTypeCategory } from './postgresqlTypes';
 import { postgresqlSyntax } from './postgresqlSyntax';
+import { postgresqlImport } from './postgresqlImport';
 import { postgresqlValues } from './postgresqlValues';
 
 export const postgresqlDialect: SqlDialect = {
@@ -15,6 +16,7 @@ export const postgresqlDialect: SqlDialect = {
   loadCatalog: loadPostgresqlCatalog,
   syntax: postgresqlSyntax,
   values: postgresqlValues,
+  import: postgresqlImport,
   session: postgresqlSession,
   edit: {
     beginSql: 'BEGIN',

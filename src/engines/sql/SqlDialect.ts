@@ -2,6 +2,7 @@ import type { Cell } from '../../../modules/database-driver/src';
 import type { Catalog, TypeCategory } from './catalog/Catalog';
 import type { EditDialect } from './edit/EditDialect';
 import type { SessionDialect } from './SessionDialect';
+import type { ImportDialect } from './import/ImportDialect';
 import type { SqlExecutor } from './SqlExecutor';
 import type { SqlSyntax } from './syntax/SqlSyntax';
 import type { ValueDialect } from './values/ValueDialect';
@@ -20,5 +21,6 @@ export interface SqlDialect {
   syntax: SqlSyntax;
   values: ValueDialect;
   edit: EditDialect;
+  import: ImportDialect;
   session: SessionDialect;
 }

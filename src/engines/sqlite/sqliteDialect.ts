@@ -5,6 +5,7 @@ import { loadSqliteCatalog } from './loadSqliteCatalog';
 import { sqliteSession } from './sqliteSession';
 import { getSqliteTypeCategory } from './sqliteTypes';
 import { sqliteSyntax } from './sqliteSyntax';
+import { sqliteImport } from './sqliteImport';
 import { sqliteValues } from './sqliteValues';
 
 export const sqliteDialect: SqlDialect = {
@@ -15,6 +16,7 @@ export const sqliteDialect: SqlDialect = {
   loadCatalog: loadSqliteCatalog,
   syntax: sqliteSyntax,
   values: sqliteValues,
+  import: sqliteImport,
   session: sqliteSession,
   edit: { beginSql: 'BEGIN IMMEDIATE', rowLockClause: '', defaultValuesClause: 'DEFAULT VALUES', warningCheck: null },
 };

@@ -1,0 +1,104 @@
+import type { Cell, DriverError, Statement } from '../../../modules/database-driver/src';
+import type { Table } from '../sql/catalog/Catalog';
+import { queryRecords } from '../sql/catalog/queryRecords';
+import { formatInsertTarget } from '../sql/import/formatInsertTarget';
+import type { ImportDialect, ImportTarget, RowInserter, RowRejection } from '../sql/import/ImportDialect';
+import type { NewColumnCategory } from '../sql/import/NewTable';
+import type { SqlExecutor } from '../sql/SqlExecutor';
+
+const MAX_BATCH_LENGTH = 2_000_000;
+/** A UTF-16 code unit takes up to 3 bytes in UTF-8, and a hexadecimal literal doubles them. */
+const MAX_BYTES_PER_CODE_UNIT = 6;
+/** Room in a packet for the savepoint statements around an INSERT. */
+const RESERVED_PACKET_BYTE_COUNT = 256;
+
+const REJECTION_CODES: Record<string, RowRejection['code']> = {
+  '1048': 'required', // ER_BAD_NULL_ERROR
+  '1062': 'duplicate', // ER_DUP_ENTRY
+  '1118': 'rejected', // ER_TOO_BIG_ROWSIZE
+  '1216': 'missingReference', // ER_NO_REFERENCED_ROW
+  '1263': 'required', // ER_WARN_NULL_TO_NOTNULL
+  '1264': 'rejected', // ER_WARN_DATA_OUT_OF_RANGE
+  '1265': 'rejected', // WARN_DATA_TRUNCATED
+  '1292': 'rejected', // ER_TRUNCATED_WRONG_VALUE
+  '1364': 'required', // ER_NO_DEFAULT_FOR_FIELD
+  '1365': 'rejected', // ER_DIVISION_BY_ZERO
+  '1366': 'rejected', // ER_TRUNCATED_WRONG_VALUE_FOR_FIELD
+  '1406': 'rejected', // ER_DATA_TOO_LONG
+  '1416': 'rejected', // ER_CANT_CREATE_GEOMETRY_OBJECT
+  '1452': 'missingReference', // ER_NO_REFERENCED_ROW_2
+  '1526': 'rejected', // ER_NO_PARTITION_FOR_GIVEN_VALUE
+  '1644': 'rejected', // ER_SIGNAL_EXCEPTION
+  '1690': 'rejected', // ER_DATA_OUT_OF_RANGE
+  '3140': 'rejected', // ER_INVALID_JSON_TEXT
+  '3819': 'rejected', // ER_CHECK_CONSTRAINT_VIOLATED
+  '4025': 'rejected', // ER_CONSTRAINT_FAILED on MariaDB
+};
+const TYPE_NAMES: Record<Exclude<NewColumnCategory, 'decimal'>, string> = {
+  text: 'LONGTEXT',
+  integer: 'BIGINT',
+  float: 'DOUBLE',
+  boolean: 'BOOLEAN',
+  date: 'DATE',
+  time: 'TIME(6)',
+  timestamp: 'DATETIME(6)',
+};
+
+function findColumnName(message: string, table: Table): string | null {
+  const [, keyName] = /for key '(.+)'$/.exec(message) ?? [];
+  const index = table.indexes.find(({ name }) => keyName === name || keyName === `${table.name}.${name}`);
+  if (index) return index.keys.map((key) => key.text).join(', ');
+  const [, columnName] =
+    /FOREIGN KEY \((.+?)\) REFERENCES/.exec(message) ?? /(?:column|field) '(.+?)'/i.exec(message) ?? [];
+  return columnName?.replaceAll('`', '') ?? null;
+}
+
+function readRowRejection({ engineCode = '', message }: DriverError, table: Table): RowRejection | null {
+  const code = REJECTION_CODES[engineCode];
+  return code ? { code, columnName: findColumnName(message, table) } : null;
+}
+
+async function createInserter(executor: SqlExecutor, target: ImportTarget): Promise<RowInserter> {
+  const { dialect, columns } = target;
+  const { limits } = await queryRecords(executor, { limits: { sql: 'SELECT @@max_allowed_packet AS byte_count' } });
+  const maxStatementByteCount = Number(limits[0]?.getText('byte_count')) - RESERVED_PACKET_BYTE_COUNT;
+  const insertTarget = formatInsertTarget(target);
+
+  function formatRow(row: Cell[]): string {
+    return `(${columns.map((column, index) => dialect.values.formatValue(column, row[index] ?? null, dialect.formatLiteral)).join(',')})`;
+  }
+  const buildBulkInsert = (rows: Cell[][]): Statement => ({
+    sql: `INSERT INTO ${insertTarget} VALUES ${rows.map(formatRow).join(',')}`,
+  });
+
+  return {
+    batchLength: Math.min(MAX_BATCH_LENGTH, maxStatementByteCount / MAX_BYTES_PER_CODE_UNIT),
+    maxStatementByteCount,
+    buildBulkInsert,
+    buildRowInsert: (row) => buildBulkInsert([row]),
+    deferredConstraints: null,
+  };
+}
+
+export const mysqlImport: ImportDialect = {
+  // Strict mode refuses a value that the server would otherwise alter, and an id of 0 stays 0. Without autocommit,
+  // the INSERTs that were sent before a deadlock rolled the transaction back cannot commit on their own.
+  setupStatements: [
+    { sql: 'SET @import_sql_mode = @@sql_mode, @import_autocommit = @@autocommit' },
+    { sql: "SET sql_mode = CONCAT_WS(',', 'STRICT_ALL_TABLES,NO_AUTO_VALUE_ON_ZERO', @@sql_mode), autocommit = 0" },
+  ],
+  restoreStatements: [
+    {
+      sql: 'SET sql_mode = COALESCE(@import_sql_mode, @@sql_mode), autocommit = (COALESCE(@import_autocommit, @@autocommit) = 1)',
+    },
+  ],
+  createInserter,
+  needsRowSavepoints: false,
+  canContinueAfterError: true,
+  readRowRejection,
+  formatColumnType: ({ category, scale }) =>
+    category === 'decimal' ? `DECIMAL(65,${Math.min(scale, 30)})` : TYPE_NAMES[category],
+  hasTimeZoneType: false,
+  tableOptions: ' ENGINE = InnoDB CHARACTER SET utf8mb4',
+  canRollBackCreateTable: false,
+};

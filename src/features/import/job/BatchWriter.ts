@@ -1,0 +1,147 @@
+import type { Statement, StatementError, StatementResult } from '../../../../modules/database-driver/src';
+import { isSameTable } from '../../../engines/sql/catalog/catalogLookup';
+import type { ImportTarget, RowInserter } from '../../../engines/sql/import/ImportDialect';
+import { runStatements, type SqlExecutor } from '../../../engines/sql/SqlExecutor';
+import type { Batch } from './buildBatches';
+import type { RowFailure } from './ImportReport';
+import type { ImportTally } from './ImportTally';
+import type { ImportRow } from './readImportRows';
+
+export const CREATE_SAVEPOINT: Statement = { sql: 'SAVEPOINT import_rows' };
+const MOVE_SAVEPOINT: Statement[] = [{ sql: 'RELEASE SAVEPOINT import_rows' }, CREATE_SAVEPOINT];
+const RESTORE_SAVEPOINT: Statement = { sql: 'ROLLBACK TO SAVEPOINT import_rows' };
+
+/** Rows per request when each has its own INSERT. Where a request stops at an error, the rest is sent again. */
+const CONTINUING_REQUEST_ROW_COUNT = 500;
+const STOPPING_REQUEST_ROW_COUNT = 100;
+
+/** A row ended the transaction, as a SQLite trigger's RAISE(ROLLBACK) does. The import starts again without it. */
+export class TransactionEndedError extends Error {
+  override readonly name = 'TransactionEndedError';
+  readonly failure: RowFailure;
+
+  constructor(failure: RowFailure) {
+    super(`row on line ${failure.lineNumber} ended the transaction`);
+    this.failure = failure;
+  }
+}
+
+interface BatchWriterOptions {
+  executor: SqlExecutor;
+  target: ImportTarget;
+  inserter: RowInserter;
+  tally: ImportTally;
+  shouldSkipBadRows: boolean;
+}
+
+interface RejectedRow {
+  row: ImportRow;
+  failure: RowFailure;
+}
+
+function sumAffectedRows(results: StatementResult[]): number {
+  return results.reduce((sum, result) => sum + (result.affectedRowCount ?? 0), 0);
+}
+
+/**
+ * Inserts a batch in one request and, when the engine refuses it, row by row to find the bad rows. On a table that
+ * can roll back, the transaction must hold `CREATE_SAVEPOINT`, which then always marks the last accepted row.
+ */
+export class BatchWriter {
+  private readonly options: BatchWriterOptions;
+  /** Rows of a self-referencing table that lack their referenced row, which may be further down the file. */
+  private postponedRows: RejectedRow[] = [];
+
+  constructor(options: BatchWriterOptions) {
+    this.options = options;
+  }
+
+  async writeBatch(batch: Batch): Promise<void> {
+    // Without a rollback, a refused bulk INSERT would leave an unknown number of its rows behind.
+    if (this.options.target.table.canRollBack && (await this.tryBulkInsert(batch))) return;
+    await this.insertEachRow(batch.rows);
+  }
+
+  /** Retries the postponed rows until none succeeds. Alternating the direction resolves a reversed chain at once. */
+  async finishWriting(): Promise<void> {
+    let previousCount = Infinity;
+    while (this.postponedRows.length < previousCount) {
+      const rows = this.postponedRows.map(({ row }) => row).reverse();
+      previousCount = rows.length;
+      this.postponedRows = [];
+      await this.insertEachRow(rows);
+    }
+    this.postponedRows.forEach(({ failure }) => this.options.tally.addFailure(failure));
+  }
+
+  private async tryBulkInsert({ rows, statements }: Batch): Promise<boolean> {
+    const { executor, tally } = this.options;
+    const { results, errors, transactionStatus } = await executor.query([...statements, ...MOVE_SAVEPOINT]);
+    const [error] = errors;
+    if (!error) {
+      tally.addValidRows(rows.length, sumAffectedRows(results.slice(0, statements.length)));
+      return true;
+    }
+    if (error.code === 'cancelled' || transactionStatus === 'idle') throw error;
+    await runStatements(executor, [RESTORE_SAVEPOINT]);
+    return false;
+  }
+
+  private async insertEachRow(rows: ImportRow[]): Promise<void> {
+    const { target, tally, shouldSkipBadRows } = this.options;
+    const mustStopAtBadRow = !target.table.canRollBack && !shouldSkipBadRows;
+    const shouldContinueOnError = target.dialect.import.canContinueAfterError && !mustStopAtBadRow;
+    const requestRowCount = shouldContinueOnError ? CONTINUING_REQUEST_ROW_COUNT : STOPPING_REQUEST_ROW_COUNT;
+    let offset = 0;
+    while (offset < rows.length && !(mustStopAtBadRow && tally.failedRowCount > 0)) {
+      offset += await this.sendRows(rows.slice(offset, offset + requestRowCount), shouldContinueOnError);
+    }
+  }
+
+  /** Sends one INSERT a row in one request, and returns how many of the rows the engine got to. */
+  private async sendRows(rows: ImportRow[], shouldContinueOnError: boolean): Promise<number> {
+    const { executor, target, inserter, tally } = this.options;
+    const { needsRowSavepoints } = target.dialect.import;
+    // After a failed INSERT PostgreSQL refuses to move the savepoint, so the restore undoes exactly the failed rows.
+    const rowEnd = needsRowSavepoints ? [...MOVE_SAVEPOINT, RESTORE_SAVEPOINT] : [];
+    const statementsPerRow = 1 + rowEnd.length;
+    const statements = rows.flatMap((row) => [inserter.buildRowInsert(row.cells), ...rowEnd]);
+    const { results, errors, transactionStatus } = await executor.query(statements, { shouldContinueOnError });
+
+    let failedRowCount = 0;
+    let lastFailedRowIndex = -1;
+    for (const error of errors) {
+      const rowIndex = Math.floor(error.statementIndex / statementsPerRow);
+      if (rowIndex === lastFailedRowIndex && error.code !== 'cancelled') continue;
+      const rejectedRow = this.readRejectedRow(error, rows[rowIndex]);
+      if (needsRowSavepoints && transactionStatus === 'idle') throw new TransactionEndedError(rejectedRow.failure);
+      this.recordRejectedRow(rejectedRow);
+      failedRowCount += 1;
+      lastFailedRowIndex = rowIndex;
+    }
+
+    const hasStopped = failedRowCount > 0 && !shouldContinueOnError;
+    if (hasStopped && needsRowSavepoints) await runStatements(executor, [RESTORE_SAVEPOINT]);
+    const processedRowCount = hasStopped ? lastFailedRowIndex + 1 : rows.length;
+    const insertResults = results.filter((result) => result.statementIndex % statementsPerRow === 0);
+    tally.addValidRows(processedRowCount - failedRowCount, sumAffectedRows(insertResults));
+    return processedRowCount;
+  }
+
+  /** Throws an error that is not about the row's values. */
+  private readRejectedRow(error: StatementError, row: ImportRow | undefined): RejectedRow {
+    const { dialect, table } = this.options.target;
+    const rejection = dialect.import.readRowRejection(error, table);
+    if (!rejection || !row) throw error;
+    const problem = { code: rejection.code, message: error.message };
+    return { row, failure: { lineNumber: row.lineNumber, columnName: rejection.columnName, value: null, problem } };
+  }
+
+  private recordRejectedRow(rejectedRow: RejectedRow): void {
+    const { table, foreignKeys } = this.options.target;
+    const isSelfReferencing = foreignKeys.some((foreignKey) => isSameTable(foreignKey.referencedTable, table));
+    if (isSelfReferencing && rejectedRow.failure.problem.code === 'missingReference')
+      this.postponedRows.push(rejectedRow);
+    else this.options.tally.addFailure(rejectedRow.failure);
+  }
+}

@@ -1,0 +1,75 @@
+import type { Statement } from '../../../../modules/database-driver/src';
+import { encodeUtf8 } from '../../../encoding/bytes';
+import type { RowInserter } from '../../../engines/sql/import/ImportDialect';
+import { splitRows } from '../../../formats/splitRows';
+import type { RowFailure } from './ImportReport';
+import type { ImportRow } from './readImportRows';
+
+/** The rows of one request, and the statements that insert them all. */
+export interface Batch {
+  rows: ImportRow[];
+  statements: Statement[];
+}
+
+function exceedsStatementLimit(inserter: RowInserter, row: ImportRow): boolean {
+  return (
+    row.length > inserter.batchLength &&
+    encodeUtf8(inserter.buildRowInsert(row.cells).sql).length > inserter.maxStatementByteCount
+  );
+}
+
+function appendRows(batch: Batch, rows: ImportRow[], inserter: RowInserter): void {
+  for (const group of splitRows(rows, rows[0]?.cells.length ?? 1)) {
+    batch.rows.push(...group);
+    batch.statements.push(inserter.buildBulkInsert(group.map((row) => row.cells)));
+  }
+}
+
+/** Groups rows into batches. Statements are built chunk by chunk, so that no step formats a whole batch. */
+export async function* buildBatches(
+  rowChunks: AsyncIterable<ImportRow[]>,
+  inserter: RowInserter,
+  onFailure: (failure: RowFailure) => void,
+): AsyncGenerator<Batch, void> {
+  let batch: Batch = { rows: [], statements: [] };
+  let batchLength = 0;
+
+  for await (const rows of rowChunks) {
+    let pendingRows: ImportRow[] = [];
+    for (const row of rows) {
+      if (exceedsStatementLimit(inserter, row)) {
+        onFailure({ lineNumber: row.lineNumber, columnName: null, value: null, problem: { code: 'rowTooLarge' } });
+        continue;
+      }
+      if (batchLength > 0 && batchLength + row.length > inserter.batchLength) {
+        appendRows(batch, pendingRows, inserter);
+        yield batch;
+        batch = { rows: [], statements: [] };
+        batchLength = 0;
+        pendingRows = [];
+      }
+      pendingRows.push(row);
+      batchLength += row.length;
+    }
+    appendRows(batch, pendingRows, inserter);
+  }
+  if (batchLength > 0) yield batch;
+}
+
+/** Passes each batch to `sendBatch`, and builds the next one while it is in flight. */
+export async function sendBatches(
+  batches: AsyncGenerator<Batch, void>,
+  sendBatch: (batch: Batch) => Promise<void>,
+): Promise<void> {
+  try {
+    let next = await batches.next();
+    while (!next.done) {
+      const [sending, building] = await Promise.allSettled([sendBatch(next.value), batches.next()]);
+      if (sending.status === 'rejected') throw sending.reason;
+      if (building.status === 'rejected') throw building.reason;
+      next = building.value;
+    }
+  } finally {
+    await batches.return();
+  }
+}

@@ -1,0 +1,72 @@
+import type { Cell } from '../../../../modules/database-driver/src';
+import { truncateText } from '../../../encoding/cells';
+import type { Table } from '../../../engines/sql/catalog/Catalog';
+import { getColumn } from '../../../engines/sql/catalog/catalogLookup';
+import { type CsvRecord, getFilledWidth, isEmptyRecord } from '../../../formats/csv/CsvRecord';
+import { readCsvTable } from '../../../formats/csv/readCsvTable';
+import { createFieldConverter } from '../../../formats/values/createFieldConverter';
+import type { RowFailure } from './ImportReport';
+import type { ImportRequest } from './ImportRequest';
+
+export interface ImportRow {
+  lineNumber: number;
+  cells: Cell[];
+  /** An estimate of the characters that the row takes in a statement. */
+  length: number;
+}
+
+const MAX_REPORTED_VALUE_LENGTH = 200;
+/** The quotes and separator around a value. */
+const VALUE_OVERHEAD_LENGTH = 3;
+
+function createRecordConverter(
+  request: ImportRequest,
+  table: Table,
+): (record: CsvRecord, columnCount: number) => ImportRow | RowFailure {
+  const converters = request.mappings.map((mapping) => ({
+    ...mapping,
+    convertField: createFieldConverter(getColumn(table, mapping.columnName), mapping, request.dialect.values),
+  }));
+
+  return ({ lineNumber, fields }, columnCount) => {
+    const isTooShort = fields.length < columnCount && !request.shouldPadShortRows;
+    if (isTooShort || (fields.length > columnCount && getFilledWidth(fields) > columnCount)) {
+      const problem = { code: 'fieldCount', fieldCount: fields.length, columnCount } as const;
+      return { lineNumber, columnName: null, value: null, problem };
+    }
+
+    const row: ImportRow = { lineNumber, cells: [], length: 0 };
+    for (const { fieldIndex, columnName, convertField } of converters) {
+      const field = fields[fieldIndex] ?? null;
+      const converted = convertField(field);
+      if ('problem' in converted) {
+        return { lineNumber, columnName, value: field && truncateText(field, MAX_REPORTED_VALUE_LENGTH), ...converted };
+      }
+      row.cells.push(converted.cell);
+      row.length += (field?.length ?? 0) + VALUE_OVERHEAD_LENGTH;
+    }
+    return row;
+  };
+}
+
+/** Yields, in chunks, the rows whose values fit the table's columns, and passes every other row to `onFailure`. */
+export async function* readImportRows(
+  request: ImportRequest,
+  table: Table,
+  onFailure: (failure: RowFailure) => void,
+  knownFailuresByLine?: ReadonlyMap<number, RowFailure>,
+): AsyncGenerator<ImportRow[]> {
+  const convertRecord = createRecordConverter(request, table);
+
+  for await (const { firstRecord, records } of readCsvTable(request.openReader, request.csvOptions, request.signal)) {
+    const columnCount = firstRecord.fields.length;
+    const rows: ImportRow[] = [];
+    for (const record of records) {
+      if (isEmptyRecord(record) && (request.shouldSkipEmptyRows || record.fields.length !== columnCount)) continue;
+      const converted = knownFailuresByLine?.get(record.lineNumber) ?? convertRecord(record, columnCount);
+      if ('problem' in converted) onFailure(converted);
+      else rows.push(converted);
+    }
+    yield rows;
+  }
+}

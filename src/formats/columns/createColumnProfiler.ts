@@ -1,0 +1,106 @@
+import type { CsvField } from '../csv/CsvRecord';
+import { readBoolean } from '../values/readBoolean';
+import type { Readings } from '../values/Readings';
+import { readNumber } from '../values/readNumber';
+import { readTime } from '../values/readTime';
+import { readTimestamp } from '../values/readTimestamp';
+import { trimTypedValue } from '../values/trimTypedValue';
+import { hasUtcOffset, isUtcTimestamp } from '../values/utcOffsets';
+import { createNotationDetector, type NotationOptions } from './createNotationDetector';
+
+export type ValueKind = 'number' | 'exponent' | 'boolean' | 'date' | 'timestamp' | 'time' | 'text';
+
+/** What all the values of a file column have in common. */
+export interface ColumnProfile {
+  /** The first value that is not blank. */
+  example: string | null;
+  kinds: ValueKind[];
+  /** The most digits after the decimal separator, for each number notation. */
+  scales: number[];
+  numberNotations: NotationOptions;
+  dateNotations: NotationOptions;
+  /** A canonical timestamp with a UTC offset, which is zero only if every offset is. */
+  offsetExample: string | null;
+}
+
+export interface ColumnProfiler {
+  addField(field: CsvField): void;
+  getProfile(): ColumnProfile;
+}
+
+/** A number type would lose the leading zeros of a code, the plus of a phone number, or a currency. */
+const NUMBER_WITH_MEANINGFUL_SPELLING = /^(?:-?0\d|\+)|[$€£¥￥₽₹]/;
+/** SQLite stores more digits than these only as text. */
+const MAX_INTEGER_DIGIT_COUNT = 18;
+const MAX_DECIMAL_DIGIT_COUNT = 15;
+const DATE_LENGTH = 'YYYY-MM-DD'.length;
+
+function getNumberKind(text: string, reading: string): ValueKind {
+  if (NUMBER_WITH_MEANINGFUL_SPELLING.test(text)) return 'text';
+  if (reading.includes('e') || reading.includes('E')) return /[.+-]/.test(reading) ? 'exponent' : 'text';
+  const maxLength = reading.includes('.') ? MAX_DECIMAL_DIGIT_COUNT + 1 : MAX_INTEGER_DIGIT_COUNT;
+  return reading.length <= maxLength || String(Number(reading)) === reading ? 'number' : 'text';
+}
+
+function getScale(reading: string | null): number {
+  const pointIndex = reading?.indexOf('.') ?? -1;
+  return reading && pointIndex !== -1 ? reading.length - pointIndex - 1 : 0;
+}
+
+function findReading(readings: Readings): string | undefined {
+  return readings.find((reading) => reading !== null);
+}
+
+export function createColumnProfiler(): ColumnProfiler {
+  const kinds = new Set<ValueKind>();
+  const scales: number[] = [];
+  const numberDetector = createNotationDetector();
+  const dateDetector = createNotationDetector();
+  let example: string | null = null;
+  let offsetExample: string | null = null;
+
+  function addNumber(text: string): ValueKind | null {
+    const readings = readNumber(text);
+    const firstReading = findReading(readings);
+    if (firstReading === undefined) return null;
+    numberDetector.addValue(text, readings);
+    readings.forEach((reading, index) => {
+      scales[index] = Math.max(scales[index] ?? 0, getScale(reading));
+    });
+    return getNumberKind(text, firstReading);
+  }
+
+  function addTimestamp(text: string): ValueKind | null {
+    const readings = readTimestamp(text);
+    const timestamp = findReading(readings);
+    if (timestamp === undefined) return null;
+    dateDetector.addValue(text, readings);
+    if (timestamp.length === DATE_LENGTH) return 'date';
+    const isBetterExample = offsetExample === null || (isUtcTimestamp(offsetExample) && !isUtcTimestamp(timestamp));
+    if (isBetterExample && hasUtcOffset(timestamp)) offsetExample = timestamp;
+    return 'timestamp';
+  }
+
+  function getOtherKind(text: string): ValueKind {
+    if (kinds.has('text')) return 'text';
+    if (readBoolean(text) !== null) return 'boolean';
+    return /^[\d:.]+$/.test(readTime(text) ?? '') ? 'time' : 'text';
+  }
+
+  return {
+    addField(field) {
+      const text = field === null ? null : trimTypedValue(field);
+      if (text === null) return;
+      example ??= text;
+      kinds.add(addNumber(text) ?? addTimestamp(text) ?? getOtherKind(text));
+    },
+    getProfile: () => ({
+      example,
+      kinds: [...kinds],
+      scales,
+      numberNotations: numberDetector.getOptions(),
+      dateNotations: dateDetector.getOptions(),
+      offsetExample,
+    }),
+  };
+}

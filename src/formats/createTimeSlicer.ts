@@ -1,0 +1,24 @@
+import { DriverError } from '../../modules/database-driver/src';
+
+const SLICE_DURATION_MS = 16;
+
+export function throwIfAborted(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) {
+    throw new DriverError({ code: 'cancelled', message: 'signal was aborted' });
+  }
+}
+
+/**
+ * Returns a function to await between small steps of a long job. It lets the event loop run once per time slice,
+ * and throws once `signal` is aborted.
+ */
+export function createTimeSlicer(signal?: AbortSignal): () => Promise<void> {
+  let sliceStart = performance.now();
+  return async () => {
+    if (performance.now() - sliceStart >= SLICE_DURATION_MS) {
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      sliceStart = performance.now();
+    }
+    throwIfAborted(signal);
+  };
+}

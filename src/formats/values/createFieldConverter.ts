@@ -1,0 +1,92 @@
+import type { Cell } from '../../../modules/database-driver/src';
+import { encodeBase64, parseHex } from '../../encoding/bytes';
+import type { Column, TypeCategory } from '../../engines/sql/catalog/Catalog';
+import { findValueProblem, type ValueProblem } from '../../engines/sql/values/findValueProblem';
+import type { ValueDialect } from '../../engines/sql/values/ValueDialect';
+import type { CsvField } from '../csv/CsvRecord';
+import { readBoolean } from './readBoolean';
+import { type Readings, selectReading } from './Readings';
+import { readNumber } from './readNumber';
+import { readTime } from './readTime';
+import { readTimestamp } from './readTimestamp';
+import { trimTypedValue } from './trimTypedValue';
+import { type OffsetHandling, removeUtcOffset } from './utcOffsets';
+
+/** How to read a column whose values can mean more than one thing. Null where no choice was needed. */
+export interface ColumnNotation {
+  notationIndex: number | null;
+  offsetHandling: OffsetHandling | null;
+}
+
+export type FieldProblem = ValueProblem | { code: 'required' | 'otherNotation' };
+export type ConvertedField = { cell: Cell } | { problem: FieldProblem };
+
+/** Returns canonical text, or null for a value in another notation. Unreadable text is left for the column's check. */
+type Normalizer = (text: string, notation: ColumnNotation, column: Column) => string | null;
+
+const MIDNIGHT = /[ T]00:00:00(?:\.0+)?(?:Z|\+00:00)?$/;
+
+function normalizeReadings(text: string, readings: Readings, { notationIndex }: ColumnNotation): string | null {
+  return selectReading(readings, notationIndex) ?? (readings.some((reading) => reading !== null) ? null : text);
+}
+
+function normalizeNumber(text: string, notation: ColumnNotation): string | null {
+  return normalizeReadings(text, readNumber(text), notation);
+}
+
+function normalizeTimestamp(text: string, notation: ColumnNotation): string | null {
+  return normalizeReadings(text, readTimestamp(text), notation);
+}
+
+const NORMALIZERS: Partial<Record<TypeCategory, Normalizer>> = {
+  integer: (text, notation) => normalizeNumber(text, notation)?.replace(/\.0+$/, '') ?? null,
+  decimal: normalizeNumber,
+  float: normalizeNumber,
+  boolean(text) {
+    const value = readBoolean(text);
+    return value === null ? text : String(Number(value));
+  },
+  date: (text, notation) => normalizeTimestamp(text, notation)?.replace(MIDNIGHT, '') ?? null,
+  time: (text) => readTime(text) ?? text,
+  timestamp(text, notation, column) {
+    const timestamp = normalizeTimestamp(text, notation);
+    return timestamp === null || column.hasTimeZone ? timestamp : removeUtcOffset(timestamp, notation.offsetHandling);
+  },
+};
+
+/** Removes padding and recognizes a missing value, except where either could be the value itself. */
+function trimField(field: string, column: Column, values: ValueDialect): string | null {
+  switch (column.category) {
+    case 'text':
+      return field;
+    case 'other':
+      return values.enforcesColumnTypes ? field.trim() : field;
+    case 'json':
+      return field.trim() === '' ? null : field;
+    case 'enum':
+      return [field, field.trim()].find((label) => column.enumValues?.includes(label)) ?? trimTypedValue(field);
+    default:
+      return trimTypedValue(field);
+  }
+}
+
+/** Returns a function that turns a CSV field into the cell to insert, or finds why the column cannot hold it. */
+export function createFieldConverter(
+  column: Column,
+  notation: ColumnNotation,
+  values: ValueDialect,
+): (field: CsvField) => ConvertedField {
+  const normalize = NORMALIZERS[column.category];
+  const acceptsNull = column.isNullable || column.identity !== null;
+
+  return (field) => {
+    const trimmedText = field === null ? null : trimField(field, column, values);
+    if (trimmedText === null) return acceptsNull ? { cell: null } : { problem: { code: 'required' } };
+    const text = normalize ? normalize(trimmedText, notation, column) : trimmedText;
+    if (text === null) return { problem: { code: 'otherNotation' } };
+    const problem = findValueProblem(column, text);
+    if (problem) return { problem };
+    const bytes = column.category === 'binary' ? parseHex(text) : null;
+    return { cell: bytes ? { bytes: encodeBase64(bytes) } : values.parseText(column, text) };
+  };
+}
