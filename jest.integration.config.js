@@ -1,0 +1,8 @@
+const { createJestProjects } = require('./test/setup/createJestProjects');
+
+module.exports = {
+  testTimeout: 120_000,
+  globalSetup: '<rootDir>/test/servers/jestGlobalSetup.ts',
+  globalTeardown: '<rootDir>/test/servers/jestGlobalTeardown.ts',
+  projects: createJestProjects('.integration.test'),
+};
