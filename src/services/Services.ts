@@ -66,6 +66,8 @@ export interface AppLock {
   setSnapshotHidden(isHidden: boolean): Promise<void>;
 }
 
+export type ThemePreference = 'system' | 'light' | 'dark';
+
 export type HapticKind = 'success' | 'error' | 'longPress' | 'selection';
 
 /** What only a device provides. `index.ts` passes the real services; the preview and the tests pass stand-ins. */
@@ -83,5 +85,7 @@ export interface Services {
   CodeEditor: ComponentType<CodeEditorProps>;
   createUuid(): string;
   playHaptic(kind: HapticKind): void;
+  /** Makes system views, such as pickers, share sheets and scroll indicators, follow the app's theme. */
+  setColorScheme(preference: ThemePreference): void;
   openUrl(url: string): Promise<void>;
 }

@@ -6,6 +6,7 @@ import { createPendingEditStore, type PendingEditStore } from './createPendingEd
 import { createProfileSecretStore, type ProfileSecretStore } from './createProfileSecretStore';
 import { createQueryDraftStore, type QueryDraftStore } from './createQueryDraftStore';
 import { createSavedQueryStore, type SavedQueryStore } from './createSavedQueryStore';
+import { createNoticeStore, type NoticeStore } from './createNoticeStore';
 import { createSettingsStore, type Settings } from './createSettingsStore';
 import { createTrustStores, type TrustStores } from './createTrustStores';
 import type { ValueStore } from './createValueStore';
@@ -16,6 +17,7 @@ import { RecordStorage, type UnreadableRecord } from './RecordStorage';
 export interface Stores extends TrustStores {
   unreadableRecords: ReadableStore<UnreadableRecord[]>;
   settings: ValueStore<Settings>;
+  notices: NoticeStore;
   firstLaunch: ValueStore<FirstLaunch>;
   profiles: CollectionStore<Profile>;
   profileSecrets: ProfileSecretStore;
@@ -30,6 +32,7 @@ export function createStores(services: Pick<Services, 'keyValueStore' | 'secretS
   const settings = createSettingsStore(storage);
   return {
     unreadableRecords: storage.unreadableRecords,
+    notices: createNoticeStore(storage),
     settings,
     firstLaunch: createFirstLaunchStore(storage),
     profiles: createCollectionStore(storage, 'profiles', profileSchema),

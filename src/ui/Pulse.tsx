@@ -3,12 +3,12 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
 import { useTheme } from './theme/ThemeProvider';
 
-const PULSE_ANIMATION: CSSAnimationProperties = {
+const PULSE_ANIMATION = {
   animationName: { from: { opacity: 1 }, to: { opacity: 0.4 } },
-  animationDuration: 800,
+  animationDuration: '800ms',
   animationDirection: 'alternate',
   animationIterationCount: 'infinite',
-};
+} satisfies CSSAnimationProperties;
 
 interface PulseProps {
   style?: StyleProp<ViewStyle>;

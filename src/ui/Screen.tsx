@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { type EdgeInsets, useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ColorName } from './theme/colors';
 import { useTheme } from './theme/ThemeProvider';
 
@@ -10,12 +10,19 @@ interface ScreenProps {
   /** A bar, usually an `ActionBar`, whose surface extends under the home indicator. */
   footer?: ReactNode;
   background?: ColorName;
+  /** Replaces safe area insets, for an edge that a tab bar or a sidebar already covers. */
+  insets?: Partial<EdgeInsets>;
 }
 
 /** The root of a screen. Its content stays inside the safe area and above the keyboard. */
-export function Screen({ children, footer, background = 'background' }: ScreenProps): ReactNode {
+export function Screen({
+  children,
+  footer,
+  background = 'background',
+  insets: insetOverrides,
+}: ScreenProps): ReactNode {
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
+  const insets = { ...useSafeAreaInsets(), ...insetOverrides };
   const sidePadding = { paddingLeft: insets.left, paddingRight: insets.right };
   return (
     <KeyboardAvoidingView

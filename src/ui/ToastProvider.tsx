@@ -17,11 +17,11 @@ import { ToastContext, type Toaster } from './useToast';
 const BASE_DURATION_MS = 2500;
 const DURATION_PER_CHARACTER_MS = 50;
 const TOAST_ICONS = { success: CircleCheck, accent: Info, danger: CircleAlert };
-const ENTER_ANIMATION: CSSAnimationProperties = {
+const ENTER_ANIMATION = {
   animationName: { from: { transform: [{ translateY: -80 }] }, to: { transform: [{ translateY: 0 }] } },
-  animationDuration: 220,
+  animationDuration: '220ms',
   animationTimingFunction: 'ease-out',
-};
+} satisfies CSSAnimationProperties;
 
 interface Toast {
   message: string;

@@ -54,6 +54,7 @@ export function createTestServices({ device }: { device?: Partial<Device> } = {}
     playHaptic(kind) {
       playedHaptics.push(kind);
     },
+    setColorScheme() {},
     openedUrls,
     async openUrl(url) {
       openedUrls.push(url);

@@ -1,5 +1,5 @@
 import { FiberProvider } from 'its-fine';
-import { type ReactNode, useMemo, useState } from 'react';
+import { memo, type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createRequiredContext } from '../../services/createRequiredContext';
 
@@ -20,11 +20,23 @@ interface SheetEntry {
 interface SheetStack {
   /** Puts a sheet on top of the stack, or updates the sheet that has `id`. */
   showSheet(id: string, render: SheetRenderer): void;
+  /** Starts the exit animation. */
   closeSheet(id: string): void;
+  removeSheet(id: string): void;
 }
 
 const [SheetStackContext, useSheetStack] = createRequiredContext<SheetStack>('SheetStackContext');
 export { useSheetStack };
+
+/** Memoized, because a sheet that is rendered inside another would otherwise update the stack without end. */
+const SheetLayer = memo(function SheetLayer({ entry, isOnTop }: { entry: SheetEntry; isOnTop: boolean }) {
+  const { removeSheet } = useSheetStack();
+  return (
+    <View aria-hidden={!isOnTop} collapsable={false} style={[StyleSheet.absoluteFill, !entry.isOpen && styles.closing]}>
+      {entry.render({ isOpen: entry.isOpen, onExited: () => removeSheet(entry.id) })}
+    </View>
+  );
+});
 
 /**
  * Draws all sheets above `children`, in the app's own window. Native modals would not do: iOS presents only one from
@@ -45,6 +57,9 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
       closeSheet(id) {
         setEntries((current) => current.map((entry) => (entry.id === id ? { ...entry, isOpen: false } : entry)));
       },
+      removeSheet(id) {
+        setEntries((current) => current.filter((entry) => entry.id !== id));
+      },
     }),
     [],
   );
@@ -56,15 +71,8 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
         <View aria-hidden={topEntry !== undefined} collapsable={false} style={styles.content}>
           {children}
         </View>
-        {entries.map(({ id, isOpen, render }) => (
-          <View
-            key={id}
-            aria-hidden={id !== topEntry?.id}
-            collapsable={false}
-            style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
-          >
-            {render({ isOpen, onExited: () => setEntries((current) => current.filter((entry) => entry.id !== id)) })}
-          </View>
+        {entries.map((entry) => (
+          <SheetLayer key={entry.id} entry={entry} isOnTop={entry === topEntry} />
         ))}
       </SheetStackContext>
     </FiberProvider>

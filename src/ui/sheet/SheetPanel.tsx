@@ -6,6 +6,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CardColorContext } from '../Card';
+import { ErrorBoundary } from '../ErrorBoundary';
 import { Header } from '../Header';
 import { HeaderButton } from '../HeaderButton';
 import { InputFocusContext, ScrollArea } from '../ScrollArea';
@@ -87,6 +88,7 @@ export function SheetPanel({
   const button = closeButton && (
     <HeaderButton label={t(closeButton)} isPrimary={closeButton === 'done'} onPress={requestClose} />
   );
+  const content = <ErrorBoundary onBack={onClose}>{children}</ErrorBoundary>;
   const safeAreaStyle = isWideWindow ? { marginBottom: insets.bottom + WINDOW_GAP } : { paddingBottom: insets.bottom };
 
   return (
@@ -97,7 +99,7 @@ export function SheetPanel({
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
-        pointerEvents="box-none"
+        pointerEvents={isOpen ? 'box-none' : 'none'}
         style={[styles.window, { paddingTop: insets.top + WINDOW_GAP }]}
       >
         <Animated.View
@@ -132,9 +134,9 @@ export function SheetPanel({
           <CardColorContext value="surfaceRaised">
             <InputFocusContext value={null}>
               {layout === 'fill' ? (
-                <View style={styles.fill}>{children}</View>
+                <View style={styles.fill}>{content}</View>
               ) : (
-                <ScrollingBody createGesture={createGesture}>{children}</ScrollingBody>
+                <ScrollingBody createGesture={createGesture}>{content}</ScrollingBody>
               )}
               {footer ? <View style={styles.footer}>{footer}</View> : null}
             </InputFocusContext>

@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo, useColorScheme, useWindowDimensions } from 'react-native';
 import { createRequiredContext } from '../../services/createRequiredContext';
+import type { ThemePreference } from '../../services/Services';
 import { type Colors, DARK_COLORS, LIGHT_COLORS } from './colors';
 
 const MAX_FONT_SCALE = 2;
@@ -34,7 +35,7 @@ function useShouldReduceMotion(): boolean {
 }
 
 interface ThemeProviderProps {
-  preference: 'system' | 'light' | 'dark';
+  preference: ThemePreference;
   children: ReactNode;
 }
 

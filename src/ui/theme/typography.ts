@@ -35,3 +35,6 @@ export function getFontStyle(variant: TextVariant, fontScale: number): FontStyle
 
 /** The limit for text in bars that cannot grow or wrap: headers, tab bars and segmented controls. */
 export const BAR_MAX_FONT_SCALE = 1.3;
+
+/** The font sizes that the user can choose for the editor and the terminal. */
+export const CODE_FONT_SIZE_RANGE = { min: 8, max: 28 } as const;

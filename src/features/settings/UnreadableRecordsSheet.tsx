@@ -1,0 +1,46 @@
+import FileWarning from 'lucide-react-native/icons/file-exclamation-point';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { Button } from '../../ui/Button';
+import { CodeBlock } from '../../ui/CodeBlock';
+import { Message } from '../../ui/Message';
+import { Section } from '../../ui/Section';
+import { Sheet } from '../../ui/Sheet';
+import { useShareTextFile } from '../../ui/useShareTextFile';
+import { useStores } from '../StoresContext';
+
+export function UnreadableRecordsSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const { t } = useTranslation(['settings', 'shared']);
+  const shareTextFile = useShareTextFile();
+  const records = useStore(useStores().unreadableRecords);
+  const title = t('unreadableRecords.title', { count: records.length });
+
+  function shareRecords(): void {
+    void shareTextFile({
+      name: 'unreadable-records.json',
+      mimeType: 'application/json',
+      text: JSON.stringify(records, null, 2),
+    });
+  }
+
+  return (
+    <Sheet
+      title={title}
+      hasHeader={false}
+      onClose={onClose}
+      footer={
+        <>
+          <Button label={t('unreadableRecords.share')} icon={Share} variant="soft" onPress={shareRecords} />
+          <Button label={t('shared:close')} variant="secondary" onPress={onClose} />
+        </>
+      }
+    >
+      <Message icon={FileWarning} tone="warning" title={title} message={t('unreadableRecords.message')} />
+      <Section footer={t('unreadableRecords.shareNote')}>
+        <CodeBlock code={records.map((record) => record.key).join('\n')} numberOfLines={8} />
+      </Section>
+    </Sheet>
+  );
+}

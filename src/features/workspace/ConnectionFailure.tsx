@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppError } from '../../errors/AppError';
+import type { RootScreenProps } from '../../navigation/routes';
+import { ActionBar } from '../../ui/ActionBar';
+import { Button } from '../../ui/Button';
+import { ErrorState } from '../../ui/ErrorState';
+import { Header } from '../../ui/Header';
+import { Screen } from '../../ui/Screen';
+import { useDatabaseTitle } from './useDatabaseTitle';
+import { useSessionState, useWorkspace } from './WorkspaceContext';
+import { WorkspaceStatus } from './WorkspaceStatus';
+
+/** Replaces the tabs when the first connection fails. */
+export function ConnectionFailure(): ReactNode {
+  const { t } = useTranslation(['workspace', 'shared']);
+  const navigation = useNavigation<RootScreenProps<'Workspace'>['navigation']>();
+  const { session, profile } = useWorkspace();
+  const { error } = useSessionState();
+  const title = useDatabaseTitle();
+  const isCancelled = error instanceof AppError && error.code === 'connectionCancelled';
+
+  useEffect(() => {
+    if (isCancelled) navigation.goBack();
+  }, [isCancelled, navigation]);
+
+  if (isCancelled) return null;
+  return (
+    <Screen
+      footer={
+        <ActionBar>
+          <Button label={t('shared:retry')} onPress={() => void session.reconnect()} />
+          <Button
+            label={t('editConnection')}
+            variant="secondary"
+            onPress={() => navigation.replace('ProfileEditor', { profileId: profile.id })}
+          />
+        </ActionBar>
+      }
+    >
+      <Header title={title} subtitle={<WorkspaceStatus />} onBack={navigation.goBack} />
+      <ErrorState title={t('connectionFailed')} error={error} />
+    </Screen>
+  );
+}

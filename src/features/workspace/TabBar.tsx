@@ -1,0 +1,70 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
+import { useWorkspaceNavigation } from '../../navigation/routes';
+import { Icon } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+import { createStyles } from '../../ui/theme/createStyles';
+import { BAR_MAX_FONT_SCALE } from '../../ui/theme/typography';
+import { Touchable } from '../../ui/Touchable';
+import { TAB_ICONS } from './tabs';
+import { useHandover } from './useHandover';
+import { useWorkspace } from './WorkspaceContext';
+
+/** Carries out `openTab` in both layouts, and draws the bar where there is no sidebar. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { t } = useTranslation('workspace');
+  const styles = useStyles();
+  const stackNavigation = useWorkspaceNavigation();
+  const { hasSidebar, tabNames, requestedTab, openTab } = useWorkspace();
+
+  useHandover(requestedTab, (tabName) => {
+    void KeyboardController.dismiss();
+    if (!stackNavigation.isFocused()) stackNavigation.popTo('Tabs');
+    navigation.navigate(tabName);
+  });
+
+  if (hasSidebar) return null;
+  return (
+    <View
+      role="tablist"
+      aria-label={t('tabList')}
+      style={[styles.bar, { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }]}
+    >
+      {tabNames.map((name) => {
+        const isSelected = state.routeNames[state.index] === name;
+        const color = isSelected ? 'accent' : 'textMuted';
+        return (
+          <Touchable
+            key={name}
+            role="tab"
+            label={t(`tabs.${name}`)}
+            aria-selected={isSelected}
+            style={styles.tab}
+            onPress={() => openTab(name)}
+          >
+            <Icon icon={TAB_ICONS[name]} size={23} color={color} />
+            <Text
+              variant="badge"
+              color={color}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontScale={BAR_MAX_FONT_SCALE}
+              style={!isSelected && styles.unselectedLabel}
+            >
+              {t(`tabs.${name}`)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  bar: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  tab: { flex: 1, alignItems: 'center', gap: 3, paddingTop: 8, paddingBottom: 5 },
+  unselectedLabel: { fontWeight: '500' },
+}));

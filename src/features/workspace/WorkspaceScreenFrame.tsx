@@ -1,0 +1,39 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Screen } from '../../ui/Screen';
+import type { ColorName } from '../../ui/theme/colors';
+import { useAndroidBack } from '../../ui/useAndroidBack';
+import { ConnectionBanner } from './ConnectionBanner';
+import { WideHeader } from './WideHeader';
+import { useWorkspace } from './WorkspaceContext';
+import { WorkspaceHeader, type WorkspaceHeaderProps } from './WorkspaceHeader';
+
+interface WorkspaceScreenFrameProps extends WorkspaceHeaderProps {
+  /** Says what happens to the tab's work while the connection is lost. */
+  offlineDetail?: string;
+  background?: ColorName;
+  children: ReactNode;
+}
+
+/** The root of a workspace tab. Without `onBack`, going back leaves the workspace. */
+export function WorkspaceScreenFrame({
+  offlineDetail,
+  background,
+  children,
+  onBack,
+  ...headerProps
+}: WorkspaceScreenFrameProps): ReactNode {
+  const { hasSidebar, objectFilter } = useWorkspace();
+  // The sidebar already shows the list, so there is only a way back along a followed foreign key.
+  const goBack = hasSidebar && objectFilter === null ? undefined : onBack;
+  useAndroidBack(useIsFocused() ? goBack : undefined);
+
+  const FrameHeader = hasSidebar ? WideHeader : WorkspaceHeader;
+  return (
+    <Screen background={background} insets={hasSidebar ? { left: 0 } : { bottom: 0 }}>
+      <FrameHeader onBack={goBack} {...headerProps} />
+      <ConnectionBanner offlineDetail={offlineDetail} />
+      {children}
+    </Screen>
+  );
+}
