@@ -1,12 +1,18 @@
 import connections from './connections.json';
+import dataGrid from './dataGrid.json';
 import errors from './errors.json';
+import exportTexts from './export.json';
+import importTexts from './import.json';
 import settings from './settings.json';
 import shared from './shared.json';
 import workspace from './workspace.json';
 
 export const en = {
   connections,
+  dataGrid,
   errors,
+  export: exportTexts,
+  import: importTexts,
   settings,
   shared,
   workspace,

@@ -1,0 +1,47 @@
+import { AppError } from '../../errors/AppError';
+import { getErrorMessage } from '../../errors/getErrorMessage';
+import type { FileLocation } from '../../services/FileStore';
+import type { Services } from '../../services/Services';
+
+export const MAX_IMPORT_BYTE_COUNT = 50 * 1024 * 1024;
+export const IMPORT_DIRECTORY: FileLocation = { directory: 'cache', path: 'imports' };
+
+/** A private copy of the picked document, so that every pass reads the same bytes. */
+export interface ImportFile {
+  name: string;
+  byteCount: number;
+  location: FileLocation;
+}
+
+function assertImportSize(byteCount: number): void {
+  if (byteCount > MAX_IMPORT_BYTE_COUNT) {
+    throw new AppError(
+      'importFileTooLarge',
+      `byteCount must be at most ${MAX_IMPORT_BYTE_COUNT}, received ${byteCount}`,
+      {
+        megabyteCount: MAX_IMPORT_BYTE_COUNT / 1024 / 1024,
+      },
+    );
+  }
+}
+
+/** Returns null when the user closes the picker. */
+export async function pickImportFile(services: Services): Promise<ImportFile | null> {
+  const document = await services.documentPicker.pickDocument();
+  if (!document) return null;
+  assertImportSize(document.byteCount ?? 0);
+
+  const location = { ...IMPORT_DIRECTORY, path: `${IMPORT_DIRECTORY.path}/${services.createUuid()}` };
+  try {
+    await document.copyTo(location);
+    // Some document providers report no size.
+    const byteCount = (await services.files.getSize(location)) ?? 0;
+    assertImportSize(byteCount);
+    return { name: document.name, byteCount, location };
+  } catch (error) {
+    await services.files.delete(location);
+    throw error instanceof AppError
+      ? error
+      : new AppError('fileAccessFailed', `copy failed: ${getErrorMessage(error)}`);
+  }
+}
