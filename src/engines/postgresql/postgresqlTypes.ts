@@ -32,8 +32,24 @@ const BASE_TYPES = new Map<string, TypeTraits>([
   ['bytea', { category: 'binary' }],
 ]);
 
+/** A result column has the SQL standard's name of its type. */
+const BASE_NAMES_BY_STANDARD_NAME = new Map([
+  ['smallint', 'int2'],
+  ['integer', 'int4'],
+  ['bigint', 'int8'],
+  ['real', 'float4'],
+  ['double precision', 'float8'],
+  ['boolean', 'bool'],
+  ['character varying', 'varchar'],
+  ['character', 'bpchar'],
+  ['time without time zone', 'time'],
+  ['time with time zone', 'timetz'],
+  ['timestamp without time zone', 'timestamp'],
+  ['timestamp with time zone', 'timestamptz'],
+]);
+
 export function getPostgresqlTypeCategory(typeName: string): TypeCategory {
-  return BASE_TYPES.get(typeName)?.category ?? 'other';
+  return BASE_TYPES.get(BASE_NAMES_BY_STANDARD_NAME.get(typeName) ?? typeName)?.category ?? 'other';
 }
 
 /** Reads the parenthesized modifiers in the output of `format_type`. */

@@ -16,7 +16,10 @@ export function isIntegerText(text: string): boolean {
 }
 
 export function isIntegerInRange(text: string, range: { min: string; max: string }): boolean {
-  return isIntegerText(text) && BigInt(text) >= BigInt(range.min) && BigInt(text) <= BigInt(range.max);
+  if (!isIntegerText(text)) return false;
+  // An import checks every cell, and BigInt is slow. Rounding keeps order, so only a value at a bound needs it.
+  if (Number(text) > Number(range.min) && Number(text) < Number(range.max)) return true;
+  return BigInt(text) >= BigInt(range.min) && BigInt(text) <= BigInt(range.max);
 }
 
 export function parseDecimal(text: string): Decimal | null {

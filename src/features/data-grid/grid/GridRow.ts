@@ -10,6 +10,11 @@ export interface GridRow {
 
 export type CellStatus = 'inserted' | 'deleted' | 'edited';
 
+export interface CellPosition {
+  rowIndex: number;
+  columnIndex: number;
+}
+
 export type CellListener = (rowIndex: number, columnIndex: number) => void;
 
 export const STATUS_TONES = { inserted: 'success', deleted: 'danger', edited: 'warning' } as const;

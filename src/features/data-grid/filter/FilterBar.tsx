@@ -1,0 +1,93 @@
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import Rows3 from 'lucide-react-native/icons/rows-3';
+import Table2 from 'lucide-react-native/icons/table-2';
+import { Fragment, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { getCellPreview } from '../../../encoding/cells';
+import { isNullOperator, type Filter, type FilterCondition } from '../../../engines/sql/page/Filter';
+import { Chip } from '../../../ui/Chip';
+import { SegmentedControl } from '../../../ui/SegmentedControl';
+import { Text } from '../../../ui/Text';
+import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
+
+const MAX_CHIP_VALUE_LENGTH = 24;
+
+export type RowLayout = 'grid' | 'cards';
+
+function formatChipLabel({ columnName, operator, value }: FilterCondition): string {
+  if (isNullOperator(operator)) return `${columnName} ${operator}`;
+  return `${columnName} ${operator} ${getCellPreview(value, MAX_CHIP_VALUE_LENGTH) || "''"}`;
+}
+
+interface FilterBarProps {
+  filter: Filter;
+  layout: RowLayout;
+  /** More chips, after those of the conditions. */
+  children?: ReactNode;
+  onEditFilter: () => void;
+  onFilterChange: (filter: Filter) => void;
+  onLayoutChange: (layout: RowLayout) => void;
+}
+
+export function FilterBar({
+  filter,
+  layout,
+  children,
+  onEditFilter,
+  onFilterChange,
+  onLayoutChange,
+}: FilterBarProps): ReactNode {
+  const { t } = useTranslation('dataGrid');
+
+  function removeCondition(conditionIndex: number): void {
+    onFilterChange({
+      ...filter,
+      conditions: filter.conditions.filter((_condition, index) => index !== conditionIndex),
+    });
+  }
+
+  return (
+    <View style={styles.bar}>
+      <ScrollView
+        horizontal
+        scrollsToTop={false}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.chips}
+      >
+        <Chip label={t('filter.title')} icon={ListFilter} onPress={onEditFilter} />
+        {filter.conditions.map((condition, index) => (
+          <Fragment key={index}>
+            {index > 0 && (
+              <Text variant="badge" color="textMuted">
+                {filter.combinator}
+              </Text>
+            )}
+            <Chip
+              label={formatChipLabel(condition)}
+              tone="accent"
+              isMono
+              onPress={onEditFilter}
+              onRemove={() => removeCondition(index)}
+            />
+          </Fragment>
+        ))}
+        {children}
+      </ScrollView>
+      <SegmentedControl
+        label={t('layout.label')}
+        options={[
+          { value: 'grid', label: t('layout.grid'), icon: Table2 },
+          { value: 'cards', label: t('layout.cards'), icon: Rows3 },
+        ]}
+        value={layout}
+        onChange={onLayoutChange}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingRight: SCREEN_MARGIN, paddingBottom: 4 },
+  chips: { alignItems: 'center', gap: 8, paddingLeft: SCREEN_MARGIN, paddingVertical: 6 },
+});

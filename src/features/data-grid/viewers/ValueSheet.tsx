@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getCellText, type NonNullCell } from '../../../encoding/cells';
+import { HeaderButton } from '../../../ui/HeaderButton';
+import { Sheet } from '../../../ui/Sheet';
+import { useCopyToClipboard } from '../../../ui/useCopyToClipboard';
+import { ValueViewer } from './ValueViewer';
+
+interface ValueSheetProps {
+  title: string;
+  cell: NonNullCell;
+  onClose: () => void;
+}
+
+export function ValueSheet({ cell, ...sheetProps }: ValueSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const copyToClipboard = useCopyToClipboard();
+  return (
+    <Sheet
+      layout="fill"
+      closeButton="close"
+      actions={<HeaderButton label={t('copy')} onPress={() => copyToClipboard(getCellText(cell))} />}
+      {...sheetProps}
+    >
+      <ValueViewer cell={cell} />
+    </Sheet>
+  );
+}
