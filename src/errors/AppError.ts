@@ -25,7 +25,8 @@ export type AppErrorCode =
   | 'transactionLost'
   | 'tunnelCycle'
   | 'tunnelMissing'
-  | 'unreadableTextFile';
+  | 'unreadableTextFile'
+  | 'connectionUrlTypeMismatch';
 
 /** Values that the translated text of an error interpolates. They never include a secret. */
 export type AppErrorValues = Record<string, string | number>;

@@ -1,6 +1,9 @@
 import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactNode, useMemo } from 'react';
+import { ConnectionsScreen } from '../features/connections/ConnectionsScreen';
+import { KnownHostsScreen } from '../features/connections/KnownHostsScreen';
+import { ProfileEditorScreen } from '../features/connections/ProfileEditorScreen';
 import { LicensesScreen } from '../features/settings/licenses/LicensesScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { WorkspaceScreen } from '../features/workspace/WorkspaceScreen';
@@ -33,6 +36,9 @@ export function RootNavigator(): ReactNode {
   return (
     <NavigationContainer theme={useNavigationTheme()} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+        <Stack.Screen name="Connections" component={ConnectionsScreen} />
+        <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
+        <Stack.Screen name="KnownHosts" component={KnownHostsScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Licenses" component={LicensesScreen} />
         {/* On iOS 26 a swipe anywhere would go back, which competes with panning the grid and the diagram. */}

@@ -1,7 +1,12 @@
 import { type CompositeNavigationProp, type CompositeScreenProps, useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ProfileType } from '../storage/Profile';
 
 export type RootRoutes = {
+  Connections: undefined;
+  ProfileEditor: { profileId: string } | { type: ProfileType };
+  KnownHosts: undefined;
+  Terminal: { profileId: string };
   Workspace: { profileId: string };
   Settings: undefined;
   Licenses: undefined;

@@ -1,10 +1,11 @@
 import type { QueryOptions, QueryOutcome, Statement } from '../../modules/database-driver/src';
 import { getSqlDialect } from '../engines/getSqlDialect';
+import type { SessionDialect } from '../engines/sql/SessionDialect';
 import { assertReadOnlyScript } from '../engines/sql/syntax/isReadOnlyScript';
 import { AppError } from '../errors/AppError';
 import type { DatabaseEngine } from '../storage/Profile';
 import type { CommandExecutor } from './CommandExecutor';
-import { queryWithHiddenStatements } from './queryWithHiddenStatements';
+import { type HiddenStatements, queryWithHiddenStatements } from './queryWithHiddenStatements';
 
 export interface AccessPolicy {
   engine: DatabaseEngine;
@@ -17,9 +18,9 @@ export function assertStatementsAllowed(policy: AccessPolicy, statements: readon
   for (const { sql } of statements) assertReadOnlyScript(sql, syntax);
 }
 
-function getSetupSql({ engine, isReadOnly }: AccessPolicy): string[] {
-  const { setupSql, readOnlySetupSql } = getSqlDialect(engine).session;
-  return isReadOnly ? [...setupSql, ...readOnlySetupSql] : setupSql;
+function getHiddenStatements(dialect: SessionDialect, isReadOnly: boolean, isSetUp: boolean): HiddenStatements {
+  const setupSql = isSetUp ? [] : [...dialect.setupSql, ...(isReadOnly ? dialect.readOnlySetupSql : [])];
+  return isReadOnly ? { setupSql, ...dialect.readOnlyGuard } : { setupSql, beforeSql: [], afterSql: [] };
 }
 
 function assertWritable({ engine, isReadOnly }: AccessPolicy): void {
@@ -32,18 +33,18 @@ export function createGuardedExecutor(executor: CommandExecutor, policy: AccessP
 
   async function query(statements: Statement[], options?: QueryOptions): Promise<QueryOutcome> {
     assertStatementsAllowed(policy, statements);
-    const setupSql = isSetUp ? [] : getSetupSql(policy);
-    const guard = policy.isReadOnly
-      ? getSqlDialect(policy.engine).session.readOnlyGuard
-      : { beforeSql: [], afterSql: [] };
+    const dialect = getSqlDialect(policy.engine).session;
+    const hiddenStatements = getHiddenStatements(dialect, policy.isReadOnly, isSetUp);
+    // This option sends each statement on its own, so a lone one is still parsed as exactly one statement.
+    const overrides = dialect.joinsBatches && statements.length === 1 ? { shouldContinueOnError: true } : {};
 
     async function sendBatch(batch: Statement[], batchOptions?: QueryOptions): Promise<QueryOutcome> {
-      const batchOutcome = await executor.query(batch, batchOptions);
-      isSetUp = batchOutcome.errors.every((error) => error.statementIndex >= setupSql.length);
+      const batchOutcome = await executor.query(batch, { ...batchOptions, ...overrides });
+      isSetUp = batchOutcome.errors.every((error) => error.statementIndex >= hiddenStatements.setupSql.length);
       return batchOutcome;
     }
 
-    const outcome = await queryWithHiddenStatements({ query: sendBatch }, statements, { setupSql, ...guard }, options);
+    const outcome = await queryWithHiddenStatements({ query: sendBatch }, statements, hiddenStatements, options);
     if (!policy.isReadOnly || outcome.transactionStatus === 'idle') return outcome;
     // A batch stops at its first error, before the guard's own ROLLBACK.
     const { transactionStatus } = await executor.query([{ sql: 'ROLLBACK' }]);

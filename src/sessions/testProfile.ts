@@ -9,8 +9,8 @@ import { getSshRoute } from './getSshRoute';
 import type { OpenConnection } from './ManagedConnection';
 import type { SessionContext } from './SessionContext';
 
-/** The connection to one SSH host on the route, or to the tested profile itself. */
-export type TestStep = { profile: Profile } & (
+/** The connection to an SSH host on the route (a hop), or to the tested profile itself. */
+export type TestStep = { profile: Profile; isHop: boolean } & (
   | { status: 'running' }
   | { status: 'passed'; latencyMs: number; serverVersion: string; encryption: Encryption }
   | { status: 'failed'; error: unknown }
@@ -41,16 +41,17 @@ export async function testProfile(context: SessionContext, test: ProfileTest): P
   }
 
   for (const profile of profiles) {
-    test.onProgress?.([...steps, { profile, status: 'running' }]);
+    const isHop = profile !== test.profile;
+    test.onProgress?.([...steps, { profile, isHop, status: 'running' }]);
     try {
       const lastHop = connections.at(-1);
       const connection = await connect(profile, lastHop ? { connectionId: lastHop.connectionId, route } : null);
       const { latencyMs, serverVersion, encryption } = connection;
       connections.push(connection);
-      steps.push({ profile, status: 'passed', latencyMs, serverVersion, encryption });
+      steps.push({ profile, isHop, status: 'passed', latencyMs, serverVersion, encryption });
       if (profile.kind === 'ssh') route.push(formatAddress(profile));
     } catch (error) {
-      steps.push({ profile, status: 'failed', error });
+      steps.push({ profile, isHop, status: 'failed', error });
       break;
     }
   }

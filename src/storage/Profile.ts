@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 export const DATABASE_ENGINES = ['postgresql', 'mysql', 'mariadb', 'sqlite', 'mongodb', 'redis'] as const;
+export const PROFILE_TYPES = [...DATABASE_ENGINES, 'ssh'] as const;
 export const ENVIRONMENTS = ['production', 'staging', 'development'] as const;
 export const TLS_MODES = ['require', 'prefer', 'disable'] as const;
 export const SSH_AUTH_METHODS = ['password', 'privateKey', 'keyboardInteractive'] as const;
@@ -105,7 +106,7 @@ export type NetworkProfile = ServerProfile | SshProfile;
 export type Profile = DatabaseProfile | SshProfile;
 
 /** What a profile connects to. */
-export type ProfileType = DatabaseEngine | 'ssh';
+export type ProfileType = (typeof PROFILE_TYPES)[number];
 
 export function getProfileType(profile: Profile): ProfileType {
   return profile.engine ?? 'ssh';

@@ -6,4 +6,5 @@ export const mysqlSession: SessionDialect = {
   readOnlySetupSql: ['SET SESSION TRANSACTION READ ONLY'],
   // A stored function can change the session's mode, but not that of the transaction that it runs in.
   readOnlyGuard: { beforeSql: ['START TRANSACTION READ ONLY'], afterSql: ['ROLLBACK'] },
+  joinsBatches: true,
 };

@@ -6,4 +6,5 @@ export const postgresqlSession: SessionDialect = {
   readOnlySetupSql: [],
   // After its first query a transaction can no longer be switched to READ WRITE.
   readOnlyGuard: { beforeSql: ['BEGIN READ ONLY', 'SELECT 1 WHERE false'], afterSql: ['ROLLBACK'] },
+  joinsBatches: false,
 };

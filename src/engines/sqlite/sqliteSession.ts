@@ -5,4 +5,5 @@ export const sqliteSession: SessionDialect = {
   setupSql: ['PRAGMA foreign_keys = ON'],
   readOnlySetupSql: [],
   readOnlyGuard: { beforeSql: [], afterSql: [] },
+  joinsBatches: false,
 };

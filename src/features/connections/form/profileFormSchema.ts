@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import {
   type CertificateFile,
-  DATABASE_ENGINES,
   ENVIRONMENTS,
   hostSchema,
   portSchema,
+  PROFILE_TYPES,
   SSH_AUTH_METHODS,
   sshProfileSchema,
   TLS_MODES,
@@ -14,7 +14,7 @@ import { parseAddressList } from './parseAddressList';
 
 /** Holds the fields of every profile type, so that changing the type keeps what was typed. */
 const fieldsSchema = z.object({
-  type: z.enum([...DATABASE_ENGINES, 'ssh']),
+  type: z.enum(PROFILE_TYPES),
   name: z.string().trim(),
   environment: z.enum(ENVIRONMENTS).nullable(),
   isReadOnly: z.boolean(),
@@ -60,6 +60,10 @@ export type FieldErrorCode =
 /** The error of each checked field, or false where the field is valid. */
 type FieldErrors = Partial<Record<keyof ProfileFormValues, FieldErrorCode | false>>;
 
+export function isUsernameRequired(type: ProfileFormValues['type']): boolean {
+  return type !== 'redis' && type !== 'mongodb';
+}
+
 function checkAddress({ host, port }: ProfileFormValues): FieldErrors {
   const hasPortSuffix = /^[^:]*:[^:]*$|\]/.test(host);
   const isHostValid = hostSchema.safeParse(host).success && !hasPortSuffix;
@@ -70,7 +74,6 @@ function checkAddress({ host, port }: ProfileFormValues): FieldErrors {
 function checkSshFields(values: ProfileFormValues): FieldErrors {
   const isTmuxNameValid = sshProfileSchema.shape.tmuxSessionName.safeParse(values.tmuxSessionName).success;
   return {
-    username: values.username === '' && 'usernameRequired',
     privateKey: values.authMethod === 'privateKey' && values.privateKey === '' && 'privateKeyRequired',
     tmuxSessionName: values.isTmuxEnabled && !isTmuxNameValid && 'tmuxNameInvalid',
   };
@@ -91,7 +94,11 @@ function checkServerFields(values: ProfileFormValues): FieldErrors {
 
 function checkFields(values: ProfileFormValues): FieldErrors {
   if (values.type === 'sqlite') return { sqlitePath: values.sqlitePath === null && 'fileRequired' };
-  return { ...checkAddress(values), ...(values.type === 'ssh' ? checkSshFields(values) : checkServerFields(values)) };
+  return {
+    ...checkAddress(values),
+    username: values.username === '' && isUsernameRequired(values.type) && 'usernameRequired',
+    ...(values.type === 'ssh' ? checkSshFields(values) : checkServerFields(values)),
+  };
 }
 
 export const profileFormSchema = fieldsSchema.superRefine((values, context) => {

@@ -17,6 +17,7 @@ function removeProfileRecords(stores: Stores, profileId: string): void {
   stores.history.removeWhere((entry) => entry.profileId === profileId);
   stores.savedQueries.removeWhere((query) => query.profileId === profileId);
   stores.queryDrafts.removeWhere((draft) => draft.profileId === profileId);
+  stores.pendingEdits.removeWhere((edit) => edit.profileId === profileId);
   stores.profiles.remove(profileId);
 }
 

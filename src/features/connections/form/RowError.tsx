@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { FieldError } from '../../../ui/FieldError';
+import { CARD_PADDING } from '../../../ui/theme/metrics';
+
+export function RowError({ message }: { message: string | undefined }): ReactNode {
+  return <FieldError message={message} style={styles.error} />;
+}
+
+const styles = StyleSheet.create({
+  error: { paddingHorizontal: CARD_PADDING, paddingBottom: 10 },
+});

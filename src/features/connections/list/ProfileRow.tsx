@@ -1,0 +1,65 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Lock from 'lucide-react-native/icons/lock';
+import Pin from 'lucide-react-native/icons/pin';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { isProfileReadOnly } from '../../../sessions/isProfileReadOnly';
+import { getProfileType, type Profile } from '../../../storage/Profile';
+import { Badge } from '../../../ui/Badge';
+import { EngineTile } from '../../../ui/EngineTile';
+import { EnvironmentBadge } from '../../../ui/EnvironmentBadge';
+import { Icon } from '../../../ui/Icon';
+import { IconButton } from '../../../ui/IconButton';
+import { ListRow } from '../../../ui/ListRow';
+import { useStores } from '../../StoresContext';
+import { formatProfileHost, formatProfileLogin } from '../profiles/profileLabels';
+import { SAMPLE_PROFILE_ID } from '../sample/sampleDatabase';
+import { useProfileName } from '../useProfileName';
+
+interface ProfileRowProps {
+  profile: Profile;
+  onOpen(): void;
+  onShowMenu(): void;
+}
+
+export function ProfileRow({ profile, onOpen, onShowMenu }: ProfileRowProps): ReactNode {
+  const { t } = useTranslation(['connections', 'shared']);
+  const profiles = useStore(useStores().profiles);
+  const name = useProfileName()(profile);
+
+  function getSubtitle(): string {
+    if (profile.engine === 'sqlite') return profile.sqlitePath === null ? t('noFile') : t('onThisDevice');
+    const address = profile.kind === 'ssh' ? formatProfileLogin(profile) : formatProfileHost(profile);
+    const tunnel = profiles.find(({ id }) => id === profile.tunnelProfileId);
+    return tunnel ? t('viaTunnel', { address, name: tunnel.name }) : address;
+  }
+
+  return (
+    <ListRow
+      leading={<EngineTile engine={getProfileType(profile)} />}
+      title={name}
+      titleVariant="bodyStrong"
+      titleAccessory={
+        <>
+          {profile.id === SAMPLE_PROFILE_ID && <Icon icon={Pin} size={14} color="textMuted" />}
+          <EnvironmentBadge environment={profile.environment} />
+          {isProfileReadOnly(profile, profiles) && <Badge icon={Lock} label={t('shared:readOnly')} />}
+        </>
+      }
+      subtitle={getSubtitle()}
+      numberOfLines={2}
+      control={
+        <IconButton
+          icon={Ellipsis}
+          iconSize={20}
+          color="textMuted"
+          label={t('actions.menu', { name })}
+          onPress={onShowMenu}
+        />
+      }
+      onPress={onOpen}
+      onLongPress={onShowMenu}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import { AppError } from '../../errors/AppError';
+import type { Services } from '../../services/Services';
+
+export interface TextFile {
+  fileName: string;
+  text: string;
+}
+
+export type PickerServices = Pick<Services, 'documentPicker' | 'files' | 'createUuid'>;
+
+export function assertByteCount(byteCount: number | null, maxByteCount: number): void {
+  if (byteCount !== null && byteCount > maxByteCount) {
+    throw new AppError('fileTooLarge', `byteCount must be at most ${maxByteCount}, received ${byteCount}`);
+  }
+}
+
+function decodeText(bytes: Uint8Array): string {
+  const encoding = getBOMEncoding(bytes) ?? 'utf-8';
+  try {
+    return new TextDecoder(encoding, { fatal: true }).decode(bytes);
+  } catch {
+    throw new AppError('unreadableTextFile', `bytes are not valid ${encoding}`);
+  }
+}
+
+/** Returns null when the user cancels. The temporary copy is deleted at once, because it may be a private key. */
+export async function pickTextFile(services: PickerServices, maxByteCount: number): Promise<TextFile | null> {
+  const { documentPicker, files } = services;
+  const document = await documentPicker.pickDocument();
+  if (!document) return null;
+  assertByteCount(document.byteCount, maxByteCount);
+
+  const location = { directory: 'cache', path: `picked/${services.createUuid()}` } as const;
+  try {
+    await document.copyTo(location);
+    assertByteCount(await files.getSize(location), maxByteCount);
+    return { fileName: document.name, text: decodeText(await files.readBytes(location)) };
+  } finally {
+    await files.delete(location);
+  }
+}

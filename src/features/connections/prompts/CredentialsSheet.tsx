@@ -1,0 +1,71 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useErrorText } from '../../../i18n/useErrorText';
+import type { CredentialsAnswer, CredentialsRequest } from '../../../sessions/Prompts';
+import type { ProfileSecrets } from '../../../storage/createProfileSecretStore';
+import { Banner } from '../../../ui/Banner';
+import { Button } from '../../../ui/Button';
+import { Card } from '../../../ui/Card';
+import { Sheet } from '../../../ui/Sheet';
+import { SwitchRow } from '../../../ui/SwitchRow';
+import { SecretRow } from '../form/SecretRow';
+import { ClientKeyRow } from '../keys/ClientKeyRow';
+import { PrivateKeyRow } from '../keys/PrivateKeyRow';
+import type { PromptProps } from './createPromptQueue';
+import { LoginTargetRow } from './LoginTargetRow';
+
+export function CredentialsSheet({ request, onAnswer }: PromptProps<CredentialsRequest, CredentialsAnswer>): ReactNode {
+  const { t } = useTranslation('connections');
+  const getErrorText = useErrorText();
+  const { profile, error } = request;
+  const [secrets, setSecrets] = useState(request.secrets);
+  const [shouldSave, setShouldSave] = useState(true);
+  const { privateKey = '', passphrase = '' } = secrets;
+
+  const needsSshKey = profile.kind === 'ssh' && profile.authMethod === 'privateKey';
+  const needsClientKey =
+    profile.kind === 'database' && profile.tlsMode !== 'disable' && profile.clientCertificate !== null;
+  const typedSecretName = needsSshKey ? 'passphrase' : 'password';
+  const isComplete = privateKey !== '' || !(needsSshKey || needsClientKey);
+
+  function setSecret(name: keyof ProfileSecrets, text: string): void {
+    setSecrets((current) => ({ ...current, [name]: text || undefined }));
+  }
+
+  function submitSecrets(): void {
+    if (isComplete) onAnswer({ secrets, shouldSave });
+  }
+
+  return (
+    <Sheet
+      title={t('credentials.title')}
+      closeButton="cancel"
+      hasUnsavedChanges={secrets.privateKey !== request.secrets.privateKey}
+      onClose={() => onAnswer(null)}
+      footer={<Button label={t('credentials.connect')} isDisabled={!isComplete} onPress={submitSecrets} />}
+    >
+      {error !== null && <Banner tone="danger" icon={CircleAlert} title={getErrorText(error)} />}
+      <Card>
+        <LoginTargetRow profile={profile} />
+        {needsSshKey && (
+          <PrivateKeyRow
+            privateKey={privateKey}
+            passphrase={passphrase}
+            onChange={(key) => setSecret('privateKey', key)}
+          />
+        )}
+        {needsClientKey && <ClientKeyRow privateKey={privateKey} onChange={(key) => setSecret('privateKey', key)} />}
+        <SecretRow
+          label={t(`fields.${typedSecretName}`)}
+          value={secrets[typedSecretName] ?? ''}
+          autoFocus={isComplete}
+          returnKeyType="go"
+          onChangeText={(text) => setSecret(typedSecretName, text)}
+          onSubmitEditing={submitSecrets}
+        />
+        <SwitchRow label={t('credentials.save')} value={shouldSave} onValueChange={setShouldSave} />
+      </Card>
+    </Sheet>
+  );
+}
