@@ -1,0 +1,36 @@
+import { randomUUID } from 'expo-crypto';
+import { Linking } from 'react-native';
+import { createNativeTransport } from '../../../modules/database-driver/src/createNativeTransport';
+import type { Services } from '../Services';
+import { appLock } from './appLock';
+import { clipboard } from './clipboard';
+import { CodeMirrorEditor } from './code-editor/CodeMirrorEditor';
+import { createKeyValueStore } from './createKeyValueStore';
+import { device } from './device';
+import { documentPicker } from './documentPicker';
+import { fileStore } from './fileStore';
+import { lifecycle } from './lifecycle';
+import { playHaptic } from './playHaptic';
+import { secretStore } from './secretStore';
+import { setColorScheme } from './setColorScheme';
+import { shareSheet } from './shareSheet';
+
+export function createDeviceServices(): Services {
+  return {
+    driverTransport: createNativeTransport(),
+    keyValueStore: createKeyValueStore(),
+    secretStore,
+    files: fileStore,
+    documentPicker,
+    shareSheet,
+    clipboard,
+    lifecycle,
+    device,
+    appLock,
+    CodeEditor: CodeMirrorEditor,
+    createUuid: randomUUID,
+    playHaptic,
+    setColorScheme,
+    openUrl: (url) => Linking.openURL(url),
+  };
+}
