@@ -1,5 +1,4 @@
-import { once } from 'node:events';
-import { runScript } from '../setup/runScript';
+import { runScript, waitForInterrupt } from '../setup/runScript';
 import { SERVER_ENGINES } from './engines';
 import { formatLoginUrl } from './formatLoginUrl';
 import { getSharedServers } from './getSharedServers';
@@ -14,5 +13,5 @@ runScript(async () => {
   console.log(`SSH also accepts the key ${servers.openssh.userKey.privateKeyPath}.`);
   console.log(`To reuse these servers in tests: export TEST_SERVERS_MANIFEST=${process.env.TEST_SERVERS_MANIFEST}`);
   console.log('Ctrl-C stops them and deletes their data.');
-  await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  await waitForInterrupt();
 });

@@ -9,11 +9,15 @@ export interface NodeFileStore extends FileStore {
   writeBytes(location: FileLocation, bytes: Uint8Array): Promise<void>;
 }
 
+export function isInsideDirectory(path: string, directory: string): boolean {
+  return resolve(path).startsWith(directory + sep);
+}
+
 /** Keeps the app's sandbox in `rootDirectory` as real files, so that the driver process can open them. */
 export function createNodeFileStore(rootDirectory: string): NodeFileStore {
   function getAbsolutePath({ directory, path }: FileLocation): string {
     const absolutePath = resolve(rootDirectory, directory, path);
-    if (!absolutePath.startsWith(rootDirectory + sep)) {
+    if (!isInsideDirectory(absolutePath, rootDirectory)) {
       throw new Error(`location must be inside the sandbox, received ${directory}/${path}`);
     }
     return absolutePath;

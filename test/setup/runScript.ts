@@ -10,3 +10,8 @@ export function runScript(main: () => Promise<void>): void {
       process.exit(1);
     });
 }
+
+/** The listeners stay, because npm forwards a second signal that would otherwise end the process during cleanup. */
+export function waitForInterrupt(): Promise<unknown> {
+  return new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+}
