@@ -62,6 +62,7 @@ export function Pager(props: PagerProps): ReactNode {
   const { t } = useTranslation(['dataGrid', 'shared']);
   const { colors } = useTheme();
   const styles = useStyles();
+  if (rowCount === 0 && !onCancel && !onPrevious) return null;
   const actionLabel = onCancel ? t('shared:cancel') : t('pager.count');
   return (
     <View style={styles.pager}>

@@ -1,5 +1,8 @@
 import type { ComponentType } from 'react';
 import type { DatabaseEngine } from '../../storage/Profile';
+import { DataTab } from '../data-grid/DataTab';
+import { ObjectList } from '../data-grid/ObjectList';
+import { SqlDatabaseSwitcher } from './SqlDatabaseSwitcher';
 import type { TabName } from './tabs';
 
 /** The screens of a workspace for one family of engines. */
@@ -11,7 +14,9 @@ export interface WorkspaceFamily {
 }
 
 const SQL_FAMILY: WorkspaceFamily = {
-  tabs: {},
+  ObjectList,
+  DatabaseSwitcher: SqlDatabaseSwitcher,
+  tabs: { Data: DataTab },
 };
 
 const MONGODB_FAMILY: WorkspaceFamily = {

@@ -1,16 +1,22 @@
 import { getCellText } from '../../../encoding/cells';
 import type { Table } from '../catalog/Catalog';
 import type { SqlDialect } from '../SqlDialect';
-import { runStatement, type SqlExecutor } from '../SqlExecutor';
+import { runStatements, type SqlExecutor } from '../SqlExecutor';
 import type { Filter } from './Filter';
 import { buildCountSelect } from './tableStatements';
 
+export interface CountRequest {
+  table: Table;
+  filter: Filter;
+}
+
+/** Returns the exact row count of each request, in one round trip. */
 export async function countRows(
   executor: SqlExecutor,
   dialect: SqlDialect,
-  table: Table,
-  filter: Filter,
-): Promise<number> {
-  const { rows } = await runStatement(executor, buildCountSelect(dialect, table, filter));
-  return Number(getCellText(rows[0]?.[0] ?? '0'));
+  requests: CountRequest[],
+): Promise<number[]> {
+  const statements = requests.map(({ table, filter }) => buildCountSelect(dialect, table, filter));
+  const results = await runStatements(executor, statements);
+  return results.map(({ rows }) => Number(getCellText(rows[0]?.[0] ?? '0')));
 }

@@ -82,6 +82,17 @@ export class EditQueue {
     this.store.removeWhere((edit) => editIds.has(edit.id));
   }
 
+  /** Also removes the updates of the rows that `edits` deleted. */
+  removeWrittenEdits(edits: RowEdit[]): void {
+    const editKeys = new Set(edits.map(getEditKey));
+    const obsoleteEdits = this.listEdits().filter((edit) => editKeys.has(getEditKey({ ...edit, operation: 'delete' })));
+    this.removeEdits([...edits, ...obsoleteEdits]);
+  }
+
+  restoreEdits(edits: PendingEdit[]): void {
+    for (const edit of edits) this.store.save(edit);
+  }
+
   private createEdit(operation: RowEdit['operation'], { schemaName, name }: Table, key: ColumnValue[]): PendingEdit {
     const edit = { id: this.createUuid(), operation, table: { schemaName, name }, key, oldValues: [], newValues: [] };
     return { ...edit, ...this.scope, isOutcomeUnknown: false };

@@ -30,8 +30,8 @@ export function ResultGrid({
   );
   const rows = useMemo(() => resultRows.map((cells) => ({ cells })), [resultRows]);
   const { getCopyCellItem, listCopyRowItems } = useCopyMenuItems(columns);
-  const sheet = useCellSelection();
-  const menu = useCellSelection();
+  const sheet = useCellSelection(rows.length);
+  const menu = useCellSelection(rows.length);
   const menuRow = rows[menu.position?.rowIndex ?? -1];
 
   return (

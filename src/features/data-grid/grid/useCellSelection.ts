@@ -7,8 +7,13 @@ interface CellSelection {
   clearSelection: () => void;
 }
 
-export function useCellSelection(): CellSelection {
-  const [position, setPosition] = useState<CellPosition | null>(null);
-  const selectCell = useCallback<CellListener>((rowIndex, columnIndex) => setPosition({ rowIndex, columnIndex }), []);
-  return { position, selectCell, clearSelection: () => setPosition(null) };
+/** The selection ends when `rowCount` changes, because its index may then refer to another row. */
+export function useCellSelection(rowCount: number): CellSelection {
+  const [selection, setSelection] = useState<(CellPosition & { rowCount: number }) | null>(null);
+  const selectCell = useCallback<CellListener>(
+    (rowIndex, columnIndex) => setSelection({ rowIndex, columnIndex, rowCount }),
+    [rowCount],
+  );
+  if (selection && selection.rowCount !== rowCount) setSelection(null);
+  return { position: selection, selectCell, clearSelection: () => setSelection(null) };
 }

@@ -9,12 +9,12 @@ import { IconButton } from '../../../ui/IconButton';
 import { createStyles } from '../../../ui/theme/createStyles';
 import { CARD_PADDING } from '../../../ui/theme/metrics';
 import { Touchable } from '../../../ui/Touchable';
-import { CellText, getCellLabel } from '../grid/CellText';
+import { getCellLabel } from '../grid/CellText';
 import type { GridColumn } from '../grid/GridColumn';
 import type { GridRow } from '../grid/GridRow';
 import { KeyMark } from '../grid/KeyMark';
 import { FieldLabel } from './FieldLabel';
-import { FieldValue, hasFullView } from './FieldValue';
+import { FieldValue, hasFullView, ReplacedValue } from './FieldValue';
 
 export interface FieldActions {
   onEdit?: () => void;
@@ -60,7 +60,7 @@ export function FieldRow({
         <FieldLabel name={name} detail={column.typeName} color={color} leading={<KeyMark column={column} />} />
         <View style={styles.values}>
           <FieldValue cell={cell} category={column.category} color={color} />
-          {replacedCell !== undefined && <CellText cell={replacedCell} color="textMuted" isStruckOut />}
+          {replacedCell !== undefined && <ReplacedValue cell={replacedCell} />}
         </View>
       </Touchable>
       {link && (

@@ -58,6 +58,15 @@ export function FieldValue({ cell, category, color }: Pick<CellTextProps, 'cell'
   return <CodeText variant="code" code={code} color={color ?? getCellColor(cell, category)} style={styles.text} />;
 }
 
+/** The value that a pending edit replaces. */
+export function ReplacedValue({ cell }: { cell: Cell }): ReactNode {
+  return cell === '' ? (
+    <FieldValue cell={cell} />
+  ) : (
+    <CellText cell={cell} color="textMuted" numberOfLines={4} isStruckOut />
+  );
+}
+
 const styles = StyleSheet.create({
   text: { flexShrink: 1, maxWidth: '100%' },
   emptyText: { fontStyle: 'italic' },

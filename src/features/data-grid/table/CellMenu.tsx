@@ -1,0 +1,57 @@
+import CircleSlash from 'lucide-react-native/icons/circle-slash';
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Table } from '../../../engines/sql/catalog/Catalog';
+import { MenuSheet } from '../../../ui/MenuSheet';
+import { isTooLargeToEdit } from '../editors/ValueDraft';
+import type { TableRow } from '../edits/applyEdits';
+import { useCopyMenuItems } from '../grid/useCopyMenuItems';
+import { createCellCondition } from './foreignKeyLinks';
+import type { RowEditing } from './useRowEditing';
+import type { TableView } from './useTableView';
+
+interface CellMenuProps {
+  table: Table;
+  row: TableRow;
+  columnIndex: number;
+  view: TableView;
+  editing: RowEditing;
+  onClose: () => void;
+}
+
+export function CellMenu({ table, row, columnIndex, view, editing, onClose }: CellMenuProps): ReactNode {
+  const { t } = useTranslation(['dataGrid', 'shared']);
+  const { getCopyCellItem, listCopyRowItems } = useCopyMenuItems(table.columns);
+  const { onEdit, onSetNull, onUndo } = editing.getCellActions(row, columnIndex);
+  const columnName = table.columns[columnIndex]?.name ?? '';
+  const storedCell = row.storedCells?.[columnIndex];
+
+  function filterByValue(): void {
+    // One more condition would widen an OR filter, so it is replaced.
+    const keptConditions = view.filter.combinator === 'AND' ? view.filter.conditions : [];
+    view.setFilter({
+      conditions: [...keptConditions, createCellCondition(columnName, storedCell ?? null)],
+      combinator: 'AND',
+    });
+  }
+
+  return (
+    <MenuSheet
+      title={columnName}
+      items={[
+        onEdit && { label: t('shared:edit'), icon: Pencil, onPress: onEdit },
+        onSetNull && { label: t('editor.setNull'), icon: CircleSlash, onPress: onSetNull },
+        onUndo && { label: t('edits.undo'), icon: Undo2, onPress: onUndo },
+        storedCell !== undefined &&
+          !isTooLargeToEdit(storedCell) && { label: t('filter.byValue'), icon: ListFilter, onPress: filterByValue },
+        getCopyCellItem(row, columnIndex),
+        ...listCopyRowItems(row),
+        ...editing.listRowItems(row),
+      ]}
+      onClose={onClose}
+    />
+  );
+}

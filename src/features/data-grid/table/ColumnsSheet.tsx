@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Table } from '../../../engines/sql/catalog/Catalog';
+import { Card } from '../../../ui/Card';
+import { HeaderButton } from '../../../ui/HeaderButton';
+import { Sheet } from '../../../ui/Sheet';
+import { SwitchRow } from '../../../ui/SwitchRow';
+import type { TableView } from './useTableView';
+
+interface ColumnsSheetProps {
+  table: Table;
+  view: TableView;
+  onClose: () => void;
+}
+
+export function ColumnsSheet({
+  table,
+  view: { hiddenColumnNames, setHiddenColumnNames },
+  onClose,
+}: ColumnsSheetProps): ReactNode {
+  const { t } = useTranslation('dataGrid');
+  const visibleColumns = table.columns.filter(({ name }) => !hiddenColumnNames.includes(name));
+
+  function setColumnVisible(columnName: string, isVisible: boolean): void {
+    setHiddenColumnNames(
+      isVisible ? hiddenColumnNames.filter((name) => name !== columnName) : [...hiddenColumnNames, columnName],
+    );
+  }
+
+  return (
+    <Sheet
+      title={t('table.columns')}
+      closeButton="done"
+      leading={
+        <HeaderButton
+          label={t('table.showAllColumns')}
+          isDisabled={hiddenColumnNames.length === 0}
+          onPress={() => setHiddenColumnNames([])}
+        />
+      }
+      onClose={onClose}
+    >
+      <Card>
+        {table.columns.map((column) => (
+          <SwitchRow
+            key={column.name}
+            label={column.name}
+            value={visibleColumns.includes(column)}
+            isDisabled={visibleColumns.length === 1 && visibleColumns.includes(column)}
+            onValueChange={(isVisible) => setColumnVisible(column.name, isVisible)}
+          />
+        ))}
+      </Card>
+    </Sheet>
+  );
+}

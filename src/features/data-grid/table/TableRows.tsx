@@ -1,0 +1,99 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import type { Catalog, Table } from '../../../engines/sql/catalog/Catalog';
+import { applyEdits } from '../edits/applyEdits';
+import { usePendingEdits } from '../edits/usePendingEdits';
+import { DataGrid } from '../grid/DataGrid';
+import type { GridColumn } from '../grid/GridColumn';
+import { RowCards } from '../grid/RowCards';
+import { useCellSelection } from '../grid/useCellSelection';
+import { usePullToRefresh } from '../usePullToRefresh';
+import { CellMenu } from './CellMenu';
+import { ColumnMenu } from './ColumnMenu';
+import { EmptyTable } from './EmptyTable';
+import { findColumnForeignKey } from './foreignKeyLinks';
+import { TableRowSheet } from './TableRowSheet';
+import { getNextSort } from './getNextSort';
+import type { RowEditing } from './useRowEditing';
+import type { TablePage } from './useTablePage';
+import type { TableView } from './useTableView';
+
+function listGridColumns(catalog: Catalog, table: Table): GridColumn[] {
+  return table.columns.map((column) => ({
+    ...column,
+    isPrimaryKey: table.primaryKey.includes(column.name),
+    isForeignKey: findColumnForeignKey(catalog, table, column.name) !== undefined,
+  }));
+}
+
+interface TableRowsProps {
+  catalog: Catalog;
+  table: Table;
+  view: TableView;
+  tablePage: TablePage;
+  editing: RowEditing;
+}
+
+/** The rows of a page with their pending edits, and the sheets that a cell or a header opens. */
+export function TableRows({ catalog, table, view, tablePage, editing }: TableRowsProps): ReactNode {
+  const { filter, sort, cursors } = view;
+  const storedRows = tablePage.page?.rows;
+  const edits = usePendingEdits();
+  const columns = useMemo(() => listGridColumns(catalog, table), [catalog, table]);
+  const rows = useMemo(() => (storedRows ? applyEdits(table, storedRows, edits) : []), [edits, storedRows, table]);
+  const refreshProps = usePullToRefresh();
+  const sheet = useCellSelection(rows.length);
+  const menu = useCellSelection(rows.length);
+  const [menuColumnIndex, setMenuColumnIndex] = useState<number | null>(null);
+  const sheetRow = rows[sheet.position?.rowIndex ?? -1];
+  const menuRow = rows[menu.position?.rowIndex ?? -1];
+  const menuColumn = columns[menuColumnIndex ?? -1];
+  const Rows = view.layout === 'grid' ? DataGrid : RowCards;
+
+  return (
+    <>
+      <Rows
+        columns={columns}
+        rows={rows}
+        hiddenColumnNames={view.hiddenColumnNames}
+        sort={
+          sort && { columnIndex: columns.findIndex(({ name }) => name === sort.columnName), direction: sort.direction }
+        }
+        isLoading={tablePage.isLoading}
+        emptyState={<EmptyTable table={table} view={view} tablePage={tablePage} onAddRow={editing.onAddRow} />}
+        pageKey={JSON.stringify([filter, sort, cursors.length])}
+        onCellPress={sheet.selectCell}
+        onCellLongPress={menu.selectCell}
+        onHeaderPress={(columnIndex) => view.setSort(getNextSort(sort, columns[columnIndex]?.name ?? ''))}
+        onHeaderLongPress={setMenuColumnIndex}
+        {...refreshProps}
+      />
+      {sheet.position && sheetRow && (
+        <TableRowSheet
+          catalog={catalog}
+          table={table}
+          columns={columns}
+          rows={rows}
+          row={sheetRow}
+          position={sheet.position}
+          editing={editing}
+          onNavigate={sheet.selectCell}
+          onFieldLongPress={menu.selectCell}
+          onClose={sheet.clearSelection}
+        />
+      )}
+      {menu.position && menuRow && (
+        <CellMenu
+          table={table}
+          row={menuRow}
+          columnIndex={menu.position.columnIndex}
+          view={view}
+          editing={editing}
+          onClose={menu.clearSelection}
+        />
+      )}
+      {menuColumn && (
+        <ColumnMenu table={table} columnName={menuColumn.name} view={view} onClose={() => setMenuColumnIndex(null)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { useStore } from 'zustand';
+import { EMPTY_FILTER, type Filter, type SortSpec } from '../../../engines/sql/page/Filter';
+import type { PageCursor, RowSelection } from '../../../engines/sql/page/tableStatements';
+import { useStores } from '../../StoresContext';
+import { useWorkspace } from '../../workspace/WorkspaceContext';
+import type { RowLayout } from '../filter/FilterBar';
+
+const NO_COLUMN_NAMES: string[] = [];
+
+interface TableViewState extends RowSelection {
+  pageSize: number;
+  /** The cursors of the pages after the first, up to the current one. */
+  cursors: PageCursor[];
+}
+
+export interface TableView extends TableViewState {
+  layout: RowLayout;
+  hiddenColumnNames: string[];
+  setFilter(filter: Filter): void;
+  setSort(sort: SortSpec | null): void;
+  setCursors(cursors: PageCursor[]): void;
+  setLayout(layout: RowLayout): void;
+  setHiddenColumnNames(columnNames: string[]): void;
+}
+
+/**
+ * How the selected table is shown. Filter, sort and page belong to one visit, so going back along a foreign key restores
+ * them. Hidden columns belong to the table.
+ */
+export function useTableView(): TableView {
+  const { schemaName, objectName, objectFilter, objectVisitId } = useWorkspace();
+  const [statesByVisit, setStatesByVisit] = useState<Record<number, TableViewState>>({});
+  const [hiddenNamesByTable, setHiddenNamesByTable] = useState<Record<string, string[]>>({});
+  const [layout, setLayout] = useState<RowLayout>('grid');
+  const pageSize = useStore(useStores().settings, (settings) => settings.pageSize);
+  const storedState = statesByVisit[objectVisitId] ?? {
+    filter: objectFilter ?? EMPTY_FILTER,
+    sort: null,
+    pageSize,
+    cursors: [],
+  };
+  const state = storedState.pageSize === pageSize ? storedState : { ...storedState, pageSize, cursors: [] };
+  const tableKey = JSON.stringify([schemaName, objectName]);
+
+  function setState(nextState: TableViewState): void {
+    setStatesByVisit({ ...statesByVisit, [objectVisitId]: nextState });
+  }
+
+  return {
+    ...state,
+    layout,
+    hiddenColumnNames: hiddenNamesByTable[tableKey] ?? NO_COLUMN_NAMES,
+    setFilter: (filter) => setState({ ...state, filter, cursors: [] }),
+    setSort: (sort) => setState({ ...state, sort, cursors: [] }),
+    setCursors: (cursors) => setState({ ...state, cursors }),
+    setLayout,
+    setHiddenColumnNames: (columnNames) => setHiddenNamesByTable({ ...hiddenNamesByTable, [tableKey]: columnNames }),
+  };
+}
