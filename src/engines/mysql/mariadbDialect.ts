@@ -2,12 +2,14 @@ import type { SqlDialect } from '../sql/SqlDialect';
 import { createMysqlCatalogLoader } from './createMysqlCatalogLoader';
 import { readMariadbDefault } from './mysqlColumns';
 import { mysqlDialect } from './mysqlDialect';
+import { mariadbPlan } from './mariadbPlan';
 import { mariadbSyntax } from './mysqlSyntax';
 import { formatMariadbLiteral } from './mysqlQuoting';
 
 export const mariadbDialect: SqlDialect = {
   ...mysqlDialect,
   syntax: mariadbSyntax,
+  plan: mariadbPlan,
   formatLiteral: formatMariadbLiteral,
   loadCatalog: createMysqlCatalogLoader(readMariadbDefault),
 };

@@ -3,8 +3,10 @@ import { createMysqlCatalogLoader } from './createMysqlCatalogLoader';
 import { readMysqlDefault } from './mysqlColumns';
 import { mysqlEdit } from './mysqlEdit';
 import { formatMysqlLiteral, quoteMysqlIdentifier } from './mysqlQuoting';
+import { mysqlDefinition } from './mysqlDefinition';
 import { mysqlSession } from './mysqlSession';
 import { getMysqlTypeCategory } from './mysqlTypes';
+import { mysqlPlan } from './mysqlPlan';
 import { mysqlSyntax } from './mysqlSyntax';
 import { mysqlImport } from './mysqlImport';
 import { mysqlValues } from './mysqlValues';
@@ -15,7 +17,9 @@ export const mysqlDialect: SqlDialect = {
   formatPlaceholder: null,
   getTypeCategory: getMysqlTypeCategory,
   loadCatalog: createMysqlCatalogLoader(readMysqlDefault),
+  definition: mysqlDefinition,
   syntax: mysqlSyntax,
+  plan: mysqlPlan,
   values: mysqlValues,
   import: mysqlImport,
   session: mysqlSession,

@@ -2,8 +2,10 @@ import { quoteStandardIdentifier } from '../sql/quoteText';
 import type { SqlDialect } from '../sql/SqlDialect';
 import { formatPostgresqlLiteral } from './formatPostgresqlLiteral';
 import { loadPostgresqlCatalog } from './loadPostgresqlCatalog';
+import { postgresqlDefinition } from './postgresqlDefinition';
 import { postgresqlSession } from './postgresqlSession';
 import { getPostgresqlTypeCategory } from './postgresqlTypes';
+import { postgresqlPlan } from './postgresqlPlan';
 import { postgresqlSyntax } from './postgresqlSyntax';
 import { postgresqlImport } from './postgresqlImport';
 import { postgresqlValues } from './postgresqlValues';
@@ -14,7 +16,9 @@ export const postgresqlDialect: SqlDialect = {
   formatPlaceholder: (position) => `$${position}`,
   getTypeCategory: getPostgresqlTypeCategory,
   loadCatalog: loadPostgresqlCatalog,
+  definition: postgresqlDefinition,
   syntax: postgresqlSyntax,
+  plan: postgresqlPlan,
   values: postgresqlValues,
   import: postgresqlImport,
   session: postgresqlSession,

@@ -1,8 +1,10 @@
 import type { Cell } from '../../../modules/database-driver/src';
 import type { Catalog, TypeCategory } from './catalog/Catalog';
+import type { DefinitionDialect } from './definition/DefinitionDialect';
 import type { EditDialect } from './edit/EditDialect';
 import type { SessionDialect } from './SessionDialect';
 import type { ImportDialect } from './import/ImportDialect';
+import type { PlanDialect } from './plan/Plan';
 import type { SqlExecutor } from './SqlExecutor';
 import type { SqlSyntax } from './syntax/SqlSyntax';
 import type { ValueDialect } from './values/ValueDialect';
@@ -18,7 +20,9 @@ export interface SqlDialect {
   getTypeCategory(typeName: string): TypeCategory;
   /** Loads the default schema when `schemaName` is null. */
   loadCatalog(executor: SqlExecutor, schemaName: string | null): Promise<Catalog>;
+  definition: DefinitionDialect;
   syntax: SqlSyntax;
+  plan: PlanDialect;
   values: ValueDialect;
   edit: EditDialect;
   import: ImportDialect;

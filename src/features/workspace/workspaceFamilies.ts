@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import type { DatabaseEngine } from '../../storage/Profile';
 import { DataTab } from '../data-grid/DataTab';
 import { ObjectList } from '../data-grid/ObjectList';
+import { SqlEditorTab } from '../query-editor/sql/SqlEditorTab';
 import { SqlDatabaseSwitcher } from './SqlDatabaseSwitcher';
 import type { TabName } from './tabs';
 

@@ -1,19 +1,25 @@
 import connections from './connections.json';
 import dataGrid from './dataGrid.json';
+import erDiagram from './erDiagram.json';
+import editor from './editor.json';
 import errors from './errors.json';
 import exportTexts from './export.json';
 import importTexts from './import.json';
 import settings from './settings.json';
 import shared from './shared.json';
+import structure from './structure.json';
 import workspace from './workspace.json';
 
 export const en = {
   connections,
   dataGrid,
+  erDiagram,
+  editor,
   errors,
   export: exportTexts,
   import: importTexts,
   settings,
   shared,
+  structure,
   workspace,
 };

@@ -2,7 +2,7 @@ import type { Completion } from '../../Completion';
 import type { Catalog, ForeignKey, Table, TableName } from '../catalog/Catalog';
 import { isSameTable } from '../catalog/catalogLookup';
 import type { SqlDialect } from '../SqlDialect';
-import { formatName } from './formatName';
+import { formatName, formatTableName } from './formatName';
 import type { QueryScope, TableReference } from './readQueryScope';
 
 export interface CompletionSource {
@@ -57,11 +57,9 @@ export function listTables({ catalog, dialect, scope }: CompletionSource, isSche
     ...catalog.foreignKeys.filter((key) => isInScope(key.referencedTable)).map((key) => key.table),
   ];
   const relatedTables = catalog.tables.filter((table) => relatedNames.some((name) => isSameTable(name, table)));
-  const needsSchema = !isSchemaTyped && catalog.schemaName !== catalog.defaultSchemaName;
-  const schemaPrefix = needsSchema ? `${formatName(catalog.schemaName, dialect)}.` : '';
   return [...relatedTables, ...catalog.tables].map(({ name }) => ({
     label: name,
-    insertText: `${schemaPrefix}${formatName(name, dialect)} `,
+    insertText: `${isSchemaTyped ? formatName(name, dialect) : formatTableName(name, catalog, dialect)} `,
   }));
 }
 

@@ -1,3 +1,4 @@
+import type { Catalog } from '../catalog/Catalog';
 import type { SqlDialect } from '../SqlDialect';
 import { createWordSet } from '../syntax/standardWords';
 
@@ -25,4 +26,10 @@ export function isReservedWord(word: string): boolean {
 export function formatName(name: string, dialect: SqlDialect): string {
   const plainNamePattern = dialect.syntax.foldsIdentifierCase ? /^[a-z_][a-z\d_]*$/ : /^[A-Za-z_]\w*$/;
   return plainNamePattern.test(name) && !isReservedWord(name) ? name : dialect.quoteIdentifier(name);
+}
+
+/** Qualifies the name only when the server would not find the table without its schema. */
+export function formatTableName(name: string, catalog: Catalog, dialect: SqlDialect): string {
+  const names = catalog.schemaName === catalog.defaultSchemaName ? [name] : [catalog.schemaName, name];
+  return names.map((part) => formatName(part, dialect)).join('.');
 }

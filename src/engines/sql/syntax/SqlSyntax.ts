@@ -36,6 +36,8 @@ export interface SqlSyntax {
   statementRules: StatementRule[];
   /** Matches the name of a built-in function that has side effects or runs SQL text. */
   unsafeFunctionPattern: RegExp;
+  /** Selects the user-defined functions that may write, as the column `function_name`. */
+  writingFunctionsSql?: string;
   hasTransactionalDefinitions: boolean;
   /** True when the engine reads an unquoted name as lowercase. */
   foldsIdentifierCase: boolean;

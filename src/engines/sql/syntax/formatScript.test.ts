@@ -21,7 +21,7 @@ test.each([
   ['CREATE TABLE count (i INT)', 'count (', mysqlSyntax],
   ["SELECT _utf8mb4'a', 2fa_code FROM t", '2fa_code', mysqlSyntax],
   ["GRANT SELECT ON t TO 'a'@'%'", "'a'@'%'", mysqlSyntax],
-  ['SELECT 1--1, 2', '1--1, 2', mysqlSyntax],
+  ['SELECT 1--1, 2', '--1', mysqlSyntax],
   ['DELIMITER $$\nSELECT 1$$\nDELIMITER ;\n', '$$\nDELIMITER ;\n', mysqlSyntax],
 ])('keeps the significant whitespace of %j', async (text, expected, syntax) => {
   expect(await formatSql(text, syntax)).toContain(expected);

@@ -7,6 +7,8 @@ export interface ScriptStatement {
   sql: string;
   start: number;
   end: number;
+  /** The quoting mode in which the statement was read. */
+  lexer: Lexer;
   /** The lines between `COPY … FROM stdin;` and `\.`. */
   copyData?: string;
 }
@@ -23,7 +25,7 @@ export interface Script {
 
 const DEFAULT_DELIMITER = ';';
 const BYTE_ORDER_MARK = '\ufeff';
-/** Statements that never have a body or inline data. Skipping their outline halves the time to split a dump. */
+/** Statements that never have a body or inline data. They are most of a dump, so their outline is not built. */
 const SIMPLE_STATEMENT_PATTERN = /^(?:INSERT|SELECT|UPDATE|DELETE)$/i;
 const CONTROL_FLOW_WORDS = new Set(['IF', 'CASE', 'LOOP', 'WHILE', 'REPEAT', 'FOR']);
 const TERMS_BEFORE_COLUMN = new Set(['.', ',', '(', 'SELECT', 'WHERE', 'AND', 'OR', 'BY', 'OF', 'AS']);
@@ -91,11 +93,10 @@ class ScriptReader {
       end = segment.at(-1)?.end ?? end;
     }
 
-    const sql = this.text.slice(start, end);
-    const quotingValue = quotingSetting?.assignmentPattern.exec(sql)?.[1];
+    const statement = { sql: this.text.slice(start, end), start, end, lexer: this.lexer };
+    const quotingValue = quotingSetting?.assignmentPattern.exec(statement.sql)?.[1];
     if (quotingSetting && quotingValue !== undefined) this.lexer = quotingSetting.selectLexer(quotingValue);
-    if (inlineDataPattern?.test(outline)) return { sql, start, end, copyData: this.readCopyData(start) };
-    return { sql, start, end };
+    return inlineDataPattern?.test(outline) ? { ...statement, copyData: this.readCopyData(start) } : statement;
   }
 
   /** Returns the tokens before the next delimiter, without comments, and moves past that delimiter. */

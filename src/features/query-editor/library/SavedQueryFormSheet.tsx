@@ -1,0 +1,93 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+import { useServices } from '../../../services/ServicesContext';
+import { savedQuerySchema } from '../../../storage/createSavedQueryStore';
+import { Button } from '../../../ui/Button';
+import { Card } from '../../../ui/Card';
+import { IconButton } from '../../../ui/IconButton';
+import { Section } from '../../../ui/Section';
+import { Sheet } from '../../../ui/Sheet';
+import { SwitchRow } from '../../../ui/SwitchRow';
+import { TextField } from '../../../ui/TextField';
+import { useConfirm } from '../../../ui/useConfirm';
+import { useToast } from '../../../ui/useToast';
+import { useStores } from '../../StoresContext';
+import { useWorkspace } from '../../workspace/WorkspaceContext';
+
+const formSchema = savedQuerySchema.pick({ title: true, text: true, profileId: true });
+
+/** A query that has no id yet is new. */
+export type EditedQuery = z.infer<typeof formSchema> & { id?: string };
+
+export function SavedQueryFormSheet({ query, onClose }: { query: EditedQuery; onClose(): void }): ReactNode {
+  const { t } = useTranslation(['editor', 'shared']);
+  const { createUuid } = useServices();
+  const { savedQueries } = useStores();
+  const { profile } = useWorkspace();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const { id } = query;
+  const { control, formState, handleSubmit } = useForm({ resolver: zodResolver(formSchema), defaultValues: query });
+  const titleField = useController({ control, name: 'title' }).field;
+  const textField = useController({ control, name: 'text' }).field;
+  const profileField = useController({ control, name: 'profileId' }).field;
+
+  const saveQuery = handleSubmit((values) => {
+    savedQueries.save({ ...values, id: id ?? createUuid(), updatedAt: new Date().toISOString() });
+    onClose();
+  });
+
+  async function deleteQuery(queryId: string): Promise<void> {
+    const texts = { title: t('saved.deleteTitle', { title: query.title }), confirmLabel: t('shared:delete') };
+    if (!(await confirm({ ...texts, message: t('saved.deleteMessage'), icon: Trash2, isDestructive: true }))) return;
+    savedQueries.remove(queryId);
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title={t(id === undefined ? 'saved.newTitle' : 'saved.editTitle')}
+      closeButton="cancel"
+      hasUnsavedChanges={formState.isDirty}
+      onClose={onClose}
+      actions={
+        id !== undefined && (
+          <IconButton icon={Trash2} color="danger" label={t('saved.delete')} onPress={() => void deleteQuery(id)} />
+        )
+      }
+      footer={<Button label={t('shared:save')} onPress={() => void saveQuery().catch(toast.showError)} />}
+    >
+      <Section label={t('saved.name')}>
+        <TextField
+          isProse
+          autoFocus={id === undefined}
+          label={t('saved.name')}
+          value={titleField.value}
+          error={formState.errors.title && t('shared:valueRequired')}
+          onChangeText={titleField.onChange}
+        />
+      </Section>
+      <Section label={t('saved.text')}>
+        <TextField
+          multiline
+          variant="code"
+          label={t('saved.text')}
+          value={textField.value}
+          error={formState.errors.text && t('shared:valueRequired')}
+          onChangeText={textField.onChange}
+        />
+      </Section>
+      <Card>
+        <SwitchRow
+          label={t('saved.share')}
+          value={profileField.value === null}
+          onValueChange={(isShared) => profileField.onChange(isShared ? null : profile.id)}
+        />
+      </Card>
+    </Sheet>
+  );
+}

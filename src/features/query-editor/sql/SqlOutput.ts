@@ -1,0 +1,36 @@
+import type { StatementResult } from '../../../../modules/database-driver/src';
+import type { Plan } from '../../../engines/sql/plan/Plan';
+import type { ClassifiedStatement } from './findRisks';
+
+/** One result of a script. A MySQL `CALL` has one for each of its result sets. */
+export interface ScriptResult extends StatementResult {
+  statement: ClassifiedStatement;
+  durationMs: number;
+  ranInTransaction: boolean;
+  /** Set when the statement ended the transaction in a way that its text does not suggest. */
+  transactionEvent: 'committedImplicitly' | 'rolledBackInstead' | null;
+}
+
+export interface StatementPlan extends Plan {
+  statement: ClassifiedStatement;
+}
+
+export interface SqlOutput {
+  results: ScriptResult[];
+  plan?: StatementPlan;
+}
+
+export function hasResultSet(result: ScriptResult): boolean {
+  return result.columns.length > 0;
+}
+
+/** MySQL and SQLite also report a count for statements that change no rows, such as CREATE TABLE. */
+export function getChangedRowCount(result: ScriptResult): number | null {
+  return result.statement.kind === 'dataChange' ? result.affectedRowCount : null;
+}
+
+/** Returns null when no result reports changed rows. */
+export function getTotalChangedRowCount(results: ScriptResult[]): number | null {
+  const counts = results.flatMap((result) => getChangedRowCount(result) ?? []);
+  return counts.length === 0 ? null : counts.reduce((total, count) => total + count, 0);
+}

@@ -1,0 +1,66 @@
+import FileCode from 'lucide-react-native/icons/file-code';
+import { type ReactNode, useMemo, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import type { CodeEditorProps } from '../../../services/CodeEditor';
+import { useServices } from '../../../services/ServicesContext';
+import { Chip } from '../../../ui/Chip';
+import { createStyles } from '../../../ui/theme/createStyles';
+import { SCREEN_MARGIN, TOUCH_TARGET_SIZE } from '../../../ui/theme/metrics';
+import { useTheme } from '../../../ui/theme/ThemeProvider';
+import { useStores } from '../../StoresContext';
+import type { EditorTextSupport } from '../EditorFamily';
+
+interface EditorSurfaceProps extends Omit<CodeEditorProps, 'options' | 'onContentHeightChange'> {
+  support: EditorTextSupport;
+  /** True fits the editor to its text, to leave room for results. False fills the screen. */
+  isCompact: boolean;
+  onSelectTemplate(text: string): void;
+}
+
+export function EditorSurface({ support, isCompact, onSelectTemplate, ...editorProps }: EditorSurfaceProps): ReactNode {
+  const { CodeEditor } = useServices();
+  const { colors, isDark, fontScale } = useTheme();
+  const styles = useStyles();
+  const fontSize = useStore(useStores().settings, (settings) => settings.editorFontSize) * fontScale;
+  const [contentHeight, setContentHeight] = useState(0);
+  const { language, editorLabel, placeholder, templates } = support;
+  const options = useMemo(
+    () => ({ language, colors, isDark, fontSize, placeholder, accessibilityLabel: editorLabel }),
+    [language, colors, isDark, fontSize, placeholder, editorLabel],
+  );
+
+  return (
+    <>
+      <View style={[styles.editor, isCompact ? [styles.compact, { height: contentHeight + 1 }] : styles.fill]}>
+        <CodeEditor options={options} onContentHeightChange={setContentHeight} {...editorProps} />
+      </View>
+      {editorProps.document.text === '' && templates.length > 0 && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="always"
+          style={styles.templateBar}
+          contentContainerStyle={styles.templates}
+        >
+          {templates.map(({ title, text }) => (
+            <Chip key={title} label={title} icon={FileCode} onPress={() => onSelectTemplate(text)} />
+          ))}
+        </ScrollView>
+      )}
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  editor: {
+    minHeight: TOUCH_TARGET_SIZE,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  compact: { maxHeight: '30%' },
+  fill: { flex: 1 },
+  templateBar: { flexGrow: 0, backgroundColor: colors.surface },
+  templates: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 10 },
+}));
