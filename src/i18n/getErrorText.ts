@@ -26,6 +26,7 @@ export function getErrorText(t: TFunction<'errors'>, error: unknown): string {
 
 /** Returns technical text to show under `getErrorText`, or null when it would add nothing. */
 export function getErrorDetail(error: unknown): string | null {
+  if (error instanceof AppError) return getErrorDetail(error.cause);
   if (!(error instanceof DriverError)) return null;
   const lines = [CODES_WITH_DETAIL.has(error.code) && error.message, error.detail, error.hint];
   return lines.filter(Boolean).join('\n') || null;

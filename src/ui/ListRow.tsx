@@ -36,6 +36,8 @@ export interface ListRowProps {
   role?: Role;
   /** Defaults to the title. The subtitle and the value are read after it. */
   accessibilityLabel?: string;
+  /** Is read last. It says what `titleAccessory` or `trailing` shows. */
+  accessibilityDetail?: string;
   onPress?: () => void;
   onLongPress?: () => void;
 }
@@ -104,7 +106,7 @@ export function ListRow(props: ListRowProps): ReactNode {
         <Touchable
           role={props.role ?? 'button'}
           label={props.accessibilityLabel ?? title}
-          aria-valuetext={[subtitle, value].filter(Boolean).join(', ') || undefined}
+          aria-valuetext={[subtitle, value, props.accessibilityDetail].filter(Boolean).join(', ') || undefined}
           aria-selected={isSelected}
           aria-checked={isChecked}
           feedback="highlight"

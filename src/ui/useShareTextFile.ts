@@ -1,3 +1,4 @@
+import { sanitizeFileName } from '../services/sanitizeFileName';
 import { useServices } from '../services/ServicesContext';
 import { useToast } from './useToast';
 
@@ -12,7 +13,7 @@ export function useShareTextFile(): (file: TextFile) => Promise<void> {
   const { files, shareSheet } = useServices();
   const { showError } = useToast();
   return async ({ name, mimeType, text }) => {
-    const location = { directory: 'cache', path: `shared/${name}` } as const;
+    const location = { directory: 'cache', path: `shared/${sanitizeFileName(name)}` } as const;
     try {
       await files.writeText(location, text);
       await shareSheet.shareFile(location, mimeType);

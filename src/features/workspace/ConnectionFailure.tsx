@@ -8,6 +8,7 @@ import { Button } from '../../ui/Button';
 import { ErrorState } from '../../ui/ErrorState';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
+import { AllowWithoutTlsButton } from '../connections/AllowWithoutTlsButton';
 import { useDatabaseTitle } from './useDatabaseTitle';
 import { useSessionState, useWorkspace } from './WorkspaceContext';
 import { WorkspaceStatus } from './WorkspaceStatus';
@@ -40,7 +41,13 @@ export function ConnectionFailure(): ReactNode {
       }
     >
       <Header title={title} subtitle={<WorkspaceStatus />} onBack={navigation.goBack} />
-      <ErrorState title={t('connectionFailed')} error={error} />
+      <ErrorState title={t('connectionFailed')} error={error}>
+        <AllowWithoutTlsButton
+          profileId={profile.id}
+          error={error}
+          onProfileChanged={() => navigation.replace('Workspace', { profileId: profile.id })}
+        />
+      </ErrorState>
     </Screen>
   );
 }

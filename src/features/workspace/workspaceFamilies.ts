@@ -2,7 +2,9 @@ import type { ComponentType } from 'react';
 import type { DatabaseEngine } from '../../storage/Profile';
 import { DataTab } from '../data-grid/DataTab';
 import { ObjectList } from '../data-grid/ObjectList';
+import { ErDiagramTab } from '../er-diagram/ErDiagramTab';
 import { SqlEditorTab } from '../query-editor/sql/SqlEditorTab';
+import { StructureTab } from '../structure/StructureTab';
 import { SqlDatabaseSwitcher } from './SqlDatabaseSwitcher';
 import type { TabName } from './tabs';
 
@@ -17,7 +19,7 @@ export interface WorkspaceFamily {
 const SQL_FAMILY: WorkspaceFamily = {
   ObjectList,
   DatabaseSwitcher: SqlDatabaseSwitcher,
-  tabs: { Data: DataTab },
+  tabs: { Data: DataTab, Structure: StructureTab, ErDiagram: ErDiagramTab, Sql: SqlEditorTab },
 };
 
 const MONGODB_FAMILY: WorkspaceFamily = {

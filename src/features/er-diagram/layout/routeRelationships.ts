@@ -1,0 +1,71 @@
+import type { Box, Relationship } from '../Diagram';
+import { getColumnCenterY } from './boxMetrics';
+
+/** The distance between parallel lines. */
+export const TRACK_SPACING = 8;
+const BOX_CLEARANCE = 10;
+
+/** A vertical segment. The channel with index `n` is the space to the right of the layer with that index. */
+export interface ChannelSegment {
+  channelIndex: number;
+  /** Lines from the same referenced column form a bundle, and share their path as far as possible. */
+  bundleId: string;
+  startY: number;
+  endY: number;
+}
+
+export interface Route {
+  relationship: Relationship;
+  segments: ChannelSegment[];
+}
+
+/** Returns a function that gives each bundle its own height at which it passes between the boxes of `layer`. */
+function createTrackAllocator(layer: Box[]): (bundleId: string, preferredY: number) => number {
+  const tracksByBundle = new Map<string, number>();
+  const usedTracks: number[] = [];
+  const isFree = (y: number): boolean =>
+    y >= 0 &&
+    usedTracks.every((track) => Math.abs(track - y) >= TRACK_SPACING) &&
+    layer.every((box) => y <= box.y - BOX_CLEARANCE || y >= box.y + box.height + BOX_CLEARANCE);
+
+  return (bundleId, preferredY) => {
+    let track = tracksByBundle.get(bundleId);
+    if (track !== undefined) return track;
+    for (let distance = 0; track === undefined; distance += TRACK_SPACING) {
+      track = [preferredY + distance, preferredY - distance].find(isFree);
+    }
+    tracksByBundle.set(bundleId, track);
+    usedTracks.push(track);
+    return track;
+  };
+}
+
+/** Finds an orthogonal route for each relationship that crosses no box. */
+export function routeRelationships(layers: Box[][], relationships: Relationship[]): Route[] {
+  const placements = new Map(layers.flatMap((layer, layerIndex) => layer.map((box) => [box.id, { box, layerIndex }])));
+  const trackAllocators = layers.map(createTrackAllocator);
+
+  return relationships.map((relationship) => {
+    const parent = placements.get(relationship.parent.entityId);
+    const child = placements.get(relationship.child.entityId);
+    if (!parent || !child) throw new Error(`layers lack an entity of relationship ${JSON.stringify(relationship)}`);
+
+    const bundleId = relationship.parent.entityId + relationship.parent.columnName;
+    const isLeftward = child.layerIndex <= parent.layerIndex;
+    const step = isLeftward ? -1 : 1;
+    const segments: ChannelSegment[] = [];
+    let y = getColumnCenterY(parent.box, relationship.parent.columnName);
+
+    function enterLayer(layerIndex: number, endY: number): void {
+      segments.push({ channelIndex: isLeftward ? layerIndex : layerIndex - 1, bundleId, startY: y, endY });
+      y = endY;
+    }
+
+    for (let distance = 1; distance < Math.abs(child.layerIndex - parent.layerIndex); distance++) {
+      const layerIndex = parent.layerIndex + distance * step;
+      enterLayer(layerIndex, trackAllocators[layerIndex]?.(bundleId, y) ?? y);
+    }
+    enterLayer(child.layerIndex, getColumnCenterY(child.box, relationship.child.columnName));
+    return { relationship, segments };
+  });
+}
