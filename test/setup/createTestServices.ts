@@ -24,6 +24,12 @@ export interface TestServices extends Services {
   readonly openedUrls: string[];
 }
 
+interface TestServicesOptions {
+  device?: Partial<Device>;
+  /** False leaves `sentRequests` empty, for code that measures time or memory. */
+  shouldRecordRequests?: boolean;
+}
+
 const DEFAULT_DEVICE: Device = {
   appVersion: '1.0.0',
   totalMemoryByteCount: 8 * 1024 ** 3,
@@ -32,13 +38,13 @@ const DEFAULT_DEVICE: Device = {
 };
 
 /** Returns the services of a fresh install: the real driver, and stand-ins that a test can control and inspect. */
-export function createTestServices({ device }: { device?: Partial<Device> } = {}): TestServices {
+export function createTestServices({ device, shouldRecordRequests }: TestServicesOptions = {}): TestServices {
   const files = createTestFileStore();
   const playedHaptics: HapticKind[] = [];
   const openedUrls: string[] = [];
 
   return {
-    driverTransport: createTestTransport(),
+    driverTransport: createTestTransport(shouldRecordRequests),
     keyValueStore: createTestKeyValueStore(),
     secretStore: createTestSecretStore(),
     files,

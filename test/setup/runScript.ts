@@ -1,10 +1,11 @@
 import { openCleanupScope } from './registerCleanup';
 
-/** Runs the body of a command-line script and then its cleanups. A failure is printed and sets the exit status. */
+/** Runs the body of a command-line script and its cleanups, then exits. A failure is printed and sets the status. */
 export function runScript(main: () => Promise<void>): void {
   const closeScope = openCleanupScope();
   main()
     .finally(closeScope)
+    .then(() => process.stdout.write('', () => process.exit(0)))
     .catch((error: unknown) => {
       console.error(error);
       process.exit(1);

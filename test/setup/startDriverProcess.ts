@@ -13,8 +13,8 @@ export interface DriverProcess extends DriverTransport {
 }
 
 /** Runs the Rust library as a child process and exchanges one JSON message a line with it. */
-export function startDriverProcess(profile: 'debug' | 'release' = 'debug'): DriverProcess {
-  const path = getHostDriverPath(profile);
+export function startDriverProcess(): DriverProcess {
+  const path = getHostDriverPath(process.env.DRIVER_PROFILE === 'release' ? 'release' : 'debug');
   if (!existsSync(path)) throw new Error(`${path} does not exist; run npm run build:driver`);
 
   const child = spawn(path, { stdio: ['pipe', 'pipe', 'inherit'] });

@@ -7,7 +7,7 @@ export interface TestTransport extends DriverProcess {
 }
 
 /** Starts a driver process that records its requests and stops at cleanup. */
-export function createTestTransport(): TestTransport {
+export function createTestTransport(shouldRecord = true): TestTransport {
   const driverProcess = startDriverProcess();
   const sentRequests: Request[] = [];
   registerCleanup(driverProcess.stop);
@@ -16,7 +16,7 @@ export function createTestTransport(): TestTransport {
     ...driverProcess,
     sentRequests,
     send(request) {
-      sentRequests.push(JSON.parse(request));
+      if (shouldRecord) sentRequests.push(JSON.parse(request));
       driverProcess.send(request);
     },
   };
