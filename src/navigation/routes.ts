@@ -15,6 +15,8 @@ export type RootRoutes = {
 /** The screens inside a workspace, which share its session. */
 export type WorkspaceRoutes = {
   Tabs: undefined;
+  /** Without `tableName`, the import creates a table. */
+  Import: { tableName?: string };
 };
 
 export type RootScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;

@@ -6,7 +6,7 @@ import type { ExportColumn } from '../../formats/export/RowWriter';
 import { splitRows } from '../../formats/splitRows';
 import type { FileLocation, FileStore } from '../../services/FileStore';
 import { type ExportRows, type ExportSource, getExportLayout } from './ExportSource';
-import { getExportFileName, writeExportFile, type WriteText } from './writeExportFile';
+import { writeExportFile, type WriteText } from './writeExportFile';
 
 /** What a CSV export does with text that a spreadsheet would run as a formula. */
 export type FormulaHandling = 'ask' | 'protect' | 'keep';
@@ -72,6 +72,6 @@ async function writeRows(request: ExportRequest, writeText: WriteText): Promise<
 
 /** Writes the source to a file and returns its location. A failed or cancelled export rejects and leaves no file. */
 export function runExport(files: FileStore, request: ExportRequest): Promise<FileLocation> {
-  const fileName = getExportFileName(request.name, EXPORT_FORMATS[request.format].extension);
+  const fileName = `${request.name}.${EXPORT_FORMATS[request.format].extension}`;
   return writeExportFile(files, fileName, (writeText) => writeRows(request, writeText));
 }

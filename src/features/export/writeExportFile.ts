@@ -1,20 +1,14 @@
 import { AppError } from '../../errors/AppError';
 import { getErrorMessage } from '../../errors/getErrorMessage';
 import type { FileLocation, FileStore } from '../../services/FileStore';
+import { sanitizeFileName } from '../../services/sanitizeFileName';
 
 const EXPORT_DIRECTORY: FileLocation = { directory: 'cache', path: 'exports' };
-/** File systems allow 255 bytes, and a code point takes up to 4. */
-const MAX_BASE_NAME_LENGTH = 60;
 
 export type WriteText = (text: string) => Promise<void>;
 
 function throwWriteError(error: unknown): never {
   throw new AppError('fileAccessFailed', `export file could not be written: ${getErrorMessage(error)}`);
-}
-
-export function getExportFileName(name: string, extension: string): string {
-  const baseName = name.replace(/[\u0000-\u001f/\\:*?"<>|%#]/g, '_').replace(/^[.\s]+/, '');
-  return `${Array.from(baseName).slice(0, MAX_BASE_NAME_LENGTH).join('') || 'export'}.${extension}`;
 }
 
 /**
@@ -26,7 +20,7 @@ export async function writeExportFile(
   fileName: string,
   writeContent: (writeText: WriteText) => Promise<void>,
 ): Promise<FileLocation> {
-  const location = { ...EXPORT_DIRECTORY, path: `${EXPORT_DIRECTORY.path}/${fileName}` };
+  const location = { ...EXPORT_DIRECTORY, path: `${EXPORT_DIRECTORY.path}/${sanitizeFileName(fileName)}` };
   await files.delete(EXPORT_DIRECTORY).catch(throwWriteError);
   try {
     const writer = await files.openWriter(location).catch(throwWriteError);

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { renderScreenLayout } from '../../navigation/renderScreenLayout';
 import type { WorkspaceRoutes } from '../../navigation/routes';
+import { ImportScreen } from '../import/ImportScreen';
 import { WorkspaceTabs } from './WorkspaceTabs';
 
 const Stack = createNativeStackNavigator<WorkspaceRoutes>();
@@ -10,6 +11,7 @@ export function WorkspaceNavigator(): ReactNode {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
       <Stack.Screen name="Tabs" component={WorkspaceTabs} />
+      <Stack.Screen name="Import" component={ImportScreen} />
     </Stack.Navigator>
   );
 }

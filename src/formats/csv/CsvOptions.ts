@@ -20,6 +20,8 @@ export const CSV_ENCODINGS = [
 ] as const;
 export type CsvEncoding = (typeof CSV_ENCODINGS)[number];
 
+export const MAX_TITLE_ROW_COUNT = 30;
+
 export interface CsvSyntax {
   delimiter: CsvDelimiter;
   /** When false, a double quote is an ordinary character, as in the TSV that many tools write. */

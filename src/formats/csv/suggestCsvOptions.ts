@@ -1,14 +1,19 @@
 import { hasErrorCode } from '../../errors/hasErrorCode';
 import { readTimestamp } from '../values/readTimestamp';
 import { readNumber } from '../values/readNumber';
-import { CSV_DELIMITERS, type CsvDelimiter, type CsvEncoding, type CsvOptions } from './CsvOptions';
+import {
+  CSV_DELIMITERS,
+  type CsvDelimiter,
+  type CsvEncoding,
+  type CsvOptions,
+  MAX_TITLE_ROW_COUNT,
+} from './CsvOptions';
 import { type CsvField, getFilledWidth, isBlankField, isEmptyRecord } from './CsvRecord';
 import { type OpenByteReader, readCsvRecords } from './readCsvRecords';
 
 type Rows = readonly (readonly CsvField[])[];
 
 const SAMPLE_ROW_COUNT = 100;
-const MAX_TITLE_ROW_COUNT = 10;
 
 /** Returns the first non-empty rows, or none when the quotes are not valid with `delimiter`. */
 async function readSampleRows(

@@ -18,12 +18,13 @@ export interface ColumnNotation {
   offsetHandling: OffsetHandling | null;
 }
 
-export type FieldProblem = ValueProblem | { code: 'required' | 'otherNotation' };
+export type FieldProblem = ValueProblem | { code: 'required' | 'otherNotation' | 'timeNotStored' };
 export type ConvertedField = { cell: Cell } | { problem: FieldProblem };
 
 /** Returns canonical text, or null for a value in another notation. Unreadable text is left for the column's check. */
 type Normalizer = (text: string, notation: ColumnNotation, column: Column) => string | null;
 
+const DATE_WITH_TIME = /^[\d-]{10}[ T]\d\d:/;
 const MIDNIGHT = /[ T]00:00:00(?:\.0+)?(?:Z|\+00:00)?$/;
 
 function normalizeReadings(text: string, readings: Readings, { notationIndex }: ColumnNotation): string | null {
@@ -85,6 +86,7 @@ export function createFieldConverter(
     const text = normalize ? normalize(trimmedText, notation, column) : trimmedText;
     if (text === null) return { problem: { code: 'otherNotation' } };
     const problem = findValueProblem(column, text);
+    if (problem?.code === 'notDate' && DATE_WITH_TIME.test(text)) return { problem: { code: 'timeNotStored' } };
     if (problem) return { problem };
     const bytes = column.category === 'binary' ? parseHex(text) : null;
     return { cell: bytes ? { bytes: encodeBase64(bytes) } : values.parseText(column, text) };

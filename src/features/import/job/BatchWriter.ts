@@ -1,5 +1,6 @@
 import type { Statement, StatementError, StatementResult } from '../../../../modules/database-driver/src';
 import { isSameTable } from '../../../engines/sql/catalog/catalogLookup';
+import { groupBy } from '../../../engines/sql/catalog/groupBy';
 import type { ImportTarget, RowInserter } from '../../../engines/sql/import/ImportDialect';
 import { runStatements, type SqlExecutor } from '../../../engines/sql/SqlExecutor';
 import type { Batch } from './buildBatches';
@@ -18,10 +19,11 @@ const STOPPING_REQUEST_ROW_COUNT = 100;
 /** A row ended the transaction, as a SQLite trigger's RAISE(ROLLBACK) does. The import starts again without it. */
 export class TransactionEndedError extends Error {
   override readonly name = 'TransactionEndedError';
-  readonly failure: RowFailure;
+  /** Null when the row was one of many in a statement. */
+  readonly failure: RowFailure | null;
 
-  constructor(failure: RowFailure) {
-    super(`row on line ${failure.lineNumber} ended the transaction`);
+  constructor(failure: RowFailure | null) {
+    super('a refused row ended the transaction');
     this.failure = failure;
   }
 }
@@ -32,6 +34,7 @@ interface BatchWriterOptions {
   inserter: RowInserter;
   tally: ImportTally;
   shouldSkipBadRows: boolean;
+  canInsertInBulk: boolean;
 }
 
 interface RejectedRow {
@@ -57,8 +60,7 @@ export class BatchWriter {
   }
 
   async writeBatch(batch: Batch): Promise<void> {
-    // Without a rollback, a refused bulk INSERT would leave an unknown number of its rows behind.
-    if (this.options.target.table.canRollBack && (await this.tryBulkInsert(batch))) return;
+    if (this.options.canInsertInBulk && (await this.tryBulkInsert(batch))) return;
     await this.insertEachRow(batch.rows);
   }
 
@@ -75,14 +77,16 @@ export class BatchWriter {
   }
 
   private async tryBulkInsert({ rows, statements }: Batch): Promise<boolean> {
-    const { executor, tally } = this.options;
+    const { executor, target, tally } = this.options;
     const { results, errors, transactionStatus } = await executor.query([...statements, ...MOVE_SAVEPOINT]);
     const [error] = errors;
     if (!error) {
       tally.addValidRows(rows.length, sumAffectedRows(results.slice(0, statements.length)));
       return true;
     }
-    if (error.code === 'cancelled' || transactionStatus === 'idle') throw error;
+    const hasEnded = transactionStatus === 'idle';
+    if (hasEnded && target.dialect.import.readRowRejection(error, target.table)) throw new TransactionEndedError(null);
+    if (hasEnded || error.code === 'cancelled') throw error;
     await runStatements(executor, [RESTORE_SAVEPOINT]);
     return false;
   }
@@ -108,23 +112,19 @@ export class BatchWriter {
     const statements = rows.flatMap((row) => [inserter.buildRowInsert(row.cells), ...rowEnd]);
     const { results, errors, transactionStatus } = await executor.query(statements, { shouldContinueOnError });
 
-    let failedRowCount = 0;
-    let lastFailedRowIndex = -1;
-    for (const error of errors) {
-      const rowIndex = Math.floor(error.statementIndex / statementsPerRow);
-      if (rowIndex === lastFailedRowIndex && error.code !== 'cancelled') continue;
+    const getRowIndex = (error: StatementError): number => Math.floor(error.statementIndex / statementsPerRow);
+    const errorsByRowIndex = groupBy(errors, getRowIndex);
+    const stoppingError = shouldContinueOnError ? undefined : errors[0];
+    const processedRowCount = stoppingError ? getRowIndex(stoppingError) + 1 : rows.length;
+    const insertResults = results.filter((result) => result.statementIndex % statementsPerRow === 0);
+    tally.addValidRows(processedRowCount - errorsByRowIndex.size, sumAffectedRows(insertResults));
+
+    for (const [rowIndex, [error]] of errorsByRowIndex) {
       const rejectedRow = this.readRejectedRow(error, rows[rowIndex]);
       if (needsRowSavepoints && transactionStatus === 'idle') throw new TransactionEndedError(rejectedRow.failure);
       this.recordRejectedRow(rejectedRow);
-      failedRowCount += 1;
-      lastFailedRowIndex = rowIndex;
     }
-
-    const hasStopped = failedRowCount > 0 && !shouldContinueOnError;
-    if (hasStopped && needsRowSavepoints) await runStatements(executor, [RESTORE_SAVEPOINT]);
-    const processedRowCount = hasStopped ? lastFailedRowIndex + 1 : rows.length;
-    const insertResults = results.filter((result) => result.statementIndex % statementsPerRow === 0);
-    tally.addValidRows(processedRowCount - failedRowCount, sumAffectedRows(insertResults));
+    if (stoppingError && needsRowSavepoints) await runStatements(executor, [RESTORE_SAVEPOINT]);
     return processedRowCount;
   }
 

@@ -29,6 +29,7 @@ class ImportJob {
   private tally = new ImportTally();
   private canRollBack = true;
   private hasCreatedTable = false;
+  private canRowEndTransaction = false;
   private shouldCheckConstraintsImmediately = false;
   private readonly transactionEndingFailures = new Map<number, RowFailure>();
 
@@ -132,7 +133,10 @@ class ImportJob {
   private async insertRows(target: ImportTarget, inserter: RowInserter): Promise<boolean> {
     const { executor, request, tally } = this;
     const addFailure = (failure: RowFailure): void => tally.addFailure(failure);
-    const writer = new BatchWriter({ executor, target, inserter, tally, shouldSkipBadRows: request.shouldSkipBadRows });
+    // A bulk INSERT is tried only where its failure can be undone on its own.
+    const canInsertInBulk = this.canRollBack && !this.canRowEndTransaction;
+    const { shouldSkipBadRows } = request;
+    const writer = new BatchWriter({ executor, target, inserter, tally, shouldSkipBadRows, canInsertInBulk });
     const rowChunks = readImportRows(request, target.table, addFailure, this.transactionEndingFailures);
     try {
       await sendBatches(buildBatches(rowChunks, inserter, addFailure), (batch) => writer.writeBatch(batch));
@@ -140,7 +144,8 @@ class ImportJob {
       return true;
     } catch (error) {
       if (!(error instanceof TransactionEndedError)) throw error;
-      this.transactionEndingFailures.set(error.failure.lineNumber, error.failure);
+      this.canRowEndTransaction = true;
+      if (error.failure) this.transactionEndingFailures.set(error.failure.lineNumber, error.failure);
       return false;
     }
   }

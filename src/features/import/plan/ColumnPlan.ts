@@ -46,3 +46,7 @@ export function countOpenQuestions(plans: ColumnPlan[]): number {
   return plans.flatMap((plan) => plan.questions).filter(({ answers }) => !answers.some((answer) => answer.isChosen))
     .length;
 }
+
+export function listMappedColumnNames(plans: ColumnPlan[]): string[] {
+  return plans.map((plan) => plan.columnName).filter((columnName) => columnName !== null);
+}

@@ -1,0 +1,40 @@
+import { createTestDatabase } from '../servers/createTestDatabase';
+import { expect, test } from './setup/fixtures';
+import { chooseImportFile, getButton, openTableAction } from './setup/transferPage';
+
+test('a table exported as CSV imports into a new table with the same rows', async ({ app, page }) => {
+  const database = await createTestDatabase('postgresql');
+  await database.runSql(`CREATE TABLE readings AS
+    SELECT n::bigint AS id, CASE n % 3 WHEN 0 THEN '' WHEN 1 THEN E'a,"b"\\n' END AS note, date '2024-01-01' + n AS day
+    FROM generate_series(1, 3000) n`);
+  await app.saveProfile(database, { name: 'Metrics' });
+  await app.openProfile('Metrics');
+  await openTableAction(page, 'readings', 'Export');
+  await page.getByRole('radio', { name: 'Table', exact: true }).click();
+  const { text } = await app.readSharedFile(getButton(page, 'Export all rows'));
+
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Import a file as a new table').click();
+  await chooseImportFile(app, page, 'Readings copy.csv', text);
+  await getButton(page, 'Continue').click();
+  await getButton(page, 'Import 3,000 rows').click();
+
+  await expect(page.getByText('3,000 rows imported')).toBeVisible();
+  expect(await database.runSql('TABLE readings EXCEPT TABLE readings_copy')).toEqual([]);
+});
+
+test('Cancel ends an import that waits for a lock', async ({ app, page }) => {
+  const database = await createTestDatabase('postgresql');
+  await database.runSql('CREATE TABLE tags(name text)', 'BEGIN', 'LOCK tags IN SHARE MODE');
+  await app.saveProfile(database, { name: 'Metrics' });
+  await app.openProfile('Metrics');
+  await openTableAction(page, 'tags', 'Import');
+  await chooseImportFile(app, page, 'tags.csv', 'name\nred\ngreen');
+  await getButton(page, 'Continue').click();
+  await getButton(page, 'Import 2 rows').click();
+
+  await getButton(page, 'Cancel import').click();
+
+  await expect(page.getByText('Import cancelled')).toBeVisible();
+  expect(await database.runSql('COMMIT', 'TABLE tags')).toEqual([]);
+});
