@@ -3,9 +3,13 @@ import { formatMysqlLiteral } from './mysqlQuoting';
 
 type StatementName = 'session' | 'databases' | 'tables' | 'columns' | 'indexKeys' | 'foreignKeyColumns' | 'actions';
 
+function formatSchema(schemaName: string | null): string {
+  return schemaName === null ? 'DATABASE()' : formatMysqlLiteral(schemaName);
+}
+
 /** The results are joined by the caller, because MariaDB runs a join of information_schema tables without indexes. */
 export function buildMysqlCatalogStatements(schemaName: string | null): Record<StatementName, Statement> {
-  const schema = schemaName === null ? 'DATABASE()' : formatMysqlLiteral(schemaName);
+  const schema = formatSchema(schemaName);
   return {
     session: { sql: 'SELECT DATABASE() AS DATABASE_NAME' },
     databases: {
@@ -38,5 +42,12 @@ export function buildMysqlCatalogStatements(schemaName: string | null): Record<S
       sql: `SELECT CONSTRAINT_SCHEMA, TABLE_NAME, CONSTRAINT_NAME, UPDATE_RULE, DELETE_RULE
         FROM information_schema.REFERENTIAL_CONSTRAINTS WHERE CONSTRAINT_SCHEMA = ${schema}`,
     },
+  };
+}
+
+export function buildJsonCheckStatement(schemaName: string | null): Statement {
+  return {
+    sql: `SELECT TABLE_NAME, CHECK_CLAUSE FROM information_schema.CHECK_CONSTRAINTS
+      WHERE CONSTRAINT_SCHEMA = ${formatSchema(schemaName)} AND CHECK_CLAUSE LIKE 'json_valid(%'`,
   };
 }

@@ -1,9 +1,11 @@
-import type { ForeignKey, Index, Table } from '../sql/catalog/Catalog';
+import type { Statement } from '../../../modules/database-driver/src';
+import type { Column, ForeignKey, Index, Table } from '../sql/catalog/Catalog';
 import { groupBy } from '../sql/catalog/groupBy';
 import { queryRecords, type ResultRecord } from '../sql/catalog/queryRecords';
 import type { SqlDialect } from '../sql/SqlDialect';
 import { buildMysqlCatalogStatements } from './buildMysqlCatalogStatements';
 import { readMysqlColumn, type DefaultReader } from './mysqlColumns';
+import { quoteMysqlIdentifier } from './mysqlQuoting';
 
 function readIndexes(keyRecords: ResultRecord[]): Index[] {
   return Array.from(
@@ -42,18 +44,39 @@ function readForeignKeys(columnRecords: ResultRecord[], actionRecords: ResultRec
   }));
 }
 
-export function createMysqlCatalogLoader(readDefault: DefaultReader): SqlDialect['loadCatalog'] {
+interface CatalogVariant {
+  readDefault: DefaultReader;
+  /** MariaDB's JSON type is LONGTEXT with a `json_valid` check, which only this statement reveals. */
+  buildJsonCheckStatement?: (schemaName: string | null) => Statement;
+}
+
+function applyJsonCheck(column: Column, checkRecords: ResultRecord[] = []): Column {
+  const clause = `json_valid(${quoteMysqlIdentifier(column.name)})`;
+  const isJson = checkRecords.some((record) => record.getText('CHECK_CLAUSE') === clause);
+  return isJson ? { ...column, shortTypeName: 'json', category: 'json' } : column;
+}
+
+export function createMysqlCatalogLoader({
+  readDefault,
+  buildJsonCheckStatement,
+}: CatalogVariant): SqlDialect['loadCatalog'] {
   return async (executor, requestedSchemaName) => {
-    const records = await queryRecords(executor, buildMysqlCatalogStatements(requestedSchemaName));
+    const records = await queryRecords(executor, {
+      ...buildMysqlCatalogStatements(requestedSchemaName),
+      jsonChecks: buildJsonCheckStatement?.(requestedSchemaName),
+    });
     const databaseName = records.session[0]?.findText('DATABASE_NAME') ?? null;
     const schemaName = requestedSchemaName ?? databaseName ?? '';
     const columnsByTable = groupBy(records.columns, (record) => record.getText('TABLE_NAME'));
     const indexKeysByTable = groupBy(records.indexKeys, (record) => record.getText('TABLE_NAME'));
+    const jsonChecksByTable = groupBy(records.jsonChecks, (record) => record.getText('TABLE_NAME'));
 
     const tables = records.tables.map((record): Table => {
       const name = record.getText('TABLE_NAME');
       const isView = record.getText('TABLE_TYPE').endsWith('VIEW');
-      const columns = columnsByTable.get(name)?.map((column) => readMysqlColumn(column, readDefault)) ?? [];
+      const columns = (columnsByTable.get(name) ?? []).map((column) =>
+        applyJsonCheck(readMysqlColumn(column, readDefault), jsonChecksByTable.get(name)),
+      );
       const indexes = readIndexes(indexKeysByTable.get(name) ?? []);
       const keyNames = indexes.find((index) => index.isPrimary)?.keys.map((key) => key.text) ?? [];
       return {

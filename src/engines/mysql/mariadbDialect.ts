@@ -1,4 +1,5 @@
 import type { SqlDialect } from '../sql/SqlDialect';
+import { buildJsonCheckStatement } from './buildMysqlCatalogStatements';
 import { createMysqlCatalogLoader } from './createMysqlCatalogLoader';
 import { readMariadbDefault } from './mysqlColumns';
 import { mysqlDialect } from './mysqlDialect';
@@ -11,5 +12,5 @@ export const mariadbDialect: SqlDialect = {
   syntax: mariadbSyntax,
   plan: mariadbPlan,
   formatLiteral: formatMariadbLiteral,
-  loadCatalog: createMysqlCatalogLoader(readMariadbDefault),
+  loadCatalog: createMysqlCatalogLoader({ readDefault: readMariadbDefault, buildJsonCheckStatement }),
 };

@@ -16,7 +16,7 @@ export const mysqlDialect: SqlDialect = {
   formatLiteral: formatMysqlLiteral,
   formatPlaceholder: null,
   getTypeCategory: getMysqlTypeCategory,
-  loadCatalog: createMysqlCatalogLoader(readMysqlDefault),
+  loadCatalog: createMysqlCatalogLoader({ readDefault: readMysqlDefault }),
   definition: mysqlDefinition,
   syntax: mysqlSyntax,
   plan: mysqlPlan,

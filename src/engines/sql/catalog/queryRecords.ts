@@ -47,12 +47,17 @@ export function readRecords(result: StatementResult | undefined): ResultRecord[]
   return result.rows.map((cells) => new ResultRecord(columnIndexes, cells));
 }
 
-/** Runs named metadata statements as one batch, without a row cap, and returns the records of each. */
+/** Runs named metadata statements as one batch, without a row cap. An undefined statement has no records. */
 export async function queryRecords<Name extends string>(
   executor: SqlExecutor,
-  statements: Record<Name, Statement>,
+  statements: Record<Name, Statement | undefined>,
 ): Promise<Record<Name, ResultRecord[]>> {
-  const results = await runStatements(executor, Object.values(statements));
-  const entries = Object.keys(statements).map((name, index) => [name, readRecords(results[index])]);
+  const namedStatements = Object.entries<Statement | undefined>(statements);
+  const batch = namedStatements.flatMap(([, statement]) => statement ?? []);
+  const results = await runStatements(executor, batch);
+  const entries = namedStatements.map(([name, statement]) => [
+    name,
+    readRecords(statement && results[batch.indexOf(statement)]),
+  ]);
   return Object.fromEntries(entries) as Record<Name, ResultRecord[]>;
 }
