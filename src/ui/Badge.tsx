@@ -10,17 +10,24 @@ interface BadgeProps {
   label: string;
   tone?: Tone;
   icon?: IconComponent;
-  maxFontScale?: number;
+  /** Fits a line of a header: no taller than its text, which does not scale. */
+  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Badge({ label, tone = 'neutral', icon, maxFontScale, style }: BadgeProps): ReactNode {
+export function Badge({ label, tone = 'neutral', icon, isCompact = false, style }: BadgeProps): ReactNode {
   const { colors } = useTheme();
   const { foreground, background } = TONE_COLORS[tone];
   return (
-    <View style={[styles.badge, { backgroundColor: colors[background] }, style]}>
+    <View style={[styles.badge, isCompact && styles.compact, { backgroundColor: colors[background] }, style]}>
       {icon && <Icon icon={icon} size={11} color={foreground} />}
-      <Text variant="badge" color={foreground} maxFontScale={maxFontScale} numberOfLines={1} style={styles.label}>
+      <Text
+        variant="badge"
+        color={foreground}
+        maxFontScale={isCompact ? 1 : undefined}
+        numberOfLines={1}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>
@@ -37,5 +44,6 @@ const styles = StyleSheet.create({
     paddingVertical: 3,
     borderRadius: RADIUS.badge,
   },
+  compact: { paddingHorizontal: 5, paddingVertical: 1, borderRadius: 5 },
   label: { flexShrink: 1 },
 });

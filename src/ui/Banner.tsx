@@ -24,9 +24,9 @@ export function Banner({ tone, icon, title, message, action, style }: BannerProp
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
       <View accessible role={tone === 'danger' ? 'alert' : 'status'} style={styles.body}>
-        <Icon icon={icon} size={message ? 20 : 17} color={foreground} />
+        <Icon icon={icon} size={message ? 20 : 18} color={foreground} />
         <View style={styles.texts}>
-          <Text variant={message ? 'control' : 'label'} color={foreground}>
+          <Text variant="control" color={foreground}>
             {title}
           </Text>
           {message ? (

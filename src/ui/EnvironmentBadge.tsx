@@ -10,13 +10,11 @@ const ENVIRONMENT_TONES = { production: 'danger', staging: 'warning', developmen
 
 interface EnvironmentBadgeProps {
   environment: keyof typeof ENVIRONMENT_TONES | null;
-  maxFontScale?: number;
+  isCompact?: boolean;
 }
 
-export function EnvironmentBadge({ environment, maxFontScale }: EnvironmentBadgeProps): ReactNode {
+export function EnvironmentBadge({ environment, isCompact }: EnvironmentBadgeProps): ReactNode {
   const { t } = useTranslation();
   if (environment === null) return null;
-  return (
-    <Badge label={t(`environment.${environment}`)} tone={ENVIRONMENT_TONES[environment]} maxFontScale={maxFontScale} />
-  );
+  return <Badge label={t(`environment.${environment}`)} tone={ENVIRONMENT_TONES[environment]} isCompact={isCompact} />;
 }

@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
   center: { flexGrow: 1, flexShrink: 1, alignItems: 'center', paddingHorizontal: 4 },
   titleButton: { flexDirection: 'row', alignItems: 'center', gap: 4, maxWidth: '100%' },
   title: { flexShrink: 1, maxWidth: '100%' },
-  subtitle: { maxWidth: '100%', pointerEvents: 'none' },
+  subtitle: { maxWidth: '100%', marginBottom: 2, pointerEvents: 'none' },
 });

@@ -1,6 +1,6 @@
 import { useContextBridge } from 'its-fine';
 import { type ReactNode, useId, useLayoutEffect } from 'react';
-import { KeyboardController } from 'react-native-keyboard-controller';
+import { dismissKeyboard } from './dismissKeyboard';
 import { useSheetStack } from './sheet/SheetHost';
 import { SheetPanel } from './sheet/SheetPanel';
 import type { SheetProps } from './sheet/SheetProps';
@@ -12,7 +12,7 @@ function SheetPortal(props: SheetProps): null {
 
   useLayoutEffect(() => {
     // Otherwise the keyboard would keep typing into an input behind the sheet.
-    void KeyboardController.dismiss();
+    dismissKeyboard();
     return () => closeSheet(id);
   }, [closeSheet, id]);
 

@@ -15,7 +15,7 @@ interface StatusLineProps {
 export function StatusLine({ tone, status, name }: StatusLineProps): ReactNode {
   const { colors } = useTheme();
   const textProps = {
-    variant: 'caption',
+    variant: 'footnote',
     color: 'textMuted',
     numberOfLines: 1,
     maxFontScale: BAR_MAX_FONT_SCALE,

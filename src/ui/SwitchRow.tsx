@@ -1,8 +1,26 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { ListRow, type ListRowProps } from './ListRow';
 import { WHITE } from './theme/colors';
 import { useTheme } from './theme/ThemeProvider';
+
+const THUMB_SIZE = 26;
+const THUMB_TRAVEL = 20;
+
+function SwitchIndicator({ isOn }: { isOn: boolean }): ReactNode {
+  const { colors, shouldReduceMotion } = useTheme();
+  const transitionDuration = shouldReduceMotion ? '0ms' : '160ms';
+  const backgroundColor = isOn ? colors.accent : colors.borderStrong;
+  const transform = [{ translateX: isOn ? THUMB_TRAVEL : 0 }];
+  return (
+    <Animated.View
+      style={[styles.track, { backgroundColor, transitionProperty: 'backgroundColor', transitionDuration }]}
+    >
+      <Animated.View style={[styles.thumb, { transform, transitionProperty: 'transform', transitionDuration }]} />
+    </Animated.View>
+  );
+}
 
 interface SwitchRowProps extends Pick<ListRowProps, 'icon' | 'iconColor' | 'subtitle' | 'isDisabled'> {
   label: string;
@@ -10,25 +28,27 @@ interface SwitchRowProps extends Pick<ListRowProps, 'icon' | 'iconColor' | 'subt
   onValueChange: (value: boolean) => void;
 }
 
-/** The whole row is the switch, for touch and for screen readers. */
+/** The whole row is one switch, for touch and for screen readers. */
 export function SwitchRow({ label, value, onValueChange, ...rowProps }: SwitchRowProps): ReactNode {
-  const { colors } = useTheme();
   return (
     <ListRow
       role="switch"
       title={label}
       isChecked={value}
+      trailing={<SwitchIndicator isOn={value} />}
       onPress={() => onValueChange(!value)}
-      trailing={
-        <View aria-hidden style={styles.indicator}>
-          <Switch value={value} thumbColor={WHITE} trackColor={{ false: colors.borderStrong, true: colors.accent }} />
-        </View>
-      }
       {...rowProps}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  indicator: { pointerEvents: 'none' },
+  track: { padding: 2, paddingRight: 2 + THUMB_TRAVEL, borderRadius: THUMB_SIZE },
+  thumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: THUMB_SIZE,
+    backgroundColor: WHITE,
+    boxShadow: '0 1px 3px rgba(0, 0, 0, 0.25)',
+  },
 });

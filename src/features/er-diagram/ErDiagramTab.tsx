@@ -9,11 +9,13 @@ import { Chip } from '../../ui/Chip';
 import { EmptyState } from '../../ui/EmptyState';
 import { ErrorState } from '../../ui/ErrorState';
 import { IconButton } from '../../ui/IconButton';
+import { Separator } from '../../ui/Separator';
 import { SCREEN_MARGIN } from '../../ui/theme/metrics';
 import { useShareTextFile } from '../../ui/useShareTextFile';
 import { useCatalog } from '../data-grid/catalogQuery';
 import { TablePicker } from '../structure/TablePicker';
 import { SchemaPicker } from '../workspace/SchemaPicker';
+import { useDatabaseTitle } from '../workspace/useDatabaseTitle';
 import { useWorkspace } from '../workspace/WorkspaceContext';
 import { WorkspaceScreenFrame } from '../workspace/WorkspaceScreenFrame';
 import { getEntityId } from './buildDiagramModel';
@@ -39,7 +41,9 @@ export function ErDiagramTab(): ReactNode {
   const selectedId = selectedTable ? getEntityId(selectedTable) : null;
   const diagramQuery = useDiagram(catalogQuery, isFocusEnabled ? selectedId : null);
   const diagram = diagramQuery.data;
-  const title = catalog?.schemaName || t('title');
+  const databaseTitle = useDatabaseTitle();
+  const hasOtherSchemas = catalog !== undefined && catalog.schemaNames.length > 1;
+  const title = (hasOtherSchemas && catalog.schemaName) || databaseTitle;
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A hidden tab reports an empty size.
@@ -82,7 +86,7 @@ export function ErDiagramTab(): ReactNode {
   return (
     <WorkspaceScreenFrame
       title={title}
-      onTitlePress={catalog && catalog.schemaNames.length > 1 ? () => setOpenSheet('schema') : undefined}
+      onTitlePress={hasOtherSchemas ? () => setOpenSheet('schema') : undefined}
       actions={
         <>
           <IconButton
@@ -95,6 +99,7 @@ export function ErDiagramTab(): ReactNode {
         </>
       }
     >
+      <Separator />
       <View testID="er-diagram" style={styles.area} onLayout={handleLayout}>
         {renderContent()}
         {selectedTable && (

@@ -3,6 +3,8 @@ import Link from 'lucide-react-native/icons/link';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Column } from '../../engines/sql/catalog/Catalog';
+import { Text } from '../../ui/Text';
+import { createStyles } from '../../ui/theme/createStyles';
 import { StructureRow } from './StructureRow';
 
 interface ColumnRowProps {
@@ -13,6 +15,7 @@ interface ColumnRowProps {
 
 export function ColumnRow({ column, isPrimaryKey, isForeignKey }: ColumnRowProps): ReactNode {
   const { t } = useTranslation('structure');
+  const styles = useStyles();
   const foreignKeyIcon = isForeignKey ? Link : undefined;
   return (
     <StructureRow
@@ -26,9 +29,15 @@ export function ColumnRow({ column, isPrimaryKey, isForeignKey }: ColumnRowProps
         column.isGenerated && t('column.generated'),
         column.defaultExpression !== null && t('column.default', { expression: column.defaultExpression }),
       ]}
-      value={column.typeName}
-      valueVariant="mono"
-      valueColor="syntaxKeyword"
+      titleAccessory={
+        <Text variant="mono" color="syntaxKeyword" style={styles.type}>
+          {column.typeName}
+        </Text>
+      }
     />
   );
 }
+
+const useStyles = createStyles(({ isLargeText }) => ({
+  type: { maxWidth: '100%', marginLeft: isLargeText ? 0 : 'auto' },
+}));

@@ -10,7 +10,7 @@ export function DdlSheet({ table, onClose }: { table: Table; onClose: () => void
   const { t } = useTranslation('structure');
   const { data: sql, error, refetch } = useDdl(table);
   return (
-    <DefinitionSheet title={table.name} sql={sql} onClose={onClose}>
+    <DefinitionSheet title={table.name} sql={sql} shouldWrap={table.kind !== 'table'} onClose={onClose}>
       {error ? <ErrorState title={t('ddlFailed')} error={error} onRetry={refetch} /> : <SkeletonList rowCount={5} />}
     </DefinitionSheet>
   );

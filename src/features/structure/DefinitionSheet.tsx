@@ -10,12 +10,13 @@ import { SqlCodeBlock } from '../query-editor/SqlCodeBlock';
 interface DefinitionSheetProps {
   title: string;
   sql: string | undefined;
+  shouldWrap?: boolean;
   onClose: () => void;
   /** Is shown while there is no `sql`. */
   children?: ReactNode;
 }
 
-export function DefinitionSheet({ sql, children, ...sheetProps }: DefinitionSheetProps): ReactNode {
+export function DefinitionSheet({ sql, shouldWrap, children, ...sheetProps }: DefinitionSheetProps): ReactNode {
   const { t } = useTranslation();
   const { dialect } = useDatabaseScope();
   const copyToClipboard = useCopyToClipboard();
@@ -25,7 +26,7 @@ export function DefinitionSheet({ sql, children, ...sheetProps }: DefinitionShee
       footer={sql !== undefined && <Button label={t('copy')} icon={Copy} onPress={() => copyToClipboard(sql)} />}
       {...sheetProps}
     >
-      {sql === undefined ? children : <SqlCodeBlock sql={sql} syntax={dialect.syntax} />}
+      {sql === undefined ? children : <SqlCodeBlock sql={sql} syntax={dialect.syntax} shouldWrap={shouldWrap} />}
     </Sheet>
   );
 }

@@ -56,5 +56,5 @@ export function ConnectionBanner({ offlineDetail }: { offlineDetail?: string }):
 }
 
 const styles = StyleSheet.create({
-  banner: { marginHorizontal: SCREEN_MARGIN, marginBottom: 10 },
+  banner: { marginHorizontal: SCREEN_MARGIN, marginTop: 2, marginBottom: 8 },
 });

@@ -2,8 +2,8 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { KeyboardController } from 'react-native-keyboard-controller';
 import { useWorkspaceNavigation } from '../../navigation/routes';
+import { dismissKeyboard } from '../../ui/dismissKeyboard';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { createStyles } from '../../ui/theme/createStyles';
@@ -21,7 +21,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const { hasSidebar, tabNames, requestedTab, openTab } = useWorkspace();
 
   useHandover(requestedTab, (tabName) => {
-    void KeyboardController.dismiss();
+    dismissKeyboard();
     if (!stackNavigation.isFocused()) stackNavigation.popTo('Tabs');
     navigation.navigate(tabName);
   });

@@ -27,7 +27,7 @@ export function WorkspaceStatus(): ReactNode {
     <View style={styles.lines}>
       <StatusLine tone={STATUS_TONES[status]} name={getProfileName(profile)} status={t(`status.${status}`)} />
       <View style={styles.marks}>
-        <EnvironmentBadge environment={profile.environment} maxFontScale={1} />
+        <EnvironmentBadge environment={profile.environment} isCompact />
         {session.isReadOnly && (
           <View accessible role="img" aria-label={t('readOnly')}>
             <Icon icon={Lock} size={13} color="textMuted" />

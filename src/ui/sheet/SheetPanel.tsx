@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
@@ -23,6 +23,8 @@ import { useSheetMotion } from './useSheetMotion';
 const DIALOG_WIDTH = 520;
 const DIALOG_MAX_HEIGHT = 760;
 const WINDOW_GAP = 12;
+/** In a lower window, a pinned footer and the keyboard would leave no room for the focused input. */
+const PINNED_FOOTER_MIN_WINDOW_HEIGHT = 500;
 
 /** Content that fits drags the sheet. Content that overflows scrolls instead. */
 function ScrollingBody({
@@ -69,6 +71,7 @@ export function SheetPanel({
   const { isWideWindow } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isFooterInBody = useWindowDimensions().height < PINNED_FOOTER_MIN_WINDOW_HEIGHT && layout === 'scroll';
   const confirmDiscard = useConfirmDiscard();
 
   async function requestClose(): Promise<void> {
@@ -136,9 +139,12 @@ export function SheetPanel({
               {layout === 'fill' ? (
                 <View style={styles.fill}>{content}</View>
               ) : (
-                <ScrollingBody createGesture={createGesture}>{content}</ScrollingBody>
+                <ScrollingBody createGesture={createGesture}>
+                  {content}
+                  {isFooterInBody && footer}
+                </ScrollingBody>
               )}
-              {footer ? <View style={styles.footer}>{footer}</View> : null}
+              {footer && !isFooterInBody ? <View style={styles.footer}>{footer}</View> : null}
             </InputFocusContext>
           </CardColorContext>
         </Animated.View>

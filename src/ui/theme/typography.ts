@@ -20,6 +20,7 @@ const TEXT_VARIANTS = {
   control: { fontSize: 14, lineHeight: 19, fontWeight: '600' },
   caption: { fontSize: 13, lineHeight: 17 },
   label: { fontSize: 13, lineHeight: 17, fontWeight: '600' },
+  footnote: { fontSize: 12, lineHeight: 16 },
   badge: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
   code: { fontSize: 14, lineHeight: 22, fontFamily: MONO_FONT_FAMILY },
   mono: { fontSize: 13, lineHeight: 19, fontFamily: MONO_FONT_FAMILY },

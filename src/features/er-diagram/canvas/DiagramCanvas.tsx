@@ -34,14 +34,12 @@ interface DiagramCanvasProps {
   onLongPressBox: (box: Box) => void;
 }
 
-/** Frames the selected table. Without one it frames the whole diagram, or the start of one that is too large. */
+/** Frames the whole diagram while it stays legible. Otherwise it frames the selected table, or the first one. */
 function getStartCamera(diagram: Diagram, selectedId: string | null, viewport: Size): Camera {
-  const fitScale = getFitScale(diagram, viewport);
-  const target =
-    diagram.boxes.find((box) => box.id === selectedId) ?? (fitScale < MIN_OVERVIEW_SCALE && diagram.boxes[0]);
-  return target
-    ? centerCamera(target, Math.max(READABLE_SCALE, fitScale), diagram, viewport)
-    : fitCamera(diagram, viewport);
+  const selectedBox = diagram.boxes.find((box) => box.id === selectedId);
+  const isLegible = getFitScale(diagram, viewport) >= (selectedBox ? MIN_DETAIL_SCALE : MIN_OVERVIEW_SCALE);
+  const target = selectedBox ?? diagram.boxes[0];
+  return isLegible || !target ? fitCamera(diagram, viewport) : centerCamera(target, READABLE_SCALE, diagram, viewport);
 }
 
 function listParentTitles({ boxes, lines }: Diagram): Map<string, string> {

@@ -18,7 +18,7 @@ export const DotGrid = memo(function DotGrid({ width, height }: Size) {
         <Path
           d={rows.join('')}
           stroke={colors.borderStrong}
-          strokeOpacity={0.6}
+
           strokeWidth={1.6}
           strokeLinecap="round"
           strokeDasharray={[0.01, DOT_SPACING]}

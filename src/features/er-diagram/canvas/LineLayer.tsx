@@ -7,6 +7,7 @@ import { buildLinePaths, LINE_WIDTH } from '../buildLinePaths';
 import type { Line, Rectangle } from '../Diagram';
 
 const MIN_SCREEN_LINE_WIDTH = 0.5;
+const UNSELECTED_OPACITY = 0.6;
 
 interface LineLayerProps {
   lines: Line[];
@@ -41,6 +42,7 @@ export function LineLayer({ lines, selectedId, region, scale }: LineLayerProps):
           <G
             key={String(isSelected)}
             stroke={isSelected ? colors.accent : colors.textMuted}
+            strokeOpacity={isSelected || selectedId === null ? 1 : UNSELECTED_OPACITY}
             strokeWidth={Math.max(LINE_WIDTH, MIN_SCREEN_LINE_WIDTH / scale)}
           >
             {strokes !== '' && <Path d={strokes} fill="none" />}

@@ -8,7 +8,13 @@ import { Text } from '../../../ui/Text';
 import { createStyles } from '../../../ui/theme/createStyles';
 import { Touchable } from '../../../ui/Touchable';
 import type { Box } from '../Diagram';
-import { BOX } from '../layout/boxMetrics';
+import { BOX, estimateTextWidth } from '../layout/boxMetrics';
+
+const MAX_OVERVIEW_FONT_SIZE = 28;
+
+function getOverviewFontSize({ title, width }: Box): number {
+  return Math.min(MAX_OVERVIEW_FONT_SIZE, (width - 2 * BOX.padding) / estimateTextWidth(title, 1));
+}
 
 const BoxRows = memo(function BoxRows({ box }: { box: Box }) {
   const { t } = useTranslation('erDiagram');
@@ -69,8 +75,8 @@ export function TableBox({ box, isSelected, hasDetail, description, ...pressProp
         <Text
           variant="label"
           color={color}
-          numberOfLines={hasDetail ? 1 : 3}
-          style={hasDetail ? styles.title : styles.overviewTitle}
+          numberOfLines={1}
+          style={hasDetail ? styles.title : [styles.overviewTitle, { fontSize: getOverviewFontSize(box) }]}
         >
           {box.title}
         </Text>
@@ -99,7 +105,7 @@ const useStyles = createStyles(({ colors }) => ({
   overviewHeader: { height: '100%', backgroundColor: colors.surfaceRaised },
   selectedHeader: { backgroundColor: colors.accentSoft },
   title: { fontSize: BOX.titleFontSize, lineHeight: BOX.rowHeight },
-  overviewTitle: { fontSize: 24, lineHeight: 28, textAlign: 'center' },
+  overviewTitle: { lineHeight: MAX_OVERVIEW_FONT_SIZE * 1.3, textAlign: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', height: BOX.rowHeight, paddingHorizontal: BOX.padding - 1 },
   key: { width: BOX.keyWidth },
   rowText: { fontSize: BOX.rowFontSize, lineHeight: BOX.rowHeight },

@@ -27,7 +27,7 @@ export function ZoomControls({ onZoom, onFit }: ZoomControlsProps): ReactNode {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, isDark }) => ({
   controls: {
     position: 'absolute',
     right: SCREEN_MARGIN,
@@ -36,7 +36,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: 2,
     borderWidth: 1,
     borderRadius: TOUCH_TARGET_SIZE,
-    borderColor: colors.border,
+    borderColor: isDark ? colors.borderStrong : colors.border,
     backgroundColor: colors.surfaceRaised,
     boxShadow: '0 4px 14px rgba(0, 0, 0, 0.16)',
   },

@@ -1,14 +1,15 @@
-import type { Box, Relationship } from '../Diagram';
+import type { Box, Relationship, RelationshipEnd } from '../Diagram';
 import { getColumnCenterY } from './boxMetrics';
 
 /** The distance between parallel lines. */
 export const TRACK_SPACING = 8;
 const BOX_CLEARANCE = 10;
+const SHARED_COLUMN_OFFSET = 6;
 
 /** A vertical segment. The channel with index `n` is the space to the right of the layer with that index. */
 export interface ChannelSegment {
   channelIndex: number;
-  /** Lines from the same referenced column form a bundle, and share their path as far as possible. */
+  /** Lines with the same parent end form a bundle, and share their path as far as possible. */
   bundleId: string;
   startY: number;
   endY: number;
@@ -17,6 +18,17 @@ export interface ChannelSegment {
 export interface Route {
   relationship: Relationship;
   segments: ChannelSegment[];
+}
+
+function getBundleId({ entityId, columnName, cardinality }: RelationshipEnd): string {
+  return `${cardinality}${entityId}${columnName}`;
+}
+
+/** Required and optional references to one column attach side by side, so that each keeps its own mark. */
+function getAttachmentOffset(parent: RelationshipEnd, bundleIds: Set<string>): number {
+  const isRequired = parent.cardinality === 'one';
+  if (!bundleIds.has(getBundleId({ ...parent, cardinality: isRequired ? 'zeroOrOne' : 'one' }))) return 0;
+  return isRequired ? SHARED_COLUMN_OFFSET : -SHARED_COLUMN_OFFSET;
 }
 
 /** Returns a function that gives each bundle its own height at which it passes between the boxes of `layer`. */
@@ -43,6 +55,7 @@ function createTrackAllocator(layer: Box[]): (bundleId: string, preferredY: numb
 /** Finds an orthogonal route for each relationship that crosses no box. */
 export function routeRelationships(layers: Box[][], relationships: Relationship[]): Route[] {
   const placements = new Map(layers.flatMap((layer, layerIndex) => layer.map((box) => [box.id, { box, layerIndex }])));
+  const bundleIds = new Set(relationships.map(({ parent }) => getBundleId(parent)));
   const trackAllocators = layers.map(createTrackAllocator);
 
   return relationships.map((relationship) => {
@@ -50,11 +63,13 @@ export function routeRelationships(layers: Box[][], relationships: Relationship[
     const child = placements.get(relationship.child.entityId);
     if (!parent || !child) throw new Error(`layers lack an entity of relationship ${JSON.stringify(relationship)}`);
 
-    const bundleId = relationship.parent.entityId + relationship.parent.columnName;
+    const bundleId = getBundleId(relationship.parent);
     const isLeftward = child.layerIndex <= parent.layerIndex;
     const step = isLeftward ? -1 : 1;
     const segments: ChannelSegment[] = [];
-    let y = getColumnCenterY(parent.box, relationship.parent.columnName);
+    let y =
+      getColumnCenterY(parent.box, relationship.parent.columnName) +
+      getAttachmentOffset(relationship.parent, bundleIds);
 
     function enterLayer(layerIndex: number, endY: number): void {
       segments.push({ channelIndex: isLeftward ? layerIndex : layerIndex - 1, bundleId, startY: y, endY });

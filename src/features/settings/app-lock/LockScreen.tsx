@@ -3,15 +3,12 @@ import ScanFace from 'lucide-react-native/icons/scan-face';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, StyleSheet, View } from 'react-native';
-import { KeyboardController, KeyboardEvents } from 'react-native-keyboard-controller';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
 import { Button } from '../../../ui/Button';
+import { dismissKeyboard } from '../../../ui/dismissKeyboard';
 import { EmptyState } from '../../../ui/EmptyState';
 import { Screen } from '../../../ui/Screen';
 import { useAndroidBack } from '../../../ui/useAndroidBack';
-
-function dismissKeyboard(): void {
-  void KeyboardController.dismiss();
-}
 
 export function LockScreen({ onUnlock }: { onUnlock: () => void }): ReactNode {
   const { t } = useTranslation('settings');
