@@ -71,5 +71,5 @@ export class Authenticator {
 function isSecretMissing(secrets: ProfileSecrets, error: unknown): boolean {
   if (hasErrorCode(error, 'passphraseRequired')) return true;
   const isEmpty = secrets.password === undefined && secrets.privateKey === undefined;
-  return isEmpty && hasErrorCode(error, 'authenticationFailed');
+  return isEmpty && hasErrorCode(error, 'authenticationFailed', 'authenticationUnsupported');
 }

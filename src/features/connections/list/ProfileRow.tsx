@@ -27,6 +27,11 @@ export function ProfileRow({ profile, onOpen, onShowMenu }: ProfileRowProps): Re
   const { t } = useTranslation(['connections', 'shared']);
   const profiles = useStore(useStores().profiles);
   const name = useProfileName()(profile);
+  const isReadOnly = isProfileReadOnly(profile, profiles);
+  const badgeLabels = [
+    profile.environment && t(`shared:environment.${profile.environment}`),
+    isReadOnly && t('shared:readOnly'),
+  ];
 
   function getSubtitle(): string {
     if (profile.engine === 'sqlite') return profile.sqlitePath === null ? t('noFile') : t('onThisDevice');
@@ -44,11 +49,12 @@ export function ProfileRow({ profile, onOpen, onShowMenu }: ProfileRowProps): Re
         <>
           {profile.id === SAMPLE_PROFILE_ID && <Icon icon={Pin} size={14} color="textMuted" />}
           <EnvironmentBadge environment={profile.environment} />
-          {isProfileReadOnly(profile, profiles) && <Badge icon={Lock} label={t('shared:readOnly')} />}
+          {isReadOnly && <Badge icon={Lock} label={t('shared:readOnly')} />}
         </>
       }
       subtitle={getSubtitle()}
       numberOfLines={2}
+      accessibilityDetail={badgeLabels.filter(Boolean).join(', ')}
       control={
         <IconButton
           icon={Ellipsis}
