@@ -1,5 +1,6 @@
 import { CodeMirrorEditor } from '../src/services/device/code-editor/CodeMirrorEditor';
 import type { Services } from '../src/services/Services';
+import { BrowserDatePicker } from './services/BrowserDatePicker';
 import { connectDriverTransport } from './services/connectDriverTransport';
 import { connectStorage } from './services/connectStorage';
 import { createDocumentPicker } from './services/createDocumentPicker';
@@ -40,6 +41,7 @@ export async function createPreviewServices(): Promise<Services> {
       setSnapshotHidden: () => Promise.resolve(),
     },
     CodeEditor: CodeMirrorEditor,
+    DatePicker: BrowserDatePicker,
     createUuid: () => crypto.randomUUID(),
     playHaptic: () => undefined,
     setColorScheme(preference) {

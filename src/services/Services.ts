@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { DriverTransport } from '../../modules/database-driver/src';
 import type { CodeEditorProps } from './CodeEditor';
+import type { DatePickerProps } from './DatePicker';
 import type { FileLocation, FileStore } from './FileStore';
 
 export type Unsubscribe = () => void;
@@ -83,6 +84,7 @@ export interface Services {
   device: Device;
   appLock: AppLock;
   CodeEditor: ComponentType<CodeEditorProps>;
+  DatePicker: ComponentType<DatePickerProps>;
   createUuid(): string;
   playHaptic(kind: HapticKind): void;
   /** Makes system views, such as pickers, share sheets and scroll indicators, follow the app's theme. */

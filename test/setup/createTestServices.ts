@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createElement } from 'react';
 import type { Device, HapticKind, Services } from '../../src/services/Services';
 import { createTestAppLock, type TestAppLock } from './services/createTestAppLock';
 import { createTestClipboard } from './services/createTestClipboard';
@@ -55,6 +56,7 @@ export function createTestServices({ device, shouldRecordRequests }: TestService
     device: { ...DEFAULT_DEVICE, ...device },
     appLock: createTestAppLock(),
     CodeEditor: TestCodeEditor,
+    DatePicker: (props) => createElement('DatePicker', { testID: 'date-picker', ...props }),
     createUuid: () => randomUUID(),
     playedHaptics,
     playHaptic(kind) {

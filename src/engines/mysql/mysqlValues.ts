@@ -2,6 +2,7 @@ import type { Column } from '../sql/catalog/Catalog';
 import { isNumericCategory } from '../sql/catalog/catalogLookup';
 import { isNumberText } from '../sql/values/decimals';
 import type { ValueDialect } from '../sql/values/ValueDialect';
+import { formatExactFloat } from './formatExactFloat';
 import { quoteMysqlIdentifier } from './mysqlQuoting';
 
 /** ENUM and SET sort by position but compare as text, and a TIMESTAMP's text is ambiguous when daylight saving ends. */
@@ -13,22 +14,29 @@ function formatAsText(column: Column): string {
   return column.shortTypeName === 'bit' ? `CAST(${name} + 0 AS CHAR)` : `CAST(${name} AS CHAR)`;
 }
 
+/** The server compares a number with a string as two doubles, and stores a string in BIT as its bytes. */
+const formatValue: ValueDialect['formatValue'] = (column, cell, bind) => {
+  const isNumericColumn = isNumericCategory(column.category) || column.category === 'boolean';
+  return isNumericColumn && typeof cell === 'string' && isNumberText(cell) ? cell : bind(cell);
+};
+
 export const mysqlValues: ValueDialect = {
   booleanTexts: { true: '1', false: '0' },
   enforcesColumnTypes: true,
   containsOperator: 'LIKE',
   canSeekByRowValue: false,
   parseText: (_column, text) => text,
-  formatValue(column, cell, bind) {
-    // The server compares a number with a string as two doubles, and stores a string in BIT as its bytes.
-    const isNumericColumn = isNumericCategory(column.category) || column.category === 'boolean';
-    return isNumericColumn && typeof cell === 'string' && isNumberText(cell) ? cell : bind(cell);
-  },
-  formatComparable(column) {
+  formatValue,
+  formatOperand(column, cell, bind) {
     // A FLOAT is widened to DOUBLE for a comparison, so a stored 0.1 does not equal 0.1.
-    if (column.floatBitCount === 32) return `(${formatAsText(column)} + 0)`;
-    return column.isComparable ? quoteMysqlIdentifier(column.name) : formatAsText(column);
+    const storedFloat = column.floatBitCount === 32 && typeof cell === 'string' ? Math.fround(Number(cell)) : NaN;
+    return Number.isFinite(storedFloat) ? storedFloat.toExponential() : formatValue(column, cell, bind);
   },
+  formatSelected(column) {
+    const name = quoteMysqlIdentifier(column.name);
+    return column.floatBitCount === 32 && column.scale === undefined ? `${formatExactFloat(name)} AS ${name}` : name;
+  },
+  formatComparable: (column) => (column.isComparable ? quoteMysqlIdentifier(column.name) : formatAsText(column)),
   formatAsText,
   formatNullTest(column, operator) {
     const name = quoteMysqlIdentifier(column.name);

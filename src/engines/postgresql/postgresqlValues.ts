@@ -17,6 +17,8 @@ export const postgresqlValues: ValueDialect = {
   canSeekByRowValue: true,
   parseText: (_column, text) => text,
   formatValue: (_column, cell, bind) => bind(cell),
+  formatOperand: (_column, cell, bind) => bind(cell),
+  formatSelected: (column) => quoteStandardIdentifier(column.name),
   formatComparable,
   formatAsText,
   // A composite value IS NULL when all its fields are, so it is tested as text.

@@ -24,6 +24,8 @@ export const sqliteValues: ValueDialect = {
     return isExactAsFloat(decimal, 64) ? { real: text } : text;
   },
   formatValue: (_column, cell, bind) => bind(cell),
+  formatOperand: (_column, cell, bind) => bind(cell),
+  formatSelected: quoteColumnName,
   formatComparable: quoteColumnName,
   formatAsText: quoteColumnName,
   formatNullTest: (column, operator) => `${quoteColumnName(column)} ${operator}`,

@@ -14,6 +14,7 @@ import { playHaptic } from './playHaptic';
 import { secretStore } from './secretStore';
 import { setColorScheme } from './setColorScheme';
 import { shareSheet } from './shareSheet';
+import { SystemDatePicker } from './SystemDatePicker';
 
 export function createDeviceServices(): Services {
   return {
@@ -28,6 +29,7 @@ export function createDeviceServices(): Services {
     device,
     appLock,
     CodeEditor: CodeMirrorEditor,
+    DatePicker: SystemDatePicker,
     createUuid: randomUUID,
     playHaptic,
     setColorScheme,

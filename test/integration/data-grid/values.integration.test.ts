@@ -117,6 +117,19 @@ describe.each(['mysql', 'mariadb'] as const)('%s', (engine) => {
     expect(await table.readIdPages({ filter: createFilter('packed_on', 'IS NULL') })).toEqual([[]]);
   });
 
+  test('a FLOAT is shown with the digits that identify it, and a filter finds it by them', async () => {
+    const texts = ['0', '0.1', '1234567', '-48.85661', '3.1415927', '16777216', '1e30'];
+    const { table } = await createTestTable(engine, 'ratios', [
+      'CREATE TABLE ratios(id INT PRIMARY KEY, ratio FLOAT, fixed FLOAT(7,2) DEFAULT 0.1)',
+      `INSERT INTO ratios(id, ratio) VALUES ${texts.map((text, index) => `(${index}, ${text})`)}`,
+    ]);
+
+    expect((await table.readTexts({ filter: createFilter('fixed', '=', '0.10') })).map(([, ratio]) => ratio)).toEqual(
+      texts,
+    );
+    expect(await table.readIdPages({ filter: createFilter('ratio', 'IN', texts.join()) })).toEqual([[...texts.keys()]]);
+  });
+
   test('BIT and TINYINT(1) are shown as numbers', async () => {
     const { table } = await createTestTable(engine, 'feature_flags', FEATURE_FLAGS);
 

@@ -15,7 +15,7 @@ function formatKeyCondition(dialect: SqlDialect, { table, edit }: TableEdit, bin
   const conditions = edit.key.map(({ columnName, value }) => {
     const column = getColumn(table, columnName);
     if (value === null) return values.formatNullTest(column, 'IS NULL');
-    return `${values.formatComparable(column)} = ${values.formatValue(column, value, bind)}`;
+    return `${values.formatComparable(column)} = ${values.formatOperand(column, value, bind)}`;
   });
   return conditions.join(' AND ');
 }
@@ -50,7 +50,9 @@ export function createWriteTemplate(dialect: SqlDialect, tableEdit: TableEdit): 
 
 /** Locks the row of an update or delete, and reads the columns of its `oldValues`. */
 export function createLockTemplate(dialect: SqlDialect, tableEdit: TableEdit): SqlTemplate {
-  const columnList = formatColumnList(dialect, tableEdit.edit.oldValues);
+  const columnList = tableEdit.edit.oldValues
+    .map(({ columnName }) => dialect.values.formatSelected(getColumn(tableEdit.table, columnName)))
+    .join(', ');
   const tableName = quoteTableName(dialect, tableEdit.table);
   return (bind) =>
     `SELECT ${columnList} FROM ${tableName} WHERE ${formatKeyCondition(dialect, tableEdit, bind)} ${dialect.edit.rowLockClause}`;

@@ -24,12 +24,12 @@ function formatCondition(dialect: SqlDialect, column: Column, condition: FilterC
 
   const comparable = values.formatComparable(column);
   if (operator !== '=' && operator !== '!=' && operator !== 'IN') {
-    return `${comparable} ${operator} ${values.formatValue(column, cell ?? parseColumnText(values, column, value), bind)}`;
+    return `${comparable} ${operator} ${values.formatOperand(column, cell ?? parseColumnText(values, column, value), bind)}`;
   }
 
   const texts = operator === 'IN' ? parseValueList(value) : [value];
   const cells = cell === undefined ? texts.flatMap((text) => listEqualCells(dialect, column, text)) : [cell];
-  const operands = cells.map((operand) => values.formatValue(column, operand, bind)).join(', ');
+  const operands = cells.map((operand) => values.formatOperand(column, operand, bind)).join(', ');
   if (cells.length === 0) return '1 = 0';
   if (cells.length === 1 && operator !== 'IN') return `${comparable} ${operator} ${operands}`;
   return `${comparable} ${operator === '!=' ? 'NOT IN' : 'IN'} (${operands})`;

@@ -29,7 +29,7 @@ function formatSeekCondition(dialect: SqlDialect, order: RowOrder, previousKey: 
   const operator = order.isDescending ? '<' : '>';
   const terms = (order.seekColumns ?? []).map((column, index) => ({
     name: dialect.quoteIdentifier(column.name),
-    operand: dialect.values.formatValue(column, previousKey[index] ?? null, bind),
+    operand: dialect.values.formatOperand(column, previousKey[index] ?? null, bind),
   }));
   if (dialect.values.canSeekByRowValue) {
     return `(${terms.map(({ name }) => name).join(', ')}) ${operator} (${terms.map(({ operand }) => operand).join(', ')})`;
@@ -54,7 +54,7 @@ function formatSelect(
 ): string {
   const order = getRowOrder(dialect.values, table, sort);
   // A broken view has no known columns. Selecting from it gives the engine's own explanation.
-  const columnList = table.columns.map((column) => dialect.quoteIdentifier(column.name)).join(', ') || '*';
+  const columnList = table.columns.map(dialect.values.formatSelected).join(', ') || '*';
   const whereClause = formatWhereClause([
     formatFilter(dialect, table, filter, bind),
     previousKey ? formatSeekCondition(dialect, order, previousKey, bind) : '',

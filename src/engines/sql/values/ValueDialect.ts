@@ -15,9 +15,13 @@ export interface ValueDialect {
   canSeekByRowValue: boolean;
   /** Returns the cell for text that the user typed. */
   parseText(column: Column, text: string): NonNullCell;
-  /** Returns `cell` as an expression that can be assigned to the column or compared with it. */
+  /** Returns `cell` as an expression that can be assigned to the column. */
   formatValue(column: Column, cell: Cell, bind: BindValue): string;
-  /** Returns an expression of the column that equals the value which the grid shows, and that can be sorted. */
+  /** Returns `cell` as an expression that equals the column's value when the column holds `cell`. */
+  formatOperand(column: Column, cell: Cell, bind: BindValue): string;
+  /** Returns the select-list entry that reads the column's complete value. */
+  formatSelected(column: Column): string;
+  /** Returns an expression of the column that can be compared and sorted. */
   formatComparable(column: Column): string;
   /** Returns an expression of the column for the left side of LIKE. */
   formatAsText(column: Column): string;

@@ -65,14 +65,16 @@ export function PendingEditsBar({ commit }: { commit: Commit }): ReactNode {
             <Text variant="control">{summary}</Text>
             <Icon icon={ChevronRight} size={16} color="textMuted" />
           </Touchable>
-          <Button variant="secondary" size="small" {...secondaryAction} />
-          <Button
-            label={t('commit.commit')}
-            size="small"
-            isDisabled={!commit.isWritable}
-            isLoading={commit.isCommitting}
-            onPress={commit.requestCommit}
-          />
+          <View style={styles.buttons}>
+            <Button variant="secondary" size="small" {...secondaryAction} />
+            <Button
+              label={t('commit.commit')}
+              size="small"
+              isDisabled={!commit.isWritable}
+              isLoading={commit.isCommitting}
+              onPress={commit.requestCommit}
+            />
+          </View>
         </ActionBar>
       )}
       {commit.changeCount === 0 && discardedEdits && (
@@ -91,5 +93,6 @@ export function PendingEditsBar({ commit }: { commit: Commit }): ReactNode {
 const useStyles = createStyles(({ colors }) => ({
   summary: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: SUMMARY_HEIGHT },
   dot: { width: 7, height: 7, marginRight: 6, borderRadius: 4, backgroundColor: colors.warning },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 10, maxWidth: '100%' },
   discarded: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import Calendar from 'lucide-react-native/icons/calendar';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { formatJson, isValidJson } from '../../../encoding/formatJson';
 import type { Column } from '../../../engines/sql/catalog/Catalog';
 import type { ValueDialect } from '../../../engines/sql/values/ValueDialect';
@@ -11,7 +12,7 @@ import { FieldError } from '../../../ui/FieldError';
 import { PickerRow } from '../../../ui/PickerRow';
 import { Text } from '../../../ui/Text';
 import { FieldLabel } from '../row-sheet/FieldLabel';
-import { addDays, formatLocalTime } from './dateText';
+import { formatLocalTime, parseLocalDate, replaceDate } from './dateText';
 import { getDraftText, isTooLargeToEdit } from './ValueDraft';
 import { ValueInput, type ValueInputProps } from './ValueInput';
 
@@ -21,6 +22,10 @@ interface ValueEditorProps extends ValueInputProps {
   values: ValueDialect;
   /** Offers the column's default, which only a new row can take. */
   isNewRow?: boolean;
+}
+
+function hasDate({ category }: Column): boolean {
+  return category === 'date' || category === 'timestamp';
 }
 
 function listChoices(column: Column, { booleanTexts }: ValueDialect): { value: string; label: string }[] {
@@ -33,7 +38,6 @@ function TextShortcuts({ column, values, draft, onChange }: ValueEditorProps): R
   const services = useServices();
   const { category } = column;
   const text = getDraftText(draft);
-  const hasDate = category === 'date' || category === 'timestamp';
   const hasOffset = Boolean(column.hasTimeZone) && values.enforcesColumnTypes;
 
   function renderShortcut(label: string, getText: () => string, isDisabled = false): ReactNode {
@@ -42,12 +46,10 @@ function TextShortcuts({ column, values, draft, onChange }: ValueEditorProps): R
 
   return (
     <>
-      {(hasDate || category === 'time') &&
+      {(hasDate(column) || category === 'time') &&
         renderShortcut(t(category === 'date' ? 'editor.today' : 'editor.now'), () =>
           formatLocalTime(new Date(), category, hasOffset),
         )}
-      {hasDate && text !== '' && renderShortcut(t('editor.previousDay'), () => addDays(text, -1))}
-      {hasDate && text !== '' && renderShortcut(t('editor.nextDay'), () => addDays(text, 1))}
       {category === 'json' && renderShortcut(t('editor.formatJson'), () => formatJson(text), !isValidJson(text))}
       {category === 'uuid' && renderShortcut(t('editor.generateUuid'), () => services.createUuid())}
     </>
@@ -59,6 +61,8 @@ export function ValueEditor(props: ValueEditorProps): ReactNode {
   const { values, isNewRow = false, ...inputProps } = props;
   const { column, draft, error, onChange } = inputProps;
   const { t } = useTranslation('dataGrid');
+  const { DatePicker } = useServices();
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const isTooLarge = 'cell' in draft && isTooLargeToEdit(draft.cell);
   const isNull = 'cell' in draft && draft.cell === null;
   const isDefault = 'cell' in draft && draft.cell === undefined;
@@ -68,6 +72,11 @@ export function ValueEditor(props: ValueEditorProps): ReactNode {
   const hasPicker = choices.length > MAX_CHOICE_CHIP_COUNT;
   // A boolean that is stored as an integer can also hold other numbers.
   const hasInput = !isTooLarge && (choices.length === 0 || Number(column.integerRange?.max) > 1);
+
+  function toggleCalendar(): void {
+    Keyboard.dismiss();
+    setIsCalendarOpen(!isCalendarOpen);
+  }
 
   return (
     <View style={styles.editor}>
@@ -100,6 +109,9 @@ export function ValueEditor(props: ValueEditorProps): ReactNode {
               onPress={() => onChange({ text: value })}
             />
           ))}
+        {hasDate(column) && (
+          <Chip label={t('editor.calendar')} icon={Calendar} isSelected={isCalendarOpen} onPress={toggleCalendar} />
+        )}
         {hasInput && <TextShortcuts {...props} />}
         {hasDefault && (
           <Chip label={t('editor.useDefault')} isSelected={isDefault} onPress={() => onChange({ cell: undefined })} />
@@ -112,6 +124,14 @@ export function ValueEditor(props: ValueEditorProps): ReactNode {
           />
         )}
       </View>
+      {isCalendarOpen && (
+        <DatePicker
+          label={t('editor.calendar')}
+          date={parseLocalDate(getDraftText(draft)) ?? new Date()}
+          onSelect={(date) => onChange({ text: replaceDate(getDraftText(draft), date) })}
+          onClose={() => setIsCalendarOpen(false)}
+        />
+      )}
       {!hasInput && <FieldError message={error} />}
     </View>
   );

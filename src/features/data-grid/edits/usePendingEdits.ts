@@ -5,14 +5,17 @@ import { useServices } from '../../../services/ServicesContext';
 import type { PendingEdit } from '../../../storage/createPendingEditStore';
 import { useToast } from '../../../ui/useToast';
 import { useStores } from '../../StoresContext';
+import { useCatalog } from '../catalogQuery';
 import { useDatabaseScope } from '../useDatabaseScope';
 import { EditQueue } from './EditQueue';
 
 export function useEditQueue(): EditQueue {
   const { pendingEdits } = useStores();
   const { createUuid } = useServices();
-  const { session, databaseName } = useDatabaseScope();
-  const profileId = session.profile.id;
+  const scope = useDatabaseScope();
+  const profileId = scope.session.profile.id;
+  // The session has no name for the server's default database, which can also be opened by its name.
+  const databaseName = useCatalog().data?.databaseName ?? scope.databaseName;
   return useMemo(
     () => new EditQueue(pendingEdits, { profileId, databaseName }, createUuid),
     [createUuid, databaseName, pendingEdits, profileId],

@@ -48,12 +48,12 @@ export function FieldRow({
   const replacedCell = row.replacedCells?.[columnIndex];
   const color = replacedCell === undefined ? undefined : 'warning';
   return (
-    <View style={[styles.row, color && styles.edited]}>
+    <View style={[styles.row, link && styles.rowWithLink, color && styles.edited]}>
       <Touchable
         label={onEdit ? t('row.editField', { name }) : name}
         aria-valuetext={getCellLabel(cell)}
         feedback="highlight"
-        style={styles.body}
+        style={[styles.body, link && styles.bodyWithLink]}
         onPress={onEdit ?? onView}
         onLongPress={onLongPress}
       >
@@ -95,10 +95,12 @@ export function FieldRow({
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, isLargeText }) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
   edited: { backgroundColor: colors.warningSoft },
   body: { flex: 1, gap: 2, paddingHorizontal: CARD_PADDING, paddingVertical: 9 },
   values: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 14, minHeight: 22 },
-  link: { maxWidth: '45%', marginRight: CARD_PADDING },
+  rowWithLink: isLargeText ? { flexWrap: 'wrap', paddingBottom: 9 } : {},
+  bodyWithLink: isLargeText ? { minWidth: '100%' } : {},
+  link: isLargeText ? { maxWidth: '90%', marginLeft: CARD_PADDING } : { maxWidth: '45%', marginRight: CARD_PADDING },
 }));

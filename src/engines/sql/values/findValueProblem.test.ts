@@ -1,0 +1,58 @@
+import type { ColumnType } from '../catalog/Catalog';
+import { getIntegerRange } from '../catalog/getIntegerRange';
+import { findValueProblem } from './findValueProblem';
+
+const TYPES = {
+  bigint: { category: 'integer', integerRange: getIntegerRange(64) },
+  'numeric(5,2)': { category: 'decimal', precision: 5, scale: 2, hasSpecialValues: true },
+  'numeric(5,2)[]': { category: 'other', scale: 2 },
+  real: { category: 'float', floatBitCount: 32 },
+  'varchar(2)': { category: 'text', maxLength: 2 },
+  date: { category: 'date' },
+  'timestamp(3)': { category: 'timestamp', scale: 3 },
+  timestamptz: { category: 'timestamp', scale: 6, hasTimeZone: true, hasSpecialValues: true },
+  time: { category: 'time', scale: 0 },
+  'mysql time': { category: 'time', scale: 0, isDuration: true },
+  'binary(1)': { category: 'binary', maxByteCount: 1 },
+  json: { category: 'json' },
+} satisfies Record<string, Partial<ColumnType>>;
+
+function findProblemCode(typeName: keyof typeof TYPES, text: string) {
+  return findValueProblem({ typeName, shortTypeName: typeName, isComparable: true, ...TYPES[typeName] }, text)?.code;
+}
+
+test.each([
+  ['bigint', '9223372036854775807'],
+  ['numeric(5,2)', '-999.990'],
+  ['numeric(5,2)', '1.234e1'],
+  ['numeric(5,2)', 'NaN'],
+  ['real', '0.1'],
+  ['varchar(2)', '😀😀'],
+  ['date', '2024-02-29'],
+  ['timestamp(3)', '2024-03-10T02:30:00.123000'],
+  ['timestamptz', '2024-03-10 08:00:00.000001+05:30'],
+  ['timestamptz', '-infinity'],
+  ['mysql time', '-838:59:59'],
+] as const)('%s stores %j', (typeName, text) => {
+  expect(findProblemCode(typeName, text)).toBeUndefined();
+});
+
+test.each([
+  ['bigint', '9223372036854775808', 'outOfRange'],
+  ['numeric(5,2)', '1000', 'tooManyIntegerDigits'],
+  ['numeric(5,2)', '1e-3', 'tooManyFractionDigits'],
+  ['numeric(5,2)', '1,5', 'notNumber'],
+  ['numeric(5,2)[]', '{1.50,2.125}', 'tooManyFractionDigits'],
+  ['real', '16777217', 'floatNotExact'],
+  ['real', '1e39', 'floatNotExact'],
+  ['date', '2023-02-29', 'notDate'],
+  ['date', '03/04/2024', 'notDate'],
+  ['timestamp(3)', '2024-03-10 02:30:00.1234', 'tooManyFractionDigits'],
+  ['timestamp(3)', '2024-03-10 02:30:00+02', 'timeZoneNotStored'],
+  ['time', '25:00', 'notTime'],
+  ['binary(1)', 'abc', 'notHex'],
+  ['binary(1)', '0xabcd', 'tooManyBytes'],
+  ['json', '{a: 1}', 'notJson'],
+] as const)('%s refuses %j as %s', (typeName, text, expectedCode) => {
+  expect(findProblemCode(typeName, text)).toBe(expectedCode);
+});
