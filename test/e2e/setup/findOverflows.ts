@@ -12,10 +12,13 @@ export function findOverflows(page: Page): Promise<string[]> {
     /** True inside a horizontal scroll view or a canvas that the user pans. */
     function canMoveSideways(element: Element | null): boolean {
       if (!element) return false;
-      const { overflowX, transform } = getComputedStyle(element);
+      const { overflowX, flexDirection, touchAction, transform } = getComputedStyle(element);
       const matrix = new DOMMatrix(transform);
       const isPanned = matrix.e !== 0 || matrix.a !== 1;
-      return isPanned || overflowX === 'auto' || overflowX === 'scroll' || canMoveSideways(element.parentElement);
+      const isScrollable = overflowX === 'auto' || overflowX === 'scroll';
+      // How React Native for Web renders a horizontal scroll view that only code scrolls, such as the grid's header.
+      const isScrolledByCode = overflowX === 'hidden' && touchAction === 'none' && flexDirection === 'row';
+      return isPanned || isScrollable || isScrolledByCode || canMoveSideways(element.parentElement);
     }
 
     function isOverflowing(element: Element): boolean {
