@@ -5,7 +5,7 @@ import type { Plan, PlanDialect, PlanNode } from '../sql/plan/Plan';
 import { subtractChildTotals } from '../sql/plan/subtractChildTotals';
 import { describeTableAccess } from './describeTableAccess';
 
-const LINE_PATTERN = /^( *)-> (.*)$/gm;
+const LINE_PATTERN = /^( *)-> (?!<not executable)(.*)$/gm;
 const FIGURES_START_PATTERN = / +\((?:cost=|rows=|actual time=|never executed\))/;
 const ESTIMATE_PATTERN = /\((?:cost=(?:\S+\.\.)?(\S+) )?rows=([^\s)]+)\)/;
 const MEASUREMENT_PATTERN = /\(actual time=\S+\.\.(\S+) rows=(\S+) loops=([^\s)]+)\)/;

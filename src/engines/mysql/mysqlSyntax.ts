@@ -59,6 +59,9 @@ export const mysqlSyntax: SqlSyntax = {
   ],
   unsafeFunctionPattern:
     /^(?:get_lock|nextval|setval|sys_(?:exec|eval)|spider_\w*(?:direct_sql|copy_tables)|group_replication_(?:set|switch|reset|enable|disable)_\w+|asynchronous_connection_failover_\w+|keyring_key_(?:generate|store|remove)|audit_log_(?:filter_\w+|rotate))$/i,
+  // The server does not enforce a function's READS SQL DATA, so any stored function may write.
+  writingFunctionsSql: `
+    SELECT ROUTINE_NAME AS function_name FROM information_schema.ROUTINES WHERE ROUTINE_TYPE = 'FUNCTION'`,
   hasTransactionalDefinitions: false,
   foldsIdentifierCase: false,
   keywords: createKeywordSet(`

@@ -42,6 +42,9 @@ export const postgresqlSyntax: SqlSyntax = {
     { pattern: /^(?:RESET|DISCARD|DECLARE|FETCH|MOVE|CLOSE|LISTEN|UNLISTEN|LOCK) /, kind: 'session' },
   ],
   unsafeFunctionPattern: new RegExp(`^(?:${UNSAFE_FUNCTION_NAMES.join('|')})$`, 'i'),
+  writingFunctionsSql: `
+    SELECT proname AS function_name FROM pg_catalog.pg_proc JOIN pg_catalog.pg_language l ON l.oid = prolang
+    WHERE provolatile = 'v' AND lanname NOT IN ('c', 'internal') AND pronamespace <> 'pg_catalog'::regnamespace`,
   hasTransactionalDefinitions: true,
   foldsIdentifierCase: true,
   keywords: createKeywordSet(`

@@ -1,11 +1,14 @@
 import CircleStop from 'lucide-react-native/icons/circle-stop';
-import { type ReactNode, useMemo, useRef, useState } from 'react';
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import Minimize2 from 'lucide-react-native/icons/minimize-2';
+import { type ReactNode, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { hasErrorCode } from '../../errors/hasErrorCode';
 import type { CodeEditorHandle, TextRange } from '../../services/CodeEditor';
 import { Button } from '../../ui/Button';
+import { IconButton } from '../../ui/IconButton';
 import { useConfirm } from '../../ui/useConfirm';
 import { useHandover } from '../workspace/useHandover';
 import { useLeaveGuard } from '../workspace/useLeaveGuard';
@@ -53,13 +56,14 @@ export function EditorTab<Output>(props: EditorTabProps<Output>): ReactNode {
   const layout = useTypingLayout(editorRef);
   const tabs = useQueryTabs(profile.id);
   const { document } = tabs;
-  const { runText, runAction } = useRunActions(runner, family, document);
+  const { runText, runOnStatement } = useRunActions(runner, family, document);
   const { isBusy, activeRun, completedRuns } = useStore(runner.state);
 
   const run = completedRuns[document.id];
   const isTextUnchanged = run?.source.documentText === document.text;
   const errorRange = useMemo(() => (run && isTextUnchanged ? getErrorRange(run) : null), [run, isTextUnchanged]);
   const isRunVisible = (activeRun !== null || run !== undefined) && layout.hasRoomForResults;
+  const isEditorHidden = isRunVisible && layout.isResultExpanded;
   const canRun = !isRunDisabled && !isBusy && /\S/.test(document.text);
 
   function confirmLeave(): Promise<boolean> {
@@ -80,7 +84,17 @@ export function EditorTab<Output>(props: EditorTabProps<Output>): ReactNode {
       <View style={styles.fill} onLayout={layout.handleLayout}>
         {layout.hasTabBar && (
           <QueryTabBar tabs={tabs} onTabClosed={(id) => runner.discardRun(id)}>
-            <EditActions document={document} editorRef={editorRef} formatText={family.formatText} />
+            {!isEditorHidden && (
+              <EditActions document={document} editorRef={editorRef} formatText={family.formatText} />
+            )}
+            {isRunVisible && (
+              <IconButton
+                icon={isEditorHidden ? Minimize2 : Maximize2}
+                iconSize={18}
+                label={t(isEditorHidden ? 'result.collapse' : 'result.expand')}
+                onPress={layout.toggleResultExpansion}
+              />
+            )}
           </QueryTabBar>
         )}
         <EditorSurface
@@ -89,36 +103,28 @@ export function EditorTab<Output>(props: EditorTabProps<Output>): ReactNode {
           document={document}
           errorRange={errorRange}
           isCompact={isRunVisible}
+          isHidden={isEditorHidden}
           onChange={tabs.applyChange}
           onFocus={layout.startTyping}
           onRunShortcut={({ isShiftPressed }) => canRun && runText(isShiftPressed ? 'statement' : 'document')}
           onSelectTemplate={tabs.openText}
         />
-        <RunToolbar
-          document={document}
-          canRunStatement={family.findStatementRange !== undefined}
-          isBusy={isBusy}
-          isDisabled={!canRun}
-          leading={toolbarControl}
-          onCancel={() => runner.cancelRun()}
-          onRun={(scope) => {
-            layout.stopTyping();
-            runText(scope);
-          }}
-        >
-          {statementAction && (
-            <Button
-              size="small"
-              variant="secondary"
-              label={statementAction.label}
-              isDisabled={!canRun}
-              onPress={() => {
-                layout.stopTyping();
-                runAction('statement', statementAction.prepareRun);
-              }}
-            />
-          )}
-        </RunToolbar>
+        {!isEditorHidden && (
+          <RunToolbar
+            document={document}
+            canRunStatement={family.findStatementRange !== undefined}
+            isDisabled={!canRun}
+            leading={toolbarControl}
+            secondaryAction={
+              statementAction && {
+                label: statementAction.label,
+                onPress: () => runOnStatement(statementAction.prepareRun),
+              }
+            }
+            onRun={runText}
+            onBeforePress={layout.stopTyping}
+          />
+        )}
         {layout.hasKeyBars && (
           <KeyBars
             support={family}

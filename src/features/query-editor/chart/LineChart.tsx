@@ -5,11 +5,13 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme/ThemeProvider';
+import { getFontStyle, MONO_CHARACTER_WIDTH_RATIO } from '../../../ui/theme/typography';
 import { getValueDomain, positionPoints } from './chartData';
 import type { ChartProps } from './ChartProps';
 
 const HEIGHT = 190;
-const INSET = { top: 18, side: 6, bottom: 6 };
+const INSET = 8;
+const TICK_FONT = getFontStyle('monoSmall', 1);
 const TICK_COUNT = 4;
 
 /** Shows the exact value of the last point, or of the point nearest to a press. */
@@ -17,20 +19,23 @@ export function LineChart({ points, width, formatValue }: ChartProps): ReactNode
   const { colors } = useTheme();
   const [pressX, setPressX] = useState<number | null>(null);
 
-  const { vertices, ticks, linePath, areaPath } = useMemo(() => {
+  const yScale = useMemo(() => scaleLinear(getValueDomain(points), [HEIGHT - INSET, INSET]).nice(TICK_COUNT), [points]);
+  const ticks = yScale.ticks(TICK_COUNT).map((value) => ({ value, text: formatValue(value), y: yScale(value) }));
+  const axisWidth =
+    Math.max(...ticks.map((tick) => tick.text.length + 1)) * TICK_FONT.fontSize * MONO_CHARACTER_WIDTH_RATIO;
+
+  const { vertices, linePath, areaPath } = useMemo(() => {
     const series = positionPoints(points);
     const positionDomain = [series[0]?.position ?? 0, series.at(-1)?.position ?? 0];
-    const xScale = scaleLinear(positionDomain, [INSET.side, width - INSET.side]);
-    const yScale = scaleLinear(getValueDomain(points), [HEIGHT - INSET.bottom, INSET.top]).nice(TICK_COUNT);
+    const xScale = scaleLinear(positionDomain, [axisWidth, width - INSET]);
     const scaledPoints = series.map((point) => ({ ...point, x: xScale(point.position), y: yScale(point.value) }));
     const coordinates = scaledPoints.map(({ x, y }): [number, number] => [x, y]);
     return {
       vertices: scaledPoints,
-      ticks: yScale.ticks(TICK_COUNT).map((value) => ({ value, y: yScale(value) })),
       linePath: line()(coordinates) ?? '',
       areaPath: area().y0(yScale(0))(coordinates) ?? '',
     };
-  }, [points, width]);
+  }, [points, width, axisWidth, yScale]);
 
   const getDistance = (vertex: { x: number }): number => Math.abs(vertex.x - (pressX ?? width));
   const selected = vertices.reduce((nearest, vertex) =>
@@ -56,7 +61,7 @@ export function LineChart({ points, width, formatValue }: ChartProps): ReactNode
         <View style={styles.plot}>
           <Svg width={width} height={HEIGHT}>
             {ticks.map(({ value, y }) => (
-              <Line key={value} x1={0} x2={width} y1={y} y2={y} stroke={colors.border} />
+              <Line key={value} x1={axisWidth} x2={width} y1={y} y2={y} stroke={colors.border} />
             ))}
             <Path d={areaPath} fill={colors.accent} fillOpacity={0.12} />
             <Path d={linePath} fill="none" stroke={colors.accent} strokeWidth={2} strokeLinejoin="round" />
@@ -69,20 +74,20 @@ export function LineChart({ points, width, formatValue }: ChartProps): ReactNode
               strokeWidth={2}
             />
           </Svg>
-          {ticks.map(({ value, y }) => (
+          {ticks.map(({ value, text, y }) => (
             <Text
               key={value}
               variant="monoSmall"
               color="textMuted"
               maxFontScale={1}
-              style={[styles.tick, { bottom: HEIGHT - y }]}
+              style={[styles.tick, { top: y - TICK_FONT.lineHeight / 2 }]}
             >
-              {formatValue(value)}
+              {text}
             </Text>
           ))}
         </View>
       </Pressable>
-      <View style={styles.row}>
+      <View style={[styles.row, { marginLeft: axisWidth }]}>
         {[vertices[0], vertices.at(-1)].map((vertex, index) => (
           <Text key={index} variant="monoSmall" color="textMuted" numberOfLines={1} style={styles.label}>
             {vertex?.label}

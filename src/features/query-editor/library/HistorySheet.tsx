@@ -82,9 +82,8 @@ export function HistorySheet({ highlightText, onOpenText, onClose }: HistoryShee
     >
       <QueryList
         items={entries}
-        searchLabel={t('history.search')}
         emptyState={{ icon: History, title: t('history.emptyTitle'), message: t('history.emptyMessage') }}
-        getSearchedText={(entry) => `${entry.text}\n${entry.error ?? ''}`}
+        getSearchText={(entry) => `${entry.text}\n${entry.error ?? ''}`}
         renderItem={renderEntry}
       />
     </Sheet>

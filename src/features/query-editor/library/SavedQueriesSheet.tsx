@@ -80,9 +80,8 @@ export function SavedQueriesSheet({
       >
         <QueryList
           items={queries}
-          searchLabel={t('saved.search')}
           emptyState={{ icon: Bookmark, title: t('saved.emptyTitle'), message: t('saved.emptyMessage') }}
-          getSearchedText={(query) => `${query.title}\n${query.text}`}
+          getSearchText={(query) => `${query.title}\n${query.text}`}
           renderItem={renderQuery}
         />
       </Sheet>

@@ -19,15 +19,17 @@ interface PlanStepRowProps {
 
 /** One node of the plan. Pressing it shows all of a long condition. */
 export function PlanStepRow({ step, metric, indentation }: PlanStepRowProps): ReactNode {
-  const { t } = useTranslation('editor');
+  const { t } = useTranslation(['editor', 'shared']);
   const { formatCompactCount, formatDecimal, formatDuration, formatPercentage } = useFormatters();
   const [isExpanded, setIsExpanded] = useState(false);
   const { operation, target, detail, rowCount, share, depth } = step;
 
+  const formatTime = (timeMs: number): string =>
+    timeMs < 1 ? t('shared:units.milliseconds', { value: formatDecimal(timeMs, 3) }) : formatDuration(timeMs);
   const count = Math.round(rowCount ?? 0);
   const rowText = rowCount !== undefined && t('plan.rows', { count, compactCount: formatCompactCount(count) });
   const subtitle = [target, rowText, detail].filter(Boolean).join(' · ');
-  const timeText = metric === 'timeMs' && step.timeMs !== undefined && formatDuration(step.timeMs);
+  const timeText = metric === 'timeMs' && step.timeMs !== undefined && formatTime(step.timeMs);
   const costText = metric === 'cost' && step.cost !== undefined && formatDecimal(step.cost, 1);
   const largestMark = step.hasLargestShare && metric && t(`plan.largest.${metric}`);
   const scanMark = step.isFullScan && t('plan.fullScan');

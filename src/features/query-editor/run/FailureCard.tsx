@@ -81,7 +81,11 @@ export function FailureCard({ failure, source, maskSecrets, onGoToIndex }: Failu
       )}
       <ActionPair
         first={
-          index !== undefined && onGoToIndex && { label: t('failure.goToError'), onPress: () => onGoToIndex(index) }
+          index !== undefined &&
+          onGoToIndex && {
+            label: t(errorRange ? 'failure.goToError' : 'failure.goToStatement'),
+            onPress: () => onGoToIndex(index),
+          }
         }
         second={isServerError && askAi && { label: t('ai.ask'), icon: Sparkles, onPress: () => askAi(createAiDraft()) }}
       />

@@ -11,7 +11,8 @@ import {
 
 export interface ActiveRun {
   startedAt: number;
-  progress: RunProgress | null;
+  /** A store of its own, so that each statement of a script re-renders only the progress card. */
+  progress: ReadableStore<RunProgress>;
 }
 
 interface RunnerState<Output> {
@@ -42,11 +43,9 @@ export class QueryRunner<Output> {
     try {
       const task = await prepareRun(getSourceText(source), signal);
       if (!task) return null;
-      const startedAt = Date.now();
-      const reportProgress = (progress: RunProgress | null): void =>
-        this.store.setState({ activeRun: { startedAt, progress } });
-      reportProgress(null);
-      return this.completeRun(source, await task({ signal, reportProgress }));
+      const progress = createStore<RunProgress>(() => ({ statementNumber: 1, statementCount: 1 }));
+      this.store.setState({ activeRun: { startedAt: Date.now(), progress } });
+      return this.completeRun(source, await task({ signal, reportProgress: progress.setState }));
     } catch (error) {
       return this.completeRun(source, { failure: { error } });
     } finally {

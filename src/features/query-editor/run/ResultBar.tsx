@@ -6,6 +6,7 @@ import { Badge } from '../../../ui/Badge';
 import { IconButton } from '../../../ui/IconButton';
 import { Text } from '../../../ui/Text';
 import { SCREEN_MARGIN, TOUCH_TARGET_SIZE } from '../../../ui/theme/metrics';
+import { BAR_MAX_FONT_SCALE } from '../../../ui/theme/typography';
 import { useAnnouncement } from '../../../ui/useAnnouncement';
 
 interface ResultBarProps {
@@ -26,7 +27,7 @@ export function ResultBar({ summary, isTruncated = false, onExport, children }: 
       <View style={styles.trailing}>
         <View style={styles.summary}>
           {isTruncated && <Badge tone="warning" label={t('result.truncated')} />}
-          <Text variant="caption" color="textMuted" align="right">
+          <Text variant="caption" color="textMuted" align="right" maxFontScale={BAR_MAX_FONT_SCALE}>
             {summary}
           </Text>
         </View>

@@ -1,11 +1,10 @@
 import Play from 'lucide-react-native/icons/play';
 import StepForward from 'lucide-react-native/icons/step-forward';
-import Square from 'lucide-react-native/icons/square';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { EditorDocument } from '../../../services/CodeEditor';
-import { Button } from '../../../ui/Button';
+import { type Action, Button } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
 import { createStyles } from '../../../ui/theme/createStyles';
 import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
@@ -17,55 +16,57 @@ const SECOND_STATEMENT_PATTERN = /;\s*\S/;
 interface RunToolbarProps {
   document: EditorDocument;
   canRunStatement: boolean;
-  isBusy: boolean;
   isDisabled: boolean;
   leading: ReactNode;
-  children: ReactNode;
+  secondaryAction: Action | undefined;
   onRun(scope: RunScope): void;
-  onCancel(): void;
+  onBeforePress(): void;
 }
 
 export function RunToolbar(props: RunToolbarProps): ReactNode {
-  const { document, canRunStatement, isBusy, isDisabled, leading, children, onRun, onCancel } = props;
-  const { t } = useTranslation(['editor', 'shared']);
+  const { document, canRunStatement, isDisabled, leading, secondaryAction, onRun, onBeforePress } = props;
+  const { t } = useTranslation('editor');
   const styles = useStyles();
   const hasSelection = document.selection.start < document.selection.end;
   const hasStatementButton = canRunStatement && !hasSelection && SECOND_STATEMENT_PATTERN.test(document.text);
+
+  const createPressHandler = (action: () => void) => (): void => {
+    onBeforePress();
+    action();
+  };
 
   return (
     <View style={styles.toolbar}>
       {leading}
       <View style={styles.actions}>
-        {children}
-        {hasStatementButton && !isBusy && (
+        {secondaryAction && (
+          <Button
+            size="small"
+            variant="secondary"
+            label={secondaryAction.label}
+            isDisabled={isDisabled}
+            onPress={createPressHandler(secondaryAction.onPress)}
+          />
+        )}
+        {hasStatementButton && (
           <IconButton
             icon={StepForward}
             iconSize={20}
             label={t('run.statement')}
             isDisabled={isDisabled}
             style={styles.statementButton}
-            onPress={() => onRun('statement')}
+            onPress={createPressHandler(() => onRun('statement'))}
           />
         )}
-        {isBusy ? (
-          <Button
-            size="small"
-            variant="danger"
-            icon={Square}
-            isIconFilled
-            label={t('shared:cancel')}
-            onPress={onCancel}
-          />
-        ) : (
-          <Button
-            size="small"
-            icon={Play}
-            isIconFilled
-            label={t(hasSelection ? 'run.selection' : 'run.run')}
-            isDisabled={isDisabled}
-            onPress={() => onRun('document')}
-          />
-        )}
+
+        <Button
+          size="small"
+          icon={Play}
+          isIconFilled
+          label={t(hasSelection ? 'run.selection' : 'run.run')}
+          isDisabled={isDisabled}
+          onPress={createPressHandler(() => onRun('document'))}
+        />
       </View>
     </View>
   );

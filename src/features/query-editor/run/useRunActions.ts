@@ -18,8 +18,8 @@ export type RunScope = 'document' | 'statement';
 export interface RunActions<Output> {
   /** Runs the text and records it in the history. */
   runText(scope: RunScope): void;
-  /** Runs another action on the text, such as Explain. */
-  runAction(scope: RunScope, prepareRun: RunPreparer<Output>): void;
+  /** Runs another action, such as Explain, on the selection or the statement at the cursor. */
+  runOnStatement(prepareRun: RunPreparer<Output>): void;
 }
 
 export function useRunActions<Output>(
@@ -72,8 +72,8 @@ export function useRunActions<Output>(
         .then((run) => run && recordRun(run))
         .catch(toast.showError);
     },
-    runAction(scope, prepareRun) {
-      startRun(scope, prepareRun).catch(toast.showError);
+    runOnStatement(prepareRun) {
+      startRun('statement', prepareRun).catch(toast.showError);
     },
   };
 }

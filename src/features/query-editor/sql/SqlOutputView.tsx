@@ -7,10 +7,11 @@ import { Chip } from '../../../ui/Chip';
 import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
 import { useWorkspace } from '../../workspace/WorkspaceContext';
 import type { OutputViewProps } from '../EditorFamily';
+import type { RunTask } from '../run/Run';
 import { type ExplainMode, explainStatement } from './explainStatement';
 import type { ClassifiedStatement } from './findRisks';
 import { MessageList } from './MessageList';
-import { hasResultSet, type ScriptResult, type SqlOutput } from './SqlOutput';
+import { getTotalChangedRowCount, hasResultSet, type ScriptResult, type SqlOutput } from './SqlOutput';
 import { StatementView } from './StatementView';
 
 /** Shows the last result set of a script, with a switch to its other result sets and its messages. */
@@ -26,14 +27,17 @@ export function SqlOutputView({ output, run, runner, failureCard }: OutputViewPr
   const statement = results.length === 0 ? plan?.statement : selectedResult?.statement;
   const hasNotices = results.some((result) => result.notices.length > 0 || result.transactionEvent !== null);
   const hasSwitch = resultSets.length > 0 && (results.length > 1 || hasNotices || run.failure !== undefined);
+  const changedRowCount = getTotalChangedRowCount(results);
+  const changeText = changedRowCount !== null && t('result.rowsChanged', { count: changedRowCount });
 
   function loadPlan(explainedStatement: ClassifiedStatement, mode: ExplainMode): void {
-    void runner.startRun(run.source, async () => async ({ signal }) => {
+    const task: RunTask<SqlOutput> = async ({ signal }) => {
       const outcome = await explainStatement(session, explainedStatement, mode, signal);
       const newPlan = outcome.plan ?? plan;
       const hasOutput = results.length > 0 || !outcome.failure;
       return { output: hasOutput ? { results, plan: newPlan } : undefined, failure: outcome.failure };
-    });
+    };
+    void runner.startRun(run.source, async () => task);
   }
 
   return (
@@ -48,7 +52,7 @@ export function SqlOutputView({ output, run, runner, failureCard }: OutputViewPr
           contentContainerStyle={styles.chips}
           ListHeaderComponent={
             <Chip
-              label={t('result.messages')}
+              label={[t('result.messages'), changeText].filter(Boolean).join(' · ')}
               icon={hasNotices ? MessageSquareWarning : undefined}
               isSelected={!selectedResult}
               onPress={() => setSelectedResult(undefined)}

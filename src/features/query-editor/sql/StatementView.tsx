@@ -63,14 +63,8 @@ export function StatementView({ statement, result, plan, dialect, onLoadPlan }: 
           onAnalyze={canAnalyze(statement, dialect) ? () => onLoadPlan('analyze') : undefined}
         />
       )}
-      {result && (
-        <ExportSheet
-          isVisible={isExporting}
-          name="result"
-          sources={{ result }}
-          dialect={dialect}
-          onClose={() => setIsExporting(false)}
-        />
+      {result && isExporting && (
+        <ExportSheet name="result" sources={{ result }} dialect={dialect} onClose={() => setIsExporting(false)} />
       )}
     </>
   );

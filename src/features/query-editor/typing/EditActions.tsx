@@ -1,5 +1,5 @@
+import ListIndentIncrease from 'lucide-react-native/icons/list-indent-increase';
 import Redo2 from 'lucide-react-native/icons/redo-2';
-import TextAlignStart from 'lucide-react-native/icons/text-align-start';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode, RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -43,7 +43,7 @@ export function EditActions({ document, editorRef, formatText }: EditActionsProp
       />
       {formatText && (
         <IconButton
-          icon={TextAlignStart}
+          icon={ListIndentIncrease}
           iconSize={20}
           label={t('typing.format')}
           isDisabled={document.text === ''}

@@ -11,14 +11,24 @@ import { useTheme } from '../../../ui/theme/ThemeProvider';
 import { useStores } from '../../StoresContext';
 import type { EditorTextSupport } from '../EditorFamily';
 
+const BORDER_WIDTH = StyleSheet.hairlineWidth;
+
 interface EditorSurfaceProps extends Omit<CodeEditorProps, 'options' | 'onContentHeightChange'> {
   support: EditorTextSupport;
   /** True fits the editor to its text, to leave room for results. False fills the screen. */
   isCompact: boolean;
+  /** The editor stays mounted while hidden, because its page holds the undo history. */
+  isHidden: boolean;
   onSelectTemplate(text: string): void;
 }
 
-export function EditorSurface({ support, isCompact, onSelectTemplate, ...editorProps }: EditorSurfaceProps): ReactNode {
+export function EditorSurface({
+  support,
+  isCompact,
+  isHidden,
+  onSelectTemplate,
+  ...editorProps
+}: EditorSurfaceProps): ReactNode {
   const { CodeEditor } = useServices();
   const { colors, isDark, fontScale } = useTheme();
   const styles = useStyles();
@@ -29,10 +39,11 @@ export function EditorSurface({ support, isCompact, onSelectTemplate, ...editorP
     () => ({ language, colors, isDark, fontSize, placeholder, accessibilityLabel: editorLabel }),
     [language, colors, isDark, fontSize, placeholder, editorLabel],
   );
+  const sizeStyle = isCompact ? [styles.compact, { height: contentHeight + BORDER_WIDTH }] : styles.fill;
 
   return (
     <>
-      <View style={[styles.editor, isCompact ? [styles.compact, { height: contentHeight + 1 }] : styles.fill]}>
+      <View aria-hidden={isHidden} style={isHidden ? styles.hidden : [styles.editor, sizeStyle]}>
         <CodeEditor options={options} onContentHeightChange={setContentHeight} {...editorProps} />
       </View>
       {editorProps.document.text === '' && templates.length > 0 && (
@@ -55,12 +66,13 @@ export function EditorSurface({ support, isCompact, onSelectTemplate, ...editorP
 const useStyles = createStyles(({ colors }) => ({
   editor: {
     minHeight: TOUCH_TARGET_SIZE,
-    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopWidth: BORDER_WIDTH,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
   compact: { maxHeight: '30%' },
   fill: { flex: 1 },
+  hidden: { height: 0, overflow: 'hidden' },
   templateBar: { flexGrow: 0, backgroundColor: colors.surface },
   templates: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 10 },
 }));

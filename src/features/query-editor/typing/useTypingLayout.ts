@@ -13,14 +13,17 @@ interface TypingLayout {
   hasKeyBars: boolean;
   hasTabBar: boolean;
   hasRoomForResults: boolean;
+  isResultExpanded: boolean;
+  toggleResultExpansion(): void;
   handleLayout(event: LayoutChangeEvent): void;
   startTyping(): void;
   stopTyping(): void;
 }
 
-/** Decides which parts of the editor screen fit while the keyboard is open. */
+/** Decides which parts of the editor screen are shown. Not all of them fit above a keyboard. */
 export function useTypingLayout(editorRef: RefObject<CodeEditorHandle | null>): TypingLayout {
   const [isTyping, setIsTyping] = useState(false);
+  const [isResultExpanded, setIsResultExpanded] = useState(false);
   const [height, setHeight] = useState(Infinity);
   const hasKeyboard = useKeyboardState((state) => state.isVisible && state.height >= MIN_SOFTWARE_KEYBOARD_HEIGHT);
   const availableHeight = isTyping && hasKeyboard ? height : Infinity;
@@ -41,7 +44,15 @@ export function useTypingLayout(editorRef: RefObject<CodeEditorHandle | null>): 
     hasTabBar: availableHeight >= MIN_HEIGHTS.tabBar,
     hasRoomForResults: availableHeight >= MIN_HEIGHTS.results,
     handleLayout: (event) => setHeight(event.nativeEvent.layout.height),
-    startTyping: () => setIsTyping(true),
+    isResultExpanded,
+    toggleResultExpansion() {
+      stopTyping();
+      setIsResultExpanded(!isResultExpanded);
+    },
+    startTyping() {
+      setIsTyping(true);
+      setIsResultExpanded(false);
+    },
     stopTyping,
   };
 }

@@ -175,6 +175,9 @@ export class EditorPageController {
   }
 
   private revealCursor(): void {
-    if (this.view.hasFocus) this.view.dispatch({ scrollIntoView: true });
+    if (!this.view.hasFocus) return;
+    // iOS scrolls the whole page for the keyboard before the native layout has made the editor smaller.
+    window.scrollTo(0, 0);
+    this.view.dispatch({ scrollIntoView: true });
   }
 }

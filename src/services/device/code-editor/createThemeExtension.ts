@@ -7,6 +7,15 @@ import type { EditorOptions } from '../../CodeEditor';
 export const EDITOR_FONT_FAMILY = 'EditorMono';
 const LINE_HEIGHT_RATIO = 22 / 14;
 
+/** Android's WebView multiplies each font size by the system font scale, which `fontSize` already includes. */
+function measureTextZoom(): number {
+  const probe = document.body.appendChild(document.createElement('span'));
+  probe.style.fontSize = '100px';
+  const textZoom = parseFloat(getComputedStyle(probe).fontSize) / 100;
+  probe.remove();
+  return textZoom;
+}
+
 export function createThemeExtension({ colors, isDark, fontSize }: EditorOptions): Extension {
   const theme = EditorView.theme(
     {
@@ -14,7 +23,7 @@ export function createThemeExtension({ colors, isDark, fontSize }: EditorOptions
         height: '100%',
         color: colors.text,
         backgroundColor: 'transparent',
-        fontSize: `${fontSize}px`,
+        fontSize: `${fontSize / measureTextZoom()}px`,
         colorScheme: isDark ? 'dark' : 'light',
         '-webkit-text-size-adjust': '100%',
         '-webkit-tap-highlight-color': 'transparent',
@@ -23,7 +32,7 @@ export function createThemeExtension({ colors, isDark, fontSize }: EditorOptions
       '.cm-scroller': {
         fontFamily: `${EDITOR_FONT_FAMILY}, ui-monospace, monospace`,
         fontVariantLigatures: 'none',
-        lineHeight: `${Math.round(fontSize * LINE_HEIGHT_RATIO)}px`,
+        lineHeight: String(LINE_HEIGHT_RATIO),
         overscrollBehavior: 'contain',
       },
       '& .cm-content': { padding: '12px 0', caretColor: colors.accent },
