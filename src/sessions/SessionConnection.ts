@@ -15,7 +15,7 @@ import { TaskQueue } from './TaskQueue';
 
 export interface TransactionState {
   status: TransactionStatus;
-  /** The connection ended inside a transaction, which the server then rolled back. */
+  /** The connection ended inside a transaction. The server rolled it back, unless a request in flight committed it. */
   isLost: boolean;
 }
 

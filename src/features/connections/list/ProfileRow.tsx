@@ -53,7 +53,6 @@ export function ProfileRow({ profile, onOpen, onShowMenu }: ProfileRowProps): Re
         </>
       }
       subtitle={getSubtitle()}
-      numberOfLines={2}
       accessibilityDetail={badgeLabels.filter(Boolean).join(', ')}
       control={
         <IconButton
