@@ -34,7 +34,7 @@ export const mysqlValues: ValueDialect = {
   },
   formatSelected(column) {
     const name = quoteMysqlIdentifier(column.name);
-    return column.floatBitCount === 32 && column.scale === undefined ? `${formatExactFloat(name)} AS ${name}` : name;
+    return column.floatBitCount === 32 && column.scale === undefined ? formatExactFloat(name) : name;
   },
   formatComparable: (column) => (column.isComparable ? quoteMysqlIdentifier(column.name) : formatAsText(column)),
   formatAsText,

@@ -1,7 +1,8 @@
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, useWindowDimensions, View } from 'react-native';
-import Animated, { scrollTo, useAnimatedReaction, useAnimatedRef, useScrollOffset } from 'react-native-reanimated';
+import Animated, { scrollTo, useAnimatedRef, useAnimatedScrollHandler } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { useServices } from '../../../services/ServicesContext';
 import { createStyles } from '../../../ui/theme/createStyles';
 import { useTheme } from '../../../ui/theme/ThemeProvider';
@@ -79,14 +80,10 @@ export function DataGrid({
 
   const verticalScrollRef = useRef<ScrollView>(null);
   const headerScrollRef = useAnimatedRef<Animated.ScrollView>();
-  const bodyScrollRef = useAnimatedRef<Animated.ScrollView>();
-  const scrollX = useScrollOffset(bodyScrollRef);
-  useAnimatedReaction(
-    () => scrollX.get(),
-    (offset, previousOffset) => {
-      if (offset !== (previousOffset ?? 0)) scrollTo(headerScrollRef, offset, 0, false);
-    },
-  );
+  const handleBodyScroll = useAnimatedScrollHandler(({ contentOffset }) => {
+    scrollTo(headerScrollRef, contentOffset.x, 0, false);
+    scheduleOnRN(handleScrollX, contentOffset.x);
+  });
   useEffect(() => verticalScrollRef.current?.scrollTo({ y: 0, animated: false }), [pageKey]);
 
   const handleCellLongPress = useCallback<CellListener>(
@@ -152,14 +149,13 @@ export function DataGrid({
         >
           <View style={[styles.frozenColumn, { width: frozenWidth }]}>{renderRows(frozenLayouts)}</View>
           <Animated.ScrollView
-            ref={bodyScrollRef}
             testID="data-grid-columns"
             horizontal
             bounces={false}
             overScrollMode="never"
             scrollsToTop={false}
             showsHorizontalScrollIndicator={false}
-            onScroll={({ nativeEvent }) => handleScrollX(nativeEvent.contentOffset.x)}
+            onScroll={handleBodyScroll}
           >
             <View style={{ width: scrollingWidth }}>{renderRows(mountedLayouts)}</View>
           </Animated.ScrollView>

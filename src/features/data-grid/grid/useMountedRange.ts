@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { shallow } from 'zustand/shallow';
 import type { IndexRange } from './gridLayout';
 
 /**
@@ -10,12 +11,15 @@ export function useMountedRange(
   maxOffset: number,
 ): [IndexRange, (offset: number) => void] {
   const [offset, setOffset] = useState(0);
-  const range = getRange(Math.min(offset, Math.max(0, maxOffset)));
+  const getClampedRange = (anyOffset: number): IndexRange => getRange(Math.max(0, Math.min(anyOffset, maxOffset)));
 
   function handleScroll(nextOffset: number): void {
-    const nextRange = getRange(nextOffset);
-    if (nextRange.start !== range.start || nextRange.end !== range.end || offset > maxOffset) setOffset(nextOffset);
+    setOffset((lastOffset) =>
+      shallow(getClampedRange(lastOffset), getClampedRange(nextOffset)) && lastOffset <= maxOffset
+        ? lastOffset
+        : nextOffset,
+    );
   }
 
-  return [range, handleScroll];
+  return [getClampedRange(offset), handleScroll];
 }

@@ -1,25 +1,25 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Lock from 'lucide-react-native/icons/lock';
+import Plus from 'lucide-react-native/icons/plus';
+import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Catalog, Table } from '../../../engines/sql/catalog/Catalog';
 import { Chip } from '../../../ui/Chip';
 import { Icon } from '../../../ui/Icon';
-import { PickerSheet } from '../../../ui/PickerSheet';
+import { IconButton } from '../../../ui/IconButton';
 import { Text } from '../../../ui/Text';
 import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
 import { useWorkspace } from '../../workspace/WorkspaceContext';
 import { WorkspaceScreenFrame } from '../../workspace/WorkspaceScreenFrame';
 import { useRefreshDatabase } from '../catalogQuery';
 import { FilterBar } from '../filter/FilterBar';
-import { getTableIcon } from '../ObjectRow';
 import { Pager } from '../Pager';
 import { RefreshFailure } from '../RefreshFailure';
-import { ColumnsSheet } from './ColumnsSheet';
-import { TableActions } from './TableActions';
-import { TableFilterSheet } from './TableFilterSheet';
 import { TableRows } from './TableRows';
+import { TableSheets, type TableSheetName } from './TableSheets';
 import { useRowEditing } from './useRowEditing';
 import { useTablePage } from './useTablePage';
 import type { TableView } from './useTableView';
@@ -48,15 +48,13 @@ export function TableScreen({
   offlineDetail,
   footer,
 }: TableScreenProps): ReactNode {
-  const { t } = useTranslation('dataGrid');
+  const { t } = useTranslation(['dataGrid', 'shared']);
   const { session, hasSidebar, openObject, closeObject } = useWorkspace();
   const refreshDatabase = useRefreshDatabase();
   const tablePage = useTablePage(table, view);
   const editRestriction = findEditRestriction(table, session.isReadOnly);
   const editing = useRowEditing(table, editRestriction === null && !isCommitting);
-  const [openSheet, setOpenSheet] = useState<'tables' | 'filter' | 'columns' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
-  const openColumnsSheet = (): void => setOpenSheet('columns');
+  const [openSheet, setOpenSheet] = useState<TableSheetName | null>(null);
   const hiddenColumnCount = view.hiddenColumnNames.length;
 
   return (
@@ -65,13 +63,18 @@ export function TableScreen({
       background={hasSidebar && view.layout === 'grid' ? 'surface' : 'background'}
       offlineDetail={offlineDetail}
       actions={
-        <TableActions
-          table={table}
-          page={tablePage.page}
-          view={view}
-          onAddRow={editing.onAddRow}
-          onChooseColumns={openColumnsSheet}
-        />
+        <>
+          {editing.onAddRow && <IconButton icon={Plus} label={t('edits.addRow')} onPress={editing.onAddRow} />}
+          {hasSidebar && (
+            <IconButton
+              icon={Share}
+              label={t('table.export')}
+              isDisabled={!tablePage.page}
+              onPress={() => setOpenSheet('export')}
+            />
+          )}
+          <IconButton icon={Ellipsis} label={t('shared:more')} onPress={() => setOpenSheet('menu')} />
+        </>
       }
       onTitlePress={hasSidebar ? undefined : () => setOpenSheet('tables')}
       onBack={closeObject}
@@ -87,7 +90,7 @@ export function TableScreen({
           <Chip
             label={t('table.hiddenColumns', { count: hiddenColumnCount })}
             icon={EyeOff}
-            onPress={openColumnsSheet}
+            onPress={() => setOpenSheet('columns')}
           />
         )}
       </FilterBar>
@@ -105,19 +108,14 @@ export function TableScreen({
       {footer}
 
       {editing.editorSheet}
-      {openSheet === 'filter' && (
-        <TableFilterSheet table={table} filter={view.filter} onApply={view.setFilter} onClose={closeSheet} />
-      )}
-      {openSheet === 'columns' && <ColumnsSheet table={table} view={view} onClose={closeSheet} />}
-      {openSheet === 'tables' && (
-        <PickerSheet
-          title={t('objects.switchTitle')}
-          options={catalog.tables.map((option) => ({ value: option, label: option.name, ...getTableIcon(option) }))}
-          value={table}
-          onSelect={openObject}
-          onClose={closeSheet}
-        />
-      )}
+      <TableSheets
+        catalog={catalog}
+        table={table}
+        page={tablePage.page}
+        view={view}
+        openSheet={openSheet}
+        onOpenSheet={setOpenSheet}
+      />
     </WorkspaceScreenFrame>
   );
 }

@@ -1,63 +1,55 @@
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import Columns3 from 'lucide-react-native/icons/columns-3';
 import Download from 'lucide-react-native/icons/download';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
-import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share from 'lucide-react-native/icons/share';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
-import type { Table } from '../../../engines/sql/catalog/Catalog';
+import type { Catalog, Table } from '../../../engines/sql/catalog/Catalog';
 import type { Page } from '../../../engines/sql/page/fetchPage';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useWorkspaceNavigation } from '../../../navigation/routes';
 import { PAGE_SIZES } from '../../../storage/createSettingsStore';
-import { IconButton } from '../../../ui/IconButton';
 import { MenuSheet } from '../../../ui/MenuSheet';
 import { PickerSheet } from '../../../ui/PickerSheet';
 import { ExportSheet } from '../../export/ExportSheet';
 import { useStores } from '../../StoresContext';
 import { useWorkspace } from '../../workspace/WorkspaceContext';
 import { useRefreshDatabase } from '../catalogQuery';
+import { getTableIcon } from '../ObjectRow';
 import { useDatabaseScope } from '../useDatabaseScope';
+import { ColumnsSheet } from './ColumnsSheet';
 import { getExportSources } from './getExportSources';
 import { getNextSort } from './getNextSort';
+import { TableFilterSheet } from './TableFilterSheet';
 import type { TableView } from './useTableView';
 
-interface TableActionsProps {
+export type TableSheetName = 'menu' | 'tables' | 'filter' | 'sort' | 'columns' | 'pageSize' | 'export';
+
+interface TableSheetsProps {
+  catalog: Catalog;
   table: Table;
   page: Page | null;
   view: TableView;
-  onAddRow?: () => void;
-  onChooseColumns: () => void;
+  openSheet: TableSheetName | null;
+  onOpenSheet: (sheetName: TableSheetName | null) => void;
 }
 
-/** The header buttons of a table. */
-export function TableActions({ table, page, view, onAddRow, onChooseColumns }: TableActionsProps): ReactNode {
+/** The sheets that concern a whole table. At most one is open. */
+export function TableSheets({ catalog, table, page, view, openSheet, onOpenSheet }: TableSheetsProps): ReactNode {
   const { t } = useTranslation(['dataGrid', 'shared']);
   const { formatCount } = useFormatters();
-  const { hasSidebar, session } = useWorkspace();
+  const { session, openObject } = useWorkspace();
   const navigation = useWorkspaceNavigation();
   const scope = useDatabaseScope();
   const refreshDatabase = useRefreshDatabase();
   const { settings } = useStores();
-  const pageSize = useStore(settings, (state) => state.pageSize);
-  const [openSheet, setOpenSheet] = useState<'menu' | 'sort' | 'pageSize' | 'export' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
-  const exportAction = {
-    label: t('table.export'),
-    icon: Share,
-    isDisabled: !page,
-    onPress: () => setOpenSheet('export'),
-  };
+  const { pageSize } = view;
+  const closeSheet = (): void => onOpenSheet(null);
 
   return (
     <>
-      {onAddRow && <IconButton icon={Plus} label={t('edits.addRow')} onPress={onAddRow} />}
-      {hasSidebar && <IconButton {...exportAction} />}
-      <IconButton icon={Ellipsis} label={t('shared:more')} onPress={() => setOpenSheet('menu')} />
       <MenuSheet
         isOpen={openSheet === 'menu'}
         title={table.name}
@@ -67,16 +59,16 @@ export function TableActions({ table, page, view, onAddRow, onChooseColumns }: T
             label: t('table.sortBy'),
             icon: ArrowDownUp,
             value: view.sort?.columnName,
-            onPress: () => setOpenSheet('sort'),
+            onPress: () => onOpenSheet('sort'),
           },
-          { label: t('table.columns'), icon: Columns3, onPress: onChooseColumns },
+          { label: t('table.columns'), icon: Columns3, onPress: () => onOpenSheet('columns') },
           {
             label: t('table.pageSize'),
             icon: ListOrdered,
             value: formatCount(pageSize),
-            onPress: () => setOpenSheet('pageSize'),
+            onPress: () => onOpenSheet('pageSize'),
           },
-          exportAction,
+          { label: t('table.export'), icon: Share, isDisabled: !page, onPress: () => onOpenSheet('export') },
           !session.isReadOnly &&
             table.kind === 'table' && {
               label: t('table.import'),
@@ -112,6 +104,19 @@ export function TableActions({ table, page, view, onAddRow, onChooseColumns }: T
           name={table.name}
           dialect={scope.dialect}
           sources={getExportSources(scope, table, view, page)}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'filter' && (
+        <TableFilterSheet table={table} filter={view.filter} onApply={view.setFilter} onClose={closeSheet} />
+      )}
+      {openSheet === 'columns' && <ColumnsSheet table={table} view={view} onClose={closeSheet} />}
+      {openSheet === 'tables' && (
+        <PickerSheet
+          title={t('objects.switchTitle')}
+          options={catalog.tables.map((option) => ({ value: option, label: option.name, ...getTableIcon(option) }))}
+          value={table}
+          onSelect={openObject}
           onClose={closeSheet}
         />
       )}

@@ -1,0 +1,102 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getCell, renderSqliteTable, waitForCellText } from '../../../test/setup/data-grid/dataGridScreens';
+import { measureLargeGrid } from '../../../test/setup/data-grid/measureLargeGrid';
+import { fillInputs, pressButtons } from '../../../test/setup/sessions/connectionScreens';
+
+const EVENTS = [
+  'CREATE TABLE venues(id INTEGER PRIMARY KEY, city TEXT)',
+  "INSERT INTO venues VALUES (1, 'Lyon'), (2, 'Graz')",
+  'CREATE TABLE events(id INTEGER PRIMARY KEY, venue_id INTEGER REFERENCES venues, notes TEXT)',
+  'INSERT INTO events WITH RECURSIVE n(id) AS (SELECT 1 UNION ALL SELECT id + 1 FROM n LIMIT 250) SELECT id, 2, NULL FROM n',
+  'UPDATE events SET notes = hex(zeroblob(5000)) WHERE id = 1',
+];
+
+test('a header sorts ascending and then descending', async () => {
+  const { user } = await renderSqliteTable('events', EVENTS);
+
+  await pressButtons(user, 'id', 'id');
+
+  await waitForCellText(0, 'id', '250');
+});
+
+test('the next page is requested before it is opened', async () => {
+  const { services } = await renderSqliteTable('events', EVENTS);
+
+  await waitFor(() => expect(JSON.stringify(services.driverTransport.sentRequests)).toContain('[{"integer":"100"}]'));
+});
+
+test('a filter returns to the first page, and the exact count is a tap away', async () => {
+  const { user } = await renderSqliteTable('events', EVENTS);
+  await pressButtons(user, 'Next page', 'Next page', 'Filter', '<');
+  fillInputs({ Value: '121' });
+
+  await pressButtons(user, 'Apply');
+  await waitForCellText(0, 'id', '1');
+  await pressButtons(user, 'Count');
+
+  expect(await screen.findByText(/^1–100 of 120/)).toBeOnTheScreen();
+});
+
+test('a foreign key leads to its row, and Back returns to the same page', async () => {
+  const { user } = await renderSqliteTable('events', EVENTS);
+  await pressButtons(user, 'Next page');
+  await waitForCellText(0, 'id', '101');
+
+  fireEvent.press(getCell(0, 'id'));
+  await pressButtons(user, 'Open the row in venues');
+  await waitForCellText(0, 'city', 'Graz');
+  await pressButtons(user, 'Back');
+
+  await waitForCellText(0, 'id', '101');
+});
+
+test('a row lists the rows that refer to it', async () => {
+  await renderSqliteTable('venues', EVENTS);
+
+  fireEvent.press(getCell(1, 'id'));
+
+  expect(
+    await screen.findByRole('button', { name: 'events', value: { text: 'venue_id, 250 rows' } }),
+  ).toBeOnTheScreen();
+});
+
+test('copying a shortened cell copies its complete value', async () => {
+  const { user, services } = await renderSqliteTable('events', EVENTS);
+
+  fireEvent(getCell(0, 'notes'), 'longPress');
+  await pressButtons(user, 'Copy value');
+
+  expect(await services.clipboard.getText()).toBe('0'.repeat(10_000));
+});
+
+test('hiding a column keeps the other cells under their headers', async () => {
+  const { user } = await renderSqliteTable('venues', EVENTS);
+
+  fireEvent(screen.getByTestId('column-header-id'), 'longPress');
+  await pressButtons(user, 'Hide column');
+
+  expect(screen.queryByTestId('cell-0-id')).toBeNull();
+  expect(getCell(0, 'city')).toHaveTextContent('Lyon');
+});
+
+test('Refresh loads a column that another client renamed', async () => {
+  const { user, database } = await renderSqliteTable('venues', EVENTS);
+  await database.runSql('ALTER TABLE venues RENAME city TO town');
+
+  await pressButtons(user, 'More', 'Refresh');
+
+  await waitForCellText(0, 'town', 'Lyon');
+});
+
+describe('a grid of 10,000 rows and 200 columns', () => {
+  test('mounts at most four times the visible cells, with the frozen column among them', async () => {
+    const { mountedCellIds, visibleCellCount } = await measureLargeGrid();
+
+    expect(mountedCellIds).toEqual(expect.arrayContaining(['cell-5000-c0', 'cell-5000-c101', 'cell-5011-c103']));
+    expect(mountedCellIds.length).toBeLessThanOrEqual(4 * visibleCellCount);
+  });
+
+  test('renders one row again after an edit', async () => {
+    expect((await measureLargeGrid()).rerenderedRowCount).toBe(1);
+  });
+});
