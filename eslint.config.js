@@ -20,7 +20,7 @@ const REACT_FREE_LAYERS = ['encoding', 'errors', 'engines', 'formats', 'sessions
 const layerZones = Object.entries(ALLOWED_LAYERS).map(([layer, allowedLayers]) => ({
   target: `./src/${layer}`,
   from: './src',
-  except: [layer, 'errors', 'encoding', ...allowedLayers].map((name) => `./${name}`),
+  except: [...new Set([layer, 'errors', 'encoding', ...allowedLayers])].map((name) => `./${name}`),
 }));
 const releaseZone = { target: ['./src', './modules/database-driver/src'], from: ['./dev', './test', './bench'] };
 
