@@ -19,6 +19,18 @@ async function createPuttyKey(version: number): Promise<SshKey> {
   return { ...key, privateKey: await readFile(join(directory, 'key.ppk'), 'utf8') };
 }
 
+async function createPkcs8Text(encryptionArguments: string[]): Promise<string> {
+  const { privateKeyPath } = await createSshKey({ type: 'ecdsa', format: 'PKCS8' });
+  const conversionArguments = ['pkcs8', '-topk8', '-in', privateKeyPath, '-passout', `pass:${passphrase}`];
+  return runProgram('openssl', [...conversionArguments, ...encryptionArguments]);
+}
+
+async function createOpensshText(cipher: string): Promise<string> {
+  const { privateKeyPath } = await createSshKey();
+  await runProgram('ssh-keygen', ['-p', '-f', privateKeyPath, '-N', passphrase, '-Z', cipher]);
+  return readFile(privateKeyPath, 'utf8');
+}
+
 describe.each([
   ['Ed25519 key in OpenSSH format', () => createSshKey({ passphrase })],
   ['RSA key in OpenSSH format', () => createSshKey({ type: 'rsa', passphrase })],
@@ -109,6 +121,9 @@ describe('inspectPrivateKey', () => {
   test.each([
     ['a public key', 'privateKeyIsPublic', async () => (await createSshKey()).publicKey],
     ['a truncated key', 'privateKeyInvalid', async () => (await createSshKey()).privateKey.slice(0, 150)],
+    ['a 3DES OpenSSH key', 'privateKeyCipherUnsupported', () => createOpensshText('3des-cbc')],
+    ['a 3DES PKCS#8 key', 'privateKeyCipherUnsupported', () => createPkcs8Text(['-v2', 'des3'])],
+    ['a SHA-1 PKCS#8 key', 'privateKeyCipherUnsupported', () => createPkcs8Text(['-v2prf', 'hmacWithSHA1'])],
     ['other text', 'privateKeyInvalid', async () => 'shopping list'],
     [
       'an encrypted ECDSA key in PEM format',

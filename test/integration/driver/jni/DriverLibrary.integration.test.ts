@@ -28,7 +28,13 @@ beforeAll(async () => {
 
 test('text outside the Basic Multilingual Plane crosses the Kotlin binding in both directions', () => {
   const request: Request = { id: 7, command: { method: 'generateKeyPair', parameters: { comment: 'é😀' } } };
-  const javaArguments = ['-Xcheck:jni', `-Djava.library.path=${join(TARGET_DIRECTORY, 'debug')}`, '-jar', jarPath];
+  const javaArguments = [
+    '-Xcheck:jni',
+    '-XX:+AllowUserSignalHandlers',
+    `-Djava.library.path=${join(TARGET_DIRECTORY, 'debug')}`,
+    '-jar',
+    jarPath,
+  ];
 
   const output = execFileSync(findProgram('java'), javaArguments, { input: JSON.stringify(request), stdio: 'pipe' });
 

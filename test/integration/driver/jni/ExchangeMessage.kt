@@ -6,8 +6,6 @@ import java.util.concurrent.LinkedBlockingQueue
 fun main() {
   val messages = LinkedBlockingQueue<String>()
   DriverLibrary.listener = messages::put
-  // Twice, as after a JavaScript reload.
-  repeat(2) { DriverLibrary.setApplicationContext(Any()) }
   DriverLibrary.sendRequest(System.`in`.readBytes().decodeToString())
   System.out.write(messages.take().encodeToByteArray())
   System.out.flush()
