@@ -13,6 +13,8 @@ export interface RenderedApp {
 }
 
 export async function renderApp(services = createTestServices()): Promise<RenderedApp> {
+  // The driver replies at any moment, so React's warning about updates outside act() does not apply.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   await renderAsync(<App services={services} />);
 
   return {

@@ -33,6 +33,7 @@ export { expect };
 
 export const test = base.extend<Fixtures>({
   cleanupScope: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
     async ({}, provide) => {
       const closeScope = openCleanupScope();
       await provide();
