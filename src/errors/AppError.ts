@@ -4,6 +4,7 @@ export type AppErrorCode =
   | 'fileAccessFailed'
   | 'csvUndecodable'
   | 'csvUnclosedQuote'
+  | 'csvTooManyColumns'
   | 'importFileTooLarge'
   | 'keychainFailed'
   | 'readOnlyProfile'

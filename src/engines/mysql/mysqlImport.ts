@@ -1,21 +1,14 @@
 import type { Cell, DriverError, Statement } from '../../../modules/database-driver/src';
 import type { Table } from '../sql/catalog/Catalog';
-import { queryRecords } from '../sql/catalog/queryRecords';
 import { formatInsertTarget } from '../sql/import/formatInsertTarget';
 import type { ImportDialect, ImportTarget, RowInserter, RowRejection } from '../sql/import/ImportDialect';
 import type { NewColumnCategory } from '../sql/import/NewTable';
-import type { SqlExecutor } from '../sql/SqlExecutor';
-
-const MAX_BATCH_LENGTH = 2_000_000;
-/** A UTF-16 code unit takes up to 3 bytes in UTF-8, and a hexadecimal literal doubles them. */
-const MAX_BYTES_PER_CODE_UNIT = 6;
-/** Room in a packet for the savepoint statements around an INSERT. */
-const RESERVED_PACKET_BYTE_COUNT = 256;
 
 const REJECTION_CODES: Record<string, RowRejection['code']> = {
   '1048': 'required', // ER_BAD_NULL_ERROR
   '1062': 'duplicate', // ER_DUP_ENTRY
   '1118': 'rejected', // ER_TOO_BIG_ROWSIZE
+  '1153': 'rowTooLarge', // ER_NET_PACKET_TOO_LARGE, which the driver reports without sending the statement
   '1216': 'missingReference', // ER_NO_REFERENCED_ROW
   '1263': 'required', // ER_WARN_NULL_TO_NOTNULL
   '1264': 'rejected', // ER_WARN_DATA_OUT_OF_RANGE
@@ -58,10 +51,8 @@ function readRowRejection({ engineCode = '', message }: DriverError, table: Tabl
   return code ? { code, columnName: findColumnName(message, table) } : null;
 }
 
-async function createInserter(executor: SqlExecutor, target: ImportTarget): Promise<RowInserter> {
+function createInserter(target: ImportTarget): RowInserter {
   const { dialect, columns } = target;
-  const { limits } = await queryRecords(executor, { limits: { sql: 'SELECT @@max_allowed_packet AS byte_count' } });
-  const maxStatementByteCount = Number(limits[0]?.getText('byte_count')) - RESERVED_PACKET_BYTE_COUNT;
   const insertTarget = formatInsertTarget(target);
 
   function formatRow(row: Cell[]): string {
@@ -72,8 +63,7 @@ async function createInserter(executor: SqlExecutor, target: ImportTarget): Prom
   });
 
   return {
-    batchLength: Math.min(MAX_BATCH_LENGTH, maxStatementByteCount / MAX_BYTES_PER_CODE_UNIT),
-    maxStatementByteCount,
+    batchLength: 2_000_000,
     buildBulkInsert,
     buildRowInsert: (row) => buildBulkInsert([row]),
     deferredConstraints: null,
@@ -92,7 +82,7 @@ export const mysqlImport: ImportDialect = {
       sql: 'SET sql_mode = COALESCE(@import_sql_mode, @@sql_mode), autocommit = (COALESCE(@import_autocommit, @@autocommit) = 1)',
     },
   ],
-  createInserter,
+  createInserter: async (_executor, target) => createInserter(target),
   needsRowSavepoints: false,
   canContinueAfterError: true,
   readRowRejection,

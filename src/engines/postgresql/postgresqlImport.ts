@@ -33,6 +33,7 @@ const TYPE_NAMES: Record<NewColumnCategory, string> = {
 const CHECK_CONSTRAINTS: Statement = { sql: 'SET CONSTRAINTS ALL IMMEDIATE' };
 
 function formatCopyField(cell: Cell): string {
+  if (typeof cell === 'string' && !/[\\\t\n\r]/.test(cell)) return cell;
   if (cell === null) return '\\N';
   if (isBytesCell(cell)) return `\\\\x${convertBase64ToHex(cell.bytes)}`;
   return getCellText(cell).replace(/[\\\t\n\r]/g, (character) => COPY_ESCAPES[character] ?? character);
@@ -58,7 +59,6 @@ function createInserter(target: ImportTarget): RowInserter {
   const insertTarget = formatInsertTarget(target);
   return {
     batchLength: 3_000_000,
-    maxStatementByteCount: Infinity,
     buildBulkInsert: (rows) => ({
       sql: `COPY ${insertTarget} FROM STDIN`,
       copyData: rows.map((row) => `${row.map(formatCopyField).join('\t')}\n`).join(''),

@@ -88,7 +88,6 @@ async function createInserter(executor: SqlExecutor, target: ImportTarget): Prom
 
   return {
     batchLength: 200_000,
-    maxStatementByteCount: Infinity,
     buildBulkInsert,
     buildRowInsert: (row) => buildBulkInsert([row]),
     deferredConstraints: hasDeferredKey ? createDeferredConstraints(target) : null,

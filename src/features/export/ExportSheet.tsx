@@ -93,7 +93,7 @@ export function ExportSheet({ name, sources, dialect, onClose }: ExportSheetProp
         <Section label={t('format')}>
           <FormatPicker value={format} hasSqlFormat={dialect !== null} isDisabled={isRunning} onChange={setFormat} />
         </Section>
-        {scopes.length > 1 && (
+        {(scopes.length > 1 || source.isFiltered) && (
           <Section label={t('scope')} footer={t(source.isFiltered ? 'filterApplies' : 'noFilterApplies')}>
             <SegmentedControl
               label={t('scope')}

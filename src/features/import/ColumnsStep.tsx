@@ -12,6 +12,7 @@ import { FormRow } from '../../ui/FormRow';
 import { ScrollArea } from '../../ui/ScrollArea';
 import { Section } from '../../ui/Section';
 import { SwitchRow } from '../../ui/SwitchRow';
+import { useWorkspace } from '../workspace/WorkspaceContext';
 import type { RowRules } from './job/ImportRequest';
 import { MappingSection } from './MappingSection';
 import { countOpenQuestions, listMappedColumnNames } from './plan/ColumnPlan';
@@ -41,7 +42,8 @@ export function ColumnsStep({
   onBack,
   onImport,
 }: ColumnsStepProps): ReactNode {
-  const { t } = useTranslation('import');
+  const { t } = useTranslation(['import', 'dataGrid']);
+  const { profile } = useWorkspace();
   const mappedNames = listMappedColumnNames(plan.columns);
   const missingNames =
     table?.columns
@@ -89,6 +91,9 @@ export function ColumnsStep({
     >
       <ScrollArea>
         {fileCard}
+        {profile.environment === 'production' && (
+          <Banner tone="danger" icon={TriangleAlert} title={t('dataGrid:commit.production', { name: profile.name })} />
+        )}
         {table && !table.canRollBack && (
           <Banner
             tone="danger"

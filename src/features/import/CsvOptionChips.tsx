@@ -38,6 +38,7 @@ export function CsvOptionChips({
           label={label}
           accessibilityLabel={t('preview.optionLabel', { option: title, value: label })}
           trailingIcon={ChevronDown}
+          tone={name === 'titleRowCount' && options.titleRowCount > 0 ? 'warning' : 'neutral'}
           onPress={() => onOpenPickerChange(name)}
         />
         <PickerSheet

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { WorkspaceScreenProps } from '../../navigation/routes';
 import { ErrorState } from '../../ui/ErrorState';
@@ -16,6 +16,9 @@ export function ImportScreen({ route }: WorkspaceScreenProps<'Import'>): ReactNo
   const fileState = useImportFile();
   const [tableName, setTableName] = useState(route.params.tableName ?? null);
   const { file } = fileState;
+
+  // Values are checked against the catalog's column types, which another client may have changed.
+  useEffect(() => void refetch(), [refetch]);
 
   if (!catalog) {
     return (

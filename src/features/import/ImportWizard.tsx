@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { findTable } from '../../engines/sql/catalog/catalogLookup';
+import { useLeaveConfirmation } from '../../navigation/useLeaveConfirmation';
 import { useServices } from '../../services/ServicesContext';
+import { useConfirmDiscard } from '../../ui/useConfirm';
 import { useRefreshDatabase } from '../data-grid/catalogQuery';
 import { useDatabaseScope } from '../data-grid/useDatabaseScope';
 import { useRowTask } from '../export/useRowTask';
@@ -36,6 +38,9 @@ export function ImportWizard({ file, ...fileStepProps }: FileStepProps & { file:
   const [report, setReport] = useState<ImportReport | null>(null);
   const targetName = table?.name ?? plan.newTableName.trim();
   const fileCard = <FileCard file={file} analysis={analysis} />;
+
+  const confirmDiscard = useConfirmDiscard();
+  useLeaveConfirmation(plan.hasColumnChoices && rowCount === null && !report ? confirmDiscard : null);
 
   const startImport = (rules: RowRules): Promise<void> =>
     runTask(async (controls) => {

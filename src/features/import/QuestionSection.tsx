@@ -31,7 +31,7 @@ export function QuestionSection({ fileColumnName, question, onAnswer }: Question
 
   function describeAnswer({ choice, readings }: ColumnAnswer): { title: string; value?: string } {
     if (question.kind === 'date') return { title: readings.map(formatDateReading).join(' · ') };
-    const separatorKey = choice.numberNotationIndex === 0 ? 'decimalPoint' : 'decimalComma';
+    const separatorKey = readings[0]?.includes('.') ? 'decimalSeparator' : 'thousandsSeparator';
     return { title: t(`questions.${choice.offsetHandling ?? separatorKey}`), value: readings.join(' · ') };
   }
 

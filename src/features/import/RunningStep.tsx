@@ -38,7 +38,7 @@ export function RunningStep({ tableName, rowCount, totalRowCount, onCancel }: Ru
         <RowProgress
           label={t('running.progress', { rowCount, totalRowCount })}
           rowCount={rowCount}
-          totalRowCount={rowCount > 0 ? totalRowCount : null}
+          totalRowCount={totalRowCount}
         />
       </EmptyState>
     </WizardFrame>

@@ -5,6 +5,8 @@ export const DELIMITER_KEYS = {
   '\t': 'delimiters.tab',
   ';': 'delimiters.semicolon',
   '|': 'delimiters.pipe',
+  ', ': 'delimiters.commaAndSpace',
+  '; ': 'delimiters.semicolonAndSpace',
 } as const satisfies Record<CsvDelimiter, string>;
 
 export const ENCODING_SCRIPTS = {

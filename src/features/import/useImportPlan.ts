@@ -12,6 +12,7 @@ export interface ImportPlan {
   chooseColumn: (fieldIndex: number, choice: ColumnChoice) => void;
   /** For when the file's or the table's columns are no longer the ones that the choices were made for. */
   resetColumnChoices: () => void;
+  hasColumnChoices: boolean;
   rules: RowRules;
   changeRules: (rules: Partial<RowRules>) => void;
   newTableName: string;
@@ -39,6 +40,7 @@ export function useImportPlan(
     columns,
     chooseColumn: (fieldIndex, choice) => setChoices(applyColumnChoice(choices, columns, fieldIndex, choice)),
     resetColumnChoices: () => setChoices({}),
+    hasColumnChoices: Object.keys(choices).length > 0,
     rules,
     changeRules: (changes) => setRules({ ...rules, ...changes }),
     newTableName,

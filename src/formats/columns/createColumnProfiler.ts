@@ -35,6 +35,17 @@ const MAX_INTEGER_DIGIT_COUNT = 18;
 const MAX_DECIMAL_DIGIT_COUNT = 15;
 const DATE_LENGTH = 'YYYY-MM-DD'.length;
 
+/** Common spellings in which every value adds the same facts, so that a run of them needs only its first. */
+const UNIFORM_SHAPES = [
+  /^-?[1-9]\d{0,14}$/,
+  /^0\d+$/,
+  /^-?(?:0|[1-9]\d{0,10})\.\d\d$/,
+  /^\d{4}-\d\d-\d\d$/,
+  /^\d{4}-\d\d-\d\d[ T]\d\d:\d\d:\d\d(?:\.\d+)?$/,
+  /^\d{4}-\d\d-\d\d[ T]\d\d:\d\d:\d\d(?:\.\d+)?(?:Z|\+00)$/,
+  /^(?:true|false|t|f)$/,
+];
+
 function getNumberKind(text: string, reading: string): ValueKind {
   if (NUMBER_WITH_MEANINGFUL_SPELLING.test(text)) return 'text';
   if (reading.includes('e') || reading.includes('E')) return /[.+-]/.test(reading) ? 'exponent' : 'text';
@@ -56,6 +67,7 @@ export function createColumnProfiler(): ColumnProfiler {
   const scales: number[] = [];
   const numberDetector = createNotationDetector();
   const dateDetector = createNotationDetector();
+  let lastShape: RegExp | undefined;
   let example: string | null = null;
   let offsetExample: string | null = null;
 
@@ -81,18 +93,21 @@ export function createColumnProfiler(): ColumnProfiler {
     return 'timestamp';
   }
 
-  function getOtherKind(text: string): ValueKind {
-    if (kinds.has('text')) return 'text';
+  function findOtherKind(text: string): ValueKind | null {
+    if (kinds.has('text')) return null;
     if (readBoolean(text) !== null) return 'boolean';
-    return /^[\d:.]+$/.test(readTime(text) ?? '') ? 'time' : 'text';
+    return /^[\d:.]+$/.test(readTime(text) ?? '') ? 'time' : null;
   }
 
   return {
     addField(field) {
-      const text = field === null ? null : trimTypedValue(field);
+      if (field === null || lastShape?.test(field)) return;
+      const text = trimTypedValue(field);
       if (text === null) return;
       example ??= text;
-      kinds.add(addNumber(text) ?? addTimestamp(text) ?? getOtherKind(text));
+      const parsedKind = addNumber(text) ?? addTimestamp(text) ?? findOtherKind(text);
+      kinds.add(parsedKind ?? 'text');
+      if (parsedKind) lastShape = UNIFORM_SHAPES.find((shape) => shape.test(field));
     },
     getProfile: () => ({
       example,

@@ -19,3 +19,7 @@ test('a name that resembles two table columns is left to the user', () => {
 test('names in other scripts are compared by their letters', () => {
   expect(matchColumns(['名前', 'ГОРОД'], ['город', '住所', '名前'])).toEqual(['名前', 'город']);
 });
+
+test('a date column matches without its final "at" or "on"', () => {
+  expect(matchColumns(['Signed up', 'Form'], ['signed_up_on', 'format'])).toEqual(['signed_up_on', null]);
+});

@@ -1,3 +1,6 @@
+import { groupBy } from '../../engines/sql/catalog/groupBy';
+
+const DATE_SUFFIX = /(?:_at|_on|At|On)$/;
 const SPACES_AND_PUNCTUATION = /[\s!-/:-@[-`{-~\u2010-\u2027\u3001-\u3003\u30fb]/;
 
 export function splitNameWords(name: string): string[] {
@@ -14,15 +17,16 @@ function normalizeName(name: string): string {
 
 /**
  * Returns for each file column the table column of the same name, ignoring case, spaces and punctuation, or null.
- * An exact match wins, and no table column is used twice.
+ * An exact match wins, and no table column is used twice. `Created` also matches `created_at` and `created_on`.
  */
 export function matchColumns(fileNames: readonly string[], tableNames: readonly string[]): (string | null)[] {
+  const namesByKey = groupBy([...tableNames], normalizeName);
+  const namesByStem = groupBy([...tableNames], (name) => normalizeName(name.replace(DATE_SUFFIX, '')));
   const unusedNames = new Set(tableNames);
-  const exactMatches = fileNames.map((name) => (unusedNames.delete(name) ? name : null));
 
-  function claimSimilarName(fileName: string): string | null {
+  function claimSimilarName(fileName: string, candidates: Map<string, string[]>): string | null {
     const key = normalizeName(fileName);
-    const [match, ...otherMatches] = [...unusedNames].filter((name) => normalizeName(name) === key);
+    const [match, ...otherMatches] = candidates.get(key)?.filter((name) => unusedNames.has(name)) ?? [];
     if (key === '' || match === undefined || otherMatches.length > 0) {
       return null;
     }
@@ -30,5 +34,7 @@ export function matchColumns(fileNames: readonly string[], tableNames: readonly 
     return match;
   }
 
-  return fileNames.map((name, index) => exactMatches[index] ?? claimSimilarName(name));
+  const exactMatches = fileNames.map((name) => (unusedNames.delete(name) ? name : null));
+  const similarMatches = fileNames.map((name, index) => exactMatches[index] ?? claimSimilarName(name, namesByKey));
+  return fileNames.map((name, index) => similarMatches[index] ?? claimSimilarName(name, namesByStem));
 }

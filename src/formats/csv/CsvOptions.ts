@@ -1,4 +1,4 @@
-export const CSV_DELIMITERS = [',', '\t', ';', '|'] as const;
+export const CSV_DELIMITERS = [',', '\t', ';', '|', ', ', '; '] as const;
 export type CsvDelimiter = (typeof CSV_DELIMITERS)[number];
 
 /** WHATWG encoding names. */
@@ -21,6 +21,8 @@ export const CSV_ENCODINGS = [
 export type CsvEncoding = (typeof CSV_ENCODINGS)[number];
 
 export const MAX_TITLE_ROW_COUNT = 30;
+/** SQLite's limit, which is above those of PostgreSQL and InnoDB. */
+export const MAX_COLUMN_COUNT = 2000;
 
 export interface CsvSyntax {
   delimiter: CsvDelimiter;

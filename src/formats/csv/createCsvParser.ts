@@ -29,13 +29,13 @@ function restoreFields(values: string[], source: string, delimiter: string): Csv
   let offset = 0;
   return values.map((value) => {
     if (source[offset] !== '"') {
-      offset += value.length + 1;
+      offset += value.length + delimiter.length;
       return convertUnquotedValue(value);
     }
     const quoteCount = countOccurrences(value, '"');
     const closingQuoteOffset = offset + 1 + value.length + quoteCount;
     const content = source.slice(offset + 1, closingQuoteOffset);
-    offset = source.indexOf(delimiter, closingQuoteOffset) + 1;
+    offset = source.indexOf(delimiter, closingQuoteOffset) + delimiter.length;
     return quoteCount === 0 ? content : content.replaceAll('""', '"');
   });
 }

@@ -1,4 +1,5 @@
-import type { CsvOptions } from './CsvOptions';
+import { AppError } from '../../errors/AppError';
+import { type CsvOptions, MAX_COLUMN_COUNT } from './CsvOptions';
 import { type CsvRecord, isEmptyRecord } from './CsvRecord';
 import { type OpenByteReader, readCsvRecords } from './readCsvRecords';
 
@@ -7,6 +8,13 @@ export interface CsvTableChunk {
   firstRecord: CsvRecord;
   /** Data records, empty ones included. */
   records: CsvRecord[];
+}
+
+function assertColumnCount({ fields }: CsvRecord): void {
+  if (fields.length > MAX_COLUMN_COUNT) {
+    const message = `column count must be at most ${MAX_COLUMN_COUNT}, received ${fields.length}`;
+    throw new AppError('csvTooManyColumns', message, { limit: MAX_COLUMN_COUNT });
+  }
 }
 
 /** Yields the records below the title rows and the header, in chunks. */
@@ -27,6 +35,7 @@ export async function* readCsvTable(
     firstRecord = filledRecords[remainingTitleCount];
     remainingTitleCount -= filledRecords.length;
     if (firstRecord) {
+      assertColumnCount(firstRecord);
       yield { firstRecord, records: records.slice(records.indexOf(firstRecord) + (options.hasHeader ? 1 : 0)) };
     }
   }

@@ -19,6 +19,7 @@ const CITIES = {
 test.each([
   ['tabs', 'id\tname\n1\tKöln\n2\tLyon'],
   ['semicolons and quotes', '"id";"name"\n"1";"Köln"\n"2";"Lyon"'],
+  ['a space after each comma', 'id, name\n1, "Köln"\n2, Lyon'],
   ['pipes', 'id|name\n1|Köln\n2|Lyon'],
   ['a byte-order mark before a quote', '\uFEFF"id",name\r\n1,Köln\r\n2,Lyon\r\n'],
   ['empty rows', '\n\nid,name\n,\n1,Köln\n  \n2,Lyon\n\n'],
@@ -43,6 +44,14 @@ test('a single column keeps its commas', async () => {
 
 test('a first row of values is not taken for a header', async () => {
   expect(await readWithSuggestions('1,Köln\n2,Lyon')).toEqual({ ...CITIES, headers: [null, null] });
+});
+
+test('a sparse first row of values is not taken for a title', async () => {
+  expect((await readWithSuggestions('1,,\n2,Lyon,France\n3,Oslo,Norway')).rows).toHaveLength(3);
+});
+
+test('a file with more than 2,000 columns is refused', async () => {
+  await expect(readWithSuggestions(`${'a,'.repeat(2000)}a`)).rejects.toMatchObject({ code: 'csvTooManyColumns' });
 });
 
 test('an empty file has no rows', async () => {

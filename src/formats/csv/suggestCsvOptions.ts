@@ -1,4 +1,5 @@
 import { hasErrorCode } from '../../errors/hasErrorCode';
+import { createTimeSlicer } from '../createTimeSlicer';
 import { readTimestamp } from '../values/readTimestamp';
 import { readNumber } from '../values/readNumber';
 import {
@@ -12,6 +13,12 @@ import { type CsvField, getFilledWidth, isBlankField, isEmptyRecord } from './Cs
 import { type OpenByteReader, readCsvRecords } from './readCsvRecords';
 
 type Rows = readonly (readonly CsvField[])[];
+
+interface Candidate {
+  options: CsvOptions;
+  score: number;
+  columnCount: number;
+}
 
 const SAMPLE_ROW_COUNT = 100;
 
@@ -56,10 +63,9 @@ function countTitleRows(rows: Rows): number {
     getFilledWidth(row) < width &&
     (row.length < width || row.filter((field) => !isBlankField(field)).length <= width / 2);
   const headerIndex = rows.slice(0, MAX_TITLE_ROW_COUNT + 1).findIndex((row) => !isTitle(row));
-  const header = rows[headerIndex];
   const rowsBelow = rows.slice(headerIndex + 1);
   const isAboveTable = rowsBelow.filter((row) => row.length >= width).length > rowsBelow.length / 2;
-  return header && isAboveTable && !header.every(isNumberOrDate) ? headerIndex : 0;
+  return headerIndex > 0 && isAboveTable && startsWithHeader(rows.slice(headerIndex)) ? headerIndex : 0;
 }
 
 /** A first row is data when it holds a number or date, and holds no name above a column of them. */
@@ -81,27 +87,40 @@ function scoreTable(rows: Rows): number {
   return rows.filter((row) => row.length >= width && getFilledWidth(row) <= width).length / rows.length;
 }
 
+async function evaluateDelimiter(
+  openReader: OpenByteReader,
+  encoding: CsvEncoding,
+  delimiter: CsvDelimiter,
+): Promise<Candidate> {
+  const rows = await readSampleRows(openReader, encoding, delimiter);
+  const titleRowCount = countTitleRows(rows);
+  const tableRows = rows.slice(titleRowCount);
+  return {
+    options: { encoding, delimiter, hasQuotedFields: true, titleRowCount, hasHeader: startsWithHeader(tableRows) },
+    score: scoreTable(tableRows),
+    columnCount: tableRows[0]?.length ?? 0,
+  };
+}
+
+function isBetterCandidate(candidate: Candidate, best: Candidate): boolean {
+  if (candidate.score !== best.score || candidate.score <= 0) {
+    return candidate.score > best.score;
+  }
+  // A space belongs to the delimiter only when it follows every one.
+  if (candidate.options.delimiter.endsWith(' ')) {
+    return candidate.options.delimiter === `${best.options.delimiter} ` && candidate.columnCount === best.columnCount;
+  }
+  // When another delimiter splits the rows as evenly as the comma, the commas are decimal commas or prose.
+  return best.options.delimiter === ',';
+}
+
 /** Suggests the delimiter, title rows and header from the start of a file. The user confirms them in the preview. */
 export async function suggestCsvOptions(openReader: OpenByteReader, encoding: CsvEncoding): Promise<CsvOptions> {
-  async function evaluateDelimiter(delimiter: CsvDelimiter): Promise<{ score: number; options: CsvOptions }> {
-    const rows = await readSampleRows(openReader, encoding, delimiter);
-    const titleRowCount = countTitleRows(rows);
-    const tableRows = rows.slice(titleRowCount);
-    const hasHeader = startsWithHeader(tableRows);
-    return {
-      score: scoreTable(tableRows),
-      options: { encoding, delimiter, hasQuotedFields: true, titleRowCount, hasHeader },
-    };
+  const yieldWhenDue = createTimeSlicer();
+  const candidates: Candidate[] = [];
+  for (const delimiter of CSV_DELIMITERS) {
+    candidates.push(await evaluateDelimiter(openReader, encoding, delimiter));
+    await yieldWhenDue();
   }
-
-  let best = await evaluateDelimiter(',');
-  for (const delimiter of CSV_DELIMITERS.filter((other) => other !== ',')) {
-    const candidate = await evaluateDelimiter(delimiter);
-    // When another delimiter splits the rows as evenly as the comma, the commas are decimal commas or prose.
-    const winsTie = candidate.score > 0 && best.options.delimiter === ',';
-    if (candidate.score > best.score || (candidate.score === best.score && winsTie)) {
-      best = candidate;
-    }
-  }
-  return best.options;
+  return candidates.reduce((best, candidate) => (isBetterCandidate(candidate, best) ? candidate : best)).options;
 }

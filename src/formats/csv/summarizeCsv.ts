@@ -29,7 +29,9 @@ function getHeaders(firstRecord: CsvRecord, options: CsvOptions): (string | null
 export async function readCsvPreview(openReader: OpenByteReader, options: CsvOptions): Promise<CsvPreview> {
   let preview: CsvPreview = { headers: [], rows: [] };
   for await (const { firstRecord, records } of readCsvTable(openReader, options)) {
-    const rows = records.filter((record) => !isEmptyRecord(record)).map((record) => record.fields);
+    const rows = records
+      .filter((record) => !isEmptyRecord(record))
+      .map((record) => record.fields.slice(0, MAX_COLUMN_COUNT));
     preview = {
       headers: getHeaders(firstRecord, options),
       rows: preview.rows.concat(rows).slice(0, PREVIEW_ROW_COUNT),

@@ -15,7 +15,7 @@ export interface ImportTarget {
 
 /** Why the engine refused one row. */
 export interface RowRejection {
-  code: 'duplicate' | 'missingReference' | 'required' | 'rejected';
+  code: 'duplicate' | 'missingReference' | 'required' | 'rowTooLarge' | 'rejected';
   /** The columns that the engine named, separated by commas. */
   columnName: string | null;
 }
@@ -32,8 +32,6 @@ export interface DeferredConstraints {
 export interface RowInserter {
   /** The total length of the values that one request should carry. */
   batchLength: number;
-  /** A longer statement would make the server close the connection. */
-  maxStatementByteCount: number;
   buildBulkInsert(rows: Cell[][]): Statement;
   buildRowInsert(row: Cell[]): Statement;
   deferredConstraints: DeferredConstraints | null;

@@ -3,6 +3,8 @@ import { isSameTable } from '../../../engines/sql/catalog/catalogLookup';
 import { groupBy } from '../../../engines/sql/catalog/groupBy';
 import type { ImportTarget, RowInserter } from '../../../engines/sql/import/ImportDialect';
 import { runStatements, type SqlExecutor } from '../../../engines/sql/SqlExecutor';
+import { createTimeSlicer } from '../../../formats/createTimeSlicer';
+import { splitRows } from '../../../formats/splitRows';
 import type { Batch } from './buildBatches';
 import type { RowFailure } from './ImportReport';
 import type { ImportTally } from './ImportTally';
@@ -12,9 +14,9 @@ export const CREATE_SAVEPOINT: Statement = { sql: 'SAVEPOINT import_rows' };
 const MOVE_SAVEPOINT: Statement[] = [{ sql: 'RELEASE SAVEPOINT import_rows' }, CREATE_SAVEPOINT];
 const RESTORE_SAVEPOINT: Statement = { sql: 'ROLLBACK TO SAVEPOINT import_rows' };
 
-/** Rows per request when each has its own INSERT. Where a request stops at an error, the rest is sent again. */
-const CONTINUING_REQUEST_ROW_COUNT = 500;
-const STOPPING_REQUEST_ROW_COUNT = 100;
+/** Statements per request when each row has its own. Where a request stops at an error, the rest is sent again. */
+const CONTINUING_REQUEST_STATEMENT_COUNT = 2000;
+const STOPPING_REQUEST_STATEMENT_COUNT = 400;
 
 /** A row ended the transaction, as a SQLite trigger's RAISE(ROLLBACK) does. The import starts again without it. */
 export class TransactionEndedError extends Error {
@@ -52,11 +54,17 @@ function sumAffectedRows(results: StatementResult[]): number {
  */
 export class BatchWriter {
   private readonly options: BatchWriterOptions;
+  private readonly rowEndStatements: Statement[];
+  private readonly yieldWhenDue = createTimeSlicer();
   /** Rows of a self-referencing table that lack their referenced row, which may be further down the file. */
   private postponedRows: RejectedRow[] = [];
 
   constructor(options: BatchWriterOptions) {
     this.options = options;
+    // After a failed INSERT PostgreSQL refuses to move the savepoint, so the restore undoes exactly the failed rows.
+    this.rowEndStatements = options.target.dialect.import.needsRowSavepoints
+      ? [...MOVE_SAVEPOINT, RESTORE_SAVEPOINT]
+      : [];
   }
 
   async writeBatch(batch: Batch): Promise<void> {
@@ -95,21 +103,32 @@ export class BatchWriter {
     const { target, tally, shouldSkipBadRows } = this.options;
     const mustStopAtBadRow = !target.table.canRollBack && !shouldSkipBadRows;
     const shouldContinueOnError = target.dialect.import.canContinueAfterError && !mustStopAtBadRow;
-    const requestRowCount = shouldContinueOnError ? CONTINUING_REQUEST_ROW_COUNT : STOPPING_REQUEST_ROW_COUNT;
+    const statementCount = shouldContinueOnError
+      ? CONTINUING_REQUEST_STATEMENT_COUNT
+      : STOPPING_REQUEST_STATEMENT_COUNT;
+    const requestRowCount = statementCount / (1 + this.rowEndStatements.length);
     let offset = 0;
     while (offset < rows.length && !(mustStopAtBadRow && tally.failedRowCount > 0)) {
       offset += await this.sendRows(rows.slice(offset, offset + requestRowCount), shouldContinueOnError);
     }
   }
 
+  private async buildRowStatements(rows: ImportRow[]): Promise<Statement[]> {
+    const { target, inserter } = this.options;
+    const statements: Statement[] = [];
+    for (const group of splitRows(rows, target.columns.length)) {
+      statements.push(...group.flatMap((row) => [inserter.buildRowInsert(row.cells), ...this.rowEndStatements]));
+      await this.yieldWhenDue();
+    }
+    return statements;
+  }
+
   /** Sends one INSERT a row in one request, and returns how many of the rows the engine got to. */
   private async sendRows(rows: ImportRow[], shouldContinueOnError: boolean): Promise<number> {
-    const { executor, target, inserter, tally } = this.options;
+    const { executor, target, tally } = this.options;
     const { needsRowSavepoints } = target.dialect.import;
-    // After a failed INSERT PostgreSQL refuses to move the savepoint, so the restore undoes exactly the failed rows.
-    const rowEnd = needsRowSavepoints ? [...MOVE_SAVEPOINT, RESTORE_SAVEPOINT] : [];
-    const statementsPerRow = 1 + rowEnd.length;
-    const statements = rows.flatMap((row) => [inserter.buildRowInsert(row.cells), ...rowEnd]);
+    const statementsPerRow = 1 + this.rowEndStatements.length;
+    const statements = await this.buildRowStatements(rows);
     const { results, errors, transactionStatus } = await executor.query(statements, { shouldContinueOnError });
 
     const getRowIndex = (error: StatementError): number => Math.floor(error.statementIndex / statementsPerRow);

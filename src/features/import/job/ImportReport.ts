@@ -4,8 +4,7 @@ import type { FieldProblem } from '../../../formats/values/createFieldConverter'
 export type RowProblem =
   | FieldProblem
   | { code: RowRejection['code']; message: string }
-  | { code: 'fieldCount'; fieldCount: number; columnCount: number }
-  | { code: 'rowTooLarge' };
+  | { code: 'fieldCount'; fieldCount: number; columnCount: number };
 
 export interface RowFailure {
   lineNumber: number;

@@ -1,21 +1,12 @@
 import type { Statement } from '../../../../modules/database-driver/src';
-import { encodeUtf8 } from '../../../encoding/bytes';
 import type { RowInserter } from '../../../engines/sql/import/ImportDialect';
 import { splitRows } from '../../../formats/splitRows';
-import type { RowFailure } from './ImportReport';
 import type { ImportRow } from './readImportRows';
 
 /** The rows of one request, and the statements that insert them all. */
 export interface Batch {
   rows: ImportRow[];
   statements: Statement[];
-}
-
-function exceedsStatementLimit(inserter: RowInserter, row: ImportRow): boolean {
-  return (
-    row.length > inserter.batchLength &&
-    encodeUtf8(inserter.buildRowInsert(row.cells).sql).length > inserter.maxStatementByteCount
-  );
 }
 
 function appendRows(batch: Batch, rows: ImportRow[], inserter: RowInserter): void {
@@ -29,7 +20,6 @@ function appendRows(batch: Batch, rows: ImportRow[], inserter: RowInserter): voi
 export async function* buildBatches(
   rowChunks: AsyncIterable<ImportRow[]>,
   inserter: RowInserter,
-  onFailure: (failure: RowFailure) => void,
 ): AsyncGenerator<Batch, void> {
   let batch: Batch = { rows: [], statements: [] };
   let batchLength = 0;
@@ -37,10 +27,6 @@ export async function* buildBatches(
   for await (const rows of rowChunks) {
     let pendingRows: ImportRow[] = [];
     for (const row of rows) {
-      if (exceedsStatementLimit(inserter, row)) {
-        onFailure({ lineNumber: row.lineNumber, columnName: null, value: null, problem: { code: 'rowTooLarge' } });
-        continue;
-      }
       if (batchLength > 0 && batchLength + row.length > inserter.batchLength) {
         appendRows(batch, pendingRows, inserter);
         yield batch;

@@ -139,7 +139,7 @@ class ImportJob {
     const writer = new BatchWriter({ executor, target, inserter, tally, shouldSkipBadRows, canInsertInBulk });
     const rowChunks = readImportRows(request, target.table, addFailure, this.transactionEndingFailures);
     try {
-      await sendBatches(buildBatches(rowChunks, inserter, addFailure), (batch) => writer.writeBatch(batch));
+      await sendBatches(buildBatches(rowChunks, inserter), (batch) => writer.writeBatch(batch));
       await writer.finishWriting();
       return true;
     } catch (error) {

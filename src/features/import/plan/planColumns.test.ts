@@ -24,7 +24,7 @@ async function listAnswers(values: string[]) {
 }
 
 test.each([
-  [['1', ' -20 ', 'NULL'], 'integer'],
+  [['1', ' -20 ', 'NULL', '１２'], 'integer'],
   [['1', '2,50'], 'decimal'],
   [['1,234', '1,234,567'], 'integer'],
   [['1.5', '2.5e-9'], 'float'],
