@@ -84,6 +84,8 @@ export class DatabaseSession {
 
   /** Like `reconnect`, but does not repeat a login that was refused or cancelled. */
   async resume(): Promise<void> {
+    // An attempt that began on the previous network may be about to fail.
+    if (this.attempt) await this.attempt;
     const { status, error } = this.state.getState();
     if (status !== 'offline' || isNetworkError(error)) await this.reconnect();
   }

@@ -1,7 +1,9 @@
+import { inspect } from 'node:util';
 import { screen, waitFor } from '@testing-library/react-native';
 import { createTestServices } from '../../../test/setup/createTestServices';
 import { renderApp } from '../../../test/setup/renderApp';
 import { fillInputs, pressButtons } from '../../../test/setup/sessions/connectionScreens';
+import { startLoopbackSshServer } from '../../../test/setup/sessions/startLoopbackSshServer';
 import { storeTestProfile } from '../../../test/setup/sessions/storeTestProfile';
 import { createStores } from '../../storage/createStores';
 
@@ -100,6 +102,24 @@ describe('profile editor', () => {
 
     expect(await screen.findByText(/The keychain is not available/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Host')).toHaveDisplayValue('localhost');
+  });
+
+  test('a refused password reaches neither the error on screen nor the log', async () => {
+    const logMethods = (['debug', 'info', 'log', 'warn', 'error'] as const).map((name) => jest.spyOn(console, name));
+    const { host, port, username } = await startLoopbackSshServer();
+    const { user } = await renderNewProfile('SSH');
+    fillInputs({ Host: host, Port: String(port), User: username, Password: 'wrong-s3cret' });
+
+    await pressButtons(user, 'Test', 'Trust');
+
+    await screen.findByText(/The server rejected the login/);
+    expect(screen.queryByText(/s3cret/)).not.toBeOnTheScreen();
+    expect(
+      inspect(
+        logMethods.flatMap((method) => method.mock.calls),
+        { depth: null },
+      ),
+    ).not.toContain('s3cret');
   });
 
   test('leaving after Paste URL asks first and can keep the values', async () => {

@@ -68,7 +68,7 @@ test('editor after Test, with certificate prompt and known hosts', async ({ app,
   await waitForText(page, 'Trust this certificate?');
   await captureScreen('certificate-new');
   await clickButtons(page, 'Trust');
-  await waitForText(page, /trusted certificate/);
+  await waitForText(page, /TLS pinned/);
   await captureScreen('profile-editor', { isMainScreen: true });
   await page.getByText(/A CA file replaces/).scrollIntoViewIfNeeded();
   await captureScreen('profile-editor-security');

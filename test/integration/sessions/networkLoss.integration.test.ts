@@ -96,6 +96,19 @@ test('a failed Reconnect stays offline with its cause', async () => {
   expect(session.state.getState()).toMatchObject({ status: 'offline', error: { code: 'connectionRefused' } });
 });
 
+test('a network change during a failing Reconnect leads to another attempt', async () => {
+  const { session, services, proxy } = await beginInsert('postgresql');
+  proxy.resetConnections();
+  await waitForStatus(session, 'offline');
+  proxy.setRequestTrigger({ pattern: /user/, shouldDeliver: false, action: proxy.resetConnections });
+  const failingAttempt = session.reconnect();
+
+  services.lifecycle.emitNetworkChange({ isConnected: true });
+
+  await failingAttempt;
+  expect(await queryRows(session.browse, 'SELECT 5')).toEqual([['5']]);
+});
+
 async function openThroughProxiedTunnel(engine: (typeof SERVER_ENGINES)[number]) {
   const servers = getSharedServers();
   const proxy = await startProxy(servers.openssh);

@@ -1,8 +1,8 @@
-import { Fragment, type ReactNode, useEffect } from 'react';
+import { Fragment, type ReactNode, useEffect, useRef } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
-import { KeyboardController } from 'react-native-keyboard-controller';
+import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
 import { hasErrorCode } from '../../../errors/hasErrorCode';
 import type { Profile } from '../../../storage/Profile';
 import { ActionBar } from '../../../ui/ActionBar';
@@ -20,6 +20,8 @@ export function TestBar({ buildProfile }: { buildProfile(values: ProfileFormValu
   const { height } = useWindowDimensions();
   const { steps, runTest, clearTest } = useProfileTest();
   const confirmWithoutTls = useConfirmWithoutTls();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const stepListRef = useRef<ScrollView>(null);
   const lastStep = steps?.at(-1);
 
   // A result describes the values that were tested, so any edit removes it.
@@ -38,8 +40,13 @@ export function TestBar({ buildProfile }: { buildProfile(values: ProfileFormValu
 
   return (
     <ActionBar>
-      {steps && (
-        <ScrollView alwaysBounceVertical={false} style={{ maxHeight: height / 3, marginVertical: -6 }}>
+      {steps && !isKeyboardVisible && (
+        <ScrollView
+          ref={stepListRef}
+          onContentSizeChange={() => stepListRef.current?.scrollToEnd({ animated: false })}
+          alwaysBounceVertical={false}
+          style={{ maxHeight: height / 3, marginVertical: -6 }}
+        >
           {steps.map((step, index) => (
             <Fragment key={step.profile.id}>
               {index > 0 && <Separator inset={TEST_STEP_INSET} />}

@@ -28,10 +28,15 @@ function getProtection(step: TestStep): Exclude<TransportSecurity, 'localFile'> 
   return security === 'localFile' ? null : security;
 }
 
+/** `15.18 (Debian 15.18-0+deb12u1)` becomes `15.18`. */
+function removeBuildSuffix(serverVersion: string): string {
+  return serverVersion.replace(/[\s-].*/, '');
+}
+
 function getStepTitle(t: TFunction<'connections'>, step: TestStep): string {
   if (step.isHop) return t('test.tunnel', { name: step.profile.name });
   const typeName = PROFILE_TYPE_NAMES[getProfileType(step.profile)];
-  const server = step.status === 'passed' ? `${typeName} ${step.serverVersion}` : typeName;
+  const server = step.status === 'passed' ? `${typeName} ${removeBuildSuffix(step.serverVersion)}` : typeName;
   const protection = getProtection(step);
   return protection ? `${server} · ${t(`test.encryption.${protection}`)}` : server;
 }

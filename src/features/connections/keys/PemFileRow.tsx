@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../services/ServicesContext';
 import { IconButton } from '../../../ui/IconButton';
 import { ListRow } from '../../../ui/ListRow';
-import { RowError } from '../form/RowError';
+import { RowError } from '../../../ui/RowError';
 import { pickTextFile, type TextFile } from '../pickTextFile';
 import { useTask } from '../useTask';
 import { MAX_CERTIFICATE_BYTE_COUNT } from './keyFiles';

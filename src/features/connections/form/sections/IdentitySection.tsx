@@ -9,6 +9,7 @@ import { Button } from '../../../../ui/Button';
 import { Card } from '../../../../ui/Card';
 import { EngineTile } from '../../../../ui/EngineTile';
 import { Icon } from '../../../../ui/Icon';
+import { RowError } from '../../../../ui/RowError';
 import { Text } from '../../../../ui/Text';
 import { CARD_PADDING } from '../../../../ui/theme/metrics';
 import { Touchable } from '../../../../ui/Touchable';
@@ -19,7 +20,6 @@ import { useTask } from '../../useTask';
 import { applyConnectionUrl, applyProfileType } from '../formChanges';
 import type { ProfileFormValues } from '../profileFormSchema';
 import { ProfileInputRow } from '../ProfileInputRow';
-import { RowError } from '../RowError';
 import { useProfileField } from '../useProfileField';
 
 export function IdentitySection({ profileId, isNew }: { profileId: string; isNew: boolean }): ReactNode {

@@ -39,7 +39,7 @@ export function ServerSection({ type }: { type: NetworkProfileType }): ReactNode
         )}
         <ProfileInputRow
           name="username"
-          placeholder={isUsernameRequired(type) ? undefined : t('editor.optional')}
+          placeholder={isUsernameRequired(type) ? t('editor.required') : t('editor.optional')}
           nextName={isSsh ? undefined : 'password'}
         />
         {!isSsh && <ProfileInputRow name="password" placeholder={t('editor.askWhenNeeded')} />}

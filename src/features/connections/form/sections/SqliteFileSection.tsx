@@ -10,6 +10,7 @@ import { useFormatters } from '../../../../i18n/useFormatters';
 import { useServices } from '../../../../services/ServicesContext';
 import { Card } from '../../../../ui/Card';
 import { ListRow } from '../../../../ui/ListRow';
+import { RowError } from '../../../../ui/RowError';
 import { Section } from '../../../../ui/Section';
 import { SEPARATOR_INSET } from '../../../../ui/Separator';
 import { TextPromptSheet } from '../../../../ui/TextPromptSheet';
@@ -18,7 +19,6 @@ import { shareSqliteFile, stageNewSqliteFile, stagePickedSqliteFile } from '../.
 import { getSqliteFileName, getSqliteLocation, isStagedPath } from '../../sqlite/sqlitePaths';
 import { useProfileContext } from '../../useProfileContext';
 import { useTask } from '../../useTask';
-import { RowError } from '../RowError';
 import { useProfileField } from '../useProfileField';
 
 function FileRow({ sqlitePath }: { sqlitePath: string }): ReactNode {

@@ -6,24 +6,28 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../../i18n/useFormatters';
 import type { KnownHost, PinnedCertificate } from '../../../storage/createTrustStores';
 import { formatAddress } from '../../../storage/formatAddress';
+import { Card } from '../../../ui/Card';
 import { IconButton } from '../../../ui/IconButton';
 import { ListRow } from '../../../ui/ListRow';
+import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
 import { CARD_PADDING } from '../../../ui/theme/metrics';
 import { useConfirm } from '../../../ui/useConfirm';
 
-interface TrustRecordRowProps {
-  record: KnownHost | PinnedCertificate;
-  /** The key's algorithm or the certificate's subject. */
-  detail: string;
+type TrustRecord = KnownHost | PinnedCertificate;
+
+interface TrustRecordSectionProps {
+  label: string;
+  records: TrustRecord[];
   onRemove(id: string): void;
 }
 
-export function TrustRecordRow({ record, detail, onRemove }: TrustRecordRowProps): ReactNode {
+function TrustRecordRow({ record, onRemove }: { record: TrustRecord; onRemove(id: string): void }): ReactNode {
   const { t } = useTranslation(['connections', 'shared']);
   const { formatDate } = useFormatters();
   const confirm = useConfirm();
   const address = formatAddress(record);
+  const detail = 'algorithm' in record ? record.algorithm : record.subject;
   const title = record.route.length > 0 ? t('viaTunnel', { address, name: record.route.join(', ') }) : address;
 
   async function confirmRemoval(): Promise<void> {
@@ -57,6 +61,19 @@ export function TrustRecordRow({ record, detail, onRemove }: TrustRecordRowProps
         {record.fingerprintSha256}
       </Text>
     </View>
+  );
+}
+
+export function TrustRecordSection({ label, records, onRemove }: TrustRecordSectionProps): ReactNode {
+  if (records.length === 0) return null;
+  return (
+    <Section label={label}>
+      <Card>
+        {records.map((record) => (
+          <TrustRecordRow key={record.id} record={record} onRemove={onRemove} />
+        ))}
+      </Card>
+    </Section>
   );
 }
 

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { FieldError } from '../../../ui/FieldError';
-import { CARD_PADDING } from '../../../ui/theme/metrics';
+import { FieldError } from './FieldError';
+import { CARD_PADDING } from './theme/metrics';
 
+/** The error under a row of a `Card`. */
 export function RowError({ message }: { message: string | undefined }): ReactNode {
   return <FieldError message={message} style={styles.error} />;
 }
