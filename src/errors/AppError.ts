@@ -37,7 +37,8 @@ export type AppErrorCode =
   | 'tunnelCycle'
   | 'tunnelMissing'
   | 'unreadableTextFile'
-  | 'connectionUrlTypeMismatch';
+  | 'connectionUrlTypeMismatch'
+  | 'tooManyHops';
 
 /** Values that the translated text of an error interpolates. They never include a secret. */
 export type AppErrorValues = Record<string, string | number>;

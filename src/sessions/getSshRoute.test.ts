@@ -16,6 +16,16 @@ test('a cycle is refused', () => {
   expect(() => getSshRoute(database, profiles)).toThrow(expect.objectContaining({ code: 'tunnelCycle' }));
 });
 
+test('a route of 17 hops is refused', () => {
+  const hops = Array.from({ length: 17 }, (_, index) =>
+    createTestProfile('ssh', { id: String(index), tunnelProfileId: index === 0 ? null : String(index - 1) }),
+  );
+
+  expect(() => getSshRoute({ ...database, tunnelProfileId: '16' }, hops)).toThrow(
+    expect.objectContaining({ code: 'tooManyHops' }),
+  );
+});
+
 test('a missing hop is refused', () => {
   expect(() => getSshRoute(database, [inner])).toThrow(expect.objectContaining({ code: 'tunnelMissing' }));
 });

@@ -1,6 +1,8 @@
 import { AppError } from '../errors/AppError';
 import type { Profile, SshProfile } from '../storage/Profile';
 
+const MAX_HOP_COUNT = 16;
+
 /**
  * Returns the SSH profiles that a connection to `profile` passes through, first hop first.
  * A broken link throws, so a profile that names a tunnel never connects without it.
@@ -14,6 +16,9 @@ export function getSshRoute(profile: Profile, profiles: readonly Profile[]): Ssh
     const hopId = nextId;
     if (visitedIds.has(hopId)) {
       throw new AppError('tunnelCycle', `tunnelProfileId ${hopId} forms a cycle`, { name: profile.name });
+    }
+    if (route.length === MAX_HOP_COUNT) {
+      throw new AppError('tooManyHops', `the route has more than ${MAX_HOP_COUNT} hops`, { limit: MAX_HOP_COUNT });
     }
     const hop = profiles.find(({ id }) => id === hopId);
     if (hop?.kind !== 'ssh') {
