@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { FieldError } from './FieldError';
+import { RowError } from './RowError';
 import { Text } from './Text';
 import { TextInput, type TextInputProps } from './TextInput';
 import { createStyles } from './theme/createStyles';
@@ -26,7 +26,7 @@ export function FormRow({ error, control, style, ...inputProps }: FormRowProps):
           {control}
         </View>
       </View>
-      <FieldError message={error} style={styles.error} />
+      <RowError message={error} />
     </View>
   );
 }
@@ -41,5 +41,4 @@ const useStyles = createStyles(({ fontScale, isLargeText }) => ({
   label: isLargeText ? { paddingTop: 10 } : { minWidth: 88 * fontScale, maxWidth: '50%', paddingVertical: 6 },
   inputLine: { flex: isLargeText ? undefined : 1, flexDirection: 'row', alignItems: 'center' },
   input: { flex: 1, minHeight: LIST_ROW_HEIGHT, paddingVertical: 12, paddingRight: CARD_PADDING },
-  error: { paddingHorizontal: CARD_PADDING, paddingBottom: 10 },
 }));

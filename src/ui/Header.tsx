@@ -19,14 +19,34 @@ export interface HeaderProps {
   leading?: ReactNode;
   /** `IconButton`s or a `HeaderButton` at the end. */
   actions?: ReactNode;
+  /** `start` gives a larger title, and leaves the center to `centerControl`. */
+  titleAlignment?: 'center' | 'start';
+  centerControl?: ReactNode;
 }
 
-export function Header({ title, subtitle, onTitlePress, onBack, leading, actions }: HeaderProps): ReactNode {
+export function Header({
+  title,
+  subtitle,
+  onTitlePress,
+  onBack,
+  leading,
+  actions,
+  titleAlignment = 'center',
+  centerControl,
+}: HeaderProps): ReactNode {
   const { t } = useTranslation();
   const [leadingWidth, setLeadingWidth] = useState(0);
   const [actionsWidth, setActionsWidth] = useState(0);
+  const isCentered = titleAlignment === 'center';
+  const widthDifference = isCentered ? actionsWidth - leadingWidth : 0;
   const heading = title !== undefined && (
-    <Text role="heading" variant="header" numberOfLines={1} maxFontScale={BAR_MAX_FONT_SCALE} style={styles.title}>
+    <Text
+      role="heading"
+      variant={isCentered ? 'header' : 'title'}
+      numberOfLines={1}
+      maxFontScale={BAR_MAX_FONT_SCALE}
+      style={styles.title}
+    >
       {title}
     </Text>
   );
@@ -38,8 +58,8 @@ export function Header({ title, subtitle, onTitlePress, onBack, leading, actions
         {onBack && <IconButton icon={ChevronLeft} iconSize={26} label={t('back')} onPress={onBack} />}
         {leading}
       </View>
-      <View style={[styles.spacer, { width: Math.max(0, actionsWidth - leadingWidth) }]} />
-      <View style={styles.center}>
+      <View style={[styles.spacer, { width: Math.max(0, widthDifference) }]} />
+      <View style={isCentered ? styles.center : [styles.start, !onBack && styles.indented]}>
         {title !== undefined && onTitlePress ? (
           <Touchable label={title} aria-expanded={false} hitSlop={12} style={styles.titleButton} onPress={onTitlePress}>
             {heading}
@@ -50,8 +70,12 @@ export function Header({ title, subtitle, onTitlePress, onBack, leading, actions
         )}
         {subtitle ? <View style={styles.subtitle}>{subtitle}</View> : null}
       </View>
-      <View style={[styles.spacer, { width: Math.max(0, leadingWidth - actionsWidth) }]} />
-      <View style={styles.side} onLayout={(event) => setActionsWidth(event.nativeEvent.layout.width)}>
+      <View style={[styles.spacer, { width: Math.max(0, -widthDifference) }]} />
+      {centerControl}
+      <View
+        style={[styles.side, centerControl ? styles.end : null]}
+        onLayout={(event) => setActionsWidth(event.nativeEvent.layout.width)}
+      >
         {actions}
       </View>
     </View>
@@ -63,6 +87,9 @@ const styles = StyleSheet.create({
   side: { flexDirection: 'row', alignItems: 'center' },
   spacer: { flexShrink: 10000 },
   center: { flexGrow: 1, flexShrink: 1, alignItems: 'center', paddingHorizontal: 4 },
+  start: { flex: 1, paddingRight: 8 },
+  indented: { paddingLeft: 10 },
+  end: { flex: 1, justifyContent: 'flex-end' },
   titleButton: { flexDirection: 'row', alignItems: 'center', gap: 4, maxWidth: '100%' },
   title: { flexShrink: 1, maxWidth: '100%' },
   subtitle: { maxWidth: '100%', marginBottom: 2, pointerEvents: 'none' },

@@ -1,9 +1,7 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { FieldError } from './FieldError';
 import { ListRow, type ListRowProps } from './ListRow';
 import { PickerSheet, type PickerSheetProps } from './PickerSheet';
-import { CARD_PADDING } from './theme/metrics';
+import { RowError } from './RowError';
 
 interface PickerRowProps<Value>
   extends
@@ -37,12 +35,8 @@ export function PickerRow<Value>({
         isDisabled={isDisabled}
         onPress={() => setIsOpen(true)}
       />
-      <FieldError message={error} style={styles.error} />
+      <RowError message={error} />
       <PickerSheet isOpen={isOpen} title={label} onClose={() => setIsOpen(false)} {...pickerProps} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  error: { paddingHorizontal: CARD_PADDING, paddingBottom: 10 },
-});

@@ -11,6 +11,8 @@ import { type Workspace, WorkspaceContext } from './WorkspaceContext';
 import { WORKSPACE_FAMILIES } from './workspaceFamilies';
 
 const SIDEBAR_MIN_WINDOW_WIDTH = 800;
+/** Excludes a phone in landscape, which is turned to see more columns. */
+const SIDEBAR_MIN_WINDOW_HEIGHT = 500;
 
 interface WorkspaceProviderProps {
   session: DatabaseSession;
@@ -21,7 +23,9 @@ export function WorkspaceProvider({ session, children }: WorkspaceProviderProps)
   const { tabs, ObjectList, DatabaseSwitcher } = WORKSPACE_FAMILIES[session.profile.engine];
   const { showError } = useToast();
   const isAiAvailable = useIsAiAvailable();
-  const hasSidebar = useWindowDimensions().width >= SIDEBAR_MIN_WINDOW_WIDTH && ObjectList !== undefined;
+  const { width, height } = useWindowDimensions();
+  const hasSidebar =
+    width >= SIDEBAR_MIN_WINDOW_WIDTH && height >= SIDEBAR_MIN_WINDOW_HEIGHT && ObjectList !== undefined;
   const { addLeaveGuard, confirmLeave } = useLeaveGuardRegistry();
   const [selection, dispatch] = useReducer(reduceSelection, EMPTY_SELECTION);
   const [actions] = useState(() => createWorkspaceActions(dispatch, tabs.Sql ? 'Sql' : 'Command'));

@@ -4,11 +4,11 @@ import { Screen } from '../../ui/Screen';
 import type { ColorName } from '../../ui/theme/colors';
 import { useAndroidBack } from '../../ui/useAndroidBack';
 import { ConnectionBanner } from './ConnectionBanner';
-import { WideHeader } from './WideHeader';
+import { TabHeader } from './TabHeader';
+import type { HeaderContent } from './useStatusHeaderProps';
 import { useWorkspace } from './WorkspaceContext';
-import { WorkspaceHeader, type WorkspaceHeaderProps } from './WorkspaceHeader';
 
-interface WorkspaceScreenFrameProps extends WorkspaceHeaderProps {
+interface WorkspaceScreenFrameProps extends HeaderContent {
   /** Says what happens to the tab's work while the connection is lost. */
   offlineDetail?: string;
   background?: ColorName;
@@ -28,10 +28,9 @@ export function WorkspaceScreenFrame({
   const goBack = hasSidebar && objectFilter === null ? undefined : onBack;
   useAndroidBack(useIsFocused() ? goBack : undefined);
 
-  const FrameHeader = hasSidebar ? WideHeader : WorkspaceHeader;
   return (
     <Screen background={background} insets={hasSidebar ? { left: 0 } : { bottom: 0 }}>
-      <FrameHeader onBack={goBack} {...headerProps} />
+      <TabHeader onBack={goBack} {...headerProps} />
       <ConnectionBanner offlineDetail={offlineDetail} />
       {children}
     </Screen>

@@ -23,17 +23,18 @@ import { useSheetMotion } from './useSheetMotion';
 const DIALOG_WIDTH = 520;
 const DIALOG_MAX_HEIGHT = 760;
 const WINDOW_GAP = 12;
+const FOOTER_GAP = 8;
 /** In a lower window, a pinned footer and the keyboard would leave no room for the focused input. */
 const PINNED_FOOTER_MIN_WINDOW_HEIGHT = 500;
 
-/** Content that fits drags the sheet. Content that overflows scrolls instead. */
-function ScrollingBody({
-  createGesture,
-  children,
-}: {
+interface ScrollingBodyProps {
   createGesture: (isEnabled: boolean) => PanGesture;
+  hasFooter: boolean;
   children: ReactNode;
-}): ReactNode {
+}
+
+/** Content that fits drags the sheet. Content that overflows scrolls instead. */
+function ScrollingBody({ createGesture, hasFooter, children }: ScrollingBodyProps): ReactNode {
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const styles = useStyles();
@@ -42,6 +43,7 @@ function ScrollingBody({
       <View collapsable={false} style={styles.shrink}>
         <ScrollArea
           alwaysBounceVertical={false}
+          contentContainerStyle={hasFooter && styles.contentAboveFooter}
           onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
           onContentSizeChange={(_width, height) => setContentHeight(height)}
         >
@@ -72,6 +74,7 @@ export function SheetPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFooterInBody = useWindowDimensions().height < PINNED_FOOTER_MIN_WINDOW_HEIGHT && layout === 'scroll';
+  const hasPinnedFooter = Boolean(footer) && !isFooterInBody;
   const confirmDiscard = useConfirmDiscard();
 
   async function requestClose(): Promise<void> {
@@ -139,12 +142,12 @@ export function SheetPanel({
               {layout === 'fill' ? (
                 <View style={styles.fill}>{content}</View>
               ) : (
-                <ScrollingBody createGesture={createGesture}>
+                <ScrollingBody createGesture={createGesture} hasFooter={hasPinnedFooter}>
                   {content}
                   {isFooterInBody && footer}
                 </ScrollingBody>
               )}
-              {footer && !isFooterInBody ? <View style={styles.footer}>{footer}</View> : null}
+              {hasPinnedFooter && <View style={styles.footer}>{footer}</View>}
             </InputFocusContext>
           </CardColorContext>
         </Animated.View>
@@ -167,6 +170,7 @@ const useStyles = createStyles(({ colors, isWideWindow }) => ({
       ? { width: DIALOG_WIDTH, maxHeight: DIALOG_MAX_HEIGHT, borderRadius: RADIUS.sheet, paddingTop: 6 }
       : { width: '100%', borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet }),
   },
+  contentAboveFooter: { paddingBottom: FOOTER_GAP },
   topWithoutHeader: { paddingBottom: 16 },
   grabber: {
     alignSelf: 'center',
@@ -176,5 +180,10 @@ const useStyles = createStyles(({ colors, isWideWindow }) => ({
     borderRadius: 3,
     backgroundColor: colors.borderStrong,
   },
-  footer: { gap: 10, paddingHorizontal: SCREEN_MARGIN, paddingBottom: isWideWindow ? SCREEN_MARGIN : 10 },
+  footer: {
+    gap: 10,
+    paddingTop: FOOTER_GAP,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingBottom: isWideWindow ? SCREEN_MARGIN : 10,
+  },
 }));

@@ -27,7 +27,7 @@ export function useCamera(initialCamera: Camera, content: Size, viewport: Size):
   const y = useSharedValue(initialCamera.y);
   const scale = useSharedValue(initialCamera.scale);
   const reportedCamera = useSharedValue(initialCamera);
-  const dragEndTime = useSharedValue(0);
+  const isDragging = useSharedValue(false);
   const [renderedCamera, setRenderedCamera] = useState(initialCamera);
 
   function getCamera(): Camera {
@@ -59,13 +59,14 @@ export function useCamera(initialCamera: Camera, content: Size, viewport: Size):
 
   const pan = Gesture.Pan()
     .averageTouches(true)
+    .onStart(() => isDragging.set(true))
     .onChange((event) => {
       setCamera(
         clampCamera({ x: x.get() + event.changeX, y: y.get() + event.changeY, scale: scale.get() }, content, viewport),
       );
     })
     .onEnd((event) => {
-      dragEndTime.set(Date.now());
+      setTimeout(() => isDragging.set(false), PRESS_SUPPRESSION_MS);
       x.set(
         withDecay({ velocity: event.velocityX, clamp: getOffsetRange(content.width * scale.get(), viewport.width) }),
       );
@@ -96,6 +97,6 @@ export function useCamera(initialCamera: Camera, content: Size, viewport: Size):
       const center = { x: viewport.width / 2, y: viewport.height / 2 };
       animateTo(zoomCamera(getCamera(), factor, center, content, viewport));
     },
-    hasJustDragged: () => Date.now() - dragEndTime.get() < PRESS_SUPPRESSION_MS,
+    hasJustDragged: () => isDragging.get(),
   };
 }

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import type { TabName } from './tabs';
+import { useWorkspace } from './WorkspaceContext';
+
+const TAB_WIDTH = 76;
+
+interface TabSwitcherProps {
+  tabName: TabName;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Replaces the tab bar beside the sidebar. */
+export function TabSwitcher({ tabName, style }: TabSwitcherProps): ReactNode {
+  const { t } = useTranslation('workspace');
+  const { tabNames, openTab } = useWorkspace();
+  return (
+    <SegmentedControl
+      role="tablist"
+      label={t('tabList')}
+      options={tabNames.map((name) => ({ value: name, label: t(`tabs.${name}`) }))}
+      value={tabName}
+      style={[{ minWidth: TAB_WIDTH * tabNames.length }, style]}
+      onChange={openTab}
+    />
+  );
+}
