@@ -1,10 +1,12 @@
 import { CodeMirrorEditor } from '../src/services/device/code-editor/CodeMirrorEditor';
 import type { Services } from '../src/services/Services';
+import { aiClients } from './services/aiClients';
 import { BrowserDatePicker } from './services/BrowserDatePicker';
 import { connectDriverTransport } from './services/connectDriverTransport';
 import { connectStorage } from './services/connectStorage';
 import { createDocumentPicker } from './services/createDocumentPicker';
 import { createShareSheet } from './services/createShareSheet';
+import { createSimulatedDownloader } from './services/createSimulatedDownloader';
 import { lifecycle } from './services/lifecycle';
 import { loadFileStore } from './services/loadFileStore';
 import { loadKeyValueStore } from './services/loadKeyValueStore';
@@ -40,6 +42,8 @@ export async function createPreviewServices(): Promise<Services> {
       authenticateUser: async (promptText) => confirm(promptText),
       setSnapshotHidden: () => Promise.resolve(),
     },
+    aiClients,
+    downloader: createSimulatedDownloader(callStorage),
     CodeEditor: CodeMirrorEditor,
     DatePicker: BrowserDatePicker,
     createUuid: () => crypto.randomUUID(),

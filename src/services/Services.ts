@@ -1,7 +1,9 @@
 import type { ComponentType } from 'react';
 import type { DriverTransport } from '../../modules/database-driver/src';
+import type { AiClientFactory } from './AiClient';
 import type { CodeEditorProps } from './CodeEditor';
 import type { DatePickerProps } from './DatePicker';
+import type { Downloader } from './Downloader';
 import type { FileLocation, FileStore } from './FileStore';
 
 export type Unsubscribe = () => void;
@@ -83,6 +85,8 @@ export interface Services {
   lifecycle: Lifecycle;
   device: Device;
   appLock: AppLock;
+  aiClients: AiClientFactory;
+  downloader: Downloader;
   CodeEditor: ComponentType<CodeEditorProps>;
   DatePicker: ComponentType<DatePickerProps>;
   createUuid(): string;

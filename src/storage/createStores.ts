@@ -1,4 +1,5 @@
 import type { Services } from '../services/Services';
+import { type AiStores, createAiStores } from './createAiStores';
 import { type CollectionStore, createCollectionStore } from './createCollectionStore';
 import { createFirstLaunchStore, type FirstLaunch } from './createFirstLaunchStore';
 import { createHistoryStore, type HistoryStore } from './createHistoryStore';
@@ -14,7 +15,7 @@ import { type Profile, profileSchema } from './Profile';
 import type { ReadableStore } from './ReadableStore';
 import { RecordStorage, type UnreadableRecord } from './RecordStorage';
 
-export interface Stores extends TrustStores {
+export interface Stores extends TrustStores, AiStores {
   unreadableRecords: ReadableStore<UnreadableRecord[]>;
   settings: ValueStore<Settings>;
   notices: NoticeStore;
@@ -42,5 +43,6 @@ export function createStores(services: Pick<Services, 'keyValueStore' | 'secretS
     savedQueries: createSavedQueryStore(storage),
     queryDrafts: createQueryDraftStore(storage),
     ...createTrustStores(storage),
+    ...createAiStores(storage),
   };
 }

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { createElement } from 'react';
 import type { Device, HapticKind, Services } from '../../src/services/Services';
+import { createTestAiClients, type TestAiClients } from './services/createTestAiClients';
 import { createTestAppLock, type TestAppLock } from './services/createTestAppLock';
 import { createTestClipboard } from './services/createTestClipboard';
 import { createTestDocumentPicker, type TestDocumentPicker } from './services/createTestDocumentPicker';
+import { createTestDownloader, type TestDownloader } from './services/createTestDownloader';
 import { createTestFileStore, type TestFileStore } from './services/createTestFileStore';
 import { createTestKeyValueStore, type TestKeyValueStore } from './services/createTestKeyValueStore';
 import { createTestLifecycle, type TestLifecycle } from './services/createTestLifecycle';
@@ -21,6 +23,8 @@ export interface TestServices extends Services {
   shareSheet: TestShareSheet;
   lifecycle: TestLifecycle;
   appLock: TestAppLock;
+  aiClients: TestAiClients;
+  downloader: TestDownloader;
   readonly playedHaptics: HapticKind[];
   readonly openedUrls: string[];
 }
@@ -55,6 +59,8 @@ export function createTestServices({ device, shouldRecordRequests }: TestService
     lifecycle: createTestLifecycle(),
     device: { ...DEFAULT_DEVICE, ...device },
     appLock: createTestAppLock(),
+    aiClients: createTestAiClients(),
+    downloader: createTestDownloader(files),
     CodeEditor: TestCodeEditor,
     DatePicker: (props) => createElement('DatePicker', { testID: 'date-picker', ...props }),
     createUuid: () => randomUUID(),

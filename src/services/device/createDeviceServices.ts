@@ -5,9 +5,11 @@ import type { Services } from '../Services';
 import { appLock } from './appLock';
 import { clipboard } from './clipboard';
 import { CodeMirrorEditor } from './code-editor/CodeMirrorEditor';
+import { createAiClients } from './createAiClients';
 import { createKeyValueStore } from './createKeyValueStore';
 import { device } from './device';
 import { documentPicker } from './documentPicker';
+import { downloader } from './downloader';
 import { fileStore } from './fileStore';
 import { lifecycle } from './lifecycle';
 import { playHaptic } from './playHaptic';
@@ -28,6 +30,8 @@ export function createDeviceServices(): Services {
     lifecycle,
     device,
     appLock,
+    aiClients: createAiClients(),
+    downloader,
     CodeEditor: CodeMirrorEditor,
     DatePicker: SystemDatePicker,
     createUuid: randomUUID,

@@ -1,5 +1,6 @@
 import { AppError } from '../../../errors/AppError';
 import type { FileStore } from '../../../services/FileStore';
+import { removeAiRecords } from '../../../storage/createAiStores';
 import type { Stores } from '../../../storage/createStores';
 import type { Profile } from '../../../storage/Profile';
 import { getSqliteDirectory } from '../sqlite/sqlitePaths';
@@ -18,6 +19,7 @@ function removeProfileRecords(stores: Stores, profileId: string): void {
   stores.savedQueries.removeWhere((query) => query.profileId === profileId);
   stores.queryDrafts.removeWhere((draft) => draft.profileId === profileId);
   stores.pendingEdits.removeWhere((edit) => edit.profileId === profileId);
+  removeAiRecords(stores, profileId);
   stores.profiles.remove(profileId);
 }
 

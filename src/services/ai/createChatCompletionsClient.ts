@@ -1,0 +1,115 @@
+import { z } from 'zod';
+import { truncateText } from '../../encoding/cells';
+import { AppError } from '../../errors/AppError';
+import type { RemoteAiClient, RemoteAiOptions } from '../AiClient';
+import { findEndpointProblem, getEndpointHost, normalizeEndpoint } from './endpoints';
+import { extractAnswer } from './extractAnswer';
+
+const TIMEOUT_MS = 30_000;
+const MAX_DETAIL_LENGTH = 300;
+
+export interface FetchOptions {
+  method: 'GET' | 'POST';
+  headers: Record<string, string>;
+  body: string | undefined;
+  redirect: 'manual';
+  credentials: 'omit';
+  signal: AbortSignal;
+}
+
+export type Fetch = (url: string, options: FetchOptions) => Promise<Pick<Response, 'status' | 'text'>>;
+
+const completionSchema = z.object({
+  choices: z.array(z.object({ message: z.object({ content: z.string().nullish() }) })),
+});
+const modelListSchema = z.object({ data: z.array(z.object({ id: z.string() })) });
+const failureSchema = z.object({
+  error: z.union([z.string(), z.object({ message: z.string() }).transform(({ message }) => message)]),
+});
+
+function parseBody<Body>(text: string, schema: z.ZodType<Body>): Body | null {
+  try {
+    return schema.parse(JSON.parse(text));
+  } catch {
+    return null;
+  }
+}
+
+function createStatusError(status: number, text: string, apiKey: string): AppError {
+  const message = `endpoint replied with status ${status}`;
+  if (status === 401) return new AppError('aiUnauthorized', message);
+  if (status === 429) return new AppError('aiRateLimited', message);
+  if (status >= 300 && status < 400) return new AppError('aiRedirected', message, { status });
+
+  const serverMessage = parseBody(text, failureSchema)?.error ?? '';
+  const detail = apiKey === '' ? serverMessage : serverMessage.replaceAll(apiKey, '…');
+  return new AppError('aiRequestFailed', message, { status, detail: truncateText(detail, MAX_DETAIL_LENGTH) });
+}
+
+/** `fetch` must honor `redirect`. React Native's own, which is built on XMLHttpRequest, does not. */
+export function createChatCompletionsClient(fetch: Fetch, options: RemoteAiOptions): RemoteAiClient {
+  const { type, endpoint, model, apiKey } = options;
+
+  async function fetchText(
+    path: string,
+    body: object | undefined,
+    signal: AbortSignal | undefined,
+  ): Promise<{ status: number; text: string }> {
+    const controller = new AbortController();
+    const abortRequest = (): void => controller.abort();
+    const timer = setTimeout(abortRequest, TIMEOUT_MS);
+    signal?.addEventListener('abort', abortRequest);
+    if (signal?.aborted) abortRequest();
+    try {
+      const response = await fetch(normalizeEndpoint(endpoint) + path, {
+        method: body ? 'POST' : 'GET',
+        headers: {
+          Accept: 'application/json',
+          ...(body && { 'Content-Type': 'application/json' }),
+          ...(apiKey !== '' && { Authorization: `Bearer ${apiKey}` }),
+        },
+        body: body && JSON.stringify(body),
+        // A followed redirect would repeat the request at an address that the user has not agreed to.
+        redirect: 'manual',
+        credentials: 'omit',
+        signal: controller.signal,
+      });
+      return { status: response.status, text: await response.text() };
+    } catch (error) {
+      if (signal?.aborted) throw error;
+      if (controller.signal.aborted) throw new AppError('aiTimeout', `no complete reply within ${TIMEOUT_MS} ms`);
+      throw new AppError('aiUnreachable', `request for ${path} failed`, { host: getEndpointHost(endpoint) });
+    } finally {
+      clearTimeout(timer);
+      signal?.removeEventListener('abort', abortRequest);
+    }
+  }
+
+  async function requestJson<Reply>(
+    { path, body }: { path: string; body?: object },
+    replySchema: z.ZodType<Reply>,
+    signal: AbortSignal | undefined,
+  ): Promise<Reply> {
+    const problem = findEndpointProblem(endpoint, type);
+    if (problem) throw new AppError('aiEndpointRefused', `endpoint of a ${type} provider has problem ${problem}`);
+
+    const { status, text } = await fetchText(path, body, signal);
+    if (status < 200 || status >= 300) throw createStatusError(status, text, apiKey);
+    const reply = parseBody(text, replySchema);
+    if (reply === null) throw new AppError('aiMalformedReply', `reply to ${path} is not the expected JSON`);
+    return reply;
+  }
+
+  return {
+    async complete(messages, signal) {
+      // Sampling and length parameters are left out, because providers reject those that a model does not support.
+      const request = { path: '/chat/completions', body: { model, messages, stream: false } };
+      const { choices } = await requestJson(request, completionSchema, signal);
+      return extractAnswer(choices[0]?.message.content);
+    },
+    async listModels(signal) {
+      const { data } = await requestJson({ path: '/models' }, modelListSchema, signal);
+      return [...new Set(data.map(({ id }) => id))].sort();
+    },
+  };
+}
