@@ -23,6 +23,7 @@ test('ER diagram', async ({ app, page, captureScreen }) => {
   await page.getByRole('button', { name: 'Find table' }).click();
   await captureScreen('er-diagram-search');
   await page.getByRole('radio', { name: 'orders', exact: true }).click();
+  await page.getByRole('button', { name: 'Zoom in' }).click();
   await captureScreen('er-diagram', { isMainScreen: true });
 
   await page.getByRole('button', { name: 'Focus on orders' }).click();

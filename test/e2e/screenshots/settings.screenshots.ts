@@ -26,3 +26,21 @@ test('licenses', async ({ page, captureScreen }) => {
   await page.getByRole('button', { name: '@codemirror/view' }).click();
   await captureScreen('settings-license-text');
 });
+
+test('lock screen', async ({ page, captureScreen }) => {
+  page.once('dialog', (prompt) => prompt.accept());
+  await page.getByRole('switch', { name: 'App lock' }).click();
+  await expect(page.getByRole('switch', { name: 'App lock' })).toBeChecked();
+  await captureScreen('settings-app-lock');
+
+  await page.reload();
+  await expect(page.getByText('Workbench is locked')).toBeVisible();
+  await captureScreen('lock-screen');
+});
+
+test('unreadable records', async ({ app, page, captureScreen }) => {
+  app.writeStoredText('profiles/3f2a9c1e', '{"version":1,"data":');
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Share records' })).toBeVisible();
+  await captureScreen('unreadable-records');
+});

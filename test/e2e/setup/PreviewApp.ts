@@ -20,6 +20,11 @@ export class PreviewApp {
     return createStores(this.install);
   }
 
+  /** Bypasses the stores' validation, to store a damaged record. */
+  writeStoredText(key: string, text: string): void {
+    this.install.keyValueStore.set(key, text);
+  }
+
   /** Call it before `open`. */
   saveProfile<Target extends ProfileTarget>(
     target: Target,
