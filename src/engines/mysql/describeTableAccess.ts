@@ -23,6 +23,6 @@ export function describeTableAccess(
     operation,
     target: [tableName, indexName].filter(Boolean).join(', ') || undefined,
     // A name such as <derived2> is a temporary table that the statement itself built.
-    isFullScan: operation === 'Table scan' && !tableName?.startsWith('<'),
+    isFullScan: (operation === 'Table scan' || operation === 'Index scan') && !tableName?.startsWith('<'),
   };
 }

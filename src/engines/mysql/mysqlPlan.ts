@@ -29,7 +29,7 @@ function parseTreeLine(line: string): PlanNode {
     operation,
     target: indexName ? `${tableName}, ${indexName}` : tableName,
     detail,
-    isFullScan: operation === 'Table scan',
+    isFullScan: /^(?:Table|Index|Covering index) scan$/.test(operation),
     ...readFigures(line),
     children: [],
   };

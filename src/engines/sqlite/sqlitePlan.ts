@@ -15,7 +15,7 @@ function parsePlan(result: StatementResult): Plan {
     const description = record.getText('detail');
     const [, operation = description, target, detail] = ACCESS_PATTERN.exec(description) ?? [];
     if (operation === 'MATERIALIZE' || operation === 'CO-ROUTINE') temporaryNames.add(target);
-    const isFullScan = operation === 'SCAN' && !temporaryNames.has(target) && !detail?.includes('INDEX');
+    const isFullScan = operation === 'SCAN' && !temporaryNames.has(target) && !detail?.startsWith('VIRTUAL');
     const node = { operation, target, detail, isFullScan, children: [] };
 
     const parent = entriesById.get(record.findNumber('parent'));

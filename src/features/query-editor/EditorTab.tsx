@@ -7,7 +7,6 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { hasErrorCode } from '../../errors/hasErrorCode';
 import type { CodeEditorHandle, TextRange } from '../../services/CodeEditor';
-import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { useConfirm } from '../../ui/useConfirm';
 import { useHandover } from '../workspace/useHandover';

@@ -68,6 +68,12 @@ test('line chart and truncated result', async ({ app, page, captureScreen }) => 
   await runEditorText(page, 'SELECT * FROM products;\nSELECT * FROM order_items;');
   await page.getByText('Truncated').waitFor();
   await captureScreen('editor-truncated');
+  await clickButton(page, 'Hide editor');
+  await captureScreen('editor-expanded');
+  await clickButton(page, 'Show editor');
+  await runEditorText(page, 'SELECT * FROM products WHERE price < 0;');
+  await page.getByText('No rows').waitFor();
+  await captureScreen('editor-no-rows');
 });
 
 for (const engine of ['postgresql', 'mysql', 'mariadb'] as const) {

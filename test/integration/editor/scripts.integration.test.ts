@@ -146,3 +146,28 @@ test('SQLite keeps a trigger body whole and ignores a trailing comment', async (
 
   expect(getResultRows(run)).toEqual([[], [], [], [], [['high;'], ['done']]]);
 });
+
+describe('a write that returns more rows than the cap', () => {
+  const NUMBERS = `(WITH RECURSIVE s (n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM s WHERE n < 101)
+    SELECT a.n * 1000 + b.n AS n FROM s a, s b) AS numbers`;
+
+  test.each([
+    ['postgresql', 'LANGUAGE sql AS $$ INSERT INTO ledger VALUES (n) RETURNING id $$'],
+    ['mysql', 'DETERMINISTIC BEGIN INSERT INTO ledger VALUES (n); RETURN n; END'],
+  ] as const)('calls its function for every row on %s', async (engine, body) => {
+    const editor = await openLedgerEditor(engine);
+    await editor.database.runSql(`CREATE FUNCTION add_entry(n INT) RETURNS INT ${body}`);
+
+    await editor.runScript(`SELECT add_entry(n) FROM ${NUMBERS}`);
+
+    expect(await editor.readCommittedIds()).toHaveLength(10_203);
+  });
+
+  test.each(['postgresql', 'sqlite'] as const)('reports all changed rows on %s', async (engine) => {
+    const editor = await openLedgerEditor(engine);
+
+    const run = await editor.runScript(`INSERT INTO ledger SELECT n FROM ${NUMBERS} RETURNING id`);
+
+    expect(getOutput(run).results).toMatchObject([{ affectedRowCount: 10_201, isTruncated: true }]);
+  });
+});

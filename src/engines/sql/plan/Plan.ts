@@ -10,6 +10,7 @@ export interface PlanNode {
   /** Like `timeMs`, it excludes the node's children. */
   cost?: number;
   timeMs?: number;
+  /** The node reads a table or an index from end to end. */
   isFullScan?: boolean;
   children: PlanNode[];
 }

@@ -6,11 +6,12 @@ export interface DataChange {
 const VERBS = new Set(['INSERT', 'UPDATE', 'DELETE', 'MERGE', 'REPLACE']);
 const FUNCTION_VERBS = new Set(['INSERT', 'REPLACE']);
 /** After these, a verb is a name or part of a clause: `t.update`, `FOR UPDATE`, `DO UPDATE`, `THEN DELETE`. */
-const TERMS_BEFORE_CLAUSE = new Set(['.', 'AS', 'FOR', 'KEY', 'DO', 'THEN', 'OR']);
+const CLAUSE_PREFIX_PATTERN = / (?:\.|AS|FOR|DO|THEN|OR)$|^(?:NO|DUPLICATE) KEY$/;
 
 function startsDataChange(terms: string[], index: number): boolean {
   const term = terms[index] ?? '';
-  if (!VERBS.has(term) || TERMS_BEFORE_CLAUSE.has(terms[index - 1] ?? '')) return false;
+  if (!VERBS.has(term) || CLAUSE_PREFIX_PATTERN.test(`${terms[index - 2] ?? ''} ${terms[index - 1] ?? ''}`))
+    return false;
   return !(FUNCTION_VERBS.has(term) && terms[index + 1] === '(');
 }
 

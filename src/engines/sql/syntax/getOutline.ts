@@ -9,8 +9,11 @@ export function getOutlineTerms(tokens: Token[]): string[] {
 
 /**
  * Returns the form of a statement that patterns are tested against: uppercase tokens joined by single spaces, with no
- * comments, and a lone quote in place of each quoted token. `select "a"/* b *\/,'c'` becomes `SELECT " , '`.
+ * comments, and a lone quote in place of each quoted token. `select "a",'b'` becomes `SELECT " , '`.
  */
 export function getOutline(tokens: Token[]): string {
-  return getOutlineTerms(tokens).join(' ');
+  // These two are legal in a name, and `.` in a pattern would stop at them.
+  return getOutlineTerms(tokens)
+    .join(' ')
+    .replace(/[\u2028\u2029]/g, '_');
 }

@@ -56,6 +56,8 @@ describe('PostgreSQL', () => {
     'EXPLAIN ANALYZE SELECT 1 INTO t',
     'EXPLAIN ANALYSE VERBOSE CREATE TABLE t AS SELECT 1',
     'EXPLAIN (FORMAT JSON, "analyze") DELETE FROM jobs',
+    'EXPLAIN ANALYZE SELECT 1 AS a\u2028 INTO t',
+    'WITH RECURSIVE a AS (SELECT 1 AS n) CYCLE n SET c USING key DELETE FROM jobs',
     'SELECT lo_unlink(1)',
     'ALTER SYSTEM SET work_mem = 1',
     'REINDEX TABLE jobs',

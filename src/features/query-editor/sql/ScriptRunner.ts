@@ -20,7 +20,7 @@ import { createStatementFailure } from './createStatementFailure';
 import { type ClassifiedStatement, findRisks, type Risk } from './findRisks';
 import { createUnterminatedFailure, readScript } from './readScript';
 import { getTotalChangedRowCount, hasResultSet, type ScriptResult, type SqlOutput } from './SqlOutput';
-import { callsWritingFunction, mayWrite } from './writingFunctions';
+import { checkIsWrite, mayWrite } from './writingFunctions';
 
 const BEGIN_PATTERN = /^(?:BEGIN|START)/i;
 const COMMIT_PATTERN = /^(?:COMMIT|END)/i;
@@ -46,7 +46,7 @@ export class ScriptRunner {
   constructor(session: DatabaseSession) {
     this.session = session;
     this.dialect = getSqlDialect(session.profile.engine);
-    this.isProduction = session.profile.environment === 'production' && !session.isReadOnly;
+    this.isProduction = session.profile.environment === 'production';
   }
 
   /** Checks the whole script before any part of it is sent. Resolves to null when the user declines its risks. */
@@ -88,8 +88,9 @@ export class ScriptRunner {
         context.reportProgress({ statementNumber: index + 1, statementCount: statements.length });
         const wasInTransaction = this.isInTransaction;
         try {
-          if (this.isProduction) await this.protectProduction(connection, statement);
-          results.push(...(await this.sendStatement(connection, statement, context.signal)));
+          const isWrite = !this.session.isReadOnly && (await checkIsWrite(connection, this.dialect, statement));
+          if (this.isProduction) await this.protectProduction(connection, statement, isWrite);
+          results.push(...(await this.sendStatement(connection, statement, isWrite, context.signal)));
         } catch (error) {
           const consequence = this.findConsequence(statement, error, wasInTransaction);
           return { ...createStatementFailure(statement, error), consequence };
@@ -114,7 +115,11 @@ export class ScriptRunner {
     throw new AppError('sessionSettingsLost', `connection ${connectionId} replaced one with session settings`);
   }
 
-  private async protectProduction(connection: ExclusiveConnection, statement: ClassifiedStatement): Promise<void> {
+  private async protectProduction(
+    connection: ExclusiveConnection,
+    statement: ClassifiedStatement,
+    isWrite: boolean,
+  ): Promise<void> {
     const { kind, canRollBack, sql } = statement;
     if (this.isInTransaction) {
       // MySQL would commit the changes that are waiting for the user's decision.
@@ -123,8 +128,7 @@ export class ScriptRunner {
       }
       return;
     }
-    const isReversibleWrite = canRollBack && (kind === 'dataChange' || kind === 'definition');
-    if (isReversibleWrite || (canRollBack && (await callsWritingFunction(connection, this.dialect, statement)))) {
+    if (isWrite && canRollBack) {
       this.hasEmptyTransaction = true;
       await runStatement(connection, { sql: this.dialect.edit.beginSql });
     }
@@ -133,23 +137,28 @@ export class ScriptRunner {
   private async sendStatement(
     connection: ExclusiveConnection,
     statement: ClassifiedStatement,
+    isWrite: boolean,
     signal: AbortSignal,
   ): Promise<ScriptResult[]> {
     const { sql, copyData, kind } = statement;
     const wasInTransaction = this.isInTransaction;
     const startTime = performance.now();
-    const limits = { rowLimit: RESULT_ROW_LIMIT, byteLimit: RESULT_BYTE_LIMIT };
+    // The server stops at the row limit, which would leave `SELECT archive(id) FROM jobs` partly done.
+    const limits = { rowLimit: isWrite ? undefined : RESULT_ROW_LIMIT, byteLimit: RESULT_BYTE_LIMIT };
     const outcome = await connection.query([{ sql, copyData }], limits);
     const durationMs = performance.now() - startTime;
     if (outcome.errors[0]) throw outcome.errors[0];
     // MySQL answers a cancelled SLEEP() or BENCHMARK() with a row instead of an error.
-    if (signal.aborted && kind === 'read')
+    if (signal.aborted && kind === 'read' && !isWrite) {
       throw new DriverError({ code: 'cancelled', message: 'the read was cancelled' });
+    }
 
     this.hasEmptyTransaction = false;
     if (kind === 'session') this.configuredConnectionId = connection.connectionId;
     return outcome.results.map((result) => ({
       ...result,
+      rows: result.rows.slice(0, RESULT_ROW_LIMIT),
+      isTruncated: result.isTruncated || result.rows.length > RESULT_ROW_LIMIT,
       statement,
       durationMs,
       ranInTransaction: wasInTransaction,

@@ -21,12 +21,13 @@ export function mayWrite(statement: ClassifiedStatement, syntax: SqlSyntax): boo
   return statement.kind !== 'read' || listUnknownFunctionNames(statement, syntax).length > 0;
 }
 
-/** Recognizes a write such as `SELECT clear_jobs()`. It asks the server only about names that are not built in. */
-export async function callsWritingFunction(
+/** Also recognizes a write such as `SELECT clear_jobs()`. It asks the server only about names that are not built in. */
+export async function checkIsWrite(
   executor: SqlExecutor,
   dialect: SqlDialect,
   statement: ClassifiedStatement,
 ): Promise<boolean> {
+  if (['dataChange', 'definition', 'other'].includes(statement.kind)) return true;
   const { writingFunctionsSql } = dialect.syntax;
   const names = new Set(listUnknownFunctionNames(statement, dialect.syntax));
   if (!writingFunctionsSql || names.size === 0) return false;

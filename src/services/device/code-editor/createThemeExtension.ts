@@ -36,7 +36,8 @@ export function createThemeExtension({ colors, isDark, fontSize }: EditorOptions
         overscrollBehavior: 'contain',
       },
       '& .cm-content': { padding: '12px 0', caretColor: colors.accent },
-      '.cm-line': { padding: '0 8px 0 0' },
+      // When typing replaces a selection, Chromium copies the color of its first token onto the whole line.
+      '.cm-line': { padding: '0 8px 0 0', color: 'inherit !important' },
       '& .cm-gutters': { backgroundColor: 'transparent', color: colors.textMuted, border: 'none' },
       '.cm-lineNumbers .cm-gutterElement': { minWidth: '38px', padding: '0 11px 0 8px' },
       '.cm-placeholder': { color: colors.textMuted },
