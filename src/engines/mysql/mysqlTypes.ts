@@ -60,6 +60,9 @@ function readConstraints(type: ColumnType, record: ResultRecord): Partial<Column
     case 'time':
     case 'timestamp':
       return { scale: record.findNumber('DATETIME_PRECISION') ?? 0, isDuration: type.category === 'time' };
+    case 'json':
+      // A number in a document is stored as a 64-bit integer or a double.
+      return { floatBitCount: 64, integerRange: { ...getIntegerRange(64), max: getIntegerRange(64, true).max } };
     case 'enum':
       return { enumValues: parseEnumValues(type.typeName) };
     default:

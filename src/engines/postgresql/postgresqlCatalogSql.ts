@@ -75,7 +75,8 @@ SELECT r.type_oid || ':' || r.modifier AS type_key, format_type(r.type_oid, r.mo
   (SELECT json_agg(enumlabel ORDER BY enumsortorder) FROM pg_catalog.pg_enum WHERE enumtypid = e.oid) AS enum_values,
   e.typtype IN ('r', 'm') OR (e.typtype = 'e' AND declared.typtype <> 'd') OR e.typname IN ('varchar', 'cidr')
     OR e.oid IN (SELECT o.opcintype FROM pg_catalog.pg_opclass o
-      JOIN pg_catalog.pg_am m ON m.oid = o.opcmethod AND m.amname = 'btree' AND o.opcdefault) AS is_comparable
+      JOIN pg_catalog.pg_am m ON m.oid = o.opcmethod AND m.amname = 'btree' AND o.opcdefault
+      WHERE e.typtype <> 'p') AS is_comparable
 FROM resolved r
 JOIN pg_catalog.pg_type declared ON declared.oid = r.type_oid
 JOIN pg_catalog.pg_type b ON b.oid = r.base_oid AND b.typtype <> 'd'

@@ -49,11 +49,13 @@ export function parseSqliteType(typeName: string): ColumnType {
   const category = getSqliteTypeCategory(typeName);
   const [baseName = '', modifierText = ''] = typeName.split('(');
   const modifiers = modifierText.match(/\d+/g)?.map(Number) ?? [];
+  // An unknown type name has NUMERIC affinity, which stores text that looks like a number as that number.
+  const isUnknownNumericType = category === 'other' && !/^(any)?$/i.test(typeName);
   return {
     typeName,
     shortTypeName: baseName.trim().toLowerCase(),
     category,
     isComparable: true,
-    ...getConstraints(category, modifiers),
+    ...(isUnknownNumericType ? getConstraints('decimal', []) : getConstraints(category, modifiers)),
   };
 }

@@ -15,6 +15,8 @@ const TYPES = {
   'mysql time': { category: 'time', scale: 0, isDuration: true },
   'binary(1)': { category: 'binary', maxByteCount: 1 },
   json: { category: 'json' },
+  'mysql json': { category: 'json', floatBitCount: 64, integerRange: getIntegerRange(64) },
+  'sqlite money': { category: 'other', floatBitCount: 64 },
 } satisfies Record<string, Partial<ColumnType>>;
 
 function findProblemCode(typeName: keyof typeof TYPES, text: string) {
@@ -32,6 +34,8 @@ test.each([
   ['timestamp(3)', '2024-03-10T02:30:00.123000'],
   ['timestamptz', '2024-03-10 08:00:00.000001+05:30'],
   ['timestamptz', '-infinity'],
+  ['mysql json', '[8123456789012345679, 4.5, "0.12345678901234567891"]'],
+  ['sqlite money', 'free'],
   ['mysql time', '-838:59:59'],
 ] as const)('%s stores %j', (typeName, text) => {
   expect(findProblemCode(typeName, text)).toBeUndefined();
@@ -52,6 +56,8 @@ test.each([
   ['time', '25:00', 'notTime'],
   ['binary(1)', 'abc', 'notHex'],
   ['binary(1)', '0xabcd', 'tooManyBytes'],
+  ['mysql json', '[0.12345678901234567891]', 'floatNotExact'],
+  ['sqlite money', '12345678901234567.89', 'floatNotExact'],
   ['json', '{a: 1}', 'notJson'],
 ] as const)('%s refuses %j as %s', (typeName, text, expectedCode) => {
   expect(findProblemCode(typeName, text)).toBe(expectedCode);

@@ -1,7 +1,7 @@
 import { encodeUtf8, parseHex } from '../../../encoding/bytes';
 import { isValidJson } from '../../../encoding/formatJson';
 import type { ColumnType, TypeCategory } from '../catalog/Catalog';
-import { isExactAsFloat, isIntegerInRange, isIntegerText, parseDecimal } from './decimals';
+import { isExactAsFloat, isIntegerInRange, isIntegerText, isNumberText, parseDecimal } from './decimals';
 
 export type ValueProblem =
   | { code: 'notInteger' | 'notNumber' | 'notBoolean' | 'notEnumValue' | 'notJson' | 'notUuid' | 'notHex' }
@@ -14,6 +14,7 @@ type ValueCheck = (type: ColumnType, text: string) => ValueProblem | null;
 const DATE_PATTERN = /^(\d{4,6})-(\d\d)-(\d\d)$/;
 const TIME_PATTERN = /^(-?\d{1,3}):[0-5]\d(?::[0-5]\d(?:\.\d+)?)? ?(Z|[+-]\d\d(?::?\d\d){0,2})?$/;
 const UUID_PATTERN = /^[0-9a-f]{8}(?:-?[0-9a-f]{4}){3}-?[0-9a-f]{12}$/i;
+const JSON_STRING_PATTERN = /"[^"\\]*(?:\\.[^"\\]*)*"/g;
 const INFINITY_PATTERN = /^[+-]?infinity$/i;
 const ERA_PATTERN = / BC$/;
 
@@ -96,6 +97,13 @@ const checkBinary: ValueCheck = ({ maxByteCount = Infinity }, text) => {
   return bytes.length > maxByteCount ? { code: 'tooManyBytes', limit: maxByteCount } : null;
 };
 
+const checkJson: ValueCheck = (type, text) => {
+  if (!isValidJson(text)) return { code: 'notJson' };
+  if (!type.floatBitCount) return null;
+  const numberTexts = text.replace(JSON_STRING_PATTERN, '').match(/-?\d[\d.e+-]*/gi);
+  return numberTexts?.some((numberText) => checkNumber(type, numberText)) ? { code: 'floatNotExact' } : null;
+};
+
 const VALUE_CHECKS: Record<TypeCategory, ValueCheck> = {
   integer: checkInteger,
   decimal: checkNumber,
@@ -106,10 +114,11 @@ const VALUE_CHECKS: Record<TypeCategory, ValueCheck> = {
   date: checkDate,
   time: checkTime,
   timestamp: checkTimestamp,
-  json: (_type, text) => (isValidJson(text) ? null : { code: 'notJson' }),
+  json: checkJson,
   uuid: (_type, text) => (UUID_PATTERN.test(text) ? null : { code: 'notUuid' }),
   binary: checkBinary,
-  other: checkFractions,
+  other: (type, text) =>
+    type.floatBitCount && isNumberText(text) ? checkNumber(type, text) : checkFractions(type, text),
 };
 
 /**

@@ -19,7 +19,7 @@ import { useMountedRange } from './useMountedRange';
 export interface DataGridProps extends HeaderProps {
   columns: readonly GridColumn[];
   rows: readonly GridRow[];
-  hiddenColumnNames?: readonly string[];
+  hiddenColumnIndexes?: readonly number[];
   /** Shows skeleton rows in place of `rows`. */
   isLoading?: boolean;
   /** Is shown under the header when there are no rows. */
@@ -39,7 +39,7 @@ export interface DataGridProps extends HeaderProps {
 export function DataGrid({
   columns,
   rows,
-  hiddenColumnNames,
+  hiddenColumnIndexes,
   isLoading = false,
   emptyState,
   pageKey,
@@ -58,7 +58,7 @@ export function DataGrid({
   const { frozenLayouts, scrollingLayouts, frozenWidth, scrollingWidth, resizeColumn } = useColumnLayouts(
     columns,
     rows,
-    hiddenColumnNames,
+    hiddenColumnIndexes,
     viewport.width,
   );
 

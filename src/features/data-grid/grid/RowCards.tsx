@@ -26,7 +26,10 @@ interface RowCardProps {
 function RowCard({ row, fields, onPress }: RowCardProps): ReactNode {
   const { t } = useTranslation('dataGrid');
   const styles = useStyles();
-  const shownFields = fields.slice(0, MAX_FIELD_COUNT);
+  const presentFields = fields.filter(
+    ({ columnIndex }) => row.cells[columnIndex] !== undefined || row.status === 'inserted',
+  );
+  const shownFields = presentFields.slice(0, MAX_FIELD_COUNT);
   const status = row.status ?? (row.replacedCells && 'edited');
   const label = shownFields
     .map(({ column, columnIndex }) => `${column.name}: ${getCellLabel(row.cells[columnIndex])}`)
@@ -57,9 +60,9 @@ function RowCard({ row, fields, onPress }: RowCardProps): ReactNode {
             />
           </View>
         ))}
-        {fields.length > MAX_FIELD_COUNT && (
+        {presentFields.length > MAX_FIELD_COUNT && (
           <Text variant="caption" color="accent">
-            {t('grid.moreColumns', { count: fields.length - MAX_FIELD_COUNT })}
+            {t('grid.moreColumns', { count: presentFields.length - MAX_FIELD_COUNT })}
           </Text>
         )}
       </Touchable>
@@ -71,7 +74,7 @@ function RowCard({ row, fields, onPress }: RowCardProps): ReactNode {
 export function RowCards({
   columns,
   rows,
-  hiddenColumnNames,
+  hiddenColumnIndexes,
   isLoading,
   emptyState,
   pageKey,
@@ -84,7 +87,7 @@ export function RowCards({
   if (rows.length === 0) return emptyState;
   const fields = columns
     .map((column, columnIndex) => ({ column, columnIndex }))
-    .filter(({ column }) => !hiddenColumnNames?.includes(column.name));
+    .filter(({ columnIndex }) => !hiddenColumnIndexes?.includes(columnIndex));
   return (
     <FlashList
       key={pageKey}

@@ -35,7 +35,7 @@ function useContentWidths(columns: readonly GridColumn[], rows: readonly GridRow
 export function useColumnLayouts(
   columns: readonly GridColumn[],
   rows: readonly GridRow[],
-  hiddenColumnNames: readonly string[] | undefined,
+  hiddenColumnIndexes: readonly number[] | undefined,
   viewportWidth: number,
 ): ColumnLayouts {
   const { fontScale } = useTheme();
@@ -53,7 +53,7 @@ export function useColumnLayouts(
         const width = Math.max(resizedWidths[columnIndex] ?? fittedWidth, MIN_COLUMN_WIDTH);
         return { column, columnIndex, left: 0, width };
       })
-      .filter(({ column }) => !hiddenColumnNames?.includes(column.name));
+      .filter(({ columnIndex }) => !hiddenColumnIndexes?.includes(columnIndex));
 
     const frozenLayouts = layouts.slice(0, 1).map((layout) => {
       const maxShare = layout.columnIndex in resizedWidths ? MAX_RESIZED_FROZEN_SHARE : MAX_FITTED_FROZEN_SHARE;
@@ -70,5 +70,5 @@ export function useColumnLayouts(
     }
     const scrollingWidth = Math.max(left, viewportWidth - frozenWidth);
     return { frozenLayouts, scrollingLayouts, frozenWidth, scrollingWidth, resizeColumn };
-  }, [columns, contentWidths, fontScale, hiddenColumnNames, resizeColumn, resizedWidths, viewportWidth]);
+  }, [columns, contentWidths, fontScale, hiddenColumnIndexes, resizeColumn, resizedWidths, viewportWidth]);
 }

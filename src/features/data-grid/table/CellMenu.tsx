@@ -2,7 +2,7 @@ import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Table } from '../../../engines/sql/catalog/Catalog';
 import { MenuSheet } from '../../../ui/MenuSheet';
@@ -15,15 +15,17 @@ import type { TableView } from './useTableView';
 
 interface CellMenuProps {
   table: Table;
-  row: TableRow;
+  /** The menu keeps this row, also when a refresh moves another one to its position. */
+  initialRow: TableRow;
   columnIndex: number;
   view: TableView;
   editing: RowEditing;
   onClose: () => void;
 }
 
-export function CellMenu({ table, row, columnIndex, view, editing, onClose }: CellMenuProps): ReactNode {
+export function CellMenu({ table, initialRow, columnIndex, view, editing, onClose }: CellMenuProps): ReactNode {
   const { t } = useTranslation(['dataGrid', 'shared']);
+  const [row] = useState(initialRow);
   const { getCopyCellItem, listCopyRowItems } = useCopyMenuItems(table.columns);
   const { onEdit, onSetNull, onUndo } = editing.getCellActions(row, columnIndex);
   const columnName = table.columns[columnIndex]?.name ?? '';

@@ -35,11 +35,15 @@ interface TableRowsProps {
 
 /** The rows of a page with their pending edits, and the sheets that a cell or a header opens. */
 export function TableRows({ catalog, table, view, tablePage, editing }: TableRowsProps): ReactNode {
-  const { filter, sort, cursors } = view;
+  const { filter, sort, cursors, hiddenColumnNames } = view;
   const storedRows = tablePage.page?.rows;
   const edits = usePendingEdits();
   const columns = useMemo(() => listGridColumns(catalog, table), [catalog, table]);
   const rows = useMemo(() => (storedRows ? applyEdits(table, storedRows, edits) : []), [edits, storedRows, table]);
+  const hiddenColumnIndexes = useMemo(
+    () => hiddenColumnNames.map((hiddenName) => columns.findIndex(({ name }) => name === hiddenName)),
+    [columns, hiddenColumnNames],
+  );
   const refreshProps = usePullToRefresh();
   const sheet = useCellSelection(rows.length);
   const menu = useCellSelection(rows.length);
@@ -54,7 +58,7 @@ export function TableRows({ catalog, table, view, tablePage, editing }: TableRow
       <Rows
         columns={columns}
         rows={rows}
-        hiddenColumnNames={view.hiddenColumnNames}
+        hiddenColumnIndexes={hiddenColumnIndexes}
         sort={
           sort && { columnIndex: columns.findIndex(({ name }) => name === sort.columnName), direction: sort.direction }
         }
@@ -84,7 +88,7 @@ export function TableRows({ catalog, table, view, tablePage, editing }: TableRow
       {menu.position && menuRow && (
         <CellMenu
           table={table}
-          row={menuRow}
+          initialRow={menuRow}
           columnIndex={menu.position.columnIndex}
           view={view}
           editing={editing}

@@ -49,7 +49,7 @@ export function TableScreen({
   footer,
 }: TableScreenProps): ReactNode {
   const { t } = useTranslation(['dataGrid', 'shared']);
-  const { session, hasSidebar, openObject, closeObject } = useWorkspace();
+  const { session, hasSidebar, closeObject } = useWorkspace();
   const refreshDatabase = useRefreshDatabase();
   const tablePage = useTablePage(table, view);
   const editRestriction = findEditRestriction(table, session.isReadOnly);

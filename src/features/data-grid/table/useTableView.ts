@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 import { EMPTY_FILTER, type Filter, type SortSpec } from '../../../engines/sql/page/Filter';
 import type { PageCursor, RowSelection } from '../../../engines/sql/page/tableStatements';
+import type { Settings } from '../../../storage/createSettingsStore';
 import { useStores } from '../../StoresContext';
 import { useWorkspace } from '../../workspace/WorkspaceContext';
 import type { RowLayout } from '../filter/FilterBar';
@@ -9,7 +10,7 @@ import type { RowLayout } from '../filter/FilterBar';
 const NO_COLUMN_NAMES: string[] = [];
 
 interface TableViewState extends RowSelection {
-  pageSize: number;
+  pageSize: Settings['pageSize'];
   /** The cursors of the pages after the first, up to the current one. */
   cursors: PageCursor[];
 }
