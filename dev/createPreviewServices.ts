@@ -1,7 +1,9 @@
 import { CodeMirrorEditor } from '../src/services/device/code-editor/CodeMirrorEditor';
+import { XtermView } from '../src/services/device/terminal/XtermView';
 import type { Services } from '../src/services/Services';
 import { aiClients } from './services/aiClients';
 import { BrowserDatePicker } from './services/BrowserDatePicker';
+import { BrowserKeyboardCapture } from './services/BrowserKeyboardCapture';
 import { connectDriverTransport } from './services/connectDriverTransport';
 import { connectStorage } from './services/connectStorage';
 import { createDocumentPicker } from './services/createDocumentPicker';
@@ -46,6 +48,8 @@ export async function createPreviewServices(): Promise<Services> {
     downloader: createSimulatedDownloader(callStorage),
     CodeEditor: CodeMirrorEditor,
     DatePicker: BrowserDatePicker,
+    TerminalView: XtermView,
+    KeyboardCapture: BrowserKeyboardCapture,
     createUuid: () => crypto.randomUUID(),
     playHaptic: () => undefined,
     setColorScheme(preference) {

@@ -5,6 +5,8 @@ import type { CodeEditorProps } from './CodeEditor';
 import type { DatePickerProps } from './DatePicker';
 import type { Downloader } from './Downloader';
 import type { FileLocation, FileStore } from './FileStore';
+import type { KeyboardCaptureProps } from './KeyboardCapture';
+import type { TerminalViewProps } from './TerminalView';
 
 export type Unsubscribe = () => void;
 
@@ -89,6 +91,8 @@ export interface Services {
   downloader: Downloader;
   CodeEditor: ComponentType<CodeEditorProps>;
   DatePicker: ComponentType<DatePickerProps>;
+  TerminalView: ComponentType<TerminalViewProps>;
+  KeyboardCapture: ComponentType<KeyboardCaptureProps>;
   createUuid(): string;
   playHaptic(kind: HapticKind): void;
   /** Makes system views, such as pickers, share sheets and scroll indicators, follow the app's theme. */

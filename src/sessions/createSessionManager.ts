@@ -5,12 +5,14 @@ import { createDatabaseConnector } from './createDatabaseConnector';
 import { DatabaseSession } from './DatabaseSession';
 import { isProfileReadOnly } from './isProfileReadOnly';
 import type { SessionContext } from './SessionContext';
+import { ShellManager } from './shells/ShellManager';
 import { SshConnectionPool } from './SshConnectionPool';
 import type { SshLease } from './SshLease';
 import { type ProfileTest, testProfile, type TestStep } from './testProfile';
 
 export interface SessionManager {
   readonly driver: DatabaseDriver;
+  readonly shells: ShellManager;
   /** Starts connecting and returns at once. Requests wait for the connection. The caller closes the session. */
   openDatabase(profile: DatabaseProfile): DatabaseSession;
   acquireSsh(profileId: string): SshLease;
@@ -22,6 +24,7 @@ export interface SessionManager {
 export function createSessionManager(context: SessionContext): SessionManager {
   const { driver, stores } = context;
   const sshPool = new SshConnectionPool(context);
+  const shells = new ShellManager(context, acquireSsh);
   const networkSessions = new Set<DatabaseSession>();
   let sessionCount = 0;
 
@@ -49,6 +52,7 @@ export function createSessionManager(context: SessionContext): SessionManager {
   function resumeConnections(): void {
     for (const connection of sshPool.listConnections()) void connection.check();
     for (const session of networkSessions) void session.resume();
+    shells.resumeShells();
   }
 
   function dropConnections(): void {
@@ -60,6 +64,7 @@ export function createSessionManager(context: SessionContext): SessionManager {
   function watchLifecycle(lifecycle: Lifecycle): Unsubscribe {
     const subscriptions = [
       lifecycle.subscribeToAppStatus((status) => {
+        shells.setDisplaysSuspended(status === 'background');
         if (status === 'active') resumeConnections();
       }),
       lifecycle.subscribeToNetwork(({ isConnected }) => (isConnected ? resumeConnections() : dropConnections())),
@@ -67,5 +72,12 @@ export function createSessionManager(context: SessionContext): SessionManager {
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }
 
-  return { driver, openDatabase, acquireSsh, testProfile: (test) => testProfile(context, test), watchLifecycle };
+  return {
+    driver,
+    shells,
+    openDatabase,
+    acquireSsh,
+    testProfile: (test) => testProfile(context, test),
+    watchLifecycle,
+  };
 }

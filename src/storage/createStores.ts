@@ -9,6 +9,7 @@ import { createQueryDraftStore, type QueryDraftStore } from './createQueryDraftS
 import { createSavedQueryStore, type SavedQueryStore } from './createSavedQueryStore';
 import { createNoticeStore, type NoticeStore } from './createNoticeStore';
 import { createSettingsStore, type Settings } from './createSettingsStore';
+import { createSnippetStore, type SnippetStore } from './createSnippetStore';
 import { createTrustStores, type TrustStores } from './createTrustStores';
 import type { ValueStore } from './createValueStore';
 import { type Profile, profileSchema } from './Profile';
@@ -26,6 +27,7 @@ export interface Stores extends TrustStores, AiStores {
   pendingEdits: PendingEditStore;
   savedQueries: SavedQueryStore;
   queryDrafts: QueryDraftStore;
+  snippets: SnippetStore;
 }
 
 export function createStores(services: Pick<Services, 'keyValueStore' | 'secretStore' | 'createUuid'>): Stores {
@@ -42,6 +44,7 @@ export function createStores(services: Pick<Services, 'keyValueStore' | 'secretS
     pendingEdits: createPendingEditStore(storage),
     savedQueries: createSavedQueryStore(storage),
     queryDrafts: createQueryDraftStore(storage),
+    snippets: createSnippetStore(storage),
     ...createTrustStores(storage),
     ...createAiStores(storage),
   };

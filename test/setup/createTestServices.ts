@@ -13,6 +13,7 @@ import { createTestSecretStore, type TestSecretStore } from './services/createTe
 import { createTestShareSheet, type TestShareSheet } from './services/createTestShareSheet';
 import { createTestTransport, type TestTransport } from './services/createTestTransport';
 import { TestCodeEditor } from './services/TestCodeEditor';
+import { TestTerminalView } from './services/TestTerminalView';
 
 export interface TestServices extends Services {
   driverTransport: TestTransport;
@@ -63,6 +64,8 @@ export function createTestServices({ device, shouldRecordRequests }: TestService
     downloader: createTestDownloader(files),
     CodeEditor: TestCodeEditor,
     DatePicker: (props) => createElement('DatePicker', { testID: 'date-picker', ...props }),
+    TerminalView: TestTerminalView,
+    KeyboardCapture: (props) => createElement('KeyboardCapture', props),
     createUuid: () => randomUUID(),
     playedHaptics,
     playHaptic(kind) {

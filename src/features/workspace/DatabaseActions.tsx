@@ -2,6 +2,7 @@ import Info from 'lucide-react-native/icons/info';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../ui/IconButton';
+import { OpenShellButton } from '../terminal/OpenShellButton';
 import { ConnectionDetailsSheet } from './ConnectionDetailsSheet';
 
 /** The header actions that concern the whole connection. */
@@ -10,6 +11,7 @@ export function DatabaseActions(): ReactNode {
   const [areDetailsOpen, setAreDetailsOpen] = useState(false);
   return (
     <>
+      <OpenShellButton />
       <IconButton icon={Info} label={t('details.title')} onPress={() => setAreDetailsOpen(true)} />
       {areDetailsOpen && <ConnectionDetailsSheet onClose={() => setAreDetailsOpen(false)} />}
     </>

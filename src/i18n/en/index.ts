@@ -1,3 +1,4 @@
+import ai from './ai.json';
 import connections from './connections.json';
 import dataGrid from './dataGrid.json';
 import erDiagram from './erDiagram.json';
@@ -8,9 +9,11 @@ import importTexts from './import.json';
 import settings from './settings.json';
 import shared from './shared.json';
 import structure from './structure.json';
+import terminal from './terminal.json';
 import workspace from './workspace.json';
 
 export const en = {
+  ai,
   connections,
   dataGrid,
   erDiagram,
@@ -21,5 +24,6 @@ export const en = {
   settings,
   shared,
   structure,
+  terminal,
   workspace,
 };

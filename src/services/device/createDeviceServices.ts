@@ -12,11 +12,13 @@ import { documentPicker } from './documentPicker';
 import { downloader } from './downloader';
 import { fileStore } from './fileStore';
 import { lifecycle } from './lifecycle';
+import { NativeKeyboardCapture } from './NativeKeyboardCapture';
 import { playHaptic } from './playHaptic';
 import { secretStore } from './secretStore';
 import { setColorScheme } from './setColorScheme';
 import { shareSheet } from './shareSheet';
 import { SystemDatePicker } from './SystemDatePicker';
+import { XtermView } from './terminal/XtermView';
 
 export function createDeviceServices(): Services {
   return {
@@ -34,6 +36,8 @@ export function createDeviceServices(): Services {
     downloader,
     CodeEditor: CodeMirrorEditor,
     DatePicker: SystemDatePicker,
+    TerminalView: XtermView,
+    KeyboardCapture: NativeKeyboardCapture,
     createUuid: randomUUID,
     playHaptic,
     setColorScheme,

@@ -13,6 +13,7 @@ import { Icon } from '../../../ui/Icon';
 import { IconButton } from '../../../ui/IconButton';
 import { ListRow } from '../../../ui/ListRow';
 import { useStores } from '../../StoresContext';
+import { useShellBadges } from '../../terminal/useShellBadges';
 import { formatProfileHost, formatProfileLogin } from '../profiles/profileLabels';
 import { SAMPLE_PROFILE_ID } from '../sample/sampleDatabase';
 import { useProfileName } from '../useProfileName';
@@ -28,9 +29,11 @@ export function ProfileRow({ profile, onOpen, onShowMenu }: ProfileRowProps): Re
   const profiles = useStore(useStores().profiles);
   const name = useProfileName()(profile);
   const isReadOnly = isProfileReadOnly(profile, profiles);
+  const shellBadges = useShellBadges(profile.id);
   const badgeLabels = [
     profile.environment && t(`shared:environment.${profile.environment}`),
     isReadOnly && t('shared:readOnly'),
+    ...shellBadges.map(({ label }) => label),
   ];
 
   function getSubtitle(): string {
@@ -50,6 +53,9 @@ export function ProfileRow({ profile, onOpen, onShowMenu }: ProfileRowProps): Re
           {profile.id === SAMPLE_PROFILE_ID && <Icon icon={Pin} size={14} color="textMuted" />}
           <EnvironmentBadge environment={profile.environment} />
           {isReadOnly && <Badge icon={Lock} label={t('shared:readOnly')} />}
+          {shellBadges.map((badge) => (
+            <Badge key={badge.tone} {...badge} />
+          ))}
         </>
       }
       subtitle={getSubtitle()}
