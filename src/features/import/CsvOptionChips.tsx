@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { CSV_DELIMITERS, CSV_ENCODINGS, type CsvOptions, MAX_TITLE_ROW_COUNT } from '../../formats/csv/CsvOptions';
 import { Chip } from '../../ui/Chip';
 import { type PickerOption, PickerSheet } from '../../ui/PickerSheet';
@@ -12,6 +12,8 @@ export type PickedOptionName = 'delimiter' | 'encoding' | 'titleRowCount';
 
 interface CsvOptionChipsProps {
   options: CsvOptions;
+  /** When false, the chips scroll in one line. */
+  shouldWrap: boolean;
   onChange: (options: Partial<CsvOptions>) => void;
   /** The option whose picker is open. */
   openPickerName: PickedOptionName | null;
@@ -20,6 +22,7 @@ interface CsvOptionChipsProps {
 
 export function CsvOptionChips({
   options,
+  shouldWrap,
   onChange,
   openPickerName,
   onOpenPickerChange,
@@ -76,8 +79,8 @@ export function CsvOptionChips({
     label: count === 0 ? t('preview.noTitleRows') : t('preview.titleRowCount', { count }),
   }));
 
-  return (
-    <View style={styles.chips}>
+  const chips = (
+    <View style={[styles.chips, shouldWrap && styles.wrappingChips]}>
       {renderPicker('delimiter', t('preview.delimiter'), delimiters)}
       {renderPicker('encoding', t('preview.encoding'), encodings)}
       {renderPicker('titleRowCount', t('preview.titleRows'), titleRowCounts)}
@@ -85,8 +88,10 @@ export function CsvOptionChips({
       {renderToggle('hasQuotedFields', t('preview.quotedValues'))}
     </View>
   );
+  return shouldWrap ? chips : <ScrollView horizontal>{chips}</ScrollView>;
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, rowGap: 12 },
+  chips: { flexDirection: 'row', columnGap: 8, paddingVertical: 6 },
+  wrappingChips: { flexWrap: 'wrap', rowGap: 12 },
 });

@@ -1,22 +1,31 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { hasErrorCode } from '../../errors/hasErrorCode';
 import type { CsvPreview } from '../../formats/csv/summarizeCsv';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { ErrorState } from '../../ui/ErrorState';
-import { ScrollArea } from '../../ui/ScrollArea';
 import { SectionHeader } from '../../ui/Section';
 import { SkeletonList } from '../../ui/Skeleton';
 import { createStyles } from '../../ui/theme/createStyles';
-import { RADIUS, SCREEN_MARGIN } from '../../ui/theme/metrics';
+import { RADIUS, READABLE_WIDTH, SCREEN_MARGIN } from '../../ui/theme/metrics';
+import { useTheme } from '../../ui/theme/ThemeProvider';
 import { ResultGrid } from '../data-grid/grid/ResultGrid';
 import { RowProgress } from '../export/RowProgress';
 import { CsvOptionChips, type PickedOptionName } from './CsvOptionChips';
 import type { CsvAnalysis } from './useCsvAnalysis';
 import { WizardFrame } from './WizardFrame';
+
+/** In a window shorter than this at the default text size, the file card and wrapped chips would crowd out the rows. */
+const COMPACT_WINDOW_HEIGHT = 600;
+const CENTERED_COLUMN = {
+  alignSelf: 'center',
+  width: '100%',
+  maxWidth: READABLE_WIDTH,
+  paddingHorizontal: SCREEN_MARGIN,
+} as const;
 
 interface PreviewStepProps {
   tableName: string | null;
@@ -67,6 +76,7 @@ export function PreviewStep({
   const styles = useStyles();
   const [openPickerName, setOpenPickerName] = useState<PickedOptionName | null>(null);
   const { options, preview, summary, readRowCount, error } = analysis;
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT * useTheme().fontScale;
 
   const footer = hasErrorCode(error, 'csvUndecodable') ? (
     <Button label={t('preview.chooseEncoding')} onPress={() => setOpenPickerName('encoding')} />
@@ -91,23 +101,23 @@ export function PreviewStep({
 
   return (
     <WizardFrame step="preview" tableName={tableName} onBack={onBack} footer={footer}>
-      <ScrollArea style={styles.options} contentContainerStyle={styles.optionsContent}>
-        {fileCard}
+      <View style={styles.options}>
+        {!isCompact && fileCard}
         <CsvOptionChips
           options={options}
+          shouldWrap={!isCompact}
           onChange={onOptionsChange}
           openPickerName={openPickerName}
           onOpenPickerChange={setOpenPickerName}
         />
-      </ScrollArea>
+      </View>
       {renderBody()}
     </WizardFrame>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  options: { flexGrow: 0, flexShrink: 0, maxHeight: '40%' },
-  optionsContent: { paddingBottom: 14 },
-  body: { flex: 1, overflow: 'hidden', paddingHorizontal: SCREEN_MARGIN, paddingBottom: 12 },
+  options: { ...CENTERED_COLUMN, gap: 10, paddingVertical: 4 },
+  body: { ...CENTERED_COLUMN, flex: 1, overflow: 'hidden', paddingTop: 4, paddingBottom: 12 },
   grid: { flex: 1, overflow: 'hidden', borderRadius: RADIUS.card, backgroundColor: colors.surface },
 }));

@@ -1,5 +1,5 @@
 import { type ColumnProfile, type ColumnProfiler, createColumnProfiler } from '../columns/createColumnProfiler';
-import type { CsvOptions } from './CsvOptions';
+import { type CsvOptions, MAX_COLUMN_COUNT } from './CsvOptions';
 import { type CsvField, type CsvRecord, isEmptyRecord } from './CsvRecord';
 import type { OpenByteReader } from './readCsvRecords';
 import { readCsvTable } from './readCsvTable';
