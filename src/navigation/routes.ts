@@ -1,5 +1,6 @@
 import { type CompositeNavigationProp, type CompositeScreenProps, useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { RemoteProviderType } from '../services/AiClient';
 import type { ProfileType } from '../storage/Profile';
 
 export type RootRoutes = {
@@ -10,6 +11,9 @@ export type RootRoutes = {
   Workspace: { profileId: string };
   Settings: undefined;
   Licenses: undefined;
+  AiProvider: { type: RemoteProviderType };
+  AiModel: undefined;
+  AiConsents: undefined;
 };
 
 /** The screens inside a workspace, which share its session. */

@@ -1,0 +1,92 @@
+import SquarePen from 'lucide-react-native/icons/square-pen';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { IconButton } from '../../ui/IconButton';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { READABLE_WIDTH, SCREEN_MARGIN } from '../../ui/theme/metrics';
+import { useConfirm } from '../../ui/useConfirm';
+import { WorkspaceScreenFrame } from '../workspace/WorkspaceScreenFrame';
+import { Composer } from './chat/Composer';
+import { ConsentSheet } from './chat/ConsentSheet';
+import { ProviderSetup } from './chat/ProviderSetup';
+import { SendStatus } from './chat/SendStatus';
+import { Suggestions } from './chat/Suggestions';
+import { Thread } from './chat/Thread';
+import { useAiChat } from './chat/useAiChat';
+
+/** Below this height, as on a phone in landscape, the keyboard leaves room only for the input. */
+const MIN_FULL_LAYOUT_HEIGHT = 500;
+
+export function AiTab(): ReactNode {
+  const { t } = useTranslation(['ai', 'workspace']);
+  const confirm = useConfirm();
+  const chat = useAiChat();
+  const { messages, sendState, providerType, draftActions, updateChat } = chat;
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isCompact = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT && isKeyboardVisible;
+  const isSending = sendState.status === 'sending';
+  const hasThread = messages.length > 0 || isSending;
+
+  async function startNewChat(): Promise<void> {
+    const isConfirmed = await confirm({
+      icon: SquarePen,
+      title: t('newChat.title'),
+      message: t('newChat.message'),
+      confirmLabel: t('newChat.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) chat.clearThread();
+  }
+
+  return (
+    <WorkspaceScreenFrame
+      title={t('workspace:tabs.Ai')}
+      offlineDetail={t('offlineDetail')}
+      actions={
+        <IconButton icon={SquarePen} label={t('newChat.action')} isDisabled={!hasThread} onPress={startNewChat} />
+      }
+    >
+      {!isCompact && (
+        <View style={styles.column}>
+          <SegmentedControl
+            label={t('providerPicker')}
+            options={chat.offeredTypes.map((type) => ({
+              value: type,
+              label: t(`types.${type}`),
+              isDisabled: isSending,
+            }))}
+            value={providerType}
+            onChange={(type) => updateChat({ providerType: type })}
+          />
+        </View>
+      )}
+      {hasThread && <Thread messages={messages} pendingQuestion={isSending ? sendState.questionText : null} />}
+      {draftActions && (
+        <>
+          {!hasThread && <Suggestions isDrafting={chat.draft !== ''} onSelect={(draft) => updateChat({ draft })} />}
+          <SendStatus
+            state={sendState}
+            style={styles.column}
+            onRetry={chat.draft.trim() === '' ? undefined : draftActions.sendDraft}
+          />
+          <Composer chat={chat} isCompact={isCompact} {...draftActions} />
+        </>
+      )}
+      {!draftActions && providerType !== 'ondevice' && <ProviderSetup type={providerType} hasThread={hasThread} />}
+      {sendState.status === 'awaitingConsent' && <ConsentSheet {...sendState.request} />}
+    </WorkspaceScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: READABLE_WIDTH,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: 4,
+    paddingBottom: 8,
+  },
+});

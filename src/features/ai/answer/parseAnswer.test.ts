@@ -1,0 +1,47 @@
+import { parseAnswer } from './parseAnswer';
+
+const parseSqlAnswer = (markdown: string) => parseAnswer(markdown, ['sql']);
+
+test.each([
+  '```sql\nSELECT 1;\n```',
+  '```SQL\r\nSELECT 1;\r\n```\r\n',
+  '```\nSELECT 1;\n```',
+  '~~~sql\nSELECT 1;\n~~~',
+])('%j is a command', (markdown) => {
+  expect(parseSqlAnswer(markdown)).toEqual([{ type: 'command', text: 'SELECT 1;' }]);
+});
+
+test('a fence in a list item is a command', () => {
+  expect(parseSqlAnswer('2. Run:\n   ```sql\n   SELECT 1;\n   ```')).toMatchObject([
+    { type: 'list', firstNumber: 2, items: [[{ type: 'paragraph' }, { type: 'command', text: 'SELECT 1;' }]] },
+  ]);
+});
+
+test('code in another language is not a command', () => {
+  expect(parseSqlAnswer('```bash\nls\n```')).toEqual([{ type: 'code', text: 'ls', isTruncated: false }]);
+});
+
+test('a statement that was cut off is not a command', () => {
+  expect(parseSqlAnswer('```sql\nDELETE FROM t')).toEqual([{ type: 'code', text: 'DELETE FROM t', isTruncated: true }]);
+});
+
+test('nested emphasis combines its styles', () => {
+  expect(parseSqlAnswer('***a < b***')).toEqual([
+    { type: 'paragraph', spans: [{ text: 'a < b', styles: ['em', 'strong'] }] },
+  ]);
+});
+
+test.each([
+  ['count(*) or count(*)', ['count(', '*) or count(*', ')']],
+  ['![chart](https://example.com/a.png)', ['chart']],
+  ['[manual](https://example.com/a)', ['manual', ' (https://example.com/a)']],
+  ['<img src="https://example.com/a.png">', ['<img src="https://example.com/a.png">']],
+])('%s becomes plain text', (markdown, expectedTexts) => {
+  expect(parseSqlAnswer(markdown)).toEqual([
+    { type: 'paragraph', spans: expectedTexts.map((text) => ({ text, styles: [] })) },
+  ]);
+});
+
+test('thousands of nested quotes keep their text', () => {
+  expect(JSON.stringify(parseSqlAnswer(`${'>'.repeat(10_000)} deep`))).toContain('> deep');
+});

@@ -1,0 +1,80 @@
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Square from 'lucide-react-native/icons/square';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { ActionBar } from '../../../ui/ActionBar';
+import { IconButton } from '../../../ui/IconButton';
+import { TextInput } from '../../../ui/TextInput';
+import { createStyles } from '../../../ui/theme/createStyles';
+import { TOUCH_TARGET_SIZE } from '../../../ui/theme/metrics';
+import { SchemaToggle } from './SchemaToggle';
+import type { AiChatModel, DraftActions } from './useAiChat';
+
+interface ComposerProps extends DraftActions {
+  chat: AiChatModel;
+  /** Leaves only the input, for a window that the keyboard nearly fills. */
+  isCompact: boolean;
+}
+
+export function Composer({ chat, isCompact, sendDraft, previewPrompt }: ComposerProps): ReactNode {
+  const { t } = useTranslation(['ai', 'shared']);
+  const styles = useStyles();
+  const { height } = useWindowDimensions();
+  const isSending = chat.sendState.status === 'sending';
+
+  return (
+    <ActionBar style={styles.bar}>
+      {!isCompact && (
+        <SchemaToggle
+          value={chat.includesSchema}
+          isDisabled={isSending}
+          previewPrompt={previewPrompt}
+          onValueChange={(includesSchema) => chat.updateChat({ includesSchema })}
+        />
+      )}
+      <View style={styles.inputLine}>
+        <TextInput
+          multiline
+          label={t('composer.question')}
+          placeholder={t('composer.placeholder')}
+          value={isSending ? '' : chat.draft}
+          readOnly={isSending}
+          style={[styles.input, { maxHeight: height / 5 }]}
+          onChangeText={(draft) => chat.updateChat({ draft })}
+        />
+        {isSending ? (
+          <IconButton
+            variant="primary"
+            icon={Square}
+            iconSize={16}
+            label={t('shared:stop')}
+            onPress={chat.stopQuestion}
+          />
+        ) : (
+          <IconButton
+            variant="primary"
+            icon={ArrowUp}
+            label={t('composer.send')}
+            isDisabled={chat.draft.trim() === ''}
+            onPress={sendDraft}
+          />
+        )}
+      </View>
+    </ActionBar>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  bar: { gap: 2, paddingTop: 4 },
+  inputLine: { flexDirection: 'row', alignItems: 'flex-end', gap: 8 },
+  input: {
+    flex: 1,
+    minHeight: TOUCH_TARGET_SIZE,
+    paddingHorizontal: 16,
+    paddingTop: 11,
+    paddingBottom: 11,
+    borderRadius: TOUCH_TARGET_SIZE / 2,
+    backgroundColor: colors.fill,
+  },
+}));

@@ -1,0 +1,46 @@
+import { clickButtons, openAiTab, sendFirstQuestion, sendQuestion, startModelDownload } from './setup/aiPage';
+import { expect, test } from './setup/fixtures';
+
+test('Insert into editor opens the SQL in the editor', async ({ app, page }) => {
+  await openAiTab(app, page);
+  await sendFirstQuestion(page);
+
+  await clickButtons(page, 'Insert into editor');
+
+  await expect(page.getByRole('textbox', { name: 'SQL editor' })).toContainText('ORDER BY spent DESC LIMIT 5;');
+});
+
+test('New chat replaces the thread with the suggestions', async ({ app, page }) => {
+  await openAiTab(app, page);
+  await sendFirstQuestion(page);
+
+  await clickButtons(page, 'New chat', 'Delete and start new');
+
+  await expect(page.getByRole('button', { name: 'Which tables take the most space?' })).toBeVisible();
+});
+
+test('consent that is withdrawn in Settings is asked for again', async ({ app, page }) => {
+  await openAiTab(app, page);
+  await sendFirstQuestion(page);
+  await clickButtons(page, 'Back', 'Settings', 'Permissions', 'Withdraw Sample database from api.example.com');
+
+  await app.openSample();
+  await page.getByRole('tab', { name: 'AI' }).click();
+  await sendQuestion(page);
+
+  await expect(page.getByRole('dialog', { name: 'Send to api.example.com?' })).toBeVisible();
+});
+
+test('a model whose download resumed after a restart answers without consent', async ({ app, page }) => {
+  await app.open();
+  await clickButtons(page, 'Settings', 'On-device');
+  await startModelDownload(page);
+  await clickButtons(page, 'Pause download');
+  await page.reload();
+  await clickButtons(page, 'Settings', 'Resume download', 'Back', 'Sample database');
+  await page.getByRole('tab', { name: 'AI' }).click();
+
+  await sendQuestion(page);
+
+  await expect(page.getByText('Reads only')).toBeVisible();
+});
