@@ -1,5 +1,6 @@
 import type { QueryOptions, QueryOutcome, Statement } from '../../modules/database-driver/src';
 import { getSqlDialect } from '../engines/getSqlDialect';
+import { assertReadOnlyMongodbCommand } from '../engines/mongodb/command/isReadOnlyCommand';
 import type { SessionDialect } from '../engines/sql/SessionDialect';
 import { assertReadOnlyScript } from '../engines/sql/syntax/isReadOnlyScript';
 import { AppError } from '../errors/AppError';
@@ -58,7 +59,7 @@ export function createGuardedExecutor(executor: CommandExecutor, policy: AccessP
       return executor.runRedisCommands(commands, options);
     },
     async runMongodbCommand(command, options) {
-      assertWritable(policy);
+      if (policy.isReadOnly) assertReadOnlyMongodbCommand(command.command);
       return executor.runMongodbCommand(command, options);
     },
   };
