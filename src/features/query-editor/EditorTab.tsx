@@ -121,7 +121,7 @@ export function EditorTab<Output>(props: EditorTabProps<Output>): ReactNode {
               }
             }
             onRun={runText}
-            onBeforePress={layout.stopTyping}
+            onBeforePress={layout.makeRoomForResult}
           />
         )}
         {layout.hasKeyBars && (

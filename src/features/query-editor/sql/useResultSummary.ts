@@ -14,5 +14,5 @@ export function useResultSummary(): (result: ScriptResult) => string {
     return result.commandTag ?? t('result.done');
   }
 
-  return (result) => `${describeEffect(result)} · ${formatDuration(result.durationMs)}`;
+  return (result) => `${describeEffect(result)} · ${formatDuration(result.durationMs).replace(' ', '\u00a0')}`;
 }

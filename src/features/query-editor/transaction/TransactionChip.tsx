@@ -3,11 +3,17 @@ import GitCommitHorizontal from 'lucide-react-native/icons/git-commit-horizontal
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { Chip } from '../../../ui/Chip';
+import { IconButton } from '../../../ui/IconButton';
 import { MenuSheet } from '../../../ui/MenuSheet';
+import { useTheme } from '../../../ui/theme/ThemeProvider';
 import { useWorkspace } from '../../workspace/WorkspaceContext';
 import type { TransactionActions } from './useTransactionActions';
+
+/** In a narrower window the label would push Run onto a second row. */
+const MIN_LABELED_WIDTH = 350;
 
 /** Begins a transaction, or offers the two ways to end the open one. */
 export function TransactionChip({
@@ -20,16 +26,31 @@ export function TransactionChip({
   const { t } = useTranslation('editor');
   const isOpen = useStore(useWorkspace().session.editor.transaction, ({ status }) => status !== 'idle');
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const hasRoomForLabel = useWindowDimensions().width >= MIN_LABELED_WIDTH * useTheme().fontScale;
+  const actionLabel = t(isOpen ? 'transaction.end' : 'transaction.begin');
+  const controlProps = {
+    icon: GitCommitHorizontal,
+    isDisabled,
+    onPress: isOpen ? (): void => setIsMenuOpen(true) : actions.begin,
+  };
+
   return (
     <>
-      <Chip
-        icon={GitCommitHorizontal}
-        label={t('transaction.label')}
-        accessibilityLabel={t(isOpen ? 'transaction.end' : 'transaction.begin')}
-        tone={isOpen ? 'warning' : 'neutral'}
-        isDisabled={isDisabled}
-        onPress={isOpen ? () => setIsMenuOpen(true) : actions.begin}
-      />
+      {hasRoomForLabel ? (
+        <Chip
+          {...controlProps}
+          label={t('transaction.label')}
+          accessibilityLabel={actionLabel}
+          tone={isOpen ? 'warning' : 'neutral'}
+        />
+      ) : (
+        <IconButton
+          {...controlProps}
+          label={actionLabel}
+          color={isOpen ? 'warning' : 'accent'}
+          style={styles.iconButton}
+        />
+      )}
       <MenuSheet
         isOpen={isMenuOpen}
         title={t('transaction.end')}
@@ -42,3 +63,7 @@ export function TransactionChip({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  iconButton: { marginVertical: -4, marginLeft: -10 },
+});

@@ -1,20 +1,15 @@
 'use dom';
 
-import { useFonts } from 'expo-font';
-import { type DOMImperativeFactory, type DOMProps, useDOMImperativeHandle } from 'expo/dom';
+import type { DOMProps } from 'expo/dom';
 import { type ReactElement, type Ref, useEffect, useEffectEvent, useRef } from 'react';
 import type { EditorOptions } from '../../CodeEditor';
-import { EDITOR_FONT_FAMILY } from './createThemeExtension';
+import { usePageFont } from '../dom/usePageFont';
+import { type PageHandle, usePageRequests } from '../dom/usePageRequests';
 import { EditorPageController } from './EditorPageController';
-import type { PageEvent, PageRequest } from './pageMessages';
-
-export interface EditorPageHandle extends DOMImperativeFactory {
-  /** Takes a `PageRequest` as JSON text. */
-  handleRequest: DOMImperativeFactory[string];
-}
+import type { PageEvent } from './pageMessages';
 
 interface EditorPageProps {
-  ref: Ref<EditorPageHandle>;
+  ref: Ref<PageHandle>;
   options: EditorOptions;
   onEvent(event: PageEvent): void;
   dom: DOMProps;
@@ -25,15 +20,8 @@ export default function EditorPage({ ref, options, onEvent }: EditorPageProps): 
   const controllerRef = useRef<EditorPageController>(null);
   const emitEvent = useEffectEvent(onEvent);
 
-  // The page shares no fonts with the native app.
-  useFonts({ [EDITOR_FONT_FAMILY]: require('../../../../assets/fonts/JetBrainsMono-Regular.ttf') });
-
-  // This hook precedes the effect below so that the native side knows the method before it receives `ready`.
-  useDOMImperativeHandle(
-    ref,
-    () => ({ handleRequest: (json) => controllerRef.current?.handleRequest(JSON.parse(String(json)) as PageRequest) }),
-    [],
-  );
+  usePageFont();
+  usePageRequests(ref, controllerRef);
 
   useEffect(() => {
     if (!containerRef.current) return;

@@ -1,5 +1,5 @@
 import type { CodeEditorHandle, CodeEditorProps, EditorCommand, SqlLanguageName } from '../../CodeEditor';
-import type { EditorPageHandle } from './EditorPage';
+import type { PageHandle } from '../dom/usePageRequests';
 import type { PageEvent, PageRequest } from './pageMessages';
 
 type EditorState = Omit<CodeEditorProps, 'ref' | 'options'>;
@@ -10,7 +10,7 @@ type EditorState = Omit<CodeEditorProps, 'ref' | 'options'>;
  */
 export class EditorPageClient implements CodeEditorHandle {
   readonly pageProps = {
-    ref: { current: null as EditorPageHandle | null },
+    ref: { current: null as PageHandle | null },
     onEvent: (event: PageEvent): void => this.handleEvent(event),
   };
   private state: EditorState;

@@ -3,8 +3,8 @@ import type { Extension } from '@codemirror/state';
 import { EditorView } from '@codemirror/view';
 import { tags } from '@lezer/highlight';
 import type { EditorOptions } from '../../CodeEditor';
+import { PAGE_FONT_FAMILY } from '../dom/usePageFont';
 
-export const EDITOR_FONT_FAMILY = 'EditorMono';
 const LINE_HEIGHT_RATIO = 22 / 14;
 
 /** Android's WebView multiplies each font size by the system font scale, which `fontSize` already includes. */
@@ -30,7 +30,7 @@ export function createThemeExtension({ colors, isDark, fontSize }: EditorOptions
       },
       '&.cm-focused': { outline: 'none' },
       '.cm-scroller': {
-        fontFamily: `${EDITOR_FONT_FAMILY}, ui-monospace, monospace`,
+        fontFamily: `${PAGE_FONT_FAMILY}, ui-monospace, monospace`,
         fontVariantLigatures: 'none',
         lineHeight: String(LINE_HEIGHT_RATIO),
         overscrollBehavior: 'contain',
