@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { type ReactNode, use } from 'react';
 import { App } from '../src/App';
-import { addFakeAiProvider } from './addFakeAiProvider';
+import { addFakeAiProvider } from './ai/addFakeAiProvider';
 import { applyBrowserFontScale } from './applyBrowserFontScale';
 import { createPreviewServices } from './createPreviewServices';
 import { loadSystemFont } from './loadSystemFont';

@@ -1,6 +1,6 @@
 import { createChatCompletionsClient, type Fetch } from '../../src/services/ai/createChatCompletionsClient';
 import type { AiClientFactory } from '../../src/services/AiClient';
-import { FAKE_AI_ENDPOINT, fakeAiClient, fetchFakeAi } from '../../test/setup/ai/fakeAi';
+import { FAKE_AI_ENDPOINT, fakeAiClient, fetchFakeAi } from '../ai/fakeAi';
 
 /** Unlike a phone, a browser reaches a real endpoint only if it allows cross-origin requests. */
 const fetchInPreview: Fetch = (url, options) =>

@@ -1,7 +1,7 @@
 import { encodeBase64 } from '../../src/encoding/bytes';
 import type { Download, Downloader, DownloadListener, DownloadProgress } from '../../src/services/Downloader';
 import type { FileLocation } from '../../src/services/FileStore';
-import { createGgufHeader } from '../../test/setup/ai/createGgufHeader';
+import { createGgufHeader } from '../ai/createGgufHeader';
 import type { CallStorage } from './connectStorage';
 
 const STORAGE_KEY = 'simulatedDownload';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { startAiServer } from '../../../test/servers/startAiServer';
 import { openAiTab, renderAppWithProvider } from '../../../test/setup/ai/aiScreens';
-import { createGgufHeader } from '../../../test/setup/ai/createGgufHeader';
+import { createGgufHeader } from '../../../dev/ai/createGgufHeader';
 import { createTestServices } from '../../../test/setup/createTestServices';
 import { renderApp } from '../../../test/setup/renderApp';
 import { fillInputs, pressButtons } from '../../../test/setup/sessions/connectionScreens';

@@ -1,6 +1,6 @@
 import { getSharedServers } from '../../servers/getSharedServers';
-import { FAKE_AI_ENDPOINT } from '../../setup/ai/fakeAi';
-import { saveFakeProvider } from '../../setup/ai/saveFakeProvider';
+import { FAKE_AI_ENDPOINT } from '../../../dev/ai/fakeAi';
+import { saveFakeProvider } from '../../../dev/ai/saveFakeProvider';
 import { clickButtons, openAiTab, sendFirstQuestion, sendQuestion, startModelDownload } from '../setup/aiPage';
 import { expect, test } from '../setup/fixtures';
 

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { ProviderInput } from '../../../src/features/ai/providers/providerRecords';
-import { saveFakeProvider } from '../../setup/ai/saveFakeProvider';
+import { saveFakeProvider } from '../../../dev/ai/saveFakeProvider';
 import type { PreviewApp } from './PreviewApp';
 
 export async function clickButtons(page: Page, ...names: string[]): Promise<void> {

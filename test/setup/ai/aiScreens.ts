@@ -4,7 +4,7 @@ import { createStores } from '../../../src/storage/createStores';
 import { createTestServices } from '../createTestServices';
 import { renderApp, type RenderedApp, type User } from '../renderApp';
 import { fillInputs, pressButtons } from '../sessions/connectionScreens';
-import { saveFakeProvider } from './saveFakeProvider';
+import { saveFakeProvider } from '../../../dev/ai/saveFakeProvider';
 
 export async function renderAppWithProvider(changes?: Partial<ProviderInput>): Promise<RenderedApp> {
   const services = createTestServices();

@@ -1,7 +1,7 @@
 import { runInThisContext } from 'node:vm';
 import { createChatCompletionsClient, type Fetch } from '../../../src/services/ai/createChatCompletionsClient';
 import type { AiClientFactory } from '../../../src/services/AiClient';
-import { FAKE_AI_ENDPOINT, fakeAiClient, fetchFakeAi } from '../ai/fakeAi';
+import { FAKE_AI_ENDPOINT, fakeAiClient, fetchFakeAi } from '../../../dev/ai/fakeAi';
 
 export interface TestAiClients extends AiClientFactory {
   readonly requestedUrls: string[];

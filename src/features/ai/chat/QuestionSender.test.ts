@@ -1,5 +1,5 @@
 import { startAiServer } from '../../../../test/servers/startAiServer';
-import { saveFakeProvider } from '../../../../test/setup/ai/saveFakeProvider';
+import { saveFakeProvider } from '../../../../dev/ai/saveFakeProvider';
 import { createTestServices } from '../../../../test/setup/createTestServices';
 import { removeAiRecords } from '../../../storage/createAiStores';
 import { createStores } from '../../../storage/createStores';

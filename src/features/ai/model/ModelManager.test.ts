@@ -1,4 +1,4 @@
-import { createGgufHeader } from '../../../../test/setup/ai/createGgufHeader';
+import { createGgufHeader } from '../../../../dev/ai/createGgufHeader';
 import { createTestServices, type TestServices } from '../../../../test/setup/createTestServices';
 import { waitUntil } from '../../../../test/setup/waitUntil';
 import { createStores } from '../../../storage/createStores';

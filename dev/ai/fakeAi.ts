@@ -1,5 +1,5 @@
-import type { Fetch } from '../../../src/services/ai/createChatCompletionsClient';
-import type { AiClient, ChatMessage } from '../../../src/services/AiClient';
+import type { Fetch } from '../../src/services/ai/createChatCompletionsClient';
+import type { AiClient, ChatMessage } from '../../src/services/AiClient';
 
 export const FAKE_AI_ENDPOINT = 'https://api.example.com/v1';
 

@@ -1,6 +1,6 @@
-import type { Services } from '../src/services/Services';
-import { createStores } from '../src/storage/createStores';
-import { saveFakeProvider } from '../test/setup/ai/saveFakeProvider';
+import type { Services } from '../../src/services/Services';
+import { createStores } from '../../src/storage/createStores';
+import { saveFakeProvider } from './saveFakeProvider';
 
 /** Gives the default install a provider when it has none. A named install, as in browser tests, starts empty. */
 export async function addFakeAiProvider(services: Services): Promise<Services> {
