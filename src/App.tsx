@@ -3,6 +3,7 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { type ReactNode, useEffect, useState } from 'react';
 import { createQueryClient } from './createQueryClient';
+import { ModelManagerProvider } from './features/ai/model/ModelManagerProvider';
 import { SessionsProvider } from './features/connections/SessionsProvider';
 import { AppLockGate } from './features/settings/app-lock/AppLockGate';
 import { AppearanceProvider } from './features/settings/AppearanceProvider';
@@ -42,7 +43,9 @@ export function App({ services }: { services: Services }): ReactNode {
                 <ErrorBoundary>
                   <OverlayProvider>
                     <SessionsProvider>
-                      <RootNavigator />
+                      <ModelManagerProvider>
+                        <RootNavigator />
+                      </ModelManagerProvider>
                     </SessionsProvider>
                     <UnreadableRecordsNotice />
                   </OverlayProvider>

@@ -56,7 +56,12 @@ export function CardItem({
   return (
     <View style={[isFirst && styles.top, isLast && styles.bottom, { backgroundColor }, style]}>
       {children}
-      {!isLast && <Separator inset={separatorInset} />}
+      {/* Every item has one height, because FlashList ignores a change of one point in a recycled item. */}
+      {!isLast && (
+        <View style={styles.itemSeparator}>
+          <Separator inset={separatorInset} />
+        </View>
+      )}
     </View>
   );
 }
@@ -64,5 +69,6 @@ export function CardItem({
 const styles = StyleSheet.create({
   top: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card, overflow: 'hidden' },
   bottom: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card, overflow: 'hidden' },
+  itemSeparator: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   padded: { padding: CARD_PADDING, gap: 8 },
 });

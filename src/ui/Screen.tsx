@@ -10,6 +10,7 @@ interface ScreenProps {
   /** A bar, usually an `ActionBar`, whose surface extends under the home indicator. */
   footer?: ReactNode;
   background?: ColorName;
+  footerBackground?: ColorName;
   /** Replaces safe area insets, for an edge that a tab bar or a sidebar already covers. */
   insets?: Partial<EdgeInsets>;
 }
@@ -19,6 +20,7 @@ export function Screen({
   children,
   footer,
   background = 'background',
+  footerBackground = 'surface',
   insets: insetOverrides,
 }: ScreenProps): ReactNode {
   const { colors } = useTheme();
@@ -32,7 +34,11 @@ export function Screen({
     >
       <View style={[styles.fill, sidePadding, { paddingTop: insets.top }]}>{children}</View>
       <View
-        style={[sidePadding, { paddingBottom: insets.bottom }, footer ? { backgroundColor: colors.surface } : null]}
+        style={[
+          sidePadding,
+          { paddingBottom: insets.bottom },
+          footer ? { backgroundColor: colors[footerBackground] } : null,
+        ]}
       >
         {footer}
       </View>

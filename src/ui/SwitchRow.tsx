@@ -8,7 +8,7 @@ import { useTheme } from './theme/ThemeProvider';
 const THUMB_SIZE = 26;
 const THUMB_TRAVEL = 20;
 
-function SwitchIndicator({ isOn }: { isOn: boolean }): ReactNode {
+export function SwitchIndicator({ isOn }: { isOn: boolean }): ReactNode {
   const { colors, shouldReduceMotion } = useTheme();
   const transitionDuration = shouldReduceMotion ? '0ms' : '160ms';
   const backgroundColor = isOn ? colors.accent : colors.borderStrong;

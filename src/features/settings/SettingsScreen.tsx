@@ -12,6 +12,7 @@ import { ScrollArea } from '../../ui/ScrollArea';
 import { Section } from '../../ui/Section';
 import { SEPARATOR_INSET } from '../../ui/Separator';
 import { Text } from '../../ui/Text';
+import { AiSettingsSection } from '../ai/AiSettingsSection';
 import { AppearanceSection } from './AppearanceSection';
 import { DataSection } from './DataSection';
 import { FontSizeSection } from './FontSizeSection';
@@ -26,6 +27,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
       <ScrollArea>
         <AppearanceSection />
         <SecuritySection />
+        <AiSettingsSection />
         <DataSection />
         <FontSizeSection />
         <Section label={t('about.title')}>

@@ -79,6 +79,15 @@ describe('frame', () => {
     expect(screen.getByRole('button', { name: GROUPS })).toBeSelected();
   });
 
+  test('choosing a table in the sidebar stays on the Structure tab', async () => {
+    setWindowSize(WINDOW_SIZES.tablet);
+    const { user } = await openWorkspace();
+
+    await openStructure(user, 'notes');
+
+    expect(screen.getByRole('tab', { name: 'Structure' })).toBeSelected();
+  });
+
   test('a sheet that a header action opened stays open when the sidebar appears', async () => {
     const { user } = await openWorkspace();
     await user.press(screen.getByRole('tab', { name: 'SQL' }));

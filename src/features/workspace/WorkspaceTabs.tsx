@@ -1,10 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { renderScreenLayout } from '../../navigation/renderScreenLayout';
 import { Sidebar } from './Sidebar';
 import { TabBar } from './TabBar';
-import type { TabRoutes } from './tabs';
+import type { TabName, TabRoutes } from './tabs';
 import { useWorkspace } from './WorkspaceContext';
 import { WORKSPACE_FAMILIES } from './workspaceFamilies';
 
@@ -14,10 +14,11 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 export function WorkspaceTabs(): ReactNode {
   const { profile, hasSidebar, tabNames } = useWorkspace();
   const { tabs, ObjectList } = WORKSPACE_FAMILIES[profile.engine];
+  const [focusedTabName, setFocusedTabName] = useState<TabName | null>(null);
   return (
     <View style={styles.columns}>
       {hasSidebar && ObjectList && (
-        <Sidebar>
+        <Sidebar tabName={focusedTabName}>
           <ObjectList />
         </Sidebar>
       )}
@@ -26,6 +27,7 @@ export function WorkspaceTabs(): ReactNode {
           backBehavior="none"
           screenOptions={{ headerShown: false }}
           screenLayout={renderScreenLayout}
+          screenListeners={({ route }) => ({ focus: () => setFocusedTabName(route.name) })}
           tabBar={(props) => <TabBar {...props} />}
         >
           {tabNames.map((name) => {

@@ -1,29 +1,11 @@
 import { groupBy } from '../../../engines/sql/catalog/groupBy';
 import type { Box, Diagram, DiagramModel, Line, Point } from '../Diagram';
 import { arrangeLayers } from './arrangeLayers';
+import { assignLanes } from './assignLanes';
 import { type ChannelSegment, routeRelationships, TRACK_SPACING } from './routeRelationships';
 
 /** The straight part of a line next to a box, which holds the cardinality mark. */
 const CHANNEL_MARGIN = 24;
-
-/** Distributes a channel's bundles over as few lanes as possible, so that no two bundles overlap. */
-function assignLanes(segments: ChannelSegment[]): ChannelSegment[][] {
-  const bundles = Array.from(groupBy(segments, (segment) => segment.bundleId).values(), (bundleSegments) => {
-    const positions = bundleSegments.flatMap((segment) => [segment.startY, segment.endY]);
-    return { segments: [...bundleSegments], top: Math.min(...positions), bottom: Math.max(...positions) };
-  });
-  const lanes: typeof bundles = [];
-  for (const bundle of bundles.sort((first, second) => first.top - second.top)) {
-    const lane = lanes.find(({ bottom }) => bottom + TRACK_SPACING < bundle.top);
-    if (lane) {
-      lane.segments.push(...bundle.segments);
-      lane.bottom = bundle.bottom;
-    } else {
-      lanes.push(bundle);
-    }
-  }
-  return lanes.map((lane) => lane.segments);
-}
 
 /** Returns the point on the side of `box` that faces `corner`. */
 function listAttachmentPoint(box: Box | undefined, corner: Point | undefined): Point[] {

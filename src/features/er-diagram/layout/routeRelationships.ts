@@ -13,6 +13,9 @@ export interface ChannelSegment {
   bundleId: string;
   startY: number;
   endY: number;
+  /** The sides of the channel from which the line arrives and to which it continues. */
+  startSide: 'left' | 'right';
+  endSide: 'left' | 'right';
 }
 
 export interface Route {
@@ -65,6 +68,7 @@ export function routeRelationships(layers: Box[][], relationships: Relationship[
 
     const bundleId = getBundleId(relationship.parent);
     const isLeftward = child.layerIndex <= parent.layerIndex;
+    const startSide = child.layerIndex < parent.layerIndex ? 'right' : 'left';
     const step = isLeftward ? -1 : 1;
     const segments: ChannelSegment[] = [];
     let y =
@@ -72,7 +76,14 @@ export function routeRelationships(layers: Box[][], relationships: Relationship[
       getAttachmentOffset(relationship.parent, bundleIds);
 
     function enterLayer(layerIndex: number, endY: number): void {
-      segments.push({ channelIndex: isLeftward ? layerIndex : layerIndex - 1, bundleId, startY: y, endY });
+      segments.push({
+        channelIndex: isLeftward ? layerIndex : layerIndex - 1,
+        bundleId,
+        startY: y,
+        endY,
+        startSide,
+        endSide: isLeftward ? 'left' : 'right',
+      });
       y = endY;
     }
 

@@ -11,7 +11,10 @@ import { Section } from '../../../ui/Section';
 import { Sheet } from '../../../ui/Sheet';
 import { Text } from '../../../ui/Text';
 import { READABLE_WIDTH } from '../../../ui/theme/metrics';
+import { useIsAiAvailable } from '../../ai/useIsAiAvailable';
 import LICENSES from './generated/licenses.json';
+
+const AI_PACKAGE_NAME = 'llama.rn';
 
 type LicensedPackage = (typeof LICENSES.packages)[number];
 
@@ -33,13 +36,14 @@ function LicenseSheet({ entry, onClose }: { entry: LicensedPackage; onClose: () 
 
 export function LicensesScreen({ navigation }: RootScreenProps<'Licenses'>): ReactNode {
   const { t } = useTranslation('settings');
+  const isAiAvailable = useIsAiAvailable();
   const [openEntry, setOpenEntry] = useState<LicensedPackage | null>(null);
   return (
     <Screen>
       <Header title={t('about.licenses')} onBack={navigation.goBack} />
       <View style={styles.column}>
         <SearchableList
-          items={LICENSES.packages}
+          items={LICENSES.packages.filter(({ name }) => isAiAvailable || name !== AI_PACKAGE_NAME)}
           getSearchText={(entry) => entry.name}
           renderItem={(entry, index, { length }) => (
             <CardItem isFirst={index === 0} isLast={index === length - 1}>
