@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { DatabaseEngine } from '../../storage/Profile';
+import { AiTab } from '../ai/AiTab';
 import { DataTab } from '../data-grid/DataTab';
 import { ObjectList } from '../data-grid/ObjectList';
 import { ErDiagramTab } from '../er-diagram/ErDiagramTab';
@@ -19,7 +20,7 @@ export interface WorkspaceFamily {
 const SQL_FAMILY: WorkspaceFamily = {
   ObjectList,
   DatabaseSwitcher: SqlDatabaseSwitcher,
-  tabs: { Data: DataTab, Structure: StructureTab, ErDiagram: ErDiagramTab, Sql: SqlEditorTab },
+  tabs: { Data: DataTab, Structure: StructureTab, ErDiagram: ErDiagramTab, Sql: SqlEditorTab, Ai: AiTab },
 };
 
 const MONGODB_FAMILY: WorkspaceFamily = {
