@@ -1,6 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createSqliteDatabase } from '../../../test/setup/createSqliteDatabase';
 import { getCell, renderSqliteTable, waitForCellText } from '../../../test/setup/data-grid/dataGridScreens';
 import { measureLargeGrid } from '../../../test/setup/data-grid/measureLargeGrid';
+import { renderSqlTab, runEditorText } from '../../../test/setup/editor/editorScreen';
 import { fillInputs, pressButtons } from '../../../test/setup/sessions/connectionScreens';
 
 const EVENTS = [
@@ -86,6 +88,16 @@ test('Refresh loads a column that another client renamed', async () => {
   await pressButtons(user, 'More', 'Refresh');
 
   await waitForCellText(0, 'town', 'Lyon');
+});
+
+test('a query result hides only the chosen one of two columns with the same name', async () => {
+  const { user } = await renderSqlTab(await createSqliteDatabase());
+  await runEditorText(user, "SELECT 'left' AS code, 'right' AS code");
+
+  fireEvent.press((await screen.findAllByTestId('column-header-code'))[0]!);
+  await pressButtons(user, 'Hide column');
+
+  expect(getCell(0, 'code')).toHaveTextContent('right');
 });
 
 describe('a grid of 10,000 rows and 200 columns', () => {

@@ -2,12 +2,12 @@ import { hashKey, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { Table } from '../../../engines/sql/catalog/Catalog';
 import type { Page } from '../../../engines/sql/page/fetchPage';
 import { FIRST_PAGE_CURSOR } from '../../../engines/sql/page/tableStatements';
+import { useIsSlow } from '../../../ui/useIsSlow';
 import { useToast } from '../../../ui/useToast';
 import { getQueryKey } from '../DatabaseScope';
 import type { PagerProps } from '../Pager';
 import { getCountQuery, getPageQuery, getPagesKey } from '../rowQueries';
 import { useDatabaseScope } from '../useDatabaseScope';
-import { useIsSlow } from '../useIsSlow';
 import { getRowTotal } from './getRowTotal';
 import type { TableView } from './useTableView';
 
