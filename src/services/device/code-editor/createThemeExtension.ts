@@ -3,18 +3,10 @@ import type { Extension } from '@codemirror/state';
 import { EditorView } from '@codemirror/view';
 import { tags } from '@lezer/highlight';
 import type { EditorOptions } from '../../CodeEditor';
+import { measureTextZoom } from '../dom/measureTextZoom';
 import { PAGE_FONT_FAMILY } from '../dom/usePageFont';
 
 const LINE_HEIGHT_RATIO = 22 / 14;
-
-/** Android's WebView multiplies each font size by the system font scale, which `fontSize` already includes. */
-function measureTextZoom(): number {
-  const probe = document.body.appendChild(document.createElement('span'));
-  probe.style.fontSize = '100px';
-  const textZoom = parseFloat(getComputedStyle(probe).fontSize) / 100;
-  probe.remove();
-  return textZoom;
-}
 
 export function createThemeExtension({ colors, isDark, fontSize }: EditorOptions): Extension {
   const theme = EditorView.theme(

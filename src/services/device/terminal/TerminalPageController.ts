@@ -2,6 +2,7 @@ import { FitAddon } from '@xterm/addon-fit';
 import { type ISearchOptions, SearchAddon } from '@xterm/addon-search';
 import { Terminal } from '@xterm/xterm';
 import type { SearchDirection, SearchResult, TerminalAppearance } from '../../TerminalView';
+import { measureTextZoom } from '../dom/measureTextZoom';
 import { PAGE_FONT_FAMILY } from '../dom/usePageFont';
 import type { PageCall, PageEvent, PageRequest } from './pageMessages';
 import { EMULATOR_OPTIONS, TerminalEmulator } from './TerminalEmulator';
@@ -50,7 +51,7 @@ export class TerminalPageController {
   }
 
   setAppearance({ fontSize, colors, ansiColors }: TerminalAppearance): void {
-    this.terminal.options.fontSize = fontSize;
+    this.terminal.options.fontSize = fontSize / measureTextZoom();
     this.terminal.options.theme = {
       ...ansiColors,
       background: colors.background,
