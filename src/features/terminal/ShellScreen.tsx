@@ -35,6 +35,11 @@ export function ShellScreen({ shell }: { shell: ShellSession }): ReactNode {
   const closePanel = (): void => setPanel(null);
   const pasteClipboard = (): void => void input.pasteClipboard().then(showKeyboard, showError);
 
+  function resumeTyping(): void {
+    closePanel();
+    showKeyboard();
+  }
+
   function insertSnippet(command: string): void {
     closePanel();
     input.insertText(command).then(showKeyboard, showError);
@@ -49,13 +54,13 @@ export function ShellScreen({ shell }: { shell: ShellSession }): ReactNode {
 
   const footer =
     panel === 'search' && view ? (
-      <SearchBar view={view} onClose={closePanel} />
+      <SearchBar view={view} onClose={resumeTyping} />
     ) : (
       hasKeyboard && <TerminalKeyBar input={input.keyboard} onShowSnippets={() => setPanel('snippets')} />
     );
 
   return (
-    <Screen footer={footer}>
+    <Screen footerBackground="surfaceRaised" footer={footer}>
       <TerminalHeader
         shell={shell}
         onShowSwitcher={() => setPanel('switcher')}
@@ -76,8 +81,8 @@ export function ShellScreen({ shell }: { shell: ShellSession }): ReactNode {
       </View>
 
       {panel === 'menu' && <TerminalMenu shell={shell} onShowPanel={setPanel} onClose={closePanel} />}
-      {panel === 'switcher' && <ShellSwitcher profileId={shell.profileId} onClose={closePanel} />}
-      {panel === 'snippets' && <SnippetsSheet onInsert={insertSnippet} onClose={closePanel} />}
+      {panel === 'switcher' && <ShellSwitcher profileId={shell.profileId} onClose={resumeTyping} />}
+      {panel === 'snippets' && <SnippetsSheet onInsert={insertSnippet} onClose={resumeTyping} />}
       {panel === 'selection' && view && <SelectTextSheet view={view} onClose={closePanel} />}
     </Screen>
   );

@@ -65,7 +65,15 @@ export function TerminalSurface({ shell, view, onViewReady, onPress, onLongPress
 
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} testID="terminal-surface" style={styles.surface}>
+      <View
+        accessible
+        aria-label={t('title')}
+        accessibilityActions={[{ name: 'activate' }, { name: 'longpress', label: t('selection.title') }]}
+        collapsable={false}
+        testID="terminal-surface"
+        style={styles.surface}
+        onAccessibilityAction={({ nativeEvent }) => (nativeEvent.actionName === 'activate' ? onPress() : onLongPress())}
+      >
         <View style={styles.view}>
           <TerminalView
             appearance={appearance}

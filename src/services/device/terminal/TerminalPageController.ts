@@ -39,7 +39,7 @@ export class TerminalPageController {
     terminal.loadAddon(this.searchAddon);
     terminal.open(container);
     // Input is native, so xterm's own field must never take the focus.
-    if (terminal.textarea) terminal.textarea.disabled = true;
+    terminal.textarea?.remove();
     // xterm.js draws no cursor until it has had the focus or a buffer has been selected.
     terminal.write('\x1b[?1047l');
 

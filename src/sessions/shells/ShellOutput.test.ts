@@ -1,0 +1,126 @@
+import { createHeadlessEmulator } from '../../../test/setup/terminal/createHeadlessEmulator';
+import type { OutputSegment, TerminalDisplay } from '../../services/TerminalView';
+import { COMPACTION_LENGTH, MAX_LOG_LENGTH } from './OutputLog';
+import { ShellOutput } from './ShellOutput';
+
+const SIZE = { columnCount: 20, rowCount: 5 };
+const CURSOR_POSITION_QUERY = '\x1b[6n';
+/** NUL takes room in the log and leaves the screen as it is. */
+const FILLER = '\0'.repeat(32 * 1024);
+const STALLED_DISPLAY: TerminalDisplay = {
+  write: () => new Promise(() => undefined),
+  createSnapshot: async () => null,
+};
+
+function setUpOutput() {
+  const listeners = { onReply: jest.fn(), onIncompleteReplay: jest.fn() };
+  const output = new ShellOutput(listeners);
+  const append = (text: string, size = SIZE) => output.append({ text, size });
+
+  async function appendFiller(length: number): Promise<void> {
+    for (let index = 0; index < length / FILLER.length; index++) await append(FILLER);
+  }
+
+  async function attachEmulator() {
+    const { emulator, terminal } = createHeadlessEmulator();
+    const write = jest.spyOn(emulator, 'write');
+    output.attachDisplay(emulator);
+    await Promise.all(write.mock.results.map(({ value }) => value));
+    const replayedText = write.mock.calls.map(([segment]: [OutputSegment]) => segment.text).join('');
+    return { terminal, replayedText, getText: () => emulator.readText('all') };
+  }
+
+  return { ...listeners, output, append, appendFiller, attachEmulator };
+}
+
+test('a query is answered once, and not again when it is replayed', async () => {
+  const { append, attachEmulator, onReply } = setUpOutput();
+  await attachEmulator();
+  await append(CURSOR_POSITION_QUERY);
+
+  await attachEmulator();
+
+  expect(onReply.mock.calls).toEqual([['\x1b[1;1R']]);
+});
+
+test('output is replayed at the size that it was written for', async () => {
+  const { append, attachEmulator } = setUpOutput();
+  await append('\x1b[99Cx\r\n', { columnCount: 4, rowCount: 5 });
+  await append('');
+
+  expect((await attachEmulator()).getText()).toBe('   x');
+});
+
+test('a snapshot replaces the log and keeps both screens and the modes', async () => {
+  const { output, append, appendFiller, attachEmulator } = setUpOutput();
+  await attachEmulator();
+  await append('history\r\n\x1b[?1049h\x1b[?1h\x1b[Heditor');
+  await appendFiller(COMPACTION_LENGTH + FILLER.length);
+
+  const { getText, replayedText } = await attachEmulator();
+
+  expect(replayedText.length).toBeLessThan(2 * FILLER.length);
+  expect(getText()).toBe('editor');
+  expect(output.modes.hasApplicationCursorKeys).toBe(true);
+  await append('\x1b[?1049l');
+  expect(getText()).toBe('history');
+});
+
+test('a snapshot keeps the scroll region', async () => {
+  const { append, appendFiller, attachEmulator } = setUpOutput();
+  await attachEmulator();
+  await append('\x1b[?1049h\x1b[3Hstatus\x1b[1;2ra\r\nb');
+  await appendFiller(COMPACTION_LENGTH + FILLER.length);
+  const { getText } = await attachEmulator();
+
+  await append('\r\nc');
+
+  expect(getText()).toBe('b\nc\nstatus');
+});
+
+test('no snapshot is taken within an escape sequence', async () => {
+  const { append, appendFiller, attachEmulator } = setUpOutput();
+  await attachEmulator();
+  await appendFiller(COMPACTION_LENGTH - FILLER.length);
+  await append(`${FILLER}\x1b[3`);
+  await append('1mred');
+
+  expect((await attachEmulator()).getText()).toBe('red');
+});
+
+test('without a display the log stays bounded, keeps the modes and asks for a redraw', async () => {
+  const { append, appendFiller, attachEmulator, onIncompleteReplay } = setUpOutput();
+  await append('\x1b[?1049;2004h');
+  await appendFiller(2 * MAX_LOG_LENGTH);
+
+  const { terminal, replayedText } = await attachEmulator();
+
+  expect(replayedText.length).toBeLessThan(MAX_LOG_LENGTH + 100);
+  expect(terminal.buffer.active.type).toBe('alternate');
+  expect(terminal.modes.bracketedPasteMode).toBe(true);
+  expect(onIncompleteReplay).toHaveBeenCalledTimes(1);
+});
+
+test('detaching a stalled display acknowledges its output', async () => {
+  const { output, append } = setUpOutput();
+  const detachDisplay = output.attachDisplay(STALLED_DISPLAY);
+  const acknowledgement = append('a');
+
+  detachDisplay();
+
+  await expect(acknowledgement).resolves.toBeUndefined();
+});
+
+test('a suspended display catches up when it resumes', async () => {
+  const { output, append, attachEmulator } = setUpOutput();
+  const { getText } = await attachEmulator();
+  await append('a');
+
+  output.setDisplaySuspended(true);
+  await append('b');
+  expect(getText()).toBe('a');
+
+  output.setDisplaySuspended(false);
+  await append('c');
+  expect(getText()).toBe('abc');
+});

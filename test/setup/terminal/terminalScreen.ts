@@ -1,0 +1,46 @@
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import type { SshServerInfo } from '../../servers/TestServer';
+import { createTestServices } from '../createTestServices';
+import { renderApp, type RenderedApp } from '../renderApp';
+import { saveTestProfile, type TestProfileOptions } from '../saveTestProfile';
+import { PROMPT } from './openTestTerminal';
+
+export function getTerminalInput() {
+  return screen.getByLabelText('Terminal input', { includeHiddenElements: true });
+}
+
+export function getTerminalText(): string {
+  return screen.getByTestId('terminal-text', { includeHiddenElements: true }).props.children;
+}
+
+export async function waitForTerminalText(text: string): Promise<void> {
+  await waitFor(() => expect(getTerminalText()).toContain(text));
+}
+
+export async function renderTerminal(server: SshServerInfo, fields: TestProfileOptions = {}): Promise<RenderedApp> {
+  const services = createTestServices();
+  await saveTestProfile(services, server, { name: 'Bastion', ...fields });
+  const app = await renderApp(services);
+  await app.user.press(await screen.findByRole('button', { name: 'Bastion' }));
+  await waitForTerminalText(PROMPT);
+  return app;
+}
+
+/** Emits the events of a keyboard that changes the hidden field's text. */
+export async function editField(text: string, compositionStart = -1): Promise<void> {
+  await fireEventAsync.changeText(getTerminalInput(), text);
+  await fireEventAsync(getTerminalInput(), 'fieldEdit', { nativeEvent: { text, compositionStart } });
+}
+
+export function typeText(text: string): Promise<void> {
+  return editField(getTerminalInput().props.value + text);
+}
+
+export async function pressEnter(): Promise<void> {
+  await fireEventAsync(getTerminalInput(), 'submitEditing');
+}
+
+export async function runCommand(command: string): Promise<void> {
+  await typeText(command);
+  await pressEnter();
+}
