@@ -61,11 +61,13 @@ function ListRowContent({
   hasChevron,
 }: ListRowProps): ReactNode {
   const styles = useStyles();
+  // A value moves under a plain title when both do not fit, so that neither breaks inside a word.
+  const canValueWrap = !subtitle && numberOfLines === undefined;
   return (
     <>
       {icon && <Icon icon={icon} color={iconColor} />}
       {leading}
-      <View style={styles.texts}>
+      <View style={canValueWrap ? styles.wrappingTexts : styles.texts}>
         <View style={styles.titles}>
           <View style={styles.titleLine}>
             <Text variant={titleVariant} color={titleColor} numberOfLines={numberOfLines} style={styles.title}>
@@ -80,7 +82,12 @@ function ListRowContent({
           ) : null}
         </View>
         {value ? (
-          <Text variant={valueVariant} color={valueColor} numberOfLines={numberOfLines} style={styles.value}>
+          <Text
+            variant={valueVariant}
+            color={valueColor}
+            numberOfLines={numberOfLines}
+            style={canValueWrap ? styles.title : styles.value}
+          >
             {value}
           </Text>
         ) : null}
@@ -139,7 +146,8 @@ const useStyles = createStyles(({ colors, isLargeText }) => ({
   },
   bodyBeforeControl: { paddingRight: 4 },
   texts: isLargeText ? { flex: 1 } : { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
-  titles: { flexGrow: 1, flexShrink: 1, gap: 1 },
+  wrappingTexts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
+  titles: { flexGrow: 1, flexShrink: 1, maxWidth: '100%', gap: 1 },
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 2 },
   title: { flexShrink: 1, maxWidth: '100%' },
   value: isLargeText ? {} : { maxWidth: '60%', textAlign: 'right' },
