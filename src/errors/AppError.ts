@@ -22,6 +22,7 @@ export type AppErrorCode =
   | 'csvTooManyColumns'
   | 'importFileTooLarge'
   | 'keychainFailed'
+  | 'bsonValueInvalid'
   | 'documentIdChanged'
   | 'documentNotMatched'
   | 'exportFieldAdded'

@@ -1,6 +1,7 @@
 import type { Services } from '../services/Services';
 import { type AiStores, createAiStores } from './createAiStores';
 import { type CollectionStore, createCollectionStore } from './createCollectionStore';
+import { createDocumentDraftStore, type DocumentDraftStore } from './createDocumentDraftStore';
 import { createFirstLaunchStore, type FirstLaunch } from './createFirstLaunchStore';
 import { createHistoryStore, type HistoryStore } from './createHistoryStore';
 import { createPendingEditStore, type PendingEditStore } from './createPendingEditStore';
@@ -27,6 +28,7 @@ export interface Stores extends TrustStores, AiStores {
   pendingEdits: PendingEditStore;
   savedQueries: SavedQueryStore;
   queryDrafts: QueryDraftStore;
+  documentDrafts: DocumentDraftStore;
   snippets: SnippetStore;
 }
 
@@ -44,6 +46,7 @@ export function createStores(services: Pick<Services, 'keyValueStore' | 'secretS
     pendingEdits: createPendingEditStore(storage),
     savedQueries: createSavedQueryStore(storage),
     queryDrafts: createQueryDraftStore(storage),
+    documentDrafts: createDocumentDraftStore(storage),
     snippets: createSnippetStore(storage),
     ...createTrustStores(storage),
     ...createAiStores(storage),

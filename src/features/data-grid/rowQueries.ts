@@ -8,8 +8,8 @@ import type { PageRequest } from '../../engines/sql/page/tableStatements';
 import { createBrowseExecutor, getQueryKey, type DatabaseScope } from './DatabaseScope';
 import { applyEdits } from './edits/applyEdits';
 
-const PAGE_STALE_TIME_MS = 15_000;
-const PAGE_GC_TIME_MS = 60_000;
+export const PAGE_STALE_TIME_MS = 15_000;
+export const PAGE_GC_TIME_MS = 60_000;
 
 /** Includes the column names, because a page's cells are only meaningful for the columns that it was read with. */
 export function getPagesKey(scope: DatabaseScope, { schemaName, name, columns }: Table): unknown[] {

@@ -19,6 +19,7 @@ import {
   type ExportSource,
   type ExportSources,
   getExportLayout,
+  getFormatSource,
 } from './ExportSource';
 import { FormatPicker } from './FormatPicker';
 import { FormulaSheet } from './FormulaSheet';
@@ -63,7 +64,7 @@ export function ExportSheet({ name, sources, dialect, onClose }: ExportSheetProp
   const [scope, setScope] = useState<ExportScope>(scopes[0] ?? 'result');
   const [format, setFormat] = useState<ExportFormat>('csv');
   const { rowCount, error, formulaText, startExport, cancelExport } = useExport(onClose);
-  const source = sources[scope] ?? EMPTY_SOURCE;
+  const source = getFormatSource(sources[scope] ?? EMPTY_SOURCE, format);
   const selection = { name, source, dialect, format };
   const isRunning = rowCount !== null;
 
@@ -99,7 +100,7 @@ export function ExportSheet({ name, sources, dialect, onClose }: ExportSheetProp
               label={t('scope')}
               options={scopes.map((value) => ({
                 value,
-                label: t(`scopes.${value}`),
+                label: sources[value]?.label ?? t(`scopes.${value}`),
                 isDisabled: isRunning && value !== scope,
               }))}
               value={scope}

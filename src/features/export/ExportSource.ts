@@ -1,5 +1,6 @@
 import type { TypeCategory } from '../../engines/sql/catalog/Catalog';
 import type { SqlDialect } from '../../engines/sql/SqlDialect';
+import type { ExportFormat } from '../../formats/export/exportFormats';
 import type { ExportColumn, ExportLayout, ExportRow } from '../../formats/export/RowWriter';
 
 export const EXPORT_SCOPES = ['result', 'page', 'table'] as const;
@@ -28,9 +29,19 @@ export interface ExportSource {
   isFiltered?: boolean;
   /** Each row is one cell that holds a JSON document. */
   isDocument?: boolean;
+  /** Replaces the scope's default label. */
+  label?: string;
+  /** Replaces this source in the JSON format. */
+  jsonSource?: ExportSource;
+  /** For columns that only the server can list. Its result is exported, and this source is only previewed. */
+  loadCompleteSource?: (signal: AbortSignal) => Promise<ExportSource>;
 }
 
 export type ExportSources = Partial<Record<ExportScope, ExportSource>>;
+
+export function getFormatSource(source: ExportSource, format: ExportFormat): ExportSource {
+  return format === 'json' ? (source.jsonSource ?? source) : source;
+}
 
 export function getExportLayout(name: string, source: ExportSource, dialect: SqlDialect | null): ExportLayout {
   const getCategory = (column: ExportSourceColumn): TypeCategory =>

@@ -43,7 +43,8 @@ function handleFormulas(handling: FormulaHandling, columns: readonly ExportColum
 }
 
 async function writeRows(request: ExportRequest, writeText: WriteText): Promise<void> {
-  const { source, format, signal } = request;
+  const { format, signal } = request;
+  const source = (await request.source.loadCompleteSource?.(signal)) ?? request.source;
   const formulaHandling = format === 'csv' ? request.formulaHandling : 'keep';
   const layout = getExportLayout(request.name, source, request.dialect);
   const columns = layout.columns.map((column) =>

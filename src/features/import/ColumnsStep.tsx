@@ -12,6 +12,7 @@ import { FormRow } from '../../ui/FormRow';
 import { ScrollArea } from '../../ui/ScrollArea';
 import { Section } from '../../ui/Section';
 import { SwitchRow } from '../../ui/SwitchRow';
+import { ProductionBanner } from '../data-grid/commit/ProductionBanner';
 import { useWorkspace } from '../workspace/WorkspaceContext';
 import type { RowRules } from './job/ImportRequest';
 import { MappingSection } from './MappingSection';
@@ -91,9 +92,7 @@ export function ColumnsStep({
     >
       <ScrollArea>
         {fileCard}
-        {profile.environment === 'production' && (
-          <Banner tone="danger" icon={TriangleAlert} title={t('dataGrid:commit.production', { name: profile.name })} />
-        )}
+        <ProductionBanner profile={profile} />
         {table && !table.canRollBack && (
           <Banner
             tone="danger"

@@ -4,6 +4,11 @@ import { AiTab } from '../ai/AiTab';
 import { DataTab } from '../data-grid/DataTab';
 import { ObjectList } from '../data-grid/ObjectList';
 import { ErDiagramTab } from '../er-diagram/ErDiagramTab';
+import { MongodbDataTab } from '../mongodb/browse/MongodbDataTab';
+import { CollectionList } from '../mongodb/collections/CollectionList';
+import { MongodbDatabaseSwitcher } from '../mongodb/collections/MongodbDatabaseSwitcher';
+import { MongodbCommandTab } from '../mongodb/command/MongodbCommandTab';
+import { MongodbStructureTab } from '../mongodb/structure/MongodbStructureTab';
 import { SqlEditorTab } from '../query-editor/sql/SqlEditorTab';
 import { StructureTab } from '../structure/StructureTab';
 import { SqlDatabaseSwitcher } from './SqlDatabaseSwitcher';
@@ -24,7 +29,9 @@ const SQL_FAMILY: WorkspaceFamily = {
 };
 
 const MONGODB_FAMILY: WorkspaceFamily = {
-  tabs: {},
+  ObjectList: CollectionList,
+  DatabaseSwitcher: MongodbDatabaseSwitcher,
+  tabs: { Data: MongodbDataTab, Structure: MongodbStructureTab, Command: MongodbCommandTab },
 };
 
 const REDIS_FAMILY: WorkspaceFamily = {

@@ -6,6 +6,7 @@ import editor from './editor.json';
 import errors from './errors.json';
 import exportTexts from './export.json';
 import importTexts from './import.json';
+import mongodb from './mongodb.json';
 import settings from './settings.json';
 import shared from './shared.json';
 import structure from './structure.json';
@@ -21,6 +22,7 @@ export const en = {
   errors,
   export: exportTexts,
   import: importTexts,
+  mongodb,
   settings,
   shared,
   structure,

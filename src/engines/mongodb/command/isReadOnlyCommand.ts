@@ -6,7 +6,7 @@ import { getCommandName, parseCommand } from './parseCommand';
 const READ_COMMAND_NAMES = new Set(
   `buildInfo buildinfo collStats collstats connPoolStats connectionStatus count currentOp dataSize dbStats dbstats
   distinct find getCmdLineOpts getDefaultRWConcern getLog getParameter hello hostInfo isMaster ismaster listCollections
-  listCommands listDatabases listIndexes listSearchIndexes listShards lockInfo ping replSetGetConfig replSetGetStatus
+  listCommands listDatabases listIndexes listShards lockInfo ping replSetGetConfig replSetGetStatus
   rolesInfo serverStatus top usersInfo whatsmyuri`.split(/\s+/),
 );
 

@@ -1,7 +1,7 @@
 import { PASSWORD_MASK } from '../../sql/syntax/maskPasswords';
 
-/** A string, which may lack its closing quote, or a bare word. */
-const VALUE = String.raw`(?:"(?:\\.|[^"\\])*"?|'(?:\\.|[^'\\])*'?|[^\s,{}[\]()]+)`;
+/** A string, which may lack its closing quote, or a bare word other than the flag of a projection. */
+const VALUE = String.raw`(?:"(?:\\.|[^"\\])*"?|'(?:\\.|[^'\\])*'?|(?!(?:0|1|true|false|null)[\s,}])[^\s,{}[\]()]+)`;
 
 const PASSWORD_FIELD_PATTERN = new RegExp(String.raw`((?:pwd|password)["']?\s*:\s*)${VALUE}`, 'gi');
 const SASL_PAYLOAD_PATTERN = new RegExp(String.raw`((?:payload|base64)["']?\s*:\s*)${VALUE}`, 'g');

@@ -2,7 +2,7 @@ import { AppError } from '../../../errors/AppError';
 import { isIntegerText } from '../../sql/values/decimals';
 import { findFields, getBsonType } from './BsonType';
 import { JsonNumber, type JsonObject, type JsonValue } from './JsonValue';
-import { parseJsonObject } from './parseJsonObject';
+import { parseJsonObject, parseJsonValue } from './parseJsonObject';
 import { parseScalar } from './parseScalar';
 
 function wrapNumber(number: JsonNumber): JsonValue {
@@ -27,4 +27,9 @@ function wrapFieldNumbers(document: JsonObject): JsonObject {
 /** Parses a document that a user typed. Each bare number gets its BSON type; one that would be rounded is an error. */
 export function parseDocument(text: string): JsonObject {
   return wrapFieldNumbers(parseJsonObject(text));
+}
+
+/** Like `parseDocument`, for the value of one field. */
+export function parseDocumentValue(text: string): JsonValue {
+  return wrapNumbers(parseJsonValue(text));
 }

@@ -7,14 +7,14 @@ import { getRowOrder } from './getRowOrder';
 import { buildPageSelect, type PageCursor, type PageRequest } from './tableStatements';
 
 /** Values are never cut. A page that reaches this size ends early, and the next page continues after it. */
-const PAGE_BYTE_LIMIT = 32 * 1024 * 1024;
+export const PAGE_BYTE_LIMIT = 32 * 1024 * 1024;
 
-export interface Page {
-  /** Cells are in the order of the table's columns. */
-  rows: Cell[][];
+export interface Page<Row = Cell[], Cursor = PageCursor> {
+  /** The cells of a table's row are in the order of its columns. */
+  rows: Row[];
   offset: number;
   /** Null on the last page. */
-  nextCursor: PageCursor | null;
+  nextCursor: Cursor | null;
   durationMs: number;
 }
 

@@ -8,6 +8,7 @@ import { Banner } from '../../../ui/Banner';
 import { useWorkspace } from '../../workspace/WorkspaceContext';
 import { countChanges } from '../edits/editList';
 import type { CommitReport } from './commitEdits';
+import { ProductionBanner } from './ProductionBanner';
 import type { Commit } from './useCommit';
 import { useFailureText } from './useFailureText';
 
@@ -46,9 +47,7 @@ export function ReviewBanners({ commit: { edits, tableEdits, report, isCommittin
           message={t('commit.unknownMessage')}
         />
       )}
-      {profile.environment === 'production' && (
-        <Banner tone="danger" icon={TriangleAlert} title={t('commit.production', { name: profile.name })} />
-      )}
+      <ProductionBanner profile={profile} />
       {namesWithoutRollback.size > 0 && (
         <Banner
           tone="warning"

@@ -11,19 +11,27 @@ import type { GridColumn } from '../grid/GridColumn';
 
 interface ConditionCardProps {
   columns: readonly GridColumn[];
+  columnLabel: string;
   condition: FilterCondition;
   error: string | undefined;
   onChange: (condition: FilterCondition) => void;
   onSubmit: () => void;
 }
 
-export function ConditionCard({ columns, condition, error, onChange, onSubmit }: ConditionCardProps): ReactNode {
+export function ConditionCard({
+  columns,
+  columnLabel,
+  condition,
+  error,
+  onChange,
+  onSubmit,
+}: ConditionCardProps): ReactNode {
   const { t } = useTranslation('dataGrid');
   const { columnName, operator, value } = condition;
   return (
     <Card>
       <PickerRow
-        label={t('filter.column')}
+        label={columnLabel}
         options={columns.map(({ name, typeName }) => ({ value: name, label: name, subtitle: typeName }))}
         value={columnName}
         isMono

@@ -16,6 +16,8 @@ const COMBINATORS = ['AND', 'OR'] as const;
 
 export interface FilterSheetProps {
   columns: readonly GridColumn[];
+  /** The engine's word for a column. */
+  columnLabel?: string;
   filter: Filter;
   /** Returns the text of a problem that keeps the filter from being applied. */
   validateCondition?: (condition: FilterCondition) => string | undefined;
@@ -26,6 +28,7 @@ export interface FilterSheetProps {
 
 export function FilterSheet({
   columns,
+  columnLabel,
   filter,
   validateCondition,
   renderPreview,
@@ -85,6 +88,7 @@ export function FilterSheet({
         >
           <ConditionCard
             columns={columns}
+            columnLabel={columnLabel ?? t('filter.column')}
             condition={condition}
             error={hasSubmitted ? errors[index] : undefined}
             onChange={(changedCondition) => replaceCondition(index, [changedCondition])}

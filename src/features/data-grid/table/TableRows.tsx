@@ -1,5 +1,8 @@
+import Table2 from 'lucide-react-native/icons/table-2';
 import { useMemo, useState, type ReactNode } from 'react';
 import type { Catalog, Table } from '../../../engines/sql/catalog/Catalog';
+import { EMPTY_FILTER } from '../../../engines/sql/page/Filter';
+import { useRefreshDatabase } from '../catalogQuery';
 import { applyEdits } from '../edits/applyEdits';
 import { usePendingEdits } from '../edits/usePendingEdits';
 import { DataGrid } from '../grid/DataGrid';
@@ -9,7 +12,7 @@ import { useCellSelection } from '../grid/useCellSelection';
 import { usePullToRefresh } from '../usePullToRefresh';
 import { CellMenu } from './CellMenu';
 import { ColumnMenu } from './ColumnMenu';
-import { EmptyTable } from './EmptyTable';
+import { EmptyPage } from './EmptyPage';
 import { findColumnForeignKey } from './foreignKeyLinks';
 import { TableRowSheet } from './TableRowSheet';
 import { getNextSort } from './getNextSort';
@@ -44,6 +47,7 @@ export function TableRows({ catalog, table, view, tablePage, editing }: TableRow
     () => hiddenColumnNames.map((hiddenName) => columns.findIndex(({ name }) => name === hiddenName)),
     [columns, hiddenColumnNames],
   );
+  const refreshDatabase = useRefreshDatabase();
   const refreshProps = usePullToRefresh();
   const sheet = useCellSelection(rows.length);
   const menu = useCellSelection(rows.length);
@@ -63,7 +67,18 @@ export function TableRows({ catalog, table, view, tablePage, editing }: TableRow
           sort && { columnIndex: columns.findIndex(({ name }) => name === sort.columnName), direction: sort.direction }
         }
         isLoading={tablePage.isLoading}
-        emptyState={<EmptyTable table={table} view={view} tablePage={tablePage} onAddRow={editing.onAddRow} />}
+        emptyState={
+          <EmptyPage
+            name={table.name}
+            icon={Table2}
+            namespace="dataGrid"
+            view={view}
+            pagedQuery={tablePage}
+            onRetry={refreshDatabase}
+            onClearFilter={filter.conditions.length > 0 ? () => view.setFilter(EMPTY_FILTER) : undefined}
+            onAddRow={editing.onAddRow}
+          />
+        }
         pageKey={JSON.stringify([filter, sort, cursors.length])}
         onCellPress={sheet.selectCell}
         onCellLongPress={menu.selectCell}

@@ -1,23 +1,19 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { Catalog, Table } from '../../../engines/sql/catalog/Catalog';
 import { Chip } from '../../../ui/Chip';
-import { Icon } from '../../../ui/Icon';
 import { IconButton } from '../../../ui/IconButton';
-import { Text } from '../../../ui/Text';
-import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
 import { useWorkspace } from '../../workspace/WorkspaceContext';
 import { WorkspaceScreenFrame } from '../../workspace/WorkspaceScreenFrame';
 import { useRefreshDatabase } from '../catalogQuery';
 import { FilterBar } from '../filter/FilterBar';
 import { Pager } from '../Pager';
 import { RefreshFailure } from '../RefreshFailure';
+import { EditRestrictionNote } from './EditRestrictionNote';
 import { TableRows } from './TableRows';
 import { TableSheets, type TableSheetName } from './TableSheets';
 import { useRowEditing } from './useRowEditing';
@@ -94,14 +90,7 @@ export function TableScreen({
           />
         )}
       </FilterBar>
-      {editRestriction && (
-        <View style={styles.restriction}>
-          <Icon icon={Lock} size={13} color="textMuted" />
-          <Text variant="caption" color="textMuted" style={styles.restrictionText}>
-            {t(`editingDisabled.${editRestriction}`)}
-          </Text>
-        </View>
-      )}
+      {editRestriction && <EditRestrictionNote text={t(`editingDisabled.${editRestriction}`)} />}
       {tablePage.page && tablePage.error && <RefreshFailure error={tablePage.error} onRetry={refreshDatabase} />}
       <TableRows catalog={catalog} table={table} view={view} tablePage={tablePage} editing={editing} />
       <Pager {...tablePage.pagerProps} />
@@ -119,14 +108,3 @@ export function TableScreen({
     </WorkspaceScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  restriction: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: SCREEN_MARGIN + 4,
-    paddingBottom: 8,
-  },
-  restrictionText: { flexShrink: 1 },
-});

@@ -10,18 +10,17 @@ import type { Catalog, Table } from '../../../engines/sql/catalog/Catalog';
 import type { Page } from '../../../engines/sql/page/fetchPage';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useWorkspaceNavigation } from '../../../navigation/routes';
-import { PAGE_SIZES } from '../../../storage/createSettingsStore';
 import { MenuSheet } from '../../../ui/MenuSheet';
 import { PickerSheet } from '../../../ui/PickerSheet';
 import { ExportSheet } from '../../export/ExportSheet';
-import { useStores } from '../../StoresContext';
 import { useWorkspace } from '../../workspace/WorkspaceContext';
 import { useRefreshDatabase } from '../catalogQuery';
 import { getTableIcon } from '../ObjectRow';
 import { useDatabaseScope } from '../useDatabaseScope';
 import { ColumnsSheet } from './ColumnsSheet';
 import { getExportSources } from './getExportSources';
-import { getNextSort } from './getNextSort';
+import { PageSizeSheet } from './PageSizeSheet';
+import { SortSheet } from './SortSheet';
 import { TableFilterSheet } from './TableFilterSheet';
 import type { TableView } from './useTableView';
 
@@ -44,7 +43,6 @@ export function TableSheets({ catalog, table, page, view, openSheet, onOpenSheet
   const navigation = useWorkspaceNavigation();
   const scope = useDatabaseScope();
   const refreshDatabase = useRefreshDatabase();
-  const { settings } = useStores();
   const { pageSize } = view;
   const closeSheet = (): void => onOpenSheet(null);
 
@@ -78,27 +76,10 @@ export function TableSheets({ catalog, table, page, view, openSheet, onOpenSheet
         ]}
         onClose={closeSheet}
       />
-      <PickerSheet
-        isOpen={openSheet === 'sort'}
-        title={t('table.sortBy')}
-        options={table.columns.map(({ name }) => ({
-          value: name,
-          label: name,
-          subtitle: view.sort?.columnName === name ? t(`grid.sorted.${view.sort.direction}`) : undefined,
-        }))}
-        value={view.sort?.columnName}
-        isMono
-        onSelect={(columnName) => view.setSort(getNextSort(view.sort, columnName))}
-        onClose={closeSheet}
-      />
-      <PickerSheet
-        isOpen={openSheet === 'pageSize'}
-        title={t('table.pageSize')}
-        options={PAGE_SIZES.map((value) => ({ value, label: formatCount(value) }))}
-        value={pageSize}
-        onSelect={(value) => settings.update({ pageSize: value })}
-        onClose={closeSheet}
-      />
+      {openSheet === 'sort' && (
+        <SortSheet columns={table.columns} sort={view.sort} onSortChange={view.setSort} onClose={closeSheet} />
+      )}
+      {openSheet === 'pageSize' && <PageSizeSheet title={t('table.pageSize')} onClose={closeSheet} />}
       {openSheet === 'export' && page && (
         <ExportSheet
           name={table.name}

@@ -9,18 +9,18 @@ import type { RowLayout } from '../filter/FilterBar';
 
 const NO_COLUMN_NAMES: string[] = [];
 
-interface TableViewState extends RowSelection {
+interface TableViewState<Cursor> extends RowSelection {
   pageSize: Settings['pageSize'];
   /** The cursors of the pages after the first, up to the current one. */
-  cursors: PageCursor[];
+  cursors: Cursor[];
 }
 
-export interface TableView extends TableViewState {
+export interface TableView<Cursor = PageCursor> extends TableViewState<Cursor> {
   layout: RowLayout;
   hiddenColumnNames: string[];
   setFilter(filter: Filter): void;
   setSort(sort: SortSpec | null): void;
-  setCursors(cursors: PageCursor[]): void;
+  setCursors(cursors: Cursor[]): void;
   setLayout(layout: RowLayout): void;
   setHiddenColumnNames(columnNames: string[]): void;
 }
@@ -29,11 +29,11 @@ export interface TableView extends TableViewState {
  * How the selected table is shown. Filter, sort and page belong to one visit, so going back along a foreign key restores
  * them. Hidden columns belong to the table.
  */
-export function useTableView(): TableView {
+export function useTableView<Cursor = PageCursor>(initialLayout: RowLayout = 'grid'): TableView<Cursor> {
   const { schemaName, objectName, objectFilter, objectVisitId } = useWorkspace();
-  const [statesByVisit, setStatesByVisit] = useState<Record<number, TableViewState>>({});
+  const [statesByVisit, setStatesByVisit] = useState<Record<number, TableViewState<Cursor>>>({});
   const [hiddenNamesByTable, setHiddenNamesByTable] = useState<Record<string, string[]>>({});
-  const [layout, setLayout] = useState<RowLayout>('grid');
+  const [layout, setLayout] = useState(initialLayout);
   const pageSize = useStore(useStores().settings, (settings) => settings.pageSize);
   const storedState = statesByVisit[objectVisitId] ?? {
     filter: objectFilter ?? EMPTY_FILTER,
@@ -44,7 +44,7 @@ export function useTableView(): TableView {
   const state = storedState.pageSize === pageSize ? storedState : { ...storedState, pageSize, cursors: [] };
   const tableKey = JSON.stringify([schemaName, objectName]);
 
-  function setState(nextState: TableViewState): void {
+  function setState(nextState: TableViewState<Cursor>): void {
     setStatesByVisit({ ...statesByVisit, [objectVisitId]: nextState });
   }
 

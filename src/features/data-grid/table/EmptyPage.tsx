@@ -1,74 +1,74 @@
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import SearchX from 'lucide-react-native/icons/search-x';
-import Table2 from 'lucide-react-native/icons/table-2';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Table } from '../../../engines/sql/catalog/Catalog';
-import { EMPTY_FILTER } from '../../../engines/sql/page/Filter';
 import { EmptyState } from '../../../ui/EmptyState';
 import { ErrorState } from '../../../ui/ErrorState';
+import type { IconComponent } from '../../../ui/Icon';
 import { useSessionState } from '../../workspace/WorkspaceContext';
-import { useRefreshDatabase } from '../catalogQuery';
-import type { TablePage } from './useTablePage';
+import type { PagedQuery } from './usePagedQuery';
 import type { TableView } from './useTableView';
 
-interface EmptyTableProps {
-  table: Table;
-  view: TableView;
-  tablePage: TablePage;
+interface EmptyPageProps<Cursor> {
+  /** The name of the table or the collection. */
+  name: string;
+  icon: IconComponent;
+  /** Selects the wording: rows or documents. */
+  namespace: 'dataGrid' | 'mongodb';
+  view: TableView<Cursor>;
+  pagedQuery: PagedQuery<unknown, Cursor>;
+  onRetry: () => void;
+  /** Present while a filter applies. */
+  onClearFilter?: () => void;
   onAddRow?: () => void;
 }
 
-/** Says why a table shows no rows, and offers the next step. */
-export function EmptyTable({
-  table: { name },
-  view,
-  tablePage: { page, error },
-  onAddRow,
-}: EmptyTableProps): ReactNode {
-  const { t } = useTranslation(['dataGrid', 'shared']);
+/** Says why a page shows no rows, and offers the next step. */
+export function EmptyPage<Cursor>(props: EmptyPageProps<Cursor>): ReactNode {
+  const { name, icon, namespace, view, pagedQuery, onRetry, onClearFilter, onAddRow } = props;
+  const { page, error } = pagedQuery;
+  const { t } = useTranslation([namespace, 'shared']);
   const { status } = useSessionState();
-  const refreshDatabase = useRefreshDatabase();
 
   if (!page && status !== 'connected') {
     return (
       <EmptyState icon={WifiOff} tone="neutral" title={t('table.offlineTitle')} message={t('table.offlineMessage')} />
     );
   }
-  if (!page && error) return <ErrorState title={t('table.loadFailed')} error={error} onRetry={refreshDatabase} />;
+  if (!page && error) return <ErrorState title={t('table.loadFailed')} error={error} onRetry={onRetry} />;
   if (!page) {
     return (
       <EmptyState
         icon={CircleStop}
         title={t('table.stoppedTitle')}
-        action={{ label: t('shared:retry'), onPress: refreshDatabase }}
+        action={{ label: t('shared:retry'), onPress: onRetry }}
       />
     );
   }
   if (view.cursors.length > 0) {
     return (
       <EmptyState
-        icon={Table2}
+        icon={icon}
         title={t('table.emptyPageTitle')}
         message={t('table.emptyPageMessage')}
         action={{ label: t('table.firstPage'), onPress: () => view.setCursors([]) }}
       />
     );
   }
-  if (view.filter.conditions.length > 0) {
+  if (onClearFilter) {
     return (
       <EmptyState
         icon={SearchX}
         title={t('table.noMatchesTitle')}
         message={t('table.noMatchesMessage', { name })}
-        action={{ label: t('table.clearFilter'), onPress: () => view.setFilter(EMPTY_FILTER) }}
+        action={{ label: t('table.clearFilter'), onPress: onClearFilter }}
       />
     );
   }
   return (
     <EmptyState
-      icon={Table2}
+      icon={icon}
       title={t('table.emptyTitle')}
       message={t('table.emptyMessage', { name })}
       action={onAddRow && { label: t('table.addFirstRow'), onPress: onAddRow }}

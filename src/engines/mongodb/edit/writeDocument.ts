@@ -1,0 +1,113 @@
+import { AppError } from '../../../errors/AppError';
+import { findNumber } from '../json/BsonType';
+import type { JsonInput } from '../json/formatExactJson';
+import { findValue, type JsonObject, type JsonValue } from '../json/JsonValue';
+import { type MongodbDatabase, runCommand } from '../MongodbExecutor';
+import { areValuesIdentical, listChangedPaths, mergeChanges } from './documentChanges';
+
+const MAX_ATTEMPT_COUNT = 3;
+
+export interface WriteTarget {
+  database: MongodbDatabase;
+  collectionName: string;
+}
+
+/** A field that someone else changed after the document was read. */
+export interface ConcurrentChange {
+  path: string;
+  /** Undefined when they removed the field. */
+  value: JsonValue | undefined;
+  /** Saving the edit would replace their value. */
+  isOverwritten: boolean;
+}
+
+export type SaveOutcome = { status: 'saved' | 'missing' } | { status: 'changed'; changes: ConcurrentChange[] };
+
+function buildIdFilter(document: JsonObject): { _id: JsonInput } {
+  const id = document.get('_id');
+  if (id === undefined) throw new Error('document has no _id');
+  return { _id: { $eq: id } };
+}
+
+/** Matches the document only while it is unchanged. The collection's own collation might ignore a change of case. */
+function matchVersion(document: JsonObject): Record<string, JsonInput> {
+  return {
+    q: { ...buildIdFilter(document), $expr: { $eq: ['$$ROOT', { $literal: document }] } },
+    collation: { locale: 'simple' },
+  };
+}
+
+async function readCurrentVersion(target: WriteTarget, document: JsonObject): Promise<JsonObject | undefined> {
+  const command = { find: target.collectionName, filter: buildIdFilter(document), limit: 1 };
+  return (await runCommand(target.database, command)).documents[0];
+}
+
+/** Returns whether the command matched a document. */
+async function runWrite({ database }: WriteTarget, command: JsonInput): Promise<boolean> {
+  const { documents } = await runCommand(database, command);
+  return findNumber(documents[0], 'n') === 1;
+}
+
+function keepId(original: JsonObject, edited: JsonObject): JsonObject {
+  const id = original.get('_id') ?? null;
+  if (!edited.has('_id')) return new Map([['_id', id], ...edited]);
+  if (areValuesIdentical(id, edited.get('_id'))) return edited;
+  throw new AppError('documentIdChanged', 'the _id of edited differs from the _id of original');
+}
+
+function listConcurrentChanges(original: JsonObject, current: JsonObject, merged: JsonObject): ConcurrentChange[] {
+  return listChangedPaths(original, current).map((path) => {
+    const value = findValue(current, ...path);
+    return { path: path.join('.'), value, isOverwritten: !areValuesIdentical(value, findValue(merged, ...path)) };
+  });
+}
+
+/** A field that is kept may go on changing. One that is replaced must still have the value that the user saw. */
+function isChangeAccepted(change: ConcurrentChange, acceptedChanges: ConcurrentChange[]): boolean {
+  return acceptedChanges.some(
+    (accepted) =>
+      accepted.path === change.path &&
+      (!change.isOverwritten || (accepted.isOverwritten && areValuesIdentical(accepted.value, change.value))),
+  );
+}
+
+export async function insertDocument(target: WriteTarget, document: JsonObject): Promise<void> {
+  await runCommand(target.database, { insert: target.collectionName, documents: [document] });
+}
+
+/** Writes nothing while the stored document has a change that is not among `acceptedChanges`. */
+export async function saveDocument(
+  target: WriteTarget,
+  original: JsonObject,
+  edited: JsonObject,
+  acceptedChanges: ConcurrentChange[] = [],
+): Promise<SaveOutcome> {
+  const editedWithId = keepId(original, edited);
+  for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPT_COUNT; attemptIndex++) {
+    const current = await readCurrentVersion(target, original);
+    if (!current) return { status: 'missing' };
+    const merged = mergeChanges(original, editedWithId, current);
+    if (areValuesIdentical(merged, current)) return { status: 'saved' };
+    const changes = listConcurrentChanges(original, current, merged);
+    if (!changes.every((change) => isChangeAccepted(change, acceptedChanges))) return { status: 'changed', changes };
+
+    // In a plain replacement, a field name with a dollar sign would be read as an update operator.
+    const update = { ...matchVersion(current), u: [{ $replaceWith: { $literal: merged } }] };
+    if (await runWrite(target, { update: target.collectionName, updates: [update] })) return { status: 'saved' };
+  }
+  throw new AppError(
+    'documentNotMatched',
+    `the version that was read matched nothing in ${MAX_ATTEMPT_COUNT} attempts`,
+  );
+}
+
+/** Deletes nothing and returns false when the stored document differs from `document`. */
+export async function deleteUnchangedDocument(target: WriteTarget, document: JsonObject): Promise<boolean> {
+  const deletes = [{ ...matchVersion(document), limit: 1 }];
+  if (await runWrite(target, { delete: target.collectionName, deletes })) return true;
+  return (await readCurrentVersion(target, document)) === undefined;
+}
+
+export async function deleteDocument(target: WriteTarget, document: JsonObject): Promise<void> {
+  await runWrite(target, { delete: target.collectionName, deletes: [{ q: buildIdFilter(document), limit: 1 }] });
+}

@@ -1,0 +1,23 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { getScopeKey } from './MongodbScope';
+import { useMongodbScope } from './useMongodbScope';
+
+export interface PullToRefreshProps {
+  isRefreshing: boolean;
+  onRefresh: () => void;
+}
+
+/** Reloads everything that was read from the selected database. Only `pullProps` shows a spinner. */
+export function useRefresh(): { refreshDatabase: () => Promise<void>; pullProps: PullToRefreshProps } {
+  const queryClient = useQueryClient();
+  const queryKey = getScopeKey(useMongodbScope());
+
+  function refreshDatabase(): Promise<void> {
+    queryClient.removeQueries({ queryKey, predicate: (query) => query.getObserversCount() === 0 });
+    void queryClient.resetQueries({ queryKey: [...queryKey, 'count'] });
+    return queryClient.invalidateQueries({ queryKey });
+  }
+
+  const { isPending, mutate } = useMutation({ mutationFn: refreshDatabase });
+  return { refreshDatabase, pullProps: { isRefreshing: isPending, onRefresh: () => mutate() } };
+}
