@@ -52,6 +52,10 @@
         border-radius: 3px;
         background: white;
       }
+      /* A multiline input grows with its text on a phone. */
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

@@ -31,7 +31,7 @@ const SQL_FAMILY: WorkspaceFamily = {
 const MONGODB_FAMILY: WorkspaceFamily = {
   ObjectList: CollectionList,
   DatabaseSwitcher: MongodbDatabaseSwitcher,
-  tabs: { Data: MongodbDataTab, Structure: MongodbStructureTab, Command: MongodbCommandTab },
+  tabs: { Data: MongodbDataTab, Structure: MongodbStructureTab, Command: MongodbCommandTab, Ai: AiTab },
 };
 
 const REDIS_FAMILY: WorkspaceFamily = {
