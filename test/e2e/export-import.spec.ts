@@ -1,6 +1,16 @@
-import { createTestDatabase } from '../servers/createTestDatabase';
+import type { Page } from '@playwright/test';
+import { createTestDatabase, type TestDatabase } from '../servers/createTestDatabase';
 import { expect, test } from './setup/fixtures';
+import type { PreviewApp } from './setup/PreviewApp';
 import { chooseImportFile, getButton, openTableAction } from './setup/transferPage';
+
+async function openColumnsStep(app: PreviewApp, page: Page, database: TestDatabase): Promise<void> {
+  await app.saveProfile(database, { name: 'Metrics' });
+  await app.openProfile('Metrics');
+  await openTableAction(page, 'tags', 'Import');
+  await chooseImportFile(app, page, 'tags.csv', 'name\nred\ngreen');
+  await getButton(page, 'Continue').click();
+}
 
 test('a table exported as CSV imports into a new table with the same rows', async ({ app, page }) => {
   const database = await createTestDatabase('postgresql');
@@ -26,15 +36,19 @@ test('a table exported as CSV imports into a new table with the same rows', asyn
 test('Cancel ends an import that waits for a lock', async ({ app, page }) => {
   const database = await createTestDatabase('postgresql');
   await database.runSql('CREATE TABLE tags(name text)', 'BEGIN', 'LOCK tags IN SHARE MODE');
-  await app.saveProfile(database, { name: 'Metrics' });
-  await app.openProfile('Metrics');
-  await openTableAction(page, 'tags', 'Import');
-  await chooseImportFile(app, page, 'tags.csv', 'name\nred\ngreen');
-  await getButton(page, 'Continue').click();
+  await openColumnsStep(app, page, database);
   await getButton(page, 'Import 2 rows').click();
 
   await getButton(page, 'Cancel import').click();
 
   await expect(page.getByText('Import cancelled')).toBeVisible();
   expect(await database.runSql('COMMIT', 'TABLE tags')).toEqual([]);
+});
+
+test('a table that cannot roll back says so before the import', async ({ app, page }) => {
+  const database = await createTestDatabase('mariadb');
+  await database.runSql('CREATE TABLE tags(name TEXT) ENGINE = MyISAM');
+  await openColumnsStep(app, page, database);
+
+  await expect(page.getByText('This table cannot roll back')).toBeVisible();
 });

@@ -10,7 +10,8 @@ export type NameProblem = 'missing' | 'tooLong' | 'taken';
 
 /** Turns a header or a file name into a lowercase name with underscores. It is empty when no letter is left. */
 export function suggestIdentifier(text: string): string {
-  const characters = Array.from(splitNameWords(text).join('_')).slice(0, MAX_NAME_BYTE_COUNT);
+  const words = splitNameWords(text.replace(/([a-z])([A-Z])/g, '$1 $2'));
+  const characters = Array.from(words.join('_')).slice(0, MAX_NAME_BYTE_COUNT);
   while (encodeUtf8(characters.join('')).length > MAX_NAME_BYTE_COUNT - SUFFIX_BYTE_COUNT) characters.pop();
   return characters.join('');
 }

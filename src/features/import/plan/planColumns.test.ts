@@ -75,7 +75,7 @@ test('an ambiguous column that is imported as text asks nothing', async () => {
 });
 
 test('new columns get unique lowercase names', async () => {
-  const plans = await planNewTable(['Signed up (UTC);Code;code;', 'a;b;c;d']);
+  const plans = await planNewTable(['SignedUp (UTC);Code;code;', 'a;b;c;d']);
 
   expect(plans.map((plan) => plan.columnName)).toEqual(['signed_up_utc', 'code', 'code_2', 'column_4']);
 });
