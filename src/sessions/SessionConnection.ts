@@ -5,6 +5,7 @@ import {
   DriverError,
   type TransactionStatus,
 } from '../../modules/database-driver/src';
+import { getTransactionStatus } from '../engines/redis/command/getTransactionStatus';
 import { AppError } from '../errors/AppError';
 import type { ReadableStore } from '../storage/ReadableStore';
 import { runWithAbortListener, waitUnlessAborted } from './abortSignals';
@@ -150,16 +151,22 @@ export class SessionConnection implements CommandExecutor {
       if (!isCurrent()) throw new DriverError({ code: 'notConnected', message: `connection ${connectionId} ended` });
       return this.managedConnection.watchRequest(connectionId, request());
     };
+    const recordStatus = (status: TransactionStatus): void => {
+      if (isCurrent()) this.transactionStore.setState({ status });
+      else if (this.options.keepsTransactions) this.transactionStore.setState({ isLost: status !== 'idle' });
+    };
     return {
       query: async (statements, options) => {
         const outcome = await sendRequest(() => driver.query(connectionId, statements, options));
-        if (isCurrent()) this.transactionStore.setState({ status: outcome.transactionStatus });
-        else if (this.options.keepsTransactions)
-          this.transactionStore.setState({ isLost: outcome.transactionStatus !== 'idle' });
+        recordStatus(outcome.transactionStatus);
         return outcome;
       },
-      runRedisCommands: (commands, options) =>
-        sendRequest(() => driver.runRedisCommands(connectionId, commands, options)),
+      runRedisCommands: async (commands, options) => {
+        const { status } = this.transaction.getState();
+        const replies = await sendRequest(() => driver.runRedisCommands(connectionId, commands, options));
+        recordStatus(getTransactionStatus(status, commands, replies));
+        return replies;
+      },
       runMongodbCommand: (command, options) =>
         sendRequest(() => driver.runMongodbCommand(connectionId, command, options)),
     };

@@ -1,9 +1,10 @@
 import type { QueryOptions, QueryOutcome, Statement } from '../../modules/database-driver/src';
 import { getSqlDialect } from '../engines/getSqlDialect';
 import { assertReadOnlyMongodbCommand } from '../engines/mongodb/command/isReadOnlyCommand';
+import { assertSupportedRedisCommand } from '../engines/redis/command/isBlockedCommand';
+import { assertReadOnlyRedisCommand } from '../engines/redis/command/isReadOnlyCommand';
 import type { SessionDialect } from '../engines/sql/SessionDialect';
 import { assertReadOnlyScript } from '../engines/sql/syntax/isReadOnlyScript';
-import { AppError } from '../errors/AppError';
 import type { DatabaseEngine } from '../storage/Profile';
 import type { CommandExecutor } from './CommandExecutor';
 import { type HiddenStatements, queryWithHiddenStatements } from './queryWithHiddenStatements';
@@ -22,10 +23,6 @@ export function assertStatementsAllowed(policy: AccessPolicy, statements: readon
 function getHiddenStatements(dialect: SessionDialect, isReadOnly: boolean, isSetUp: boolean): HiddenStatements {
   const setupSql = isSetUp ? [] : [...dialect.setupSql, ...(isReadOnly ? dialect.readOnlySetupSql : [])];
   return isReadOnly ? { setupSql, ...dialect.readOnlyGuard } : { setupSql, beforeSql: [], afterSql: [] };
-}
-
-function assertWritable({ engine, isReadOnly }: AccessPolicy): void {
-  if (isReadOnly) throw new AppError('readOnlyProfile', `the ${engine} command is not classified as a read`);
 }
 
 /** Wraps the executor of one driver connection. Every request of a session passes through here. */
@@ -55,7 +52,8 @@ export function createGuardedExecutor(executor: CommandExecutor, policy: AccessP
   return {
     query,
     async runRedisCommands(commands, options) {
-      assertWritable(policy);
+      commands.forEach(assertSupportedRedisCommand);
+      if (policy.isReadOnly) commands.forEach(assertReadOnlyRedisCommand);
       return executor.runRedisCommands(commands, options);
     },
     async runMongodbCommand(command, options) {
