@@ -47,7 +47,15 @@ export function Chip({
   const color = tone === 'neutral' ? 'text' : TONE_COLORS[tone].foreground;
   const hitSlop = getHitSlop(PILL_HEIGHT);
   return (
-    <View style={[styles.chip, styles[shape], { backgroundColor: colors[TONE_COLORS[tone].background] }, style]}>
+    <View
+      style={[
+        styles.chip,
+        styles[shape],
+        { backgroundColor: colors[TONE_COLORS[tone].background] },
+        isSelected && { boxShadow: `inset 0 0 0 1.5px ${colors.accent}` },
+        style,
+      ]}
+    >
       <Touchable
         label={accessibilityLabel}
         aria-selected={isSelected}
