@@ -52,6 +52,12 @@ test('quotes are ordinary characters when quoted fields are off', () => {
   expect(parseFields('"Big" sale\t5"', { delimiter: '\t', hasQuotedFields: false })).toEqual([['"Big" sale', '5"']]);
 });
 
+test('a delimiter with a space removes only the spaces that start a field', () => {
+  const records = parseInChunks('a b, "c, "" d",, " e","f, g", h', 2, { delimiter: ', ', hasQuotedFields: true });
+
+  expect(records[0]?.fields).toEqual(['a b', 'c, " d', null, ' e', 'f, g', 'h']);
+});
+
 test('any records survive any line ending and any chunk length', () => {
   const text = fc.string({ unit: fc.constantFrom('a', ' ', ',', '"', '\r', '\n', '\uFEFF', '東') });
   const record = fc.record({

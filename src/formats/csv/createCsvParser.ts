@@ -40,17 +40,25 @@ function restoreFields(values: string[], source: string, delimiter: string): Csv
   });
 }
 
+/** Removes the spaces that follow `delimiter` outside quoted fields, for which Papa Parse has no option. */
+function removeInitialSpaces(text: string, delimiter: string, hasQuotedFields: boolean): string {
+  const quotedField = hasQuotedFields ? '(?:"[^"]*"?)*' : '';
+  return text.replace(new RegExp(`(?:(${delimiter}) *|([\\r\\n]))(${quotedField})`, 'g'), '$1$2$3');
+}
+
 /**
  * Parses CSV text in chunks. Papa Parse takes one line ending per file, so it gets a copy of equal length in which
  * every line ends in a line feed, and quoted values are read from the original.
  */
-export function createCsvParser({ delimiter, hasQuotedFields }: CsvSyntax): CsvParser {
+export function createCsvParser({ delimiter: separator, hasQuotedFields }: CsvSyntax): CsvParser {
+  const delimiter = separator.charAt(0);
   let pendingText = '';
   let lineNumber = 1;
 
   function parseText(newText: string, isLastChunk: boolean): CsvRecord[] {
     // The leading line feed stops Papa Parse from removing a U+FEFF that starts a record.
-    const text = `\n${pendingText}${newText}`;
+    const rawText = `\n${pendingText}${newText}`;
+    const text = separator.endsWith(' ') ? removeInitialSpaces(rawText, delimiter, hasQuotedFields) : rawText;
     const lineFeedText = text.replace(LONE_CARRIAGE_RETURN, '\n');
     const rows: Papa.ParseStepResult<string[]>[] = [];
     Papa.parse<string[]>(lineFeedText, {

@@ -17,7 +17,8 @@ type Rows = readonly (readonly CsvField[])[];
 interface Candidate {
   options: CsvOptions;
   score: number;
-  columnCount: number;
+  /** Every field but the first starts with a space in the first row. */
+  hasInitialSpaces: boolean;
 }
 
 const SAMPLE_ROW_COUNT = 100;
@@ -95,20 +96,20 @@ async function evaluateDelimiter(
   const rows = await readSampleRows(openReader, encoding, delimiter);
   const titleRowCount = countTitleRows(rows);
   const tableRows = rows.slice(titleRowCount);
+  const laterFields = tableRows[0]?.slice(1) ?? [];
   return {
     options: { encoding, delimiter, hasQuotedFields: true, titleRowCount, hasHeader: startsWithHeader(tableRows) },
     score: scoreTable(tableRows),
-    columnCount: tableRows[0]?.length ?? 0,
+    hasInitialSpaces: laterFields.length > 0 && laterFields.every((field) => field?.startsWith(' ')),
   };
 }
 
 function isBetterCandidate(candidate: Candidate, best: Candidate): boolean {
+  if (candidate.options.delimiter.endsWith(' ')) {
+    return best.hasInitialSpaces && candidate.options.delimiter === `${best.options.delimiter} `;
+  }
   if (candidate.score !== best.score || candidate.score <= 0) {
     return candidate.score > best.score;
-  }
-  // A space belongs to the delimiter only when it follows every one.
-  if (candidate.options.delimiter.endsWith(' ')) {
-    return candidate.options.delimiter === `${best.options.delimiter} ` && candidate.columnCount === best.columnCount;
   }
   // When another delimiter splits the rows as evenly as the comma, the commas are decimal commas or prose.
   return best.options.delimiter === ',';
