@@ -35,7 +35,7 @@ const MONGODB_FAMILY: WorkspaceFamily = {
 };
 
 const REDIS_FAMILY: WorkspaceFamily = {
-  tabs: {},
+  tabs: { Ai: AiTab },
 };
 
 export const WORKSPACE_FAMILIES: Record<DatabaseEngine, WorkspaceFamily> = {

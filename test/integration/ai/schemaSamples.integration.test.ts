@@ -27,7 +27,7 @@ test('Redis schema text has only the first segments that many keys share', async
     await database.runCommand('SET', `bob@example.com:${index}`, 'value');
     await database.runCommand('SET', `token${index}`, 'value');
   }
-  const { session } = await openTestSession(database);
+  const { session } = await openTestSession(database, { isReadOnly: true });
 
   expect(formatSchemaLines(await sampleKeyPatterns(session.browse), '', 1000)).toEqual(['user:*(hash)']);
 });

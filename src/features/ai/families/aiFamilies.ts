@@ -3,18 +3,17 @@ import { useWorkspace } from '../../workspace/WorkspaceContext';
 import type { AiFamily } from './AiFamily';
 import { createSqlAiFamily } from './createSqlAiFamily';
 import { mongodbAiFamily } from './mongodbAiFamily';
+import { redisAiFamily } from './redisAiFamily';
 
-const AI_FAMILIES: Partial<Record<DatabaseEngine, AiFamily>> = {
+const AI_FAMILIES: Record<DatabaseEngine, AiFamily> = {
   postgresql: createSqlAiFamily('postgresql'),
   mysql: createSqlAiFamily('mysql'),
   mariadb: createSqlAiFamily('mariadb'),
   sqlite: createSqlAiFamily('sqlite'),
   mongodb: mongodbAiFamily,
+  redis: redisAiFamily,
 };
 
 export function useAiFamily(): AiFamily {
-  const { engine } = useWorkspace().profile;
-  const family = AI_FAMILIES[engine];
-  if (!family) throw new Error(`engine ${engine} has no AI family`);
-  return family;
+  return AI_FAMILIES[useWorkspace().profile.engine];
 }
