@@ -20,6 +20,7 @@ import { ShellOutput } from './ShellOutput';
  * saves the cursor, so that leaving it is right from either screen. Then follow DECSTR and the mouse modes.
  */
 const RECONNECT_RESET = '\x18\x1b[?1049h\x1b[?1049l\x1b[!p\x1b[?1000;1006l\r\n';
+const HIDE_CURSOR = '\x1b[?25l';
 /** Long enough for a program to notice the first of two size changes. */
 const REDRAW_DELAY_MS = 200;
 
@@ -170,6 +171,7 @@ export class ShellSession {
   }
 
   private handleEnd(end: ShellEnd): void {
+    void this.appendOutput(HIDE_CURSOR);
     if (end.reason === 'exited') {
       this.endChannel({ status: 'exited', hasConnected: true, exit: end });
       void this.lease?.release();

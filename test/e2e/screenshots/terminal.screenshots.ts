@@ -62,7 +62,8 @@ test('terminal menu, search, selection and link', async ({ app, page, captureScr
   await page.getByLabel('Find in output').fill('pgbouncer');
   await captureScreen('terminal-search');
 
-  await chooseMenuItem(page, 'Select text');
+  await page.getByTestId('terminal-surface').click({ delay: 1000 });
+  await expect(page.getByRole('dialog', { name: 'Select text' })).toBeVisible();
   await captureScreen('terminal-select-text');
 });
 
@@ -103,6 +104,10 @@ test('terminal switcher, exit and drop', async ({ app, page, captureScreen }) =>
   proxy.resetConnections();
   await expect(page.getByRole('button', { name: 'Reconnect' })).toBeVisible();
   await captureScreen('terminal-offline');
+
+  proxy.dropTraffic();
+  await pressButton(page, 'Reconnect');
+  await captureScreen('terminal-reconnecting');
 });
 
 test('terminal connecting, failed and read-only', async ({ app, page, captureScreen }) => {

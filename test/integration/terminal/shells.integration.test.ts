@@ -195,6 +195,17 @@ describe('profiles', () => {
     expect(getLines().at(-1)).toMatch(/^\[phone-2\]/);
   });
 
+  test('a read-only profile watches an existing tmux session', async () => {
+    const server = await startOpenssh();
+    const { shell } = await openTestTerminal(server, TMUX_FIELDS);
+    const viewer = await openTestTerminal(server, { ...TMUX_FIELDS, isReadOnly: true });
+
+    shell.sendInput('echo $((6*7))\r');
+    await viewer.waitForLine('42');
+
+    expect(JSON.stringify(viewer.services.driverTransport.sentRequests)).not.toContain('writeShell');
+  });
+
   test('a tmux profile gives a plain shell and the reason when tmux cannot start', async () => {
     const server = await startOpenssh();
     await appendFile(join(server.homeDirectory, '.bashrc'), 'tmux() { echo "tmux is missing" >&2; return 127; }\n');

@@ -138,6 +138,14 @@ describe('paste and snippets', () => {
     await waitForTerminalText('\n42\n56\n');
   });
 
+  test('Copy all output puts the terminal text on the clipboard', async () => {
+    const { user, services } = await renderTerminal(openssh);
+
+    await pressControls(user, 'More', 'Select text', 'Copy all output');
+
+    await waitFor(async () => expect(await services.clipboard.getText()).toBe(PROMPT));
+  });
+
   test('the server can neither read nor write the clipboard', async () => {
     const { services } = await renderTerminal(openssh);
     await services.clipboard.setText('private');
@@ -171,6 +179,27 @@ describe('shells', () => {
     await pressControls(user, 'Back');
 
     expect(await screen.findByText('2 open')).toBeVisible();
+  });
+
+  test('an exit says so, and New shell starts a blank one', async () => {
+    const { user } = await renderTerminal(openssh);
+
+    await runCommand('exit');
+    expect(await screen.findByText('The shell has ended')).toBeVisible();
+    await pressControls(user, 'New shell');
+
+    await waitFor(() => expect(getTerminalText()).toBe(PROMPT));
+  });
+
+  test('closing the last shell asks first and returns to Connections', async () => {
+    const { user } = await renderTerminal(openssh);
+
+    await pressControls(user, 'More', 'Close shell');
+    await screen.findByText('Close this shell?');
+    await pressControls(user, 'Close shell');
+
+    expect(await screen.findByText('Connections')).toBeVisible();
+    expect(screen.queryByText('1 open')).toBeNull();
   });
 
   test('a tunneled workspace opens a shell without a second login', async () => {

@@ -72,6 +72,8 @@ export function TerminalSurface({ shell, view, onViewReady, onPress, onLongPress
         collapsable={false}
         testID="terminal-surface"
         style={styles.surface}
+        // A browser follows a tap with a click, which would dismiss the sheet that the tap has opened.
+        onTouchEnd={(event) => event.cancelable && event.preventDefault()}
         onAccessibilityAction={({ nativeEvent }) => (nativeEvent.actionName === 'activate' ? onPress() : onLongPress())}
       >
         <View style={styles.view}>

@@ -52,12 +52,13 @@ test('Backspace is sent when nothing has been typed', () => {
   expect(getSentText()).toBe('\x7f');
 });
 
-test('Backspace keeps working beyond the length of the padding', () => {
+test.each(['before', 'after'])('Backspace outlasts the padding when onChangeText comes %s the edit', (order) => {
   const { input, getSentText } = setUpKeyboard();
   for (let index = 0; index < 40; index++) {
     const text = input.field.getState().text.slice(1);
-    input.mirrorFieldText(text);
+    if (order === 'before') input.mirrorFieldText(text);
     input.applyEdit({ text, compositionStart: -1 });
+    if (order === 'after') input.mirrorFieldText(text);
   }
   expect(getSentText()).toBe('\x7f'.repeat(40));
 });

@@ -34,6 +34,7 @@ export function createKeyboardInput(platform: { isIos: boolean }): KeyboardInput
   const field = createStore<FieldState>(() => ({ text: tracker.initialText, isReset: true, heldText: '' }));
   const latchedModifiers = createStore(() => NO_MODIFIERS);
   let onKeyPresses: KeyPressListener | null = null;
+  let lastEditText: string | null = null;
 
   function applyLatch(keyPress: KeyPress): KeyPress {
     const { hasCtrl, hasAlt } = latchedModifiers.getState();
@@ -41,11 +42,15 @@ export function createKeyboardInput(platform: { isIos: boolean }): KeyboardInput
     return { ...keyPress, hasCtrl: keyPress.hasCtrl || hasCtrl, hasAlt: keyPress.hasAlt || hasAlt };
   }
 
+  function resetFieldIfNeeded(): void {
+    const resetText = tracker.getResetText();
+    if (resetText !== null) field.setState({ text: resetText, isReset: true });
+  }
+
   function emitKeyPresses(keyPresses: KeyPress[]): void {
     if (keyPresses.length > 0) onKeyPresses?.(keyPresses.map(applyLatch));
     field.setState({ heldText: tracker.heldText });
-    const resetText = tracker.getResetText();
-    if (resetText !== null) field.setState({ text: resetText, isReset: true });
+    resetFieldIfNeeded();
   }
 
   return {
@@ -55,8 +60,15 @@ export function createKeyboardInput(platform: { isIos: boolean }): KeyboardInput
       onKeyPresses = listener;
     },
     toggleModifier: (modifier) => latchedModifiers.setState((state) => ({ [modifier]: !state[modifier] })),
-    mirrorFieldText: (text) => field.setState({ text, isReset: false }),
-    applyEdit: (edit) => emitKeyPresses(tracker.applyEdit(edit).map((key) => ({ key }))),
+    mirrorFieldText(text) {
+      field.setState({ text, isReset: false });
+      // The two events of one edit come from different views, in either order.
+      if (text === lastEditText) resetFieldIfNeeded();
+    },
+    applyEdit(edit) {
+      lastEditText = edit.text;
+      emitKeyPresses(tracker.applyEdit(edit).map((key) => ({ key })));
+    },
     pressKey: (keyPress) => emitKeyPresses([...tracker.finishTyping().map((key) => ({ key })), keyPress]),
   };
 }

@@ -29,6 +29,7 @@ export class TerminalPageController {
   private readonly container: HTMLElement;
   private readonly emitEvent: (event: PageEvent) => void;
   private searchOptions: ISearchOptions = {};
+  private searchQuery = '';
   private searchResult = NO_MATCHES;
 
   constructor(container: HTMLElement, emitEvent: (event: PageEvent) => void) {
@@ -72,6 +73,9 @@ export class TerminalPageController {
       activeMatchColorOverviewRuler: colors.accent,
     };
     this.searchOptions = { decorations };
+    // Highlights keep the colors that they were created with.
+    this.searchAddon.clearDecorations();
+    this.findText(this.searchQuery, 'previous');
     this.emitSize();
   }
 
@@ -113,6 +117,7 @@ export class TerminalPageController {
 
   private findText(query: string, direction: SearchDirection): SearchResult {
     this.pointer.stopFling();
+    this.searchQuery = query;
     if (query === '') {
       this.searchAddon.clearDecorations();
       this.terminal.clearSelection();
