@@ -53,7 +53,7 @@ export const singleHostProfileSchema = z.object({
 export const mongodbProfileSchema = z.object({
   ...serverFields,
   engine: z.literal('mongodb'),
-  /** Empty tries `database`, then `admin`. */
+  /** Empty tries `admin`, then `database`. */
   authDatabase: z.string(),
   /** Empty when the profile names no replica set. */
   replicaSet: z.string(),

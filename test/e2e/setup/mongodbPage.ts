@@ -1,0 +1,33 @@
+import type { Locator, Page } from '@playwright/test';
+import { FIRST_CHECKOUT_ID } from '../../setup/mongodb/createCheckoutDatabase';
+import { getButton } from './dataGridActions';
+import type { PreviewApp } from './PreviewApp';
+
+export const PROFILE_NAME = 'Events';
+
+export async function openCheckouts(app: PreviewApp, page: Page): Promise<void> {
+  await app.openProfile(PROFILE_NAME);
+  await getButton(page, 'checkouts').click();
+  await getButton(page, `Open ${FIRST_CHECKOUT_ID}`).waitFor();
+}
+
+export function getDocumentInput(page: Page): Locator {
+  return page.getByRole('textbox', { name: 'Extended JSON' });
+}
+
+export async function chooseDocumentAction(page: Page, name: string): Promise<void> {
+  await getButton(page, `Actions for ${FIRST_CHECKOUT_ID}`).click();
+  await getButton(page, name).click();
+}
+
+/** Opens the editor of the first checkout and types another step. */
+export async function typeStep(page: Page, step: string): Promise<void> {
+  await chooseDocumentAction(page, 'Edit document');
+  const input = getDocumentInput(page);
+  await input.fill((await input.inputValue()).replace('paid', step));
+}
+
+export async function runCommand(page: Page, text: string): Promise<void> {
+  await page.getByRole('textbox', { name: 'Command editor' }).fill(text);
+  await getButton(page, 'Run').click();
+}

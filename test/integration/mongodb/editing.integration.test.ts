@@ -1,0 +1,219 @@
+import {
+  Binary,
+  BSONRegExp,
+  BSONSymbol,
+  Code,
+  Decimal128,
+  Double,
+  Long,
+  MinKey,
+  ObjectId,
+  Timestamp,
+  UUID,
+} from 'mongodb';
+import type { Document } from 'mongodb';
+import {
+  type ConcurrentChange,
+  deleteUnchangedDocument,
+  insertDocument,
+  saveDocument,
+  type SaveOutcome,
+  type WriteTarget,
+} from '../../../src/engines/mongodb/edit/writeDocument';
+import { formatExactJson } from '../../../src/engines/mongodb/json/formatExactJson';
+import type { JsonObject } from '../../../src/engines/mongodb/json/JsonValue';
+import { parseDocument } from '../../../src/engines/mongodb/json/parseDocument';
+import type { MongodbExecutor } from '../../../src/engines/mongodb/MongodbExecutor';
+import { formatDraftText, parseDraftText } from '../../../src/features/mongodb/edit/draftText';
+import { openTestCollection, readAllPages, SAMPLES, type TestCollection } from '../../setup/mongodb/openTestCollection';
+
+const EVERY_TYPE = {
+  _id: 1,
+  note: 'before',
+  smallLong: Long.fromInt(5),
+  largeLong: Long.MAX_VALUE,
+  doubles: [5, -0, 0.1, 1e21, 1e300, 5e-324, 2 ** -44, NaN, -Infinity].map((value) => new Double(value)),
+  decimals: ['1.10', '-0', '1E+6111', 'NaN'].map((text) => new Decimal128(text)),
+  dates: [-1, 0, -62167219200000, 253402300799999, 8.64e15].map((epochMs) => new Date(epochMs)),
+  ordered: new Map().set('b', 1).set('2', 2).set('1', 3),
+  others: [
+    new ObjectId(),
+    new UUID(),
+    new Binary(Buffer.from([0, 255]), 128),
+    new BSONRegExp('a/b', 'im'),
+    new MinKey(),
+  ],
+  rare: [new Timestamp({ t: 4294967295, i: 1 }), new Code('f()', { a: 1 }), new BSONSymbol('s'), null, {}, []],
+  'dotted.name': '$text\r\n\0😀',
+  $dollar: { $inner: 1 },
+};
+
+interface OpenDocument extends TestCollection {
+  target: WriteTarget;
+  original: JsonObject;
+  saveNote(text: string, acceptedChanges?: ConcurrentChange[]): Promise<SaveOutcome>;
+}
+
+async function openDocument(
+  document: Document,
+  options?: Parameters<typeof openTestCollection>[1],
+): Promise<OpenDocument> {
+  const samples = await openTestCollection([document], options);
+  const [original = new Map()] = await readAllPages(samples.database);
+  const target = { database: { ...samples.database }, collectionName: SAMPLES.name };
+  return {
+    ...samples,
+    target,
+    original,
+    saveNote: (text, changes) => saveDocument(target, original, parseDraftText(original, ['note'], text), changes),
+  };
+}
+
+function getChanges(outcome: SaveOutcome): ConcurrentChange[] {
+  return outcome.status === 'changed' ? outcome.changes : [];
+}
+
+/** Returns an executor that runs `action` between the check of a save and its write. */
+function runBeforeUpdate(executor: MongodbExecutor, action: () => Promise<unknown>): MongodbExecutor {
+  return {
+    async runMongodbCommand(request, options) {
+      if (request.command.startsWith('{"update"')) await action();
+      return executor.runMongodbCommand(request, options);
+    },
+  };
+}
+
+test('editing the text of a document changes no other byte of it', async () => {
+  const { admin, target, original } = await openDocument(EVERY_TYPE);
+  const readBytes = async (): Promise<string> =>
+    (await admin.findOne<Buffer>({}, { raw: true }))?.toString('latin1') ?? '';
+  const expectedBytes = (await readBytes()).replace('before', 'edited');
+
+  await saveDocument(target, original, parseDocument(formatDraftText(original, []).replace('before', 'edited')));
+
+  expect(expectedBytes).toContain('edited');
+  expect(await readBytes()).toBe(expectedBytes);
+});
+
+test('an edited value keeps its type', async () => {
+  const { admin, saveNote } = await openDocument({ _id: 1, note: new Double(1.5) });
+
+  await saveNote('2');
+
+  expect(await admin.countDocuments({ note: { $eq: 2, $type: 'double' } })).toBe(1);
+});
+
+test('an untouched zero timestamp is not replaced with the current time', async () => {
+  const { admin, saveNote } = await openDocument({ _id: 1, note: 'a' });
+  await admin.updateOne({}, { $set: { mark: new Timestamp({ t: 0, i: 0 }) } });
+
+  await saveNote('b', getChanges(await saveNote('b')));
+
+  expect(await admin.findOne()).toEqual({ _id: 1, note: 'b', mark: new Timestamp({ t: 0, i: 0 }) });
+});
+
+test('a stored object that looks like a type wrapper is never rewritten as that type', async () => {
+  const { saveNote } = await openDocument({ _id: 1, note: 'a', imported: { $numberInt: '5' } });
+
+  await expect(saveNote('b')).rejects.toMatchObject({ code: 'documentNotMatched' });
+});
+
+test('a changed _id is refused', async () => {
+  const { target, original } = await openDocument({ _id: 1 });
+
+  await expect(saveDocument(target, original, parseDocument('{"_id": 2}'))).rejects.toMatchObject({
+    code: 'documentIdChanged',
+  });
+});
+
+test('an inserted document has the types that were typed', async () => {
+  const { database } = await openTestCollection([]);
+
+  await insertDocument(
+    { database, collectionName: SAMPLES.name },
+    parseDocument('{"_id": 1, "a": 1.0, "b": 4294967296}'),
+  );
+
+  expect((await readAllPages(database)).map(formatExactJson)).toEqual([
+    '{"_id":{"$numberInt":"1"},"a":{"$numberDouble":"1.0"},"b":{"$numberLong":"4294967296"}}',
+  ]);
+});
+
+describe('a concurrent change', () => {
+  test('is reported, and nothing is written', async () => {
+    const { admin, saveNote } = await openDocument({ _id: 1, note: 'a', owner: 'ann' });
+    await admin.updateOne({}, { $set: { note: 'theirs', owner: 'bob' } });
+
+    expect(getChanges(await saveNote('mine'))).toEqual([
+      { path: 'note', value: 'theirs', isOverwritten: true },
+      { path: 'owner', value: 'bob', isOverwritten: false },
+    ]);
+    expect(await admin.findOne()).toEqual({ _id: 1, note: 'theirs', owner: 'bob' });
+  });
+
+  test('of only the type is reported', async () => {
+    const { admin, saveNote } = await openDocument({ _id: 1, note: 'a', count: 1 });
+    await admin.updateOne({}, [{ $set: { count: { $toLong: '$count' } } }]);
+
+    expect(getChanges(await saveNote('mine'))).toMatchObject([{ path: 'count' }]);
+  });
+
+  test('of another field is kept once accepted, even if it changes again', async () => {
+    const { admin, saveNote } = await openDocument({ _id: 1, note: 'a', count: 1 });
+    await admin.updateOne({}, { $set: { count: 2 } });
+    const changes = getChanges(await saveNote('mine'));
+    await admin.updateOne({}, { $set: { count: 3 } });
+
+    await saveNote('mine', changes);
+
+    expect(await admin.findOne()).toEqual({ _id: 1, note: 'mine', count: 3 });
+  });
+
+  test('of the edited field is reported again when it changes again', async () => {
+    const { admin, saveNote } = await openDocument({ _id: 1, note: 'a' });
+    await admin.updateOne({}, { $set: { note: 'second' } });
+    const changes = getChanges(await saveNote('mine'));
+    await admin.updateOne({}, { $set: { note: 'third' } });
+
+    expect(getChanges(await saveNote('mine', changes))).toMatchObject([{ value: 'third' }]);
+  });
+
+  test('between the check and the write is reported, also under a case-insensitive collation', async () => {
+    const collation = { locale: 'en', strength: 1 };
+    const { admin, database, target, saveNote } = await openDocument({ _id: 1, note: 'a' }, { collation });
+    target.database.executor = runBeforeUpdate(database.executor, () => admin.updateOne({}, { $set: { note: 'A' } }));
+
+    expect(getChanges(await saveNote('mine'))).toMatchObject([{ value: 'A' }]);
+  });
+
+  test('that equals the edit counts as saved, as after a lost reply', async () => {
+    const { saveNote } = await openDocument({ _id: 1, note: 'a' });
+    await saveNote('mine');
+
+    expect(await saveNote('mine')).toEqual({ status: 'saved' });
+  });
+
+  test('that deleted the document is reported', async () => {
+    const { admin, saveNote } = await openDocument({ _id: 1, note: 'a' });
+    await admin.deleteOne({});
+
+    expect(await saveNote('mine')).toEqual({ status: 'missing' });
+  });
+
+  test('keeps the document from being deleted', async () => {
+    const { admin, target, original } = await openDocument({ _id: 1, note: 'a' });
+    await admin.updateOne({}, { $set: { note: 'theirs' } });
+
+    expect(await deleteUnchangedDocument(target, original)).toBe(false);
+    expect(await admin.countDocuments()).toBe(1);
+  });
+});
+
+test('deleting a document leaves the others', async () => {
+  const { admin, target, original } = await openDocument(EVERY_TYPE);
+  await admin.insertOne({ _id: 2 });
+
+  await deleteUnchangedDocument(target, original);
+
+  expect(await admin.find().toArray()).toEqual([{ _id: 2 }]);
+});

@@ -1,0 +1,42 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Long } from 'mongodb';
+import { createTestDatabase, type TestDatabase } from '../../servers/createTestDatabase';
+import type { RenderedApp } from '../../setup/renderApp';
+import { renderWorkspace } from '../../setup/renderWorkspace';
+import type { TestProfileOptions } from '../../setup/saveTestProfile';
+import { pressButtons } from '../../setup/sessions/connectionScreens';
+
+const COUNT_LABEL = 'count: 5, Int64';
+
+let database: TestDatabase<'mongodb'>;
+
+beforeEach(async () => {
+  database = await createTestDatabase('mongodb');
+  const validator = { count: { $gte: 0 } };
+  const stock = await database.admin.createCollection<{ _id: number; count: Long }>('stock', { validator });
+  await stock.insertOne({ _id: 1, count: Long.fromInt(5) });
+});
+
+async function openCountMenu(options?: TestProfileOptions): Promise<RenderedApp> {
+  const app = await renderWorkspace(database, options);
+  await pressButtons(app.user, 'stock', 'Open 1', COUNT_LABEL);
+  return app;
+}
+
+test('a value that the server refuses stays in the editor, with the reason', async () => {
+  const { user } = await openCountMenu();
+  await pressButtons(user, 'Edit value');
+  fireEvent.changeText(await screen.findByDisplayValue('5'), '-1');
+
+  await pressButtons(user, 'Save');
+
+  expect(await screen.findByText(/Document failed validation/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('-1')).toBeOnTheScreen();
+});
+
+test('a read-only profile offers no edit', async () => {
+  await openCountMenu({ isReadOnly: true });
+
+  expect(await screen.findByRole('button', { name: 'Copy value' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Edit value' })).toBeNull();
+});

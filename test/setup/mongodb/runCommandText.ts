@@ -1,0 +1,16 @@
+import type { CommandResult } from '../../../src/engines/mongodb/MongodbExecutor';
+import { prepareCommandRun } from '../../../src/features/mongodb/command/prepareCommandRun';
+import type { MongodbScope } from '../../../src/features/mongodb/MongodbScope';
+import { QueryRunner } from '../../../src/features/query-editor/run/QueryRunner';
+import type { RunOutcome } from '../../../src/features/query-editor/run/Run';
+
+/** Runs `text` as the Command tab does. A declined command has neither an output nor a failure. */
+export async function runCommandText(
+  scope: MongodbScope,
+  text: string,
+  { isRiskAccepted = true } = {},
+): Promise<RunOutcome<CommandResult>> {
+  const context = { ...scope, confirmRisk: async () => isRiskAccepted, onDatabaseChanged: () => undefined };
+  const source = { documentId: 'test', documentText: text, range: { start: 0, end: text.length } };
+  return (await new QueryRunner<CommandResult>().startRun(source, () => prepareCommandRun(text, context))) ?? {};
+}
