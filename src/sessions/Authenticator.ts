@@ -1,12 +1,17 @@
 import { hasErrorCode } from '../errors/hasErrorCode';
 import type { ProfileSecrets } from '../storage/createProfileSecretStore';
 import type { NetworkProfile } from '../storage/Profile';
-import { saveProfileWithSecrets } from '../storage/saveProfileWithSecrets';
 import type { OpenConnection } from './ManagedConnection';
 import { requireAnswer } from './requestTrust';
 import type { SessionContext } from './SessionContext';
+import { readProfileSecrets, saveProfileWithSecrets } from './storedSecrets';
 
-type ConnectWithSecrets = (secrets: ProfileSecrets) => Promise<OpenConnection>;
+interface LoginAttempt {
+  connect(secrets: ProfileSecrets): Promise<OpenConnection>;
+  /** The SSH hosts that `connect` goes through as `host:port`, first hop first. */
+  route: string[];
+  signal: AbortSignal;
+}
 
 /** Supplies a profile's secrets from the keychain or a prompt, and keeps accepted ones for later connections. */
 export class Authenticator {
@@ -19,57 +24,58 @@ export class Authenticator {
     this.profile = profile;
   }
 
-  async logIn(connect: ConnectWithSecrets, signal: AbortSignal): Promise<OpenConnection> {
-    const secrets = this.acceptedSecrets ?? (await this.readStoredSecrets());
-    if (secrets === null) return this.logInWithPrompt(connect, { secrets: {}, error: null }, signal);
+  async logIn(attempt: LoginAttempt): Promise<OpenConnection> {
+    const secrets = this.acceptedSecrets ?? (await this.readStoredSecrets(attempt.route));
+    if (secrets === null) return this.logInWithPrompt(attempt, { secrets: {}, error: null });
     try {
-      const connection = await connect(secrets);
+      const connection = await attempt.connect(secrets);
       this.acceptedSecrets = secrets;
       return connection;
     } catch (error) {
-      if (!isSecretMissing(secrets, error)) throw error;
-      return this.logInWithPrompt(connect, { secrets, error: null }, signal);
+      if (!isSecretMissing(this.profile, secrets, error)) throw error;
+      return this.logInWithPrompt(attempt, { secrets, error: null });
     }
   }
 
-  private async readStoredSecrets(): Promise<ProfileSecrets | null> {
+  private async readStoredSecrets(route: string[]): Promise<ProfileSecrets | null> {
     const { profile } = this;
-    const secrets = await this.context.stores.profileSecrets.read(profile.secretRef);
+    const secrets = await readProfileSecrets(this.context.stores, profile, route);
     const doesServerPrompt = profile.kind === 'ssh' && profile.authMethod === 'keyboardInteractive';
     return secrets ?? (doesServerPrompt ? {} : null);
   }
 
   private async logInWithPrompt(
-    connect: ConnectWithSecrets,
+    attempt: LoginAttempt,
     request: { secrets: ProfileSecrets; error: unknown },
-    signal: AbortSignal,
   ): Promise<OpenConnection> {
-    const answer = await this.context.prompts.requestCredentials({ ...request, profile: this.profile }, signal);
+    const answer = await this.context.prompts.requestCredentials({ ...request, profile: this.profile }, attempt.signal);
     const { secrets, shouldSave } = requireAnswer(answer);
     let connection: OpenConnection | undefined;
     try {
-      connection = await connect(secrets);
+      connection = await attempt.connect(secrets);
       this.acceptedSecrets = secrets;
-      if (shouldSave) await this.saveSecrets(secrets);
+      if (shouldSave) await this.saveSecrets(secrets, attempt.route);
       return connection;
     } catch (error) {
       await connection?.close();
       if (!hasErrorCode(error, 'authenticationFailed', 'passphraseRequired', 'passphraseIncorrect')) throw error;
-      return this.logInWithPrompt(connect, { secrets, error }, signal);
+      return this.logInWithPrompt(attempt, { secrets, error });
     }
   }
 
   /** A profile that was edited or deleted meanwhile may name another host, so it gets nothing. */
-  private async saveSecrets(secrets: ProfileSecrets): Promise<void> {
+  private async saveSecrets(secrets: ProfileSecrets, route: string[]): Promise<void> {
     const { stores } = this.context;
     const isUnchanged = stores.profiles.find(this.profile.id)?.updatedAt === this.profile.updatedAt;
-    if (isUnchanged) await saveProfileWithSecrets(stores, this.profile, secrets);
+    if (isUnchanged) await saveProfileWithSecrets(stores, this.profile, secrets, route);
   }
 }
 
 /** A stored secret that is wrong is an error to show. One that was left empty is asked for. */
-function isSecretMissing(secrets: ProfileSecrets, error: unknown): boolean {
+function isSecretMissing(profile: NetworkProfile, secrets: ProfileSecrets, error: unknown): boolean {
   if (hasErrorCode(error, 'passphraseRequired')) return true;
-  const isEmpty = secrets.password === undefined && secrets.privateKey === undefined;
+  // A database can require a password in addition to the key of a client certificate.
+  const hasSshKey = profile.kind === 'ssh' && secrets.privateKey !== undefined;
+  const isEmpty = secrets.password === undefined && !hasSshKey;
   return isEmpty && hasErrorCode(error, 'authenticationFailed', 'authenticationUnsupported');
 }

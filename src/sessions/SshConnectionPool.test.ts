@@ -2,6 +2,7 @@ import { createTestSessions } from '../../test/setup/sessions/createTestSessions
 import { startLoopbackSshServer } from '../../test/setup/sessions/startLoopbackSshServer';
 import { storeTestProfile } from '../../test/setup/sessions/storeTestProfile';
 import { waitUntil } from '../../test/setup/waitUntil';
+import { saveProfileWithSecrets } from './storedSecrets';
 
 async function acquireTwoLeases() {
   const server = await startLoopbackSshServer();
@@ -38,7 +39,8 @@ test('releasing the last lease closes the connection', async () => {
 test('an edited profile connects to its new host', async () => {
   const { stores, sessions, profile } = await acquireTwoLeases();
   const newServer = await startLoopbackSshServer();
-  stores.profiles.save({ ...profile, port: newServer.port, updatedAt: '2026-02-01T00:00:00.000Z' });
+  const editedProfile = { ...profile, port: newServer.port, updatedAt: '2026-02-01T00:00:00.000Z' };
+  await saveProfileWithSecrets(stores, editedProfile, { password: newServer.password });
 
   await sessions.acquireSsh(profile.id).connect();
 

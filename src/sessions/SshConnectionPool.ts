@@ -73,10 +73,11 @@ export class SshConnectionPool {
     const authenticator = new Authenticator(context, profile);
     const connection = new ManagedConnection(context.driver, async (attempt) => {
       const tunnel = jumpLease && (await openTunnel(jumpLease));
-      return authenticator.logIn(
-        (secrets) => connectToHost(context, { profile, secrets, tunnel }, attempt),
-        attempt.signal,
-      );
+      return authenticator.logIn({
+        connect: (secrets) => connectToHost(context, { profile, secrets, tunnel }, attempt),
+        route: tunnel?.route ?? [],
+        signal: attempt.signal,
+      });
     });
     return { connection, jumpLease, leaseCount: 0 };
   }

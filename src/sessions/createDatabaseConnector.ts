@@ -36,7 +36,11 @@ function createServerConnector(
       lease ??= pool.acquireTunnel(profile);
       const tunnel = lease && (await openTunnel(lease));
       const target = { profile: isBoundToDatabase ? { ...profile, database } : profile, tunnel };
-      return authenticator.logIn((secrets) => connectToHost(context, { ...target, secrets }, attempt), attempt.signal);
+      return authenticator.logIn({
+        connect: (secrets) => connectToHost(context, { ...target, secrets }, attempt),
+        route: tunnel?.route ?? [],
+        signal: attempt.signal,
+      });
     },
     checkTunnel: async () => lease?.checkConnection(),
     releaseTunnel: async () => lease?.release(),

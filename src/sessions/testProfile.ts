@@ -37,7 +37,7 @@ export async function testProfile(context: SessionContext, test: ProfileTest): P
     const connectWithSecrets = (secrets: ProfileSecrets): Promise<OpenConnection> =>
       connectToHost(context, { profile, secrets, tunnel }, { signal });
     if (profile === test.profile) return connectWithSecrets(test.secrets);
-    return new Authenticator(context, profile).logIn(connectWithSecrets, signal);
+    return new Authenticator(context, profile).logIn({ connect: connectWithSecrets, route, signal });
   }
 
   for (const profile of profiles) {

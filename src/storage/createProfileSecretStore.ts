@@ -2,21 +2,24 @@ import { z } from 'zod';
 import { AppError } from '../errors/AppError';
 import type { Services } from '../services/Services';
 
-const profileSecretsSchema = z.object({
+const entrySchema = z.object({
   password: z.string().optional(),
   /** The key of an SSH profile, or of a database profile's client certificate. */
   privateKey: z.string().optional(),
   passphrase: z.string().optional(),
+  /** The server that a profile's password was saved for. `readProfileSecrets` checks it. */
+  serverId: z.string().optional(),
 });
 
-export type ProfileSecrets = z.infer<typeof profileSecretsSchema>;
+type KeychainEntry = z.infer<typeof entrySchema>;
+export type ProfileSecrets = Omit<KeychainEntry, 'serverId'>;
 
 /** Each method rejects with `keychainFailed` when the keychain does. */
 export interface ProfileSecretStore {
   /** Returns null when nothing is stored under `secretRef`, as after a restore onto another device. */
-  read(secretRef: string | null): Promise<ProfileSecrets | null>;
+  read(secretRef: string | null): Promise<KeychainEntry | null>;
   /** Stores `secrets` under a new key and returns that key. */
-  add(secrets: ProfileSecrets): Promise<string>;
+  add(secrets: KeychainEntry): Promise<string>;
   remove(secretRef: string | null): Promise<void>;
 }
 
@@ -35,7 +38,7 @@ export function createProfileSecretStore(services: Pick<Services, 'secretStore' 
     read: (secretRef) =>
       accessKeychain('read', async () => {
         const text = secretRef === null ? null : await secretStore.getSecret(secretRef);
-        return text === null ? null : profileSecretsSchema.parse(JSON.parse(text));
+        return text === null ? null : entrySchema.parse(JSON.parse(text));
       }),
     add: (secrets) =>
       accessKeychain('write', async () => {

@@ -3,6 +3,7 @@ import { basename, dirname } from 'node:path';
 import { convertToSecrets } from '../../src/features/connections/form/profileFormValues';
 import { createSqlitePath } from '../../src/features/connections/sqlite/sqlitePaths';
 import type { Services } from '../../src/services/Services';
+import { saveProfileWithSecrets } from '../../src/sessions/storedSecrets';
 import { createStores, type Stores } from '../../src/storage/createStores';
 import { getEndpointId } from '../../src/storage/createTrustStores';
 import { formatAddress } from '../../src/storage/formatAddress';
@@ -65,8 +66,8 @@ async function createNetworkProfile(
       ? { privateKey: target.userKey.privateKey }
       : { database: target.database, authDatabase: 'admin', tlsMode: 'disable' };
   const fields = { host, port, username, password, ...engineFields, ...changedFields };
-  const secretRef = await stores.profileSecrets.add(convertToSecrets(createTestFormValues(engine, fields)));
-  const profile = { ...createTestProfile(engine, fields), secretRef };
+  const secrets = convertToSecrets(createTestFormValues(engine, fields));
+  const profile = await saveProfileWithSecrets(stores, createTestProfile(engine, fields), secrets);
   if (target.engine === 'ssh' && shouldTrustHostKey) trustHostKey(stores, profile, target);
   return profile;
 }

@@ -84,6 +84,8 @@ test('server without TLS', async ({ app, page, captureScreen }) => {
   await clickButtons(page, 'Edit connection', 'Test');
   await waitForText(page, /does not offer TLS/);
   await captureScreen('profile-editor-test-failed');
+  await page.getByRole('textbox', { name: 'Host' }).fill('db.example.com');
+  await captureScreen('profile-editor-changed-server');
 });
 
 test('editor of each type', async ({ app, page, captureScreen }) => {

@@ -140,6 +140,28 @@ test('a client certificate logs in to PostgreSQL without a password', async () =
   expect(await runProfileTest(createTestSessions().sessions, server, fields)).toMatchObject({ status: 'passed' });
 });
 
+test('a profile with a client certificate asks for a password that was left empty', async () => {
+  const { authority, postgresql } = getSharedServers();
+  const { pem, keyPem } = await createCertificate({ authority, hostNames: [postgresql.username] });
+  const { stores, openSession } = createTestSessions(undefined, {
+    requestCredentials: async ({ secrets }) => ({
+      secrets: { ...secrets, password: postgresql.password },
+      shouldSave: false,
+    }),
+  });
+  const profile = await storeTestProfile(stores, 'postgresql', {
+    ...postgresql,
+    password: '',
+    caCertificate: getCaFile(),
+    clientCertificate: { fileName: 'client.pem', pem },
+    privateKey: keyPem,
+  });
+
+  const session = await openSession(profile);
+
+  expect(session.state.getState().status).toBe('connected');
+});
+
 describe('MySQL with its generated certificate, through a tunnel', () => {
   let server: DatabaseLogin;
   beforeAll(async () => {

@@ -1,8 +1,8 @@
 import { convertToSecrets } from '../../../src/features/connections/form/profileFormValues';
 import type { NetworkProfileType } from '../../../src/features/connections/profiles/defaultPorts';
+import { saveProfileWithSecrets } from '../../../src/sessions/storedSecrets';
 import type { Stores } from '../../../src/storage/createStores';
 import type { NetworkProfile } from '../../../src/storage/Profile';
-import { saveProfileWithSecrets } from '../../../src/storage/saveProfileWithSecrets';
 import {
   createTestFormValues,
   createTestProfile,

@@ -19,7 +19,10 @@ type InputName =
   | 'additionalHosts'
   | 'tmuxSessionName';
 
-interface ProfileInputRowProps extends Pick<FormRowProps, 'placeholder' | 'keyboardType' | 'autoCapitalize'> {
+interface ProfileInputRowProps extends Pick<
+  FormRowProps,
+  'placeholder' | 'keyboardType' | 'autoCapitalize' | 'control'
+> {
   name: InputName;
   /** The input that the return key moves to. */
   nextName?: InputName;

@@ -6,7 +6,7 @@ import { FormRow, type FormRowProps } from '../../../ui/FormRow';
 import { IconButton } from '../../../ui/IconButton';
 
 /** A masked input. Text typed into it can be revealed; a secret that came from the keychain cannot. */
-export function SecretRow({ onChangeText, ...rowProps }: FormRowProps): ReactNode {
+export function SecretRow({ onChangeText, control, ...rowProps }: FormRowProps): ReactNode {
   const { label, value } = rowProps;
   const { t } = useTranslation('connections');
   const [canReveal, setCanReveal] = useState(value === '');
@@ -21,8 +21,7 @@ export function SecretRow({ onChangeText, ...rowProps }: FormRowProps): ReactNod
         onChangeText(text);
       }}
       control={
-        canReveal &&
-        value !== '' && (
+        canReveal && value !== '' ? (
           <IconButton
             icon={isRevealed ? EyeOff : Eye}
             iconSize={19}
@@ -30,6 +29,8 @@ export function SecretRow({ onChangeText, ...rowProps }: FormRowProps): ReactNod
             label={isRevealed ? t('editor.hideSecret', { label }) : t('editor.showSecret', { label })}
             onPress={() => setIsRevealed(!isRevealed)}
           />
+        ) : (
+          control
         )
       }
     />

@@ -24,6 +24,7 @@ test('a saved profile refuses a URL of another type', () => {
 test.each([
   ['mysql://app@first/shop', 's3cret'],
   ['mysql://app@second/shop', ''],
+  ['mysql://app@first:13306/shop', ''],
 ])('%s leaves the password as %j', (url, expected) => {
   expect(applyConnectionUrl(values, url, savedProfile).password).toBe(expected);
 });

@@ -4,6 +4,7 @@ import { DEFAULT_PORTS } from '../profiles/defaultPorts';
 import { PROFILE_TYPE_NAMES } from '../profiles/profileLabels';
 import { parseConnectionUrl } from './parseConnectionUrl';
 import type { ProfileFormValues } from './profileFormSchema';
+import { getServerKey } from './savedPassword';
 
 /** Keeps what was typed, except the default port of the previous type. */
 export function applyProfileType(values: ProfileFormValues, type: ProfileType): ProfileFormValues {
@@ -23,7 +24,7 @@ export function applyConnectionUrl(
     const message = `URL type must be ${values.type}, received ${type}`;
     throw new AppError('connectionUrlTypeMismatch', message, { type: PROFILE_TYPE_NAMES[type] });
   }
-  const isSameLogin = urlValues.host === values.host && urlValues.username === values.username;
-  const password = urlValues.password || (isSameLogin ? values.password : '');
-  return { ...values, ...urlValues, type, password, name: values.name || (urlValues.name ?? '') };
+  const newValues = { ...values, ...urlValues, type, name: values.name || (urlValues.name ?? '') };
+  const isSameLogin = getServerKey(newValues) === getServerKey(values) && newValues.username === values.username;
+  return { ...newValues, password: urlValues.password || (isSameLogin ? values.password : '') };
 }

@@ -1,3 +1,4 @@
+import { readProfileSecrets } from '../../../sessions/storedSecrets';
 import type { ProfileContext } from '../ProfileContext';
 import { getSqliteLocation } from '../sqlite/sqlitePaths';
 import type { ProfileFormValues } from './profileFormSchema';
@@ -7,8 +8,7 @@ import { convertToFormValues } from './profileFormValues';
 export async function loadFormValues({ stores, files }: ProfileContext, profileId: string): Promise<ProfileFormValues> {
   const profile = stores.profiles.find(profileId);
   if (!profile) throw new Error(`profileId must name a saved profile, received ${profileId}`);
-  if (profile.engine !== 'sqlite')
-    return convertToFormValues(profile, await stores.profileSecrets.read(profile.secretRef));
+  if (profile.engine !== 'sqlite') return convertToFormValues(profile, await readProfileSecrets(stores, profile));
 
   const hasFile = profile.sqlitePath !== null && (await files.getSize(getSqliteLocation(profile.sqlitePath))) !== null;
   return convertToFormValues(hasFile ? profile : { ...profile, sqlitePath: null }, null);

@@ -55,7 +55,7 @@ test('secrets of another authentication method are not kept', () => {
 });
 
 test.each([
-  createTestFormValues('mongodb', { port: 1, additionalHosts: 'b:2, [::1]:3', replicaSet: 'rs0', password: 'x' }),
+  createTestFormValues('mongodb', { port: 1, additionalHosts: 'b:2, [::1]:3', replicaSet: 'rs0' }),
   createTestFormValues('postgresql', { port: 1, clientCertificate: CERTIFICATE, privateKey: 'key' }),
   createTestFormValues('ssh', { port: 22, isTmuxEnabled: true, tmuxSessionName: 'main', environment: 'staging' }),
 ])('a saved $type profile fills the form with the same values', (values) => {

@@ -26,6 +26,8 @@ const fieldsSchema = z.object({
   database: z.string().trim(),
   username: z.string().trim(),
   password: z.string(),
+  /** The keychain's password and the `getServerKey` of the saved profile. It is never placed in an input. */
+  savedPassword: z.object({ text: z.string(), serverKey: z.string() }).nullable(),
   privateKey: z.string(),
   passphrase: z.string(),
   tlsMode: z.enum(TLS_MODES),

@@ -6,6 +6,7 @@ import { SAMPLE_PROFILE_ID } from '../sample/sampleDatabase';
 import { getSqliteFileName } from '../sqlite/sqlitePaths';
 import { parseAddressList } from './parseAddressList';
 import type { ProfileFormValues } from './profileFormSchema';
+import { findSavedPassword, getServerKey } from './savedPassword';
 
 export type ProfileMetadata = Pick<Profile, 'id' | 'createdAt' | 'updatedAt'>;
 
@@ -20,6 +21,7 @@ export function createFormValues(type: ProfileType): ProfileFormValues {
     database: '',
     username: '',
     password: '',
+    savedPassword: null,
     privateKey: '',
     passphrase: '',
     tlsMode: 'require',
@@ -37,9 +39,9 @@ export function createFormValues(type: ProfileType): ProfileFormValues {
   };
 }
 
-export function convertToFormValues(profile: Profile, secrets: ProfileSecrets | null): ProfileFormValues {
+function convertProfileFields(profile: Profile): ProfileFormValues {
   const { name, environment, isReadOnly } = profile;
-  const sharedValues = { ...createFormValues(getProfileType(profile)), ...secrets, name, environment, isReadOnly };
+  const sharedValues = { ...createFormValues(getProfileType(profile)), name, environment, isReadOnly };
   if (profile.engine === 'sqlite') return { ...sharedValues, sqlitePath: profile.sqlitePath };
 
   const { host, port, username, tunnelProfileId } = profile;
@@ -56,6 +58,13 @@ export function convertToFormValues(profile: Profile, secrets: ProfileSecrets | 
   const { authDatabase, replicaSet, isSrv } = profile;
   const additionalHosts = profile.additionalHosts.map(formatAddress).join(', ');
   return { ...serverValues, authDatabase, replicaSet, isSrv, additionalHosts };
+}
+
+export function convertToFormValues(profile: Profile, secrets: ProfileSecrets | null): ProfileFormValues {
+  const values = convertProfileFields(profile);
+  const { password, privateKey = '', passphrase = '' } = secrets ?? {};
+  const savedPassword = password === undefined ? null : { text: password, serverKey: getServerKey(values) };
+  return { ...values, savedPassword, privateKey, passphrase };
 }
 
 /** Returns the profile that validated `values` describe. It has no `secretRef` until it is saved. */
@@ -89,8 +98,9 @@ export function convertToSecrets(values: ProfileFormValues): ProfileSecrets {
   const isSsh = values.type === 'ssh';
   const usesPassword = !isSsh || values.authMethod !== 'privateKey';
   const usesPrivateKey = isSsh ? values.authMethod === 'privateKey' : values.clientCertificate !== null;
+  const password = values.password || findSavedPassword(values);
   return {
-    ...(usesPassword && values.password !== '' && { password: values.password }),
+    ...(usesPassword && password !== null && { password }),
     ...(usesPrivateKey && values.privateKey !== '' && { privateKey: values.privateKey }),
     ...(usesPrivateKey && isSsh && values.passphrase !== '' && { passphrase: values.passphrase }),
   };

@@ -1,3 +1,4 @@
+import { readProfileSecrets } from '../../../sessions/storedSecrets';
 import type { Profile } from '../../../storage/Profile';
 import type { ProfileContext } from '../ProfileContext';
 import { stageSqliteCopy } from '../sqlite/sqliteFiles';
@@ -11,7 +12,7 @@ export async function duplicateProfile(context: ProfileContext, profile: Profile
     const sqlitePath = profile.sqlitePath && (await stageSqliteCopy(context, profile.sqlitePath));
     await saveProfile(context, { ...profile, ...metadata, sqlitePath, isSample: false }, null);
   } else {
-    const secrets = await context.stores.profileSecrets.read(profile.secretRef);
+    const secrets = await readProfileSecrets(context.stores, profile);
     await saveProfile(context, { ...profile, ...metadata }, secrets);
   }
 }

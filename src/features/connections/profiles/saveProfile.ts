@@ -1,7 +1,7 @@
 import { getSshRoute } from '../../../sessions/getSshRoute';
+import { saveProfileWithSecrets } from '../../../sessions/storedSecrets';
 import type { ProfileSecrets } from '../../../storage/createProfileSecretStore';
 import type { Profile, SqliteProfile } from '../../../storage/Profile';
-import { saveProfileWithSecrets } from '../../../storage/saveProfileWithSecrets';
 import type { ProfileContext } from '../ProfileContext';
 import { createSqlitePath, getSqliteFileName, getSqliteLocation, isStagedPath } from '../sqlite/sqlitePaths';
 

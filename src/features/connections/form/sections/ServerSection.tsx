@@ -4,6 +4,7 @@ import { Card } from '../../../../ui/Card';
 import { Section } from '../../../../ui/Section';
 import { DEFAULT_PORTS, type NetworkProfileType } from '../../profiles/defaultPorts';
 import { isUsernameRequired } from '../profileFormSchema';
+import { PasswordRow } from '../PasswordRow';
 import { ProfileInputRow } from '../ProfileInputRow';
 import { useProfileField } from '../useProfileField';
 
@@ -42,7 +43,7 @@ export function ServerSection({ type }: { type: NetworkProfileType }): ReactNode
           placeholder={isUsernameRequired(type) ? t('editor.required') : t('editor.optional')}
           nextName={isSsh ? undefined : 'password'}
         />
-        {!isSsh && <ProfileInputRow name="password" placeholder={t('editor.askWhenNeeded')} />}
+        {!isSsh && <PasswordRow />}
       </Card>
     </Section>
   );

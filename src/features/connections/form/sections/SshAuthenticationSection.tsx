@@ -5,6 +5,7 @@ import { Card } from '../../../../ui/Card';
 import { PickerRow } from '../../../../ui/PickerRow';
 import { Section } from '../../../../ui/Section';
 import { PrivateKeyRow } from '../../keys/PrivateKeyRow';
+import { PasswordRow } from '../PasswordRow';
 import { ProfileInputRow } from '../ProfileInputRow';
 import { useProfileField } from '../useProfileField';
 
@@ -36,7 +37,7 @@ export function SshAuthenticationSection(): ReactNode {
           />
         )}
         {usesKey && <ProfileInputRow name="passphrase" placeholder={t('editor.askWhenNeeded')} />}
-        {!usesKey && <ProfileInputRow name="password" placeholder={t('editor.askWhenNeeded')} />}
+        {!usesKey && <PasswordRow />}
       </Card>
     </Section>
   );
