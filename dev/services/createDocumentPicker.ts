@@ -21,6 +21,7 @@ export function createDocumentPicker(callStorage: CallStorage): DocumentPicker {
         byteCount: file.size,
         copyTo: async (destination) =>
           callStorage('writeBase64', destination, toBase64(new Uint8Array(await file.arrayBuffer()))),
+        release: () => undefined,
       };
     },
   };

@@ -31,6 +31,8 @@ export interface PickedDocument {
   byteCount: number | null;
   /** Call it at most once: iOS moves its temporary copy of the document. */
   copyTo(destination: FileLocation): Promise<void>;
+  /** Deletes the temporary copy that iOS makes while picking. Call it last, also for a refused document. */
+  release(): void;
 }
 
 export interface DocumentPicker {

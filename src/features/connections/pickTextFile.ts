@@ -1,13 +1,17 @@
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { AppError } from '../../errors/AppError';
+import type { FileLocation } from '../../services/FileStore';
 import type { Services } from '../../services/Services';
+
+/** One fixed path, so that the next pick deletes a copy that a crash left. */
+const COPY_LOCATION: FileLocation = { directory: 'cache', path: 'picked-text-file' };
 
 export interface TextFile {
   fileName: string;
   text: string;
 }
 
-export type PickerServices = Pick<Services, 'documentPicker' | 'files' | 'createUuid'>;
+export type PickerServices = Pick<Services, 'documentPicker' | 'files'>;
 
 export function assertByteCount(byteCount: number | null, maxByteCount: number): void {
   if (byteCount !== null && byteCount > maxByteCount) {
@@ -29,14 +33,13 @@ export async function pickTextFile(services: PickerServices, maxByteCount: numbe
   const { documentPicker, files } = services;
   const document = await documentPicker.pickDocument();
   if (!document) return null;
-  assertByteCount(document.byteCount, maxByteCount);
-
-  const location = { directory: 'cache', path: `picked/${services.createUuid()}` } as const;
   try {
-    await document.copyTo(location);
-    assertByteCount(await files.getSize(location), maxByteCount);
-    return { fileName: document.name, text: decodeText(await files.readBytes(location)) };
+    assertByteCount(document.byteCount, maxByteCount);
+    await document.copyTo(COPY_LOCATION);
+    assertByteCount(await files.getSize(COPY_LOCATION), maxByteCount);
+    return { fileName: document.name, text: decodeText(await files.readBytes(COPY_LOCATION)) };
   } finally {
-    await files.delete(location);
+    await files.delete(COPY_LOCATION);
+    document.release();
   }
 }

@@ -4,7 +4,7 @@ import { MAX_IMPORT_BYTE_COUNT, pickImportFile } from './importFile';
 test('a file over 50 MB is refused before it is read', async () => {
   const copyTo = jest.fn();
   const documentPicker = {
-    pickDocument: async () => ({ name: 'large.csv', byteCount: MAX_IMPORT_BYTE_COUNT + 1, copyTo }),
+    pickDocument: async () => ({ name: 'large.csv', byteCount: MAX_IMPORT_BYTE_COUNT + 1, copyTo, release: jest.fn() }),
   };
 
   await expect(pickImportFile({ ...createTestServices(), documentPicker })).rejects.toMatchObject({

@@ -29,10 +29,10 @@ function assertImportSize(byteCount: number): void {
 export async function pickImportFile(services: Services): Promise<ImportFile | null> {
   const document = await services.documentPicker.pickDocument();
   if (!document) return null;
-  assertImportSize(document.byteCount ?? 0);
 
   const location = { ...IMPORT_DIRECTORY, path: `${IMPORT_DIRECTORY.path}/${services.createUuid()}` };
   try {
+    assertImportSize(document.byteCount ?? 0);
     await document.copyTo(location);
     // Some document providers report no size.
     const byteCount = (await services.files.getSize(location)) ?? 0;
@@ -43,5 +43,7 @@ export async function pickImportFile(services: Services): Promise<ImportFile | n
     throw error instanceof AppError
       ? error
       : new AppError('fileAccessFailed', `copy failed: ${getErrorMessage(error)}`);
+  } finally {
+    document.release();
   }
 }

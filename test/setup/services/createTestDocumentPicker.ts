@@ -11,15 +11,23 @@ interface QueuedFile {
 export interface TestDocumentPicker extends DocumentPicker {
   /** Sets the file that the user picks next. With no file queued, the user cancels. */
   queueFile(file: QueuedFile): void;
+  releasedNames: string[];
 }
 
 export function createTestDocumentPicker(files: NodeFileStore): TestDocumentPicker {
   const documents: PickedDocument[] = [];
+  const releasedNames: string[] = [];
 
   return {
+    releasedNames,
     queueFile({ name, content, byteCount = Buffer.byteLength(content) }) {
       const bytes = typeof content === 'string' ? Buffer.from(content) : content;
-      documents.push({ name, byteCount, copyTo: (destination) => files.writeBytes(destination, bytes) });
+      documents.push({
+        name,
+        byteCount,
+        copyTo: (destination) => files.writeBytes(destination, bytes),
+        release: () => releasedNames.push(name),
+      });
     },
     pickDocument: async () => documents.shift() ?? null,
   };

@@ -55,7 +55,7 @@ export async function stagePickedSqliteFile(context: ProfileContext): Promise<st
   const document = await context.documentPicker.pickDocument();
   if (!document) return null;
   return stageFile(context, document.name, async (sqlitePath) => {
-    await document.copyTo(getSqliteLocation(sqlitePath));
+    await document.copyTo(getSqliteLocation(sqlitePath)).finally(document.release);
     await runOnDatabase(context, sqlitePath, (executor) =>
       runStatements(executor, [{ sql: 'SELECT count(*) FROM sqlite_schema' }]),
     );

@@ -1,0 +1,25 @@
+import { readdirSync } from 'node:fs';
+import { createTestServices } from '../../../test/setup/createTestServices';
+import { pickTextFile } from './pickTextFile';
+
+test.each([
+  ['accepted', { content: 'key' }],
+  ['not text', { content: new Uint8Array([0xc3]) }],
+  ['too large', { content: 'a long key', byteCount: null }],
+])('the cache keeps no copy of a file that is %s', async (_description, file) => {
+  const services = createTestServices();
+  services.documentPicker.queueFile({ name: 'id_ed25519', ...file });
+
+  await Promise.allSettled([pickTextFile(services, 4)]);
+
+  expect(readdirSync(services.files.getAbsolutePath({ directory: 'cache', path: '.' }))).toEqual([]);
+});
+
+test('a document that is refused unread is released', async () => {
+  const services = createTestServices();
+  services.documentPicker.queueFile({ name: 'id_ed25519', content: 'a long key' });
+
+  await Promise.allSettled([pickTextFile(services, 4)]);
+
+  expect(services.documentPicker.releasedNames).toEqual(['id_ed25519']);
+});
