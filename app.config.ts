@@ -30,7 +30,6 @@ const config: ExpoConfig = {
       monochromeImage: './assets/icon/android-foreground.png',
       backgroundColor: '#3F4FDB',
     },
-    permissions: ['android.permission.ACCESS_LOCAL_NETWORK'],
     // The project template and expo-screen-capture declare these for features that the app does not use.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -41,8 +40,18 @@ const config: ExpoConfig = {
   },
   extra: { isChinaMainlandBuild: process.env.STOREFRONT === 'china-mainland' },
   plugins: [
-    // Android cannot limit cleartext HTTP to the local network, so the app checks each endpoint itself.
-    ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
+    [
+      'expo-build-properties',
+      {
+        android: {
+          // Android 17 grants ACCESS_LOCAL_NETWORK to an app that targets 36 and does not declare it.
+          // Declaring it, or targeting 37, blocks local servers until the app requests it at run time.
+          targetSdkVersion: 36,
+          // Android cannot limit cleartext HTTP to the local network, so the app checks each endpoint itself.
+          usesCleartextTraffic: true,
+        },
+      },
+    ],
     ['expo-localization', { supportedLocales: LANGUAGES }],
     'expo-local-authentication',
     'expo-secure-store',
