@@ -7,6 +7,7 @@ import { createHistoryStore, type HistoryStore } from './createHistoryStore';
 import { createPendingEditStore, type PendingEditStore } from './createPendingEditStore';
 import { createProfileSecretStore, type ProfileSecretStore } from './createProfileSecretStore';
 import { createQueryDraftStore, type QueryDraftStore } from './createQueryDraftStore';
+import { createRedisDraftStore, type RedisDraftStore } from './createRedisDraftStore';
 import { createSavedQueryStore, type SavedQueryStore } from './createSavedQueryStore';
 import { createNoticeStore, type NoticeStore } from './createNoticeStore';
 import { createSettingsStore, type Settings } from './createSettingsStore';
@@ -29,6 +30,7 @@ export interface Stores extends TrustStores, AiStores {
   savedQueries: SavedQueryStore;
   queryDrafts: QueryDraftStore;
   documentDrafts: DocumentDraftStore;
+  redisDrafts: RedisDraftStore;
   snippets: SnippetStore;
 }
 
@@ -44,9 +46,10 @@ export function createStores(services: Pick<Services, 'keyValueStore' | 'secretS
     profileSecrets: createProfileSecretStore(services),
     history: createHistoryStore(storage, settings, services.createUuid),
     pendingEdits: createPendingEditStore(storage),
-    savedQueries: createSavedQueryStore(storage),
-    queryDrafts: createQueryDraftStore(storage),
+    savedQueries: createSavedQueryStore(storage, services.secretStore),
+    queryDrafts: createQueryDraftStore(storage, services.secretStore),
     documentDrafts: createDocumentDraftStore(storage),
+    redisDrafts: createRedisDraftStore(storage),
     snippets: createSnippetStore(storage),
     ...createTrustStores(storage),
     ...createAiStores(storage),

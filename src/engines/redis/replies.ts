@@ -75,8 +75,8 @@ export function readPairs(reply: Reply): [RedisString, RedisString][] {
 export const FIRST_SCAN_CURSOR = '0';
 
 /** Reads the reply of SCAN, HSCAN, SSCAN or ZSCAN. The cursor stays text, because it can exceed 2^53. */
-export function readScanReply(reply: Reply): { nextCursor: string | null; elements: RedisReply[] } {
+export function readScanReply(reply: Reply): { nextCursor: string | null; elements: RedisString[] } {
   const [cursorReply, elements] = readArray(reply);
   const cursor = readText(cursorReply);
-  return { nextCursor: cursor === FIRST_SCAN_CURSOR ? null : cursor, elements: readArray(elements) };
+  return { nextCursor: cursor === FIRST_SCAN_CURSOR ? null : cursor, elements: readArray(elements).map(readString) };
 }

@@ -12,17 +12,24 @@ interface DatabasePickerProps {
   selectedName: string | null | undefined;
   /** The query that loads `names`. */
   query: UseQueryResult;
+  describeDatabase?: (name: string) => { label: string; subtitle?: string };
   onClose: () => void;
 }
 
-export function DatabasePicker({ names = [], selectedName, query, onClose }: DatabasePickerProps): ReactNode {
+export function DatabasePicker({
+  names = [],
+  selectedName,
+  query,
+  describeDatabase,
+  onClose,
+}: DatabasePickerProps): ReactNode {
   const { t } = useTranslation('workspace');
   const { switchDatabase } = useWorkspace();
   const { error, isPending, isLoadingError, refetch } = query;
   return (
     <PickerSheet
       title={t('database')}
-      options={names.map((name) => ({ value: name, label: name, icon: Database }))}
+      options={names.map((name) => ({ value: name, label: name, icon: Database, ...describeDatabase?.(name) }))}
       value={selectedName}
       onSelect={(name) => {
         if (name !== selectedName) void switchDatabase(name);

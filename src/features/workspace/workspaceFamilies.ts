@@ -10,6 +10,10 @@ import { MongodbDatabaseSwitcher } from '../mongodb/collections/MongodbDatabaseS
 import { MongodbCommandTab } from '../mongodb/command/MongodbCommandTab';
 import { MongodbStructureTab } from '../mongodb/structure/MongodbStructureTab';
 import { SqlEditorTab } from '../query-editor/sql/SqlEditorTab';
+import { RedisCommandTab } from '../redis/command/RedisCommandTab';
+import { KeyBrowser } from '../redis/keys/KeyBrowser';
+import { RedisDatabaseSwitcher } from '../redis/RedisDatabaseSwitcher';
+import { RedisDataTab } from '../redis/RedisDataTab';
 import { StructureTab } from '../structure/StructureTab';
 import { SqlDatabaseSwitcher } from './SqlDatabaseSwitcher';
 import type { TabName } from './tabs';
@@ -35,7 +39,9 @@ const MONGODB_FAMILY: WorkspaceFamily = {
 };
 
 const REDIS_FAMILY: WorkspaceFamily = {
-  tabs: { Ai: AiTab },
+  ObjectList: KeyBrowser,
+  DatabaseSwitcher: RedisDatabaseSwitcher,
+  tabs: { Data: RedisDataTab, Command: RedisCommandTab, Ai: AiTab },
 };
 
 export const WORKSPACE_FAMILIES: Record<DatabaseEngine, WorkspaceFamily> = {

@@ -1,3 +1,4 @@
+import activity from './activity.json';
 import ai from './ai.json';
 import connections from './connections.json';
 import dataGrid from './dataGrid.json';
@@ -7,6 +8,7 @@ import errors from './errors.json';
 import exportTexts from './export.json';
 import importTexts from './import.json';
 import mongodb from './mongodb.json';
+import redis from './redis.json';
 import settings from './settings.json';
 import shared from './shared.json';
 import structure from './structure.json';
@@ -14,6 +16,7 @@ import terminal from './terminal.json';
 import workspace from './workspace.json';
 
 export const en = {
+  activity,
   ai,
   connections,
   dataGrid,
@@ -23,6 +26,7 @@ export const en = {
   export: exportTexts,
   import: importTexts,
   mongodb,
+  redis,
   settings,
   shared,
   structure,

@@ -19,6 +19,7 @@ function removeProfileRecords(stores: Stores, profileId: string): void {
   stores.savedQueries.removeWhere((query) => query.profileId === profileId);
   stores.queryDrafts.removeWhere((draft) => draft.profileId === profileId);
   stores.documentDrafts.removeWhere((draft) => draft.profileId === profileId);
+  stores.redisDrafts.removeWhere((draft) => draft.profileId === profileId);
   stores.pendingEdits.removeWhere((edit) => edit.profileId === profileId);
   removeAiRecords(stores, profileId);
   stores.profiles.remove(profileId);

@@ -9,8 +9,14 @@ import { formatHexLine, HEX_LINE_BYTE_COUNT } from './binaryFormats';
 /** The list keeps a layout for each item, so a large value is added to it in steps. */
 const LINE_COUNT_STEP = 2048;
 
-function HexLine({ base64, lineIndex }: { base64: string; lineIndex: number }): ReactNode {
-  const { offset, digits, ascii } = formatHexLine(base64, lineIndex);
+interface HexViewProps {
+  base64: string;
+  /** The offset that the first byte is labeled with. */
+  baseOffset?: number;
+}
+
+function HexLine({ base64, baseOffset, lineIndex }: HexViewProps & { lineIndex: number }): ReactNode {
+  const { offset, digits, ascii } = formatHexLine(base64, lineIndex, baseOffset);
   return (
     <CodeText
       code={[
@@ -22,7 +28,7 @@ function HexLine({ base64, lineIndex }: { base64: string; lineIndex: number }): 
   );
 }
 
-export function HexView({ base64 }: { base64: string }): ReactNode {
+export function HexView({ base64, baseOffset }: HexViewProps): ReactNode {
   const [maxLineCount, setMaxLineCount] = useState(LINE_COUNT_STEP);
   const lineCount = Math.min(maxLineCount, Math.ceil(getBase64ByteCount(base64) / HEX_LINE_BYTE_COUNT));
   const lineIndexes = useMemo(() => Array.from({ length: lineCount }, (_, lineIndex) => lineIndex), [lineCount]);
@@ -30,7 +36,7 @@ export function HexView({ base64 }: { base64: string }): ReactNode {
     <FlashList
       data={lineIndexes}
       contentContainerStyle={styles.content}
-      renderItem={({ index }) => <HexLine base64={base64} lineIndex={index} />}
+      renderItem={({ index }) => <HexLine base64={base64} baseOffset={baseOffset} lineIndex={index} />}
       onEndReached={() => setMaxLineCount(lineCount + LINE_COUNT_STEP)}
     />
   );

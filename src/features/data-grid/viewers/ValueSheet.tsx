@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getCellText, type NonNullCell } from '../../../encoding/cells';
+import { getCellText } from '../../../encoding/cells';
 import { HeaderButton } from '../../../ui/HeaderButton';
 import { Sheet } from '../../../ui/Sheet';
 import { useCopyToClipboard } from '../../../ui/useCopyToClipboard';
-import { ValueViewer } from './ValueViewer';
+import { ValueViewer, type ValueViewerProps } from './ValueViewer';
 
-interface ValueSheetProps {
+interface ValueSheetProps extends ValueViewerProps {
   title: string;
-  cell: NonNullCell;
+  footer?: ReactNode;
   onClose: () => void;
 }
 
-export function ValueSheet({ cell, ...sheetProps }: ValueSheetProps): ReactNode {
+export function ValueSheet({ cell, byteOffset, ...sheetProps }: ValueSheetProps): ReactNode {
   const { t } = useTranslation();
   const copyToClipboard = useCopyToClipboard();
   return (
@@ -22,7 +22,7 @@ export function ValueSheet({ cell, ...sheetProps }: ValueSheetProps): ReactNode 
       actions={<HeaderButton label={t('copy')} onPress={() => copyToClipboard(getCellText(cell))} />}
       {...sheetProps}
     >
-      <ValueViewer cell={cell} />
+      <ValueViewer cell={cell} byteOffset={byteOffset} />
     </Sheet>
   );
 }

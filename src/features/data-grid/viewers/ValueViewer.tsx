@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
-import { decodeBase64, decodeUtf8 } from '../../../encoding/bytes';
+import { decodeBase64, decodeUtf8, encodeBase64, encodeUtf8 } from '../../../encoding/bytes';
 import { getCellText, isBytesCell, type NonNullCell } from '../../../encoding/cells';
 import { isJsonContainer } from '../../../encoding/formatJson';
 import { Card } from '../../../ui/Card';
@@ -26,7 +26,10 @@ function listTextRepresentations(content: string): Representation[] {
   return kinds.map((kind) => ({ kind, content }));
 }
 
-function listRepresentations(cell: NonNullCell): Representation[] {
+function listRepresentations(cell: NonNullCell, isByteString: boolean): Representation[] {
+  if (isByteString && typeof cell === 'string' && cell.length <= MAX_CONVERTED_LENGTH) {
+    return [...listTextRepresentations(cell), { kind: 'hex', content: encodeBase64(encodeUtf8(cell)) }];
+  }
   if (!isBytesCell(cell)) return listTextRepresentations(getCellText(cell));
   const imageUri = findImageUri(cell.bytes);
   const hex: Representation = { kind: 'hex', content: cell.bytes };
@@ -35,17 +38,23 @@ function listRepresentations(cell: NonNullCell): Representation[] {
   return text ? [hex, ...listTextRepresentations(text)] : [hex];
 }
 
-function RepresentationView({ kind, content }: Representation): ReactNode {
+function RepresentationView({ kind, content, byteOffset }: Representation & { byteOffset?: number }): ReactNode {
   const { t } = useTranslation('dataGrid');
-  if (kind === 'hex') return <HexView base64={content} />;
+  if (kind === 'hex') return <HexView base64={content} baseOffset={byteOffset} />;
   if (kind !== 'image') return <TextView key={kind} text={content} isJson={kind === 'json'} />;
   return <Image alt={t('viewer.image')} source={{ uri: content }} resizeMode="contain" style={styles.fill} />;
 }
 
+export interface ValueViewerProps {
+  cell: NonNullCell;
+  /** Where `cell` starts in a value that is stored as bytes. Its text then has a hex view too. */
+  byteOffset?: number;
+}
+
 /** Shows a complete value of any size as text, JSON, hexadecimal or an image. It fills its parent and scrolls. */
-export function ValueViewer({ cell }: { cell: NonNullCell }): ReactNode {
+export function ValueViewer({ cell, byteOffset }: ValueViewerProps): ReactNode {
   const { t } = useTranslation('dataGrid');
-  const representations = useMemo(() => listRepresentations(cell), [cell]);
+  const representations = useMemo(() => listRepresentations(cell, byteOffset !== undefined), [byteOffset, cell]);
   const [selectedKind, setSelectedKind] = useState<Representation['kind']>();
   const selected = representations.find(({ kind }) => kind === selectedKind) ?? representations[0];
   if (!selected) return null;
@@ -60,7 +69,7 @@ export function ValueViewer({ cell }: { cell: NonNullCell }): ReactNode {
         />
       )}
       <Card style={styles.fill}>
-        <RepresentationView {...selected} />
+        <RepresentationView key={byteOffset} byteOffset={byteOffset} {...selected} />
       </Card>
     </View>
   );

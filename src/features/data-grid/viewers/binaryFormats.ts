@@ -18,11 +18,15 @@ export function findImageUri(base64: string): string | null {
   return mimeType ? `data:${mimeType};base64,${base64}` : null;
 }
 
-export function formatHexLine(base64: string, lineIndex: number): { offset: string; digits: string; ascii: string } {
+export function formatHexLine(
+  base64: string,
+  lineIndex: number,
+  baseOffset = 0,
+): { offset: string; digits: string; ascii: string } {
   const byteOffset = lineIndex * HEX_LINE_BYTE_COUNT;
   const bytes = decodeBase64Range(base64, byteOffset, HEX_LINE_BYTE_COUNT);
   return {
-    offset: byteOffset.toString(16).toUpperCase().padStart(6, '0'),
+    offset: (baseOffset + byteOffset).toString(16).toUpperCase().padStart(6, '0'),
     digits: encodeHex(bytes)
       .toUpperCase()
       .replace(/..(?=.)/g, '$& '),

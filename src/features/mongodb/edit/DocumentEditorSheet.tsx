@@ -1,42 +1,20 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { hasErrorCode } from '../../../errors/hasErrorCode';
-import { getErrorDetail } from '../../../i18n/getErrorText';
-import { useErrorText } from '../../../i18n/useErrorText';
 import type { DocumentDraft } from '../../../storage/createDocumentDraftStore';
-import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
 import { Section } from '../../../ui/Section';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { Sheet } from '../../../ui/Sheet';
 import { TextField } from '../../../ui/TextField';
 import { ProductionBanner } from '../../data-grid/commit/ProductionBanner';
-import { useSessionState, useWorkspace } from '../../workspace/WorkspaceContext';
+import { SaveFailure } from '../../workspace/SaveFailure';
+import { useWorkspace } from '../../workspace/WorkspaceContext';
 import { ConflictNotice } from './ConflictNotice';
 import { findPlainTextType } from './draftText';
 import { useDraftEditor } from './useDraftEditor';
 
 const BOOLEAN_OPTIONS = ['true', 'false'].map((value) => ({ value, label: value }));
-
-/** The sheet covers the workspace's offline banner, so this one offers Reconnect. */
-function SaveFailure({ error }: { error: unknown }): ReactNode {
-  const { t } = useTranslation(['mongodb', 'shared']);
-  const getErrorText = useErrorText();
-  const { session } = useWorkspace();
-  const isOffline = useSessionState().status === 'offline';
-  const detail = hasErrorCode(error, 'invalidRequest') ? getErrorDetail(error) : null;
-  return (
-    <Banner
-      tone="danger"
-      icon={CircleAlert}
-      title={getErrorText(error)}
-      message={hasErrorCode(error, 'connectionLost') ? t('editor.unconfirmed') : (detail ?? undefined)}
-      action={isOffline ? { label: t('shared:reconnect'), onPress: () => void session.reconnect() } : undefined}
-    />
-  );
-}
 
 interface DocumentEditorSheetProps {
   initialDraft: DocumentDraft;
@@ -65,7 +43,7 @@ export function DocumentEditorSheet({ initialDraft, onClose }: DocumentEditorShe
       hasUnsavedChanges={editor.hasUnsavedChanges}
       footer={
         <>
-          {editor.error !== null && <SaveFailure error={editor.error} />}
+          {editor.error !== null && <SaveFailure error={editor.error} unconfirmedText={t('editor.unconfirmed')} />}
           <Button
             label={editor.isInsert ? t('editor.insert') : saveLabel}
             isLoading={editor.isSaving}

@@ -1,0 +1,33 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { listDatabases } from '../../engines/redis/keys/listDatabases';
+import { DatabasePicker } from '../workspace/DatabasePicker';
+import { getDatabaseQueryKey } from './redisQueries';
+import { useRedisScope } from './useRedisScope';
+
+export function RedisDatabaseSwitcher({ onClose }: { onClose: () => void }): ReactNode {
+  const { t } = useTranslation('redis');
+  const scope = useRedisScope();
+  const query = useQuery({
+    queryKey: [...getDatabaseQueryKey(scope), 'databases'],
+    queryFn: ({ signal }) => listDatabases(scope.session.browse, signal),
+    gcTime: 0,
+  });
+  const keyCounts = new Map(query.data?.map(({ index, keyCount }) => [String(index), keyCount]));
+
+  function describeDatabase(name: string): { label: string; subtitle?: string } {
+    const count = keyCounts.get(name);
+    return { label: `db${name}`, subtitle: count ? t('keys.count', { count }) : undefined };
+  }
+
+  return (
+    <DatabasePicker
+      names={[...keyCounts.keys()]}
+      selectedName={String(scope.databaseIndex)}
+      query={query}
+      describeDatabase={describeDatabase}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,86 @@
+import { useQueryClient } from '@tanstack/react-query';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getCommandLineCompletions } from '../../../engines/redis/command/getCommandLineCompletions';
+import { highlightCommandLine } from '../../../engines/redis/command/highlightCommandLine';
+import { maskCommandLinePasswords } from '../../../engines/redis/command/maskCommandLinePasswords';
+import { findLineRange } from '../../../engines/redis/command/splitCommandLines';
+import { parseName } from '../../../engines/redis/redisStrings';
+import type { EditorLanguage } from '../../../services/CodeEditor';
+import { useConfirm } from '../../../ui/useConfirm';
+import { ProductionBanner } from '../../data-grid/commit/ProductionBanner';
+import type { EditorFamily } from '../../query-editor/EditorFamily';
+import { EditorTab } from '../../query-editor/EditorTab';
+import { QueryRunner } from '../../query-editor/run/QueryRunner';
+import { useWorkspace } from '../../workspace/WorkspaceContext';
+import { getDatabaseQueryKey, listLoadedKeys } from '../redisQueries';
+import { useRedisScope } from '../useRedisScope';
+import { CommandSender } from './CommandSender';
+import { MultiBanner } from './MultiBanner';
+import { type CommandContext, type CommandOutput, prepareCommandLineRun } from './prepareCommandLineRun';
+import { ReplyView } from './ReplyView';
+
+const LANGUAGE: EditorLanguage = { name: 'commandLine', keywords: [], functionNames: [] };
+const SYMBOLS = Array.from(':*"-_+\'{}\\$');
+const PLACEHOLDER = 'GET user:1';
+const MAX_COMPLETED_KEY_COUNT = 2000;
+const TEMPLATES = [
+  { name: 'scan', text: 'SCAN 0 MATCH * COUNT 100' },
+  { name: 'memory', text: 'INFO memory' },
+  { name: 'slowLog', text: 'SLOWLOG GET 10' },
+  { name: 'clients', text: 'CLIENT LIST' },
+] as const;
+
+export function RedisCommandTab(): ReactNode {
+  const { t } = useTranslation(['redis', 'editor', 'workspace']);
+  const { session, profile, objectName, closeObject } = useWorkspace();
+  const scope = useRedisScope();
+  const queryClient = useQueryClient();
+  const confirm = useConfirm();
+  const [runner] = useState(() => new QueryRunner<CommandOutput>());
+  const [sender] = useState(() => new CommandSender(session.editor));
+
+  const context: CommandContext = {
+    session,
+    sender,
+    confirmRisk: (name) =>
+      confirm({
+        icon: TriangleAlert,
+        title: t('command.riskTitle', { name }),
+        message: t(`command.risks.${name}`),
+        confirmLabel: t('editor:risk.confirm'),
+        isDestructive: true,
+        content: <ProductionBanner profile={profile} />,
+      }),
+    onDataChanged: () => void queryClient.invalidateQueries({ queryKey: getDatabaseQueryKey(scope) }),
+    onDatabaseSelected: closeObject,
+  };
+
+  const family: EditorFamily<CommandOutput> = {
+    editorLabel: t('command.editor'),
+    placeholder: PLACEHOLDER,
+    language: LANGUAGE,
+    symbols: SYMBOLS,
+    templates: TEMPLATES.map(({ name, text }) => ({ title: t(`command.templates.${name}`), text })),
+    getCompletions(text, cursorIndex) {
+      const openKeys = objectName === null ? [] : [parseName(objectName)];
+      const loadedKeys = listLoadedKeys(queryClient, scope).slice(0, MAX_COMPLETED_KEY_COUNT);
+      return getCommandLineCompletions(text, cursorIndex, [...openKeys, ...loadedKeys]);
+    },
+    maskSecrets: maskCommandLinePasswords,
+    highlightText: highlightCommandLine,
+    findStatementRange: async (text, cursorIndex) => findLineRange(text, cursorIndex),
+    prepareRun: (text) => prepareCommandLineRun(text, context),
+    OutputView: ReplyView,
+  };
+
+  return (
+    <EditorTab
+      title={t('workspace:tabs.Command')}
+      family={family}
+      runner={runner}
+      banner={<MultiBanner sender={sender} />}
+    />
+  );
+}

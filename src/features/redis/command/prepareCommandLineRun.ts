@@ -1,0 +1,71 @@
+import type { RedisReply } from '../../../../modules/database-driver/src';
+import { getKeyword } from '../../../engines/redis/command/commandNames';
+import { assertSupportedRedisCommand } from '../../../engines/redis/command/isBlockedCommand';
+import { assertReadOnlyRedisCommand, isReadOnlyCommand } from '../../../engines/redis/command/isReadOnlyCommand';
+import { parseCommandLine } from '../../../engines/redis/command/parseCommandLine';
+import type { RedisCommand } from '../../../engines/redis/RedisExecutor';
+import { AppError } from '../../../errors/AppError';
+import { hasErrorCode } from '../../../errors/hasErrorCode';
+import type { DatabaseSession } from '../../../sessions/DatabaseSession';
+import type { RunTask } from '../../query-editor/run/Run';
+import type { CommandSender } from './CommandSender';
+
+const RISKY_COMMAND_NAMES = ['FLUSHALL', 'FLUSHDB', 'SHUTDOWN'] as const;
+export type RiskyCommandName = (typeof RISKY_COMMAND_NAMES)[number];
+
+export interface CommandOutput {
+  reply: RedisReply;
+}
+
+export interface CommandContext {
+  session: DatabaseSession;
+  sender: CommandSender;
+  confirmRisk(name: RiskyCommandName): Promise<boolean>;
+  onDataChanged(): void;
+  onDatabaseSelected(): void;
+}
+
+/** Switches the whole session, so that the title and the key list never name another database than the editor uses. */
+function prepareSelect(command: RedisCommand, context: CommandContext): RunTask<CommandOutput> {
+  const { session } = context;
+  const indexText = getKeyword(command[1]);
+  if (command.length !== 2 || !/^\d{1,9}$/.test(indexText)) {
+    throw new AppError('redisSelectInvalid', 'SELECT needs exactly one index');
+  }
+  if (session.editor.transaction.getState().status !== 'idle') {
+    throw new AppError('redisSelectInTransaction', 'SELECT was typed after MULTI');
+  }
+  return async () => {
+    await session.switchDatabase(String(Number(indexText)));
+    context.onDatabaseSelected();
+    return { output: { reply: { status: 'OK' } } };
+  };
+}
+
+export async function prepareCommandLineRun(
+  text: string,
+  context: CommandContext,
+): Promise<RunTask<CommandOutput> | null> {
+  const command = parseCommandLine(text);
+  const name = getKeyword(command[0]);
+  if (name === 'SELECT') return prepareSelect(command, context);
+
+  // The session refuses these too, but only after the confirmation and while it is online.
+  assertSupportedRedisCommand(command);
+  if (context.session.isReadOnly) assertReadOnlyRedisCommand(command);
+  const riskyName = RISKY_COMMAND_NAMES.find((candidate) => candidate === name);
+  if (riskyName && !(await context.confirmRisk(riskyName))) return null;
+
+  const mayWrite = name === 'EXEC' || !isReadOnlyCommand(command);
+  return async ({ signal }) => {
+    try {
+      const reply = await context.sender.sendCommand(command, signal);
+      return { output: { reply }, rowCount: Array.isArray(reply) ? reply.length : undefined };
+    } catch (error) {
+      const isOutcomeUnknown = mayWrite && hasErrorCode(error, 'connectionLost', 'cancelled', 'replyTooLarge');
+      return { failure: { error, consequence: isOutcomeUnknown ? 'outcomeUnknown' : undefined } };
+    } finally {
+      if (mayWrite) context.onDataChanged();
+    }
+  };
+}

@@ -1,0 +1,103 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ValueChangedError } from '../../../engines/redis/edit/ValueChangedError';
+import { parseName } from '../../../engines/redis/redisStrings';
+import { hasErrorCode } from '../../../errors/hasErrorCode';
+import { useServices } from '../../../services/ServicesContext';
+import type { RedisDraft } from '../../../storage/createRedisDraftStore';
+import { useToast } from '../../../ui/useToast';
+import { useStores } from '../../StoresContext';
+import { useOpenKey } from '../useOpenKey';
+import { type DraftContent, type DraftProblems, findDraftProblems } from './draftText';
+import { useWriteKey } from './useWriteKey';
+import { writeDraft } from './writeDraft';
+
+export interface DraftEditor {
+  draft: RedisDraft;
+  /** Empty until the first attempt to save. */
+  problems: DraftProblems;
+  error: Error | null;
+  isSaving: boolean;
+  hasUnsavedChanges: boolean;
+  /** Saves, or resolves the conflict that `error` reports. */
+  mainAction: { label: string; onPress: () => void };
+  changeDraft: (changes: Partial<DraftContent>) => void;
+  closeDraft: () => void;
+}
+
+/** Stores the draft as it is typed, until it is written to the server or the user discards it. */
+export function useDraftEditor(initialDraft: RedisDraft, onClose: () => void): DraftEditor {
+  const { t } = useTranslation(['redis', 'shared']);
+  const { redisDrafts } = useStores();
+  const { playHaptic } = useServices();
+  const { showError } = useToast();
+  const writeKey = useWriteKey();
+  const openKey = useOpenKey();
+  const [draft, setDraft] = useState(initialDraft);
+  const [isRestored] = useState(() => redisDrafts.find(draft.id) !== undefined);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+
+  function closeDraft(): void {
+    redisDrafts.remove(draft.id);
+    onClose();
+  }
+
+  function changeDraft(changes: Partial<DraftContent>): void {
+    setDraft({ ...draft, ...changes });
+    try {
+      redisDrafts.save({ ...draft, ...changes });
+    } catch (storageError) {
+      showError(storageError);
+    }
+  }
+
+  const { error, isPending, mutate, reset } = useMutation({
+    async mutationFn(content: DraftContent) {
+      const key = parseName(content.keyText);
+      await writeKey({
+        key,
+        runWrite: (target) => writeDraft(target, content),
+        successText: t(content.isNewKey ? 'editor.created' : 'editor.saved'),
+        createsName: content.isNewKey,
+      });
+      closeDraft();
+      if (content.isNewKey) openKey(key);
+    },
+    onError: () => playHaptic('error'),
+  });
+
+  function saveDraft(original: RedisDraft['original']): void {
+    setIsSubmitted(true);
+    if (Object.values(findDraftProblems(draft)).some(Boolean)) playHaptic('error');
+    else mutate({ ...draft, original });
+  }
+
+  function continueAsNew(isNewKey: boolean): void {
+    reset();
+    changeDraft({ isNewKey, original: null });
+  }
+
+  function getMainAction(): DraftEditor['mainAction'] {
+    if (error instanceof ValueChangedError)
+      return { label: t('editor.replace'), onPress: () => saveDraft(error.current) };
+    if (hasErrorCode(error, 'redisKeyMissing', 'redisTypeChanged', 'redisValueTooLarge')) {
+      return { label: t('editor.continueAsKey'), onPress: () => continueAsNew(true) };
+    }
+    if (hasErrorCode(error, 'redisMemberMissing')) {
+      return { label: t('editor.continueAsMember'), onPress: () => continueAsNew(false) };
+    }
+    return { label: t('shared:save'), onPress: () => saveDraft(draft.original) };
+  }
+
+  return {
+    draft,
+    problems: isSubmitted ? findDraftProblems(draft) : {},
+    error,
+    isSaving: isPending,
+    hasUnsavedChanges: isRestored || draft !== initialDraft,
+    mainAction: getMainAction(),
+    changeDraft,
+    closeDraft,
+  };
+}

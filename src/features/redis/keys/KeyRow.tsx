@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { KeySummary } from '../../../engines/redis/keys/KeySummary';
+import { isKeyType } from '../../../engines/redis/keys/KeyType';
+import { ListRow } from '../../../ui/ListRow';
+import { createStyles } from '../../../ui/theme/createStyles';
+import { useTheme } from '../../../ui/theme/ThemeProvider';
+import { useWorkspace } from '../../workspace/WorkspaceContext';
+import { getPreview } from '../getPreview';
+import { useOpenKey } from '../useOpenKey';
+import { TypeBadge } from './TypeBadge';
+import { useTtlText } from './useTtlText';
+
+export function KeyRow({ summary: { id, key, type, expiresAt } }: { summary: KeySummary }): ReactNode {
+  const { t } = useTranslation('redis');
+  const styles = useStyles();
+  const { isLargeText } = useTheme();
+  const { hasSidebar, objectName } = useWorkspace();
+  const openKey = useOpenKey();
+  const { shortText } = useTtlText(expiresAt);
+  const badge = <TypeBadge type={type} />;
+  return (
+    <ListRow
+      leading={!isLargeText && <View style={styles.badgeColumn}>{badge}</View>}
+      title={getPreview(key)}
+      titleVariant={hasSidebar ? 'mono' : 'code'}
+      titleAccessory={isLargeText && badge}
+      numberOfLines={3}
+      value={shortText}
+      valueVariant="caption"
+      accessibilityDetail={isKeyType(type) ? t(`types.${type}`) : (type ?? t('keys.noAccess'))}
+      hasChevron={!hasSidebar}
+      isSelected={hasSidebar && id === objectName}
+      onPress={() => openKey(key)}
+    />
+  );
+}
+
+const useStyles = createStyles(({ fontScale }) => ({
+  badgeColumn: { minWidth: 62 * fontScale, alignItems: 'flex-start' },
+}));

@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KEY_TYPES, type KeyType } from '../../../engines/redis/keys/KeyType';
+import { Chip } from '../../../ui/Chip';
+
+interface TypeChipsProps {
+  selectedType: KeyType | null;
+  onSelect: (type: KeyType) => void;
+}
+
+export function TypeChips({ selectedType, onSelect }: TypeChipsProps): ReactNode {
+  const { t } = useTranslation('redis');
+  return KEY_TYPES.map((type) => (
+    <Chip key={type} label={t(`types.${type}`)} isSelected={type === selectedType} onPress={() => onSelect(type)} />
+  ));
+}

@@ -1,0 +1,56 @@
+import Timer from 'lucide-react-native/icons/timer';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { KeyDetails } from '../../../engines/redis/keys/describeKey';
+import { isKeyType } from '../../../engines/redis/keys/KeyType';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { Badge } from '../../../ui/Badge';
+import { Card } from '../../../ui/Card';
+import { Chip } from '../../../ui/Chip';
+import { Text } from '../../../ui/Text';
+import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
+import { getPreview } from '../getPreview';
+import { KeyCaption } from '../keys/KeyCaption';
+import { useTtlText } from '../keys/useTtlText';
+
+interface KeyCardProps {
+  details: KeyDetails;
+  /** Undefined on a read-only profile. */
+  onEditTtl: (() => void) | undefined;
+}
+
+export function KeyCard({ details, onEditTtl }: KeyCardProps): ReactNode {
+  const { key, type, length, memoryByteCount, expiresAt } = details;
+  const { t } = useTranslation('redis');
+  const { formatByteCount } = useFormatters();
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
+  const ttlProps = { icon: Timer, label: useTtlText(expiresAt).fullText };
+  const sizeTexts = [
+    isKeyType(type) && t(`key.lengths.${type}`, { count: length }),
+    memoryByteCount !== null && t('key.memory', { size: formatByteCount(memoryByteCount) }),
+  ];
+
+  return (
+    <Card isPadded style={[styles.card, isLandscape && styles.singleLine]}>
+      <View style={isLandscape && styles.fill}>
+        <KeyCaption type={type} name={getPreview(key)} />
+      </View>
+      <View style={[styles.facts, isLandscape && styles.fill]}>
+        <Text variant="caption" color="textMuted" align={isLandscape ? 'right' : undefined} style={styles.size}>
+          {sizeTexts.filter(Boolean).join(' · ')}
+        </Text>
+        {onEditTtl ? <Chip {...ttlProps} onPress={onEditTtl} /> : <Badge {...ttlProps} />}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginHorizontal: SCREEN_MARGIN, marginTop: 4, marginBottom: 12 },
+  singleLine: { flexDirection: 'row', alignItems: 'center', paddingVertical: 6 },
+  fill: { flex: 1 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
+  size: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+});
