@@ -11,6 +11,7 @@ export const mariadbDialect: SqlDialect = {
   ...mysqlDialect,
   syntax: mariadbSyntax,
   plan: mariadbPlan,
+  pageHints: { ...mysqlDialect.pageHints, sort: undefined },
   formatLiteral: formatMariadbLiteral,
   loadCatalog: createMysqlCatalogLoader({ readDefault: readMariadbDefault, buildJsonCheckStatement }),
 };

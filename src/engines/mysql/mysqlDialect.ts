@@ -21,6 +21,11 @@ export const mysqlDialect: SqlDialect = {
   syntax: mysqlSyntax,
   plan: mysqlPlan,
   values: mysqlValues,
+  pageHints: {
+    // With the default 256 KB, one large JSON or text value fails the sort. The buffer grows only as needed.
+    sort: '/*+ SET_VAR(sort_buffer_size = 32M) */',
+    storageOrder: 'USE INDEX ()',
+  },
   import: mysqlImport,
   session: mysqlSession,
   edit: mysqlEdit,

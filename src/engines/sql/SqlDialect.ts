@@ -4,6 +4,7 @@ import type { DefinitionDialect } from './definition/DefinitionDialect';
 import type { EditDialect } from './edit/EditDialect';
 import type { SessionDialect } from './SessionDialect';
 import type { ImportDialect } from './import/ImportDialect';
+import type { PageHints } from './page/PageHints';
 import type { PlanDialect } from './plan/Plan';
 import type { SqlExecutor } from './SqlExecutor';
 import type { SqlSyntax } from './syntax/SqlSyntax';
@@ -24,6 +25,7 @@ export interface SqlDialect {
   syntax: SqlSyntax;
   plan: PlanDialect;
   values: ValueDialect;
+  pageHints?: PageHints;
   edit: EditDialect;
   import: ImportDialect;
   session: SessionDialect;

@@ -1,5 +1,5 @@
 import type { Column } from '../sql/catalog/Catalog';
-import { quoteStandardIdentifier } from '../sql/quoteText';
+import { quoteStandardIdentifier, quoteText } from '../sql/quoteText';
 import { isExactAsFloat, isIntegerInRange, parseDecimal } from '../sql/values/decimals';
 import type { ValueDialect } from '../sql/values/ValueDialect';
 import { SQLITE_INTEGER_RANGE } from './sqliteTypes';
@@ -25,7 +25,8 @@ export const sqliteValues: ValueDialect = {
   },
   formatValue: (_column, cell, bind) => bind(cell),
   formatOperand: (_column, cell, bind) => bind(cell),
-  formatSelected: quoteColumnName,
+  // SQLite reads an unknown name in double quotes as a string, so a renamed column would show its name in every row.
+  formatSelected: (column) => quoteText(column.name, '`'),
   formatComparable: quoteColumnName,
   formatAsText: quoteColumnName,
   formatNullTest: (column, operator) => `${quoteColumnName(column)} ${operator}`,

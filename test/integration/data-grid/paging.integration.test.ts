@@ -24,7 +24,8 @@ describe.each(SQL_ENGINES)('%s', (engine) => {
       'CREATE TABLE ranks(id INT NOT NULL, priority INT NOT NULL, PRIMARY KEY(priority, id))',
       'INSERT INTO ranks SELECT * FROM tickets',
       'CREATE TABLE keyless AS SELECT * FROM tickets',
-      'CREATE VIEW ticket_view AS SELECT * FROM tickets',
+      'CREATE INDEX keyless_by_priority ON keyless(priority, id)',
+      'CREATE VIEW ticket_view AS SELECT * FROM tickets ORDER BY priority DESC',
       'CREATE TABLE contacts(id INT PRIMARY KEY, nickname VARCHAR(20))',
       "INSERT INTO contacts VALUES (1,''),(2,NULL),(3,'o''clock'),(4,'100%'),(10,'a_b, c!')",
     ]);
@@ -44,6 +45,30 @@ describe.each(SQL_ENGINES)('%s', (engine) => {
     const pages = await (await openTable(name)).readIdPages({ sort: { columnName: 'priority', direction: 'desc' } });
 
     expect(sortIds(pages)).toEqual(createRange(1, 300));
+  });
+
+  test('an unsorted view whose own order has ties is paged in the order of its columns', async () => {
+    const pages = await (await openTable('ticket_view')).readIdPages();
+
+    expect(pages.flat()).toEqual(createRange(1, 300));
+  });
+
+  test('a view that fits on one page keeps its own order', async () => {
+    const pages = await (await openTable('ticket_view')).readIdPages({ filter: createFilter('id', '<=', '3') });
+
+    expect(pages).toEqual([[2, 1, 3]]);
+  });
+
+  test('a table without a key is paged in storage order although an index covers it', async () => {
+    const pages = await (await openTable('keyless')).readIdPages();
+
+    expect(pages.flat()).toEqual(createRange(1, 300));
+  });
+
+  test('the index that a filter uses does not decide the order of a table without a key', async () => {
+    const pages = await (await openTable('keyless')).readIdPages({ filter: createFilter('priority', '>=', '0') });
+
+    expect(pages.flat()).toEqual(createRange(1, 300));
   });
 
   test('a page in key order is found by the previous key and not by its offset', async () => {
@@ -137,6 +162,25 @@ test('postgresql sorts and filters every type', async () => {
       expect([name, operator, await table.readIdPages(request)]).toEqual([name, operator, [[1]]]);
     }
   }
+});
+
+test("mysql sorts rows that are larger than the server's sort buffer", async () => {
+  const { table } = await createTestTable('mysql', 'documents', [
+    'CREATE TABLE documents(id INT PRIMARY KEY, priority INT, body JSON)',
+    "INSERT INTO documents VALUES (1, 9, JSON_ARRAY(REPEAT('a', 1000000))), (2, 1, '[]')",
+  ]);
+
+  expect(await table.readIdPages({ sort: { columnName: 'priority', direction: 'asc' } })).toEqual([[2, 1]]);
+});
+
+test('sqlite reports a column that was renamed after the catalog was loaded', async () => {
+  const { table, database } = await createTestTable('sqlite', 'venues', [
+    'CREATE TABLE venues(id INTEGER PRIMARY KEY, city TEXT)',
+    "INSERT INTO venues VALUES (1, 'Lyon')",
+  ]);
+  await database.runSql('ALTER TABLE venues RENAME city TO town');
+
+  await expect(table.readTexts()).rejects.toThrow('no such column: city');
 });
 
 test('sqlite compares a view expression, which has no affinity, as a number', async () => {

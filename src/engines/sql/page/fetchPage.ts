@@ -3,7 +3,7 @@ import { AppError } from '../../../errors/AppError';
 import type { Table } from '../catalog/Catalog';
 import type { SqlDialect } from '../SqlDialect';
 import { runStatement, type SqlExecutor } from '../SqlExecutor';
-import { getRowOrder } from './getRowOrder';
+import { getPageOrder, getRowOrder, type RowOrder } from './getRowOrder';
 import { buildPageSelect, type PageCursor, type PageRequest } from './tableStatements';
 
 /** Values are never cut. A page that reaches this size ends early, and the next page continues after it. */
@@ -18,14 +18,16 @@ export interface Page<Row = Cell[], Cursor = PageCursor> {
   durationMs: number;
 }
 
-export async function fetchPage(
+async function fetchPageInOrder(
   executor: SqlExecutor,
   dialect: SqlDialect,
   table: Table,
   request: PageRequest,
+  order: RowOrder,
 ): Promise<Page> {
+  const statement = buildPageSelect(dialect, table, request, order);
   const startTime = Date.now();
-  const result = await runStatement(executor, buildPageSelect(dialect, table, request), { byteLimit: PAGE_BYTE_LIMIT });
+  const result = await runStatement(executor, statement, { byteLimit: PAGE_BYTE_LIMIT });
   const durationMs = Date.now() - startTime;
   const { offset } = request.cursor;
   const rows = result.rows.slice(0, request.pageSize);
@@ -34,8 +36,22 @@ export async function fetchPage(
   const lastRow = rows.at(-1);
   if (!lastRow)
     throw new AppError('rowTooLarge', `row at offset ${offset} of ${table.name} exceeds ${PAGE_BYTE_LIMIT} bytes`);
-  const { seekColumns } = getRowOrder(dialect.values, table, request.sort);
-  const lastKey = seekColumns?.map((column) => lastRow[table.columns.indexOf(column)] ?? null);
+  const lastKey = order.seekColumns?.map((column) => lastRow[table.columns.indexOf(column)] ?? null);
   const previousKey = lastKey && !lastKey.includes(null) ? lastKey : null;
   return { rows, offset, nextCursor: { offset: offset + rows.length, previousKey }, durationMs };
+}
+
+export async function fetchPage(
+  executor: SqlExecutor,
+  dialect: SqlDialect,
+  table: Table,
+  request: PageRequest,
+): Promise<Page> {
+  const { filter, sort, cursor } = request;
+  if (table.kind === 'view' && sort === null && cursor.offset === 0) {
+    // A view that fits on one page can keep the order that it defines, because no row can move between pages.
+    const page = await fetchPageInOrder(executor, dialect, table, request, getRowOrder(dialect.values, table, null));
+    if (page.nextCursor === null) return page;
+  }
+  return fetchPageInOrder(executor, dialect, table, request, getPageOrder(dialect, table, filter, sort));
 }

@@ -48,11 +48,11 @@ function formatWhereClause(conditions: string[]): string {
 function formatSelect(
   dialect: SqlDialect,
   table: Table,
-  { filter, sort }: RowSelection,
+  filter: Filter,
+  order: RowOrder,
   previousKey: Cell[] | null,
   bind: BindValue,
 ): string {
-  const order = getRowOrder(dialect.values, table, sort);
   // A broken view has no known columns. Selecting from it gives the engine's own explanation.
   const columnList = table.columns.map(dialect.values.formatSelected).join(', ') || '*';
   const whereClause = formatWhereClause([
@@ -60,21 +60,24 @@ function formatSelect(
     previousKey ? formatSeekCondition(dialect, order, previousKey, bind) : '',
   ]);
   const orderList = order.expressions.map((expression) => expression + (order.isDescending ? ' DESC' : '')).join(', ');
-  return `SELECT ${columnList} FROM ${quoteTableName(dialect, table)}${whereClause}${orderList && ` ORDER BY ${orderList}`}`;
+  const sortHint = orderList && dialect.pageHints?.sort;
+  const selectParts = ['SELECT', sortHint, columnList, 'FROM', quoteTableName(dialect, table), order.tableHint];
+  return `${selectParts.filter(Boolean).join(' ')}${whereClause}${orderList && ` ORDER BY ${orderList}`}`;
 }
 
-/** Selects every matching row, with the columns and in the order of the pages. */
-export function buildTableSelect(dialect: SqlDialect, table: Table, selection: RowSelection): Statement {
-  return buildStatement(dialect, (bind) => formatSelect(dialect, table, selection, null, bind));
+/** Selects every matching row, with the columns of the pages. */
+export function buildTableSelect(dialect: SqlDialect, table: Table, { filter, sort }: RowSelection): Statement {
+  const order = getRowOrder(dialect.values, table, sort);
+  return buildStatement(dialect, (bind) => formatSelect(dialect, table, filter, order, null, bind));
 }
 
 /** Selects one row more than `pageSize`, which tells whether a next page exists. */
-export function buildPageSelect(dialect: SqlDialect, table: Table, request: PageRequest): Statement {
+export function buildPageSelect(dialect: SqlDialect, table: Table, request: PageRequest, order: RowOrder): Statement {
   const { offset, previousKey } = request.cursor;
   const limitClause = `LIMIT ${request.pageSize + 1} OFFSET ${previousKey ? 0 : offset}`;
   return buildStatement(
     dialect,
-    (bind) => `${formatSelect(dialect, table, request, previousKey, bind)} ${limitClause}`,
+    (bind) => `${formatSelect(dialect, table, request.filter, order, previousKey, bind)} ${limitClause}`,
   );
 }
 
