@@ -1,8 +1,12 @@
 import type { ColumnType, TypeCategory } from '../sql/catalog/Catalog';
+import { isNumericCategory } from '../sql/catalog/catalogLookup';
 import { getIntegerRange } from '../sql/catalog/getIntegerRange';
 import type { ResultRecord } from '../sql/catalog/queryRecords';
 
 type TypeTraits = Partial<ColumnType> & { category: TypeCategory };
+
+const GEOMETRIC_TYPE_NAMES = ['point', 'line', 'lseg', 'box', 'path', 'polygon', 'circle'];
+const GEOMETRIC_TRAITS: TypeTraits = { category: 'other', floatBitCount: 64, hasNumberElements: true };
 
 const BASE_TYPES = new Map<string, TypeTraits>([
   ['int2', { category: 'integer', integerRange: getIntegerRange(16) }],
@@ -26,10 +30,14 @@ const BASE_TYPES = new Map<string, TypeTraits>([
   ['timestamp', { category: 'timestamp', scale: 6, hasSpecialValues: true }],
   ['timestamptz', { category: 'timestamp', scale: 6, hasSpecialValues: true, hasTimeZone: true }],
   ['interval', { category: 'other', scale: 6 }],
+  ['tsrange', { category: 'other', scale: 6 }],
+  ['tstzrange', { category: 'other', scale: 6 }],
   ['json', { category: 'json' }],
   ['jsonb', { category: 'json' }],
   ['uuid', { category: 'uuid' }],
   ['bytea', { category: 'binary' }],
+  ['vector', { category: 'other', floatBitCount: 32, hasNumberElements: true }],
+  ...GEOMETRIC_TYPE_NAMES.map((name) => [name, GEOMETRIC_TRAITS] as const),
 ]);
 
 /** A result column has the SQL standard's name of its type. */
@@ -73,8 +81,17 @@ export function readPostgresqlType(record: ResultRecord): ColumnType {
     ...parseModifiers(traits.category, record.getText('formatted_base_name')),
   };
   if (record.getBoolean('is_array')) {
-    const { typeName, isComparable, scale } = type;
-    return { typeName, shortTypeName: `${baseName}[]`, category: 'other', isComparable, scale };
+    const { typeName, isComparable, scale, floatBitCount } = type;
+    const hasNumberElements = type.hasNumberElements ?? isNumericCategory(type.category);
+    return {
+      typeName,
+      shortTypeName: `${baseName}[]`,
+      category: 'other',
+      isComparable,
+      scale,
+      floatBitCount,
+      hasNumberElements,
+    };
   }
   if (record.getBoolean('is_enum')) {
     return { ...type, shortTypeName: 'enum', category: 'enum', enumValues: record.getList('enum_values') };

@@ -4,7 +4,7 @@ import { runStatement } from '../../../src/engines/sql/SqlExecutor';
 import { createTestDatabase } from '../../servers/createTestDatabase';
 import { SQL_ENGINES } from '../../servers/engines';
 import { createTestTable } from '../../setup/data-grid/createTestTable';
-import { createFilter, getTexts } from '../../setup/data-grid/TestTable';
+import { createFilter, getTexts, type TestTable } from '../../setup/data-grid/TestTable';
 import { openTestSession } from '../../setup/sessions/openTestSession';
 import { queryRows } from '../../setup/sessions/queryRows';
 
@@ -87,6 +87,33 @@ describe('postgresql', () => {
       '{"fee": 4.50, "ref": 8123456789012345679}',
     ]);
     expect(formatJson(row?.[1] ?? '')).toBe('{\n  "fee": 4.50,\n  "ref": 8123456789012345679\n}');
+  });
+});
+
+describe('a postgresql value that consists of several numbers', () => {
+  let table: TestTable;
+
+  beforeAll(async () => {
+    ({ table } = await createTestTable('postgresql', 'samples', [
+      'CREATE TABLE samples(id int PRIMARY KEY, reals real[], doubles float8[], prices numeric(5,2)[], center point)',
+    ]));
+  });
+
+  test.each([
+    ['reals', '{0.5,16777217}', 'floatNotExact'],
+    ['doubles', '{{1},{0.12345678901234567891}}', 'floatNotExact'],
+    ['prices', '{1e-3}', 'tooManyFractionDigits'],
+    ['center', '(9007199254740993,0)', 'floatNotExact'],
+  ])('%s refuses %s as %s', (columnName, text, expectedCode) => {
+    expect(() => table.addRow({ [columnName]: text })).toThrow(expectedCode);
+  });
+
+  test.each([
+    ['reals', '[0:4]={0.1,NULL,NaN,-Infinity,1.5e+30}'],
+    ['prices', '{1.50,1.234e1}'],
+    ['center', '(-48.8566,2.3522)'],
+  ])('%s accepts %s', (columnName, text) => {
+    expect(() => table.addRow({ [columnName]: text })).not.toThrow();
   });
 });
 

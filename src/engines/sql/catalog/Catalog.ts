@@ -33,6 +33,8 @@ export interface ColumnType {
   integerRange?: { min: string; max: string };
   /** Present when a value with a fraction is stored in binary floating point. */
   floatBitCount?: 32 | 64;
+  /** True for an array of numbers, a vector or a geometric type. The constraints then apply to each number. */
+  hasNumberElements?: boolean;
   /** True when a value may include a UTC offset. */
   hasTimeZone?: boolean;
   /** True for MySQL's TIME, which also holds negative values and up to 838 hours. */

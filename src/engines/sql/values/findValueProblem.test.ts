@@ -5,7 +5,7 @@ import { findValueProblem } from './findValueProblem';
 const TYPES = {
   bigint: { category: 'integer', integerRange: getIntegerRange(64) },
   'numeric(5,2)': { category: 'decimal', precision: 5, scale: 2, hasSpecialValues: true },
-  'numeric(5,2)[]': { category: 'other', scale: 2 },
+  'numeric(5,2)[]': { category: 'other', scale: 2, hasNumberElements: true },
   real: { category: 'float', floatBitCount: 32 },
   'varchar(2)': { category: 'text', maxLength: 2 },
   date: { category: 'date' },

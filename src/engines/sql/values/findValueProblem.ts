@@ -15,6 +15,7 @@ const DATE_PATTERN = /^(\d{4,6})-(\d\d)-(\d\d)$/;
 const TIME_PATTERN = /^(-?\d{1,3}):[0-5]\d(?::[0-5]\d(?:\.\d+)?)? ?(Z|[+-]\d\d(?::?\d\d){0,2})?$/;
 const UUID_PATTERN = /^[0-9a-f]{8}(?:-?[0-9a-f]{4}){3}-?[0-9a-f]{12}$/i;
 const JSON_STRING_PATTERN = /"[^"\\]*(?:\\.[^"\\]*)*"/g;
+const EMBEDDED_NUMBER_PATTERN = /-?(?:\d+\.?\d*|\.\d+)(?:e[+-]?\d+)?/gi;
 const INFINITY_PATTERN = /^[+-]?infinity$/i;
 const ERA_PATTERN = / BC$/;
 
@@ -35,6 +36,14 @@ const checkNumber: ValueCheck = ({ precision, scale, floatBitCount, integerRange
   }
   if (integerRange && isIntegerInRange(text, integerRange)) return null;
   return floatBitCount && !isExactAsFloat(decimal, floatBitCount) ? { code: 'floatNotExact' } : null;
+};
+
+const checkEachNumber: ValueCheck = (type, text) => {
+  for (const numberText of text.match(EMBEDDED_NUMBER_PATTERN) ?? []) {
+    const problem = checkNumber(type, numberText);
+    if (problem) return problem;
+  }
+  return null;
 };
 
 const checkBoolean: ValueCheck = (type, text) => {
@@ -99,9 +108,12 @@ const checkBinary: ValueCheck = ({ maxByteCount = Infinity }, text) => {
 
 const checkJson: ValueCheck = (type, text) => {
   if (!isValidJson(text)) return { code: 'notJson' };
-  if (!type.floatBitCount) return null;
-  const numberTexts = text.replace(JSON_STRING_PATTERN, '').match(/-?\d[\d.e+-]*/gi);
-  return numberTexts?.some((numberText) => checkNumber(type, numberText)) ? { code: 'floatNotExact' } : null;
+  return type.floatBitCount ? checkEachNumber(type, text.replace(JSON_STRING_PATTERN, '')) : null;
+};
+
+const checkOther: ValueCheck = (type, text) => {
+  if (type.hasNumberElements) return checkEachNumber(type, text);
+  return type.floatBitCount && isNumberText(text) ? checkNumber(type, text) : checkFractions(type, text);
 };
 
 const VALUE_CHECKS: Record<TypeCategory, ValueCheck> = {
@@ -117,8 +129,7 @@ const VALUE_CHECKS: Record<TypeCategory, ValueCheck> = {
   json: checkJson,
   uuid: (_type, text) => (UUID_PATTERN.test(text) ? null : { code: 'notUuid' }),
   binary: checkBinary,
-  other: (type, text) =>
-    type.floatBitCount && isNumberText(text) ? checkNumber(type, text) : checkFractions(type, text),
+  other: checkOther,
 };
 
 /**
