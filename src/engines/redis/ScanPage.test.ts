@@ -1,0 +1,26 @@
+import { parsePattern, streamItems } from './ScanPage';
+
+test.each([
+  ['', null],
+  ['cart', '*cart*'],
+  ['cart:*', 'cart:*'],
+  ['"cart"', 'cart'],
+  [String.raw`"\xff*"`, { bytes: '/yo=' }],
+])('the pattern of %j is %j', (text, expected) => {
+  expect(parsePattern(text)).toEqual(expected);
+});
+
+test('a scan passes empty pages and drops repeated items', async () => {
+  const pages = [['a'], [], ['a', 'b', 'b']].map((ids, index) => ({
+    items: ids.map((id) => ({ id })),
+    nextCursor: index < 2 ? index + 1 : null,
+  }));
+  const items: { id: string }[] = [];
+
+  await streamItems(
+    async (cursor: number | null) => pages[cursor ?? 0]!,
+    async (pageItems) => void items.push(...pageItems),
+  );
+
+  expect(items).toEqual([{ id: 'a' }, { id: 'b' }]);
+});
