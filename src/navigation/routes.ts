@@ -19,6 +19,7 @@ export type RootRoutes = {
 /** The screens inside a workspace, which share its session. */
 export type WorkspaceRoutes = {
   Tabs: undefined;
+  Activity: undefined;
   /** Without `tableName`, the import creates a table. */
   Import: { tableName?: string };
 };

@@ -31,7 +31,7 @@ interface DatabaseSessionOptions {
   onClose(): void;
 }
 
-/** An open database profile. Its two connections keep a long query or a transaction from blocking browsing. */
+/** An open database profile. Its separate connections keep a long query or a transaction from blocking browsing. */
 export class DatabaseSession {
   readonly id: string;
   readonly profile: DatabaseProfile;
@@ -39,6 +39,9 @@ export class DatabaseSession {
   readonly state: ReadableStore<SessionState>;
   readonly browse: SessionConnection;
   readonly editor: SessionConnection;
+  /** Opens on first use. It reaches the server while the other two wait for a lock. */
+  readonly monitor: SessionConnection;
+  private readonly connections: SessionConnection[];
   private readonly store: StoreApi<SessionState>;
   private readonly options: DatabaseSessionOptions;
   private readonly policy: AccessPolicy;
@@ -65,6 +68,8 @@ export class DatabaseSession {
     this.state = this.store;
     this.browse = this.createConnection({ keepsTransactions: false });
     this.editor = this.createConnection({ keepsTransactions: true });
+    this.monitor = this.createConnection({ keepsTransactions: false });
+    this.connections = [this.browse, this.editor, this.monitor];
   }
 
   /** Throws `readOnlyProfile` unless every statement may be sent. */
@@ -92,8 +97,7 @@ export class DatabaseSession {
 
   /** Fails the running requests and goes offline. */
   disconnect(error: unknown): void {
-    this.browse.drop(error);
-    this.editor.drop(error);
+    for (const connection of this.connections) connection.drop(error);
   }
 
   /** Rejects, and stays on the current database, when `database` cannot be opened. */
@@ -121,13 +125,20 @@ export class DatabaseSession {
   async close(): Promise<void> {
     this.isClosed = true;
     this.options.onClose();
-    await Promise.all([this.browse.close(), this.editor.close(), this.options.connector.releaseTunnel?.()]);
+    await Promise.all([this.closeConnections(), this.options.connector.releaseTunnel?.()]);
+  }
+
+  private async closeConnections(): Promise<void> {
+    await Promise.all(this.connections.map((connection) => connection.close()));
   }
 
   private async connect(): Promise<void> {
     try {
       if (this.state.getState().serverVersion !== null) {
-        await Promise.all([this.options.connector.checkTunnel?.(), this.browse.check(), this.editor.check()]);
+        await Promise.all([
+          this.options.connector.checkTunnel?.(),
+          ...this.connections.map((connection) => connection.check()),
+        ]);
       }
       if (this.isClosed) return;
       const { serverVersion, encryption } = await this.browse.open();
@@ -147,7 +158,7 @@ export class DatabaseSession {
 
   private async reopen(database: string): Promise<void> {
     this.targetDatabase = database;
-    const steps = [this.browse.close(), this.editor.close(), this.reconnect()];
+    const steps = [this.closeConnections(), this.reconnect()];
     this.setConnecting();
     await Promise.all(steps);
   }

@@ -111,7 +111,7 @@ export class SessionConnection implements CommandExecutor {
     return this.managedConnection.open();
   }
 
-  /** A ping would wait behind a running request, so a busy connection is left to the driver's keepalive. */
+  /** A ping would wait behind a running request, so a busy connection is left to the driver's watchdog. */
   async check(): Promise<void> {
     if (!this.isBusy) await this.managedConnection.check();
   }

@@ -12,6 +12,8 @@ export interface ListSection {
 }
 
 interface SectionedListProps {
+  /** Scrolls with the list. */
+  header?: ReactElement;
   /** A section without rows is left out. */
   sections: ListSection[];
   separatorInset?: number;
@@ -20,12 +22,19 @@ interface SectionedListProps {
 }
 
 /** A virtualized list of labeled cards that pulls to refresh. */
-export function SectionedList({ sections, separatorInset, isRefreshing, onRefresh }: SectionedListProps): ReactNode {
+export function SectionedList({
+  header,
+  sections,
+  separatorInset,
+  isRefreshing,
+  onRefresh,
+}: SectionedListProps): ReactNode {
   const items = sections.flatMap((section) => section.rows.map((row, rowIndex) => ({ section, row, rowIndex })));
 
   return (
     <FlashList
       data={items}
+      ListHeaderComponent={header}
       refreshing={isRefreshing}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.list}

@@ -5,7 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { hasErrorCode } from '../../errors/hasErrorCode';
 import { getErrorDetail } from '../../i18n/getErrorText';
 import { useErrorText } from '../../i18n/useErrorText';
@@ -14,10 +14,8 @@ import { Banner } from '../../ui/Banner';
 import { type Action, Button } from '../../ui/Button';
 import { Message, type MessageProps } from '../../ui/Message';
 import { ScrollArea } from '../../ui/ScrollArea';
-import { Text } from '../../ui/Text';
+import { StatisticTile, StatisticTiles } from '../../ui/StatisticTile';
 import type { ColorName } from '../../ui/theme/colors';
-import { createStyles } from '../../ui/theme/createStyles';
-import { CARD_PADDING, RADIUS } from '../../ui/theme/metrics';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { describeReport } from './describeReport';
 import { FailureSection } from './FailureSection';
@@ -40,24 +38,11 @@ interface ReportStepProps {
 }
 
 function CountTile({ label, count, color }: { label: string; count: number; color?: ColorName }): ReactNode {
-  const { t } = useTranslation('import');
-  const styles = useStyles();
-  const value = useFormatters().formatCount(count);
-  return (
-    <View accessible aria-label={t('report.countLabel', { label, value })} style={styles.tile}>
-      <Text variant="title" color={color} style={styles.count}>
-        {value}
-      </Text>
-      <Text variant="caption" color="textMuted">
-        {label}
-      </Text>
-    </View>
-  );
+  return <StatisticTile label={label} value={useFormatters().formatCount(count)} color={color} />;
 }
 
 export function ReportStep({ report, tableName, onBack, onSkipBadRows, onOpenTable }: ReportStepProps): ReactNode {
   const { t } = useTranslation('import');
-  const styles = useStyles();
   const getErrorText = useErrorText();
   const { outcome, error, insertedRowCount, failedRowCount, validRowCount } = report;
   const description = describeReport(t, report, tableName);
@@ -90,7 +75,7 @@ export function ReportStep({ report, tableName, onBack, onSkipBadRows, onOpenTab
           />
         )}
         {outcome !== 'unknown' && (
-          <View style={styles.tiles}>
+          <StatisticTiles>
             <CountTile label={t('report.inserted')} count={insertedRowCount} />
             <CountTile
               label={t('report.failed')}
@@ -98,7 +83,7 @@ export function ReportStep({ report, tableName, onBack, onSkipBadRows, onOpenTab
               color={failedRowCount > 0 ? 'danger' : undefined}
             />
             {canImportAgain && error === null && <CountTile label={t('report.valid')} count={validRowCount} />}
-          </View>
+          </StatisticTiles>
         )}
         {failedRowCount > 0 && <FailureSection report={report} tableName={tableName} />}
       </ScrollArea>
@@ -106,15 +91,6 @@ export function ReportStep({ report, tableName, onBack, onSkipBadRows, onOpenTab
   );
 }
 
-const useStyles = createStyles(({ colors, fontScale }) => ({
+const styles = StyleSheet.create({
   content: { paddingTop: 24 },
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
-  tile: {
-    flexGrow: 1,
-    minWidth: '30%',
-    padding: CARD_PADDING,
-    borderRadius: RADIUS.card,
-    backgroundColor: colors.surface,
-  },
-  count: { fontSize: 26 * fontScale, lineHeight: 32 * fontScale },
-}));
+});

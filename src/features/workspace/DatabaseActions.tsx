@@ -2,6 +2,7 @@ import Info from 'lucide-react-native/icons/info';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../ui/IconButton';
+import { ActivityButton } from '../activity/ActivityButton';
 import { OpenShellButton } from '../terminal/OpenShellButton';
 import { ConnectionDetailsSheet } from './ConnectionDetailsSheet';
 
@@ -12,6 +13,7 @@ export function DatabaseActions(): ReactNode {
   return (
     <>
       <OpenShellButton />
+      <ActivityButton />
       <IconButton icon={Info} label={t('details.title')} onPress={() => setAreDetailsOpen(true)} />
       {areDetailsOpen && <ConnectionDetailsSheet onClose={() => setAreDetailsOpen(false)} />}
     </>

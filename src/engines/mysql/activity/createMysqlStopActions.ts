@@ -1,0 +1,49 @@
+import type { Operation, StopOperation } from '../../activity/Activity';
+import { hasDistinctStartTime, START_TIME_TOLERANCE_SECONDS } from '../../activity/startTimes';
+import type { ResultRecord } from '../../sql/catalog/queryRecords';
+import { formatMysqlLiteral } from '../mysqlQuoting';
+import { type ActivityVariant, START_TIME_SQL, TRANSACTION_KEY_SQL } from './mysqlActivitySql';
+
+const UNKNOWN_THREAD_ERROR = '1094';
+
+/** The check and the KILL travel in one batch, so no round trip lies between the two. No thread has the id -1. */
+function createStop(target: 'QUERY' | 'CONNECTION', threadId: bigint, conditionSql: string): StopOperation {
+  return async (executor) => {
+    const { errors } = await executor.query([
+      { sql: `SET @stopped_thread_id = IF(${conditionSql}, ${threadId}, -1)` },
+      { sql: `KILL ${target} @stopped_thread_id` },
+    ]);
+    if (errors[0] && errors[0].engineCode !== UNKNOWN_THREAD_ERROR) throw errors[0];
+    return errors.length === 0;
+  };
+}
+
+/** Returns null when a later statement could pass for this one. */
+function buildStatementCondition(variant: ActivityVariant, threadId: bigint, process: ResultRecord): string | null {
+  if (!variant.hasStatementId && !hasDistinctStartTime(process.findNumber('duration_ms'))) return null;
+  return `EXISTS (SELECT 1 FROM information_schema.PROCESSLIST WHERE ID = ${threadId}
+    AND ${variant.statementKeySql} = ${formatMysqlLiteral(process.getText('statement_key'))}
+    AND ABS(${START_TIME_SQL} - ${process.findNumber('start_time')}) <= ${START_TIME_TOLERANCE_SECONDS})`;
+}
+
+function buildTransactionCondition(threadId: bigint, transaction: ResultRecord | undefined): string | null {
+  if (!transaction || !hasDistinctStartTime(transaction.findNumber('duration_ms'))) return null;
+  return `EXISTS (SELECT 1 FROM information_schema.INNODB_TRX WHERE trx_mysql_thread_id = ${threadId}
+    AND ${TRANSACTION_KEY_SQL} = ${formatMysqlLiteral(transaction.getText('transaction_key'))})`;
+}
+
+export function createMysqlStopActions(
+  variant: ActivityVariant,
+  process: ResultRecord,
+  transaction: ResultRecord | undefined,
+): Pick<Operation, 'actions' | 'isTooRecent'> {
+  const threadId = BigInt(process.getText('id'));
+  const statementCondition = buildStatementCondition(variant, threadId, process);
+  const connectionCondition = buildTransactionCondition(threadId, transaction) ?? statementCondition;
+  const actions: Operation['actions'] = {};
+  if (connectionCondition) actions.terminate = createStop('CONNECTION', threadId, connectionCondition);
+  if (statementCondition && process.getText('command') !== 'Sleep') {
+    actions.cancel = createStop('QUERY', threadId, statementCondition);
+  }
+  return { actions, isTooRecent: connectionCondition === null };
+}
