@@ -1,15 +1,14 @@
 import type { TerminalSize } from '../../../modules/database-driver/src';
 import type { OutputSegment } from '../../services/TerminalView';
+import { OutputGap } from './OutputGap';
 
 /** Lengths are in UTF-16 code units. */
 export const MAX_LOG_LENGTH = 2 * 1024 * 1024;
 export const COMPACTION_LENGTH = 512 * 1024;
 const MERGED_SEGMENT_LENGTH = 32 * 1024;
+const MAX_MOVED_SEQUENCE_LENGTH = 256;
 
-const PRIVATE_MODE_SEQUENCE = /\x1b\[\?(\d{1,4}(?:;\d{1,4})*)([hl])/g;
 const UNFINISHED_SEQUENCE = /\x1b(\[[0-?]*[ -/]*|[\]P][^\x07\x1b]*|[ -/]*)$/;
-/** Starts with CAN, which ends an unfinished escape sequence. */
-const GAP_MARKER = '\x18\x1b[m\r\n[…]\r\n';
 
 export function isSameSize(first: TerminalSize, second: TerminalSize): boolean {
   return first.columnCount === second.columnCount && first.rowCount === second.rowCount;
@@ -21,11 +20,11 @@ export class OutputLog {
   private segments: OutputSegment[] = [];
   private length = 0;
   private isCompacting = false;
-  /** The last sequence for each private mode in the discarded output, or null when nothing was discarded. */
-  private discardedModes: Map<string, string> | null = null;
+  /** Null while no output has been discarded since the snapshot. */
+  private gap: OutputGap | null = null;
 
   get hasGap(): boolean {
-    return this.discardedModes !== null;
+    return this.gap !== null;
   }
 
   append({ text, size }: OutputSegment): void {
@@ -40,7 +39,7 @@ export class OutputLog {
   }
 
   listSegments(): OutputSegment[] {
-    const gapText = this.discardedModes ? GAP_MARKER + [...this.discardedModes.values()].join('') : '';
+    const gapText = this.gap?.getReplacementText() ?? '';
     const segments = this.segments.map(({ text, size }, index) => ({
       text: index === 0 ? gapText + text : text,
       size,
@@ -64,22 +63,22 @@ export class OutputLog {
     const firstNewIndex = this.segments.indexOf(firstNewSegment);
     if (!snapshot || firstNewIndex === -1) return;
     this.snapshot = snapshot;
-    this.discardedModes = null;
+    this.gap = null;
     this.segments = this.segments.slice(firstNewIndex);
     this.length = this.segments.reduce((sum, { text }) => sum + text.length, 0);
   }
 
-  /** Keeps the mode changes, which decide the active screen and the encoding of keys and pastes. */
+  /** A sequence that continues in the next segment moves there, so that it stays whole. */
   private discardOldestSegment(): void {
     const text = this.segments.shift()?.text ?? '';
     this.length -= text.length;
-    this.discardedModes ??= new Map();
-    for (const [, modes = '', action] of text.matchAll(PRIVATE_MODE_SEQUENCE)) {
-      for (const mode of modes.split(';')) {
-        // Deleting first keeps the entries in the order of their last change.
-        this.discardedModes.delete(mode);
-        this.discardedModes.set(mode, `\x1b[?${mode}${action}`);
-      }
-    }
+    this.gap ??= new OutputGap();
+    this.gap.addOutput(text);
+
+    const [nextSegment] = this.segments;
+    const [sequenceStart] = UNFINISHED_SEQUENCE.exec(text.slice(-MAX_MOVED_SEQUENCE_LENGTH)) ?? [];
+    if (!nextSegment || !sequenceStart) return;
+    nextSegment.text = sequenceStart + nextSegment.text;
+    this.length += sequenceStart.length;
   }
 }

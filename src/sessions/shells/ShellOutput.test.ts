@@ -101,6 +101,38 @@ test('without a display the log stays bounded, keeps the modes and asks for a re
   expect(onIncompleteReplay).toHaveBeenCalledTimes(1);
 });
 
+describe('discarded output', () => {
+  async function replayAfterGap(discardedTexts: string[], keptText = '') {
+    const { append, appendFiller, attachEmulator } = setUpOutput();
+    for (const text of discardedTexts) await append(text);
+    await appendFiller(MAX_LOG_LENGTH + FILLER.length);
+    await append(keptText);
+    return attachEmulator();
+  }
+
+  test.each([
+    ['a mode that is split across segments', [`${FILLER}\x1b[?20`, '04h'], { bracketedPasteMode: true }],
+    ['a full reset', ['\x1b[?2004h\x1bc'], { bracketedPasteMode: false }],
+    ['a soft reset', ['\x1b[?1h\x1b[!p'], { applicationCursorKeysMode: false }],
+    ['a mode that is set again after a reset', ['\x1b[?1h\x1bc\x1b[?1h'], { applicationCursorKeysMode: true }],
+    ['the keypad and insert modes', ['\x1b=\x1b[4h'], { applicationKeypadMode: true, insertMode: true }],
+  ])('keeps the effect of %s', async (_description, discardedTexts, expectedModes) => {
+    expect((await replayAfterGap(discardedTexts)).terminal.modes).toMatchObject(expectedModes);
+  });
+
+  test('keeps the scroll region', async () => {
+    const { getText } = await replayAfterGap(['\x1b[?1049h\x1b[1;2r'], '\x1b[3Hstatus\x1b[Ha\r\nb\r\nc');
+
+    expect(getText()).toBe('b\nc\nstatus');
+  });
+
+  test('of a full-screen program that has ended leaves the cursor below the marker', async () => {
+    const { getText } = await replayAfterGap(['\x1b[?1049h\x1b[1;2r\x1b[?1049l'], 'a\r\nb');
+
+    expect(getText()).toBe('\n[…]\na\nb');
+  });
+});
+
 test('detaching a stalled display acknowledges its output', async () => {
   const { output, append } = setUpOutput();
   const detachDisplay = output.attachDisplay(STALLED_DISPLAY);
