@@ -4,15 +4,21 @@ import { registerCleanup } from '../../../test/setup/registerCleanup';
 import { createI18n } from '../../i18n/createI18n';
 import { getErrorText } from '../../i18n/getErrorText';
 import type { ChatMessage, RemoteAiOptions } from '../AiClient';
-import { createChatCompletionsClient } from './createChatCompletionsClient';
+import { createChatCompletionsClient, type Fetch } from './createChatCompletionsClient';
 
 const MESSAGES: ChatMessage[] = [
   { role: 'system', content: 'SQLite' },
   { role: 'user', content: 'Größte Tabelle?' },
 ];
 
-function createClient(endpoint: string, options?: Partial<RemoteAiOptions>) {
-  return createChatCompletionsClient(fetch, { type: 'server', endpoint, model: 'small', apiKey: 'sk-1', ...options });
+function createClient(endpoint: string, options?: Partial<RemoteAiOptions>, fetchReply: Fetch = fetch) {
+  return createChatCompletionsClient(fetchReply, {
+    type: 'server',
+    endpoint,
+    model: 'small',
+    apiKey: 'sk-1',
+    ...options,
+  });
 }
 
 function translateError(error: unknown): string {
@@ -54,6 +60,18 @@ test('lists the models in order', async () => {
 
   expect(await createClient(server.endpoint).listModels()).toEqual(['large', 'small']);
   expect(server.requests).toMatchObject([{ method: 'GET', path: '/v1/models', body: '' }]);
+});
+
+test("asks for Anthropic's models with the headers of its own API", async () => {
+  const fetchReply = jest.fn().mockResolvedValue(Response.json({ data: [] }));
+
+  await createClient('https://api.anthropic.com/v1', { type: 'cloud' }, fetchReply).listModels();
+
+  expect(fetchReply.mock.calls[0][1].headers).toEqual({
+    Accept: 'application/json',
+    'x-api-key': 'sk-1',
+    'anthropic-version': '2023-06-01',
+  });
 });
 
 test.each([
@@ -105,6 +123,17 @@ describe('timeout', () => {
 
   test('after 30 s the service counts as not responding', async () => {
     expect(await completeAfterDelay(30_000)).toBe('AI service not responding');
+  });
+
+  test('a body that ignores the abort, as on Android, times out too', async () => {
+    jest.useFakeTimers();
+    registerCleanup(() => jest.useRealTimers());
+    const fetchHeadersOnly: Fetch = async () => ({ status: 200, text: () => new Promise(() => undefined) });
+    const errorText = createClient('http://localhost', {}, fetchHeadersOnly).complete(MESSAGES).catch(translateError);
+
+    await jest.advanceTimersByTimeAsync(30_000);
+
+    expect(await errorText).toBe('AI service not responding');
   });
 });
 

@@ -7,6 +7,7 @@ import { extractAnswer } from './extractAnswer';
 
 const TIMEOUT_MS = 30_000;
 const MAX_DETAIL_LENGTH = 300;
+const ANTHROPIC_MODELS_URL = 'https://api.anthropic.com/v1/models';
 
 export interface FetchOptions {
   method: 'GET' | 'POST';
@@ -46,6 +47,23 @@ function createStatusError(status: number, text: string, apiKey: string): AppErr
   return new AppError('aiRequestFailed', message, { status, detail: truncateText(detail, MAX_DETAIL_LENGTH) });
 }
 
+function getAuthenticationHeaders(url: string, apiKey: string): Record<string, string> {
+  if (apiKey === '') return {};
+  // This list is outside Anthropic's chat-completions compatibility, and takes the headers of its own API.
+  if (url === ANTHROPIC_MODELS_URL) return { 'x-api-key': apiKey, 'anthropic-version': '2023-06-01' };
+  return { Authorization: `Bearer ${apiKey}` };
+}
+
+/** On Android, `text()` of expo/fetch never settles once the request has been aborted or has failed. */
+function readBody(response: Pick<Response, 'text'>, signal: AbortSignal): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const rejectAsAborted = (): void => reject(new Error('request was aborted before its body was complete'));
+    signal.addEventListener('abort', rejectAsAborted);
+    if (signal.aborted) rejectAsAborted();
+    response.text().then(resolve, reject);
+  });
+}
+
 /** `fetch` must honor `redirect`. React Native's own, which is built on XMLHttpRequest, does not. */
 export function createChatCompletionsClient(fetch: Fetch, options: RemoteAiOptions): RemoteAiClient {
   const { type, endpoint, model, apiKey } = options;
@@ -55,18 +73,19 @@ export function createChatCompletionsClient(fetch: Fetch, options: RemoteAiOptio
     body: object | undefined,
     signal: AbortSignal | undefined,
   ): Promise<{ status: number; text: string }> {
+    const url = normalizeEndpoint(endpoint) + path;
     const controller = new AbortController();
     const abortRequest = (): void => controller.abort();
     const timer = setTimeout(abortRequest, TIMEOUT_MS);
     signal?.addEventListener('abort', abortRequest);
     if (signal?.aborted) abortRequest();
     try {
-      const response = await fetch(normalizeEndpoint(endpoint) + path, {
+      const response = await fetch(url, {
         method: body ? 'POST' : 'GET',
         headers: {
           Accept: 'application/json',
           ...(body && { 'Content-Type': 'application/json' }),
-          ...(apiKey !== '' && { Authorization: `Bearer ${apiKey}` }),
+          ...getAuthenticationHeaders(url, apiKey),
         },
         body: body && JSON.stringify(body),
         // A followed redirect would repeat the request at an address that the user has not agreed to.
@@ -74,7 +93,7 @@ export function createChatCompletionsClient(fetch: Fetch, options: RemoteAiOptio
         credentials: 'omit',
         signal: controller.signal,
       });
-      return { status: response.status, text: await response.text() };
+      return { status: response.status, text: await readBody(response, controller.signal) };
     } catch (error) {
       if (signal?.aborted) throw error;
       if (controller.signal.aborted) throw new AppError('aiTimeout', `no complete reply within ${TIMEOUT_MS} ms`);
