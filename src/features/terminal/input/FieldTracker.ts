@@ -7,12 +7,12 @@ import type { FieldEdit } from '../../../services/KeyboardCapture';
 const EN_SPACE = '\u2002';
 const EM_SPACE = '\u2003';
 const PADDING_CHARACTERS = /[\u2002\u2003]/g;
-export const PADDING_LENGTH = 16;
+const PADDING_LENGTH = 16;
 
 /** Hangul, kana, Bopomofo, Han and full-width forms. */
 const CONVERTIBLE_CHARACTER = /[\u1100-\u11ff\u3040-\u31ff\u3400-\u9fff\uac00-\ud7af\uff00-\uffef]/;
 
-/** Text is never pasted into the field, so each of these characters comes from iOS Smart Punctuation. */
+/** On iOS the field refuses a paste, so each of these characters comes from Smart Punctuation. */
 function straightenPunctuation(text: string): string {
   return text
     .replace(/[‘’‚‹›]/g, "'")
@@ -96,7 +96,9 @@ export class FieldTracker {
       this.sentCharacters = [];
       this.isResetRequested = false;
     }
-    const hasDeletedPadding = padding.length < this.paddingLength;
+    // A held Backspace on iOS goes on to delete words, and then removes the whole padding of each reset at once.
+    if (text === '' && this.isResetRequested) this.sentCharacters = [];
+    const hasDeletedPadding = text === '' || padding.length < this.paddingLength;
     this.paddingLength = padding.length;
     return hasDeletedPadding;
   }

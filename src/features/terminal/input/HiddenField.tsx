@@ -8,9 +8,6 @@ import { Text } from '../../../ui/Text';
 import { TextInput } from '../../../ui/TextInput';
 import { createStyles } from '../../../ui/theme/createStyles';
 import type { KeyboardInput } from './createKeyboardInput';
-import { PADDING_LENGTH } from './FieldTracker';
-
-const END_OF_PADDING = { start: PADDING_LENGTH, end: PADDING_LENGTH };
 
 export interface HiddenFieldHandle {
   showKeyboard(): void;
@@ -32,7 +29,7 @@ export function HiddenField({ ref, input, onPaste }: HiddenFieldProps): ReactNod
   const { KeyboardCapture } = useServices();
   const styles = useStyles();
   const inputRef = useRef<NativeTextInput>(null);
-  const { text, isReset, heldText } = useStore(input.field);
+  const { text, isCaretPinned, heldText } = useStore(input.field);
 
   useImperativeHandle(ref, () => ({
     showKeyboard() {
@@ -52,13 +49,14 @@ export function HiddenField({ ref, input, onPaste }: HiddenFieldProps): ReactNod
           ref={inputRef}
           label={t('input')}
           value={text}
-          selection={isReset ? END_OF_PADDING : undefined}
+          selection={isCaretPinned ? { start: text.length, end: text.length } : undefined}
           caretHidden
           contextMenuHidden
           importantForAutofill="no"
           submitBehavior="submit"
           style={styles.field}
           onChangeText={input.mirrorFieldText}
+          onSelectionChange={({ nativeEvent }) => input.checkCaret(nativeEvent.selection.start)}
           onSubmitEditing={() => input.pressKey({ key: 'Enter' })}
         />
       </KeyboardCapture>

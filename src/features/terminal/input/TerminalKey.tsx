@@ -14,14 +14,13 @@ interface TerminalKeyProps {
   legend: string | IconComponent;
   /** Set only for a key that toggles. */
   isActive?: boolean;
-  isCompact?: boolean;
   shouldRepeat?: boolean;
   style?: StyleProp<ViewStyle>;
   onPress(): void;
 }
 
 export function TerminalKey(props: TerminalKeyProps): ReactNode {
-  const { label, legend, isActive, isCompact, shouldRepeat, style, onPress } = props;
+  const { label, legend, isActive, shouldRepeat, style, onPress } = props;
   const { playHaptic } = useServices();
   const { colors } = useTheme();
   const [isHeld, setIsHeld] = useState(false);
@@ -52,7 +51,7 @@ export function TerminalKey(props: TerminalKeyProps): ReactNode {
       onPressOut={() => setIsHeld(false)}
     >
       {typeof legend === 'string' ? (
-        <Text variant={isCompact ? 'monoSmall' : 'mono'} color={color} maxFontScale={1}>
+        <Text variant="mono" color={color} maxFontScale={1}>
           {legend}
         </Text>
       ) : (

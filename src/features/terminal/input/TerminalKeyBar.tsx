@@ -11,11 +11,14 @@ import { type StyleProp, StyleSheet, useWindowDimensions, type ViewStyle } from 
 import { useStore } from 'zustand';
 import { dismissKeyboard } from '../../../ui/dismissKeyboard';
 import { KeyBar, KeyRow, KeyScroller } from '../../../ui/KeyBar';
-import type { KeyboardInput, Modifier } from './createKeyboardInput';
+import type { KeyboardInput } from './createKeyboardInput';
+import { getFirstSetKeys, MAIN_KEYS } from './getFirstSetKeys';
 import { TerminalKey } from './TerminalKey';
 
 const LEGENDS = {
   Escape: 'esc',
+  hasCtrl: 'ctrl',
+  hasAlt: 'alt',
   Tab: 'tab',
   ArrowLeft,
   ArrowDown,
@@ -27,14 +30,12 @@ const LEGENDS = {
   PageDown: 'pgdn',
   Delete: 'del',
 };
-const ARROW_KEYS = ['ArrowLeft', 'ArrowDown', 'ArrowUp', 'ArrowRight'] as const;
 const NAVIGATION_KEYS = ['Home', 'End', 'PageUp', 'PageDown', 'Delete'] as const;
 const FUNCTION_KEYS = Array.from({ length: 12 }, (_, index) => `F${index + 1}`);
 const SYMBOLS = Array.from('|/-~:$*><&;_\\`\'"=!#^%{}[]()');
 
 /** From this window width the second set fits beside the first, which saves rows in landscape. */
 const SINGLE_ROW_MIN_WIDTH = 660;
-const REGULAR_LEGEND_MIN_WIDTH = 370;
 
 interface TerminalKeyBarProps {
   input: KeyboardInput;
@@ -47,43 +48,22 @@ export function TerminalKeyBar({ input, onShowSnippets }: TerminalKeyBarProps): 
   const latchedModifiers = useStore(input.latchedModifiers);
   const [isExpanded, setIsExpanded] = useState(false);
   const isSingleRow = width >= SINGLE_ROW_MIN_WIDTH;
-  const isCompact = width < REGULAR_LEGEND_MIN_WIDTH;
-  const firstSetStyle = isSingleRow ? styles.fixedKey : styles.stretchedKey;
+  const firstSetKeys = getFirstSetKeys(width);
+  const overflowKeys = MAIN_KEYS.filter((key) => !firstSetKeys.includes(key));
 
-  const renderNamedKey = (key: keyof typeof LEGENDS, style: StyleProp<ViewStyle>): ReactNode => (
-    <TerminalKey
-      key={key}
-      label={t(`keys.${key}`)}
-      legend={LEGENDS[key]}
-      isCompact={isCompact}
-      shouldRepeat={key !== 'Escape' && key !== 'Tab'}
-      style={style}
-      onPress={() => input.pressKey({ key })}
-    />
-  );
-  const renderLiteralKey = (key: string): ReactNode => (
-    <TerminalKey key={key} label={key} legend={key} onPress={() => input.pressKey({ key })} />
-  );
-  const renderModifier = (modifier: Modifier, legend: string): ReactNode => (
-    <TerminalKey
-      label={t(`keys.${modifier}`)}
-      legend={legend}
-      isActive={latchedModifiers[modifier]}
-      isCompact={isCompact}
-      style={firstSetStyle}
-      onPress={() => input.toggleModifier(modifier)}
-    />
-  );
+  function renderNamedKey(key: keyof typeof LEGENDS, style: StyleProp<ViewStyle>): ReactNode {
+    const behavior =
+      key === 'hasCtrl' || key === 'hasAlt'
+        ? { isActive: latchedModifiers[key], onPress: () => input.toggleModifier(key) }
+        : { shouldRepeat: key !== 'Escape' && key !== 'Tab', onPress: () => input.pressKey({ key }) };
+    return <TerminalKey key={key} label={t(`keys.${key}`)} legend={LEGENDS[key]} style={style} {...behavior} />;
+  }
 
-  const firstSet = (
-    <>
-      {renderNamedKey('Escape', firstSetStyle)}
-      {renderModifier('hasCtrl', 'ctrl')}
-      {renderModifier('hasAlt', 'alt')}
-      {renderNamedKey('Tab', firstSetStyle)}
-      {ARROW_KEYS.map((key) => renderNamedKey(key, firstSetStyle))}
-    </>
-  );
+  function renderLiteralKey(key: string): ReactNode {
+    return <TerminalKey key={key} label={key} legend={key} onPress={() => input.pressKey({ key })} />;
+  }
+
+  const firstSet = firstSetKeys.map((key) => renderNamedKey(key, isSingleRow ? styles.fixedKey : styles.stretchedKey));
   const moreKey = (
     <TerminalKey
       label={t('keys.more')}
@@ -96,7 +76,7 @@ export function TerminalKeyBar({ input, onShowSnippets }: TerminalKeyBarProps): 
   const symbols = <KeyScroller label={t('keys.symbols')}>{SYMBOLS.map(renderLiteralKey)}</KeyScroller>;
   const navigationKeys = (
     <KeyScroller key="navigation" label={t('keys.navigation')}>
-      {NAVIGATION_KEYS.map((key) => renderNamedKey(key, styles.fixedKey))}
+      {[...overflowKeys, ...NAVIGATION_KEYS].map((key) => renderNamedKey(key, styles.fixedKey))}
       {FUNCTION_KEYS.map(renderLiteralKey)}
     </KeyScroller>
   );

@@ -1,3 +1,4 @@
+import { registerCleanup } from '../../../../test/setup/registerCleanup';
 import { createKeyboardInput } from './createKeyboardInput';
 import { encodeKey } from './encodeKey';
 
@@ -5,8 +6,12 @@ function setUpKeyboard({ isIos = false } = {}) {
   const input = createKeyboardInput({ isIos });
   const padding = input.field.getState().text;
   let sentText = '';
-  input.setListener((keyPresses) => {
-    for (const keyPress of keyPresses) sentText += encodeKey(keyPress, { hasApplicationCursorKeys: false });
+  const onPaste = jest.fn();
+  input.setListeners({
+    onPaste,
+    onKeyPresses(keyPresses) {
+      for (const keyPress of keyPresses) sentText += encodeKey(keyPress, { hasApplicationCursorKeys: false });
+    },
   });
 
   /** Each text follows the initial padding, and a `[` in it marks the start of the composition. */
@@ -16,7 +21,7 @@ function setUpKeyboard({ isIos = false } = {}) {
     }
   }
 
-  return { input, padding, applyEdits, getSentText: () => sentText };
+  return { input, padding, applyEdits, onPaste, getSentText: () => sentText };
 }
 
 test.each([
@@ -29,6 +34,7 @@ test.each([
   ['Hangul is sent a syllable at a time', ['[ㅎ', '[한', '한[ㄱ'], '한'],
   ['a reopened word is not taken back', ['日本', '[日本', '日本'], '日本'],
   ['deleting an emoji is one Backspace', ['😀', ''], '😀\x7f'],
+  ['a committed line break is Enter', ['w', 'w\n'], 'w\r'],
   ['two spaces stay two spaces', ['a ', 'a. '], 'a  '],
 ])('on Android, %s', (_name, texts, expected) => {
   const { applyEdits, getSentText } = setUpKeyboard();
@@ -61,6 +67,36 @@ test.each(['before', 'after'])('Backspace outlasts the padding when onChangeText
     if (order === 'after') input.mirrorFieldText(text);
   }
   expect(getSentText()).toBe('\x7f'.repeat(40));
+});
+
+test('a held Backspace that deletes by words sends one Backspace each time', () => {
+  const { input, applyEdits, getSentText } = setUpKeyboard({ isIos: true });
+  applyEdits('ls');
+  input.pressKey({ key: 'Tab' });
+  for (let index = 0; index < 4; index++) input.applyEdit({ text: '', compositionStart: -1 });
+  expect(getSentText()).toBe('ls\t\x7f\x7f\x7f\x7f');
+});
+
+test("lines from the keyboard's clipboard are a paste, not key presses", () => {
+  const { applyEdits, getSentText, onPaste } = setUpKeyboard();
+  applyEdits('sudo ', 'sudo sync\nreboot\n');
+  expect(getSentText()).toBe('sudo ');
+  expect(onPaste.mock.calls).toEqual([['sync\nreboot\n']]);
+});
+
+test.each([
+  { caret: 'moved into the sent text', edit: 'ls', offset: 1, expected: true },
+  { caret: 'reported before its edit', edit: 'ls', offset: 2, expected: false },
+  { caret: 'moved within unconfirmed kana', edit: '[にほ', offset: 1, expected: false },
+])('a caret $caret is forced to the end: $expected', ({ edit, offset, expected }) => {
+  jest.useFakeTimers();
+  registerCleanup(() => jest.useRealTimers());
+  const { input, padding, applyEdits } = setUpKeyboard();
+  input.checkCaret(padding.length + offset);
+  input.mirrorFieldText(padding + edit.replace('[', ''));
+  applyEdits(edit);
+  jest.runAllTimers();
+  expect(input.field.getState().isCaretPinned).toBe(expected);
 });
 
 test('Enter removes the typed line from the field', () => {

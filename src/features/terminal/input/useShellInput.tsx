@@ -34,14 +34,6 @@ export function useShellInput(shell: ShellSession, view: TerminalViewHandle | nu
   const toast = useToast();
   const [keyboard] = useState(() => createKeyboardInput({ isIos: Platform.OS === 'ios' }));
 
-  useLayoutEffect(
-    () =>
-      keyboard.setListener((keyPresses) => {
-        sendInput(shell, view, keyPresses.map((keyPress) => encodeKey(keyPress, shell.output.modes)).join(''));
-      }),
-    [keyboard, shell, view],
-  );
-
   function confirmRunning(lines: string[]): Promise<boolean> {
     return confirm({
       icon: TriangleAlert,
@@ -63,6 +55,15 @@ export function useShellInput(shell: ShellSession, view: TerminalViewHandle | nu
     if (text === '') toast.showInfo(t('paste.empty'));
     else await insertText(text);
   }
+
+  useLayoutEffect(() =>
+    keyboard.setListeners({
+      onKeyPresses(keyPresses) {
+        sendInput(shell, view, keyPresses.map((keyPress) => encodeKey(keyPress, shell.output.modes)).join(''));
+      },
+      onPaste: (text) => void insertText(text),
+    }),
+  );
 
   return { keyboard, insertText, pasteClipboard };
 }
