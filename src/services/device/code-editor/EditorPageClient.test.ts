@@ -51,3 +51,18 @@ test('a reload ends a pending format request', async () => {
 
   expect(await layouts).toEqual([]);
 });
+
+test('edits apply in order to the opened text', () => {
+  const state = createState('');
+  const { onEvent } = new EditorPageClient(state).pageProps;
+  const change = { id: 'a', selection: { start: 0, end: 0 }, canUndo: true, canRedo: false };
+  const edits = [
+    { start: 0, end: 3, text: 'SELECT' },
+    { start: 8, end: 8, text: '2' },
+  ];
+  onEvent({ type: 'opened', change: { ...change, text: 'sel 1;' } });
+
+  onEvent({ type: 'changed', change, edits });
+
+  expect(state.onChange).toHaveBeenLastCalledWith({ ...change, text: 'SELECT 12;' });
+});

@@ -1,8 +1,12 @@
 import type { CodeEditorHandle, CodeEditorProps, EditorCommand, SqlLanguageName } from '../../CodeEditor';
 import type { PageHandle } from '../dom/usePageRequests';
-import type { PageEvent, PageRequest } from './pageMessages';
+import type { PageEvent, PageRequest, TextEdit } from './pageMessages';
 
 type EditorState = Omit<CodeEditorProps, 'ref' | 'options'>;
+
+function applyEdit(text: string, edit: TextEdit): string {
+  return text.slice(0, edit.start) + edit.text + text.slice(edit.end);
+}
 
 /**
  * The native end of the editor's page. The page loads late and reloads whenever the system ends its process, so
@@ -56,8 +60,11 @@ export class EditorPageClient implements CodeEditorHandle {
     switch (event.type) {
       case 'ready':
         return this.restorePage();
+      case 'opened':
+        this.pageText = event.change.text;
+        return this.state.onChange(event.change);
       case 'changed':
-        this.pageText = event.text ?? this.pageText;
+        this.pageText = event.edits.reduce(applyEdit, this.pageText);
         return this.state.onChange({ ...event.change, text: this.pageText });
       case 'focused':
         return this.state.onFocus();

@@ -13,12 +13,12 @@ import {
 import { bracketMatching, indentService } from '@codemirror/language';
 import { Compartment, EditorState, type Extension } from '@codemirror/state';
 import { EditorView, highlightSpecialChars, keymap, lineNumbers, placeholder, type ViewUpdate } from '@codemirror/view';
-import type { EditorCommand, EditorDocument, EditorOptions } from '../../CodeEditor';
+import type { EditorChange, EditorCommand, EditorDocument, EditorOptions } from '../../CodeEditor';
 import { createLanguageExtension } from './createLanguageExtension';
 import { createThemeExtension } from './createThemeExtension';
 import { formatStatements } from './formatStatements';
 import { errorMark, retainedSelectionMark, setErrorRange } from './marks';
-import type { PageEvent, PageRequest } from './pageMessages';
+import type { PageEvent, PageRequest, TextEdit } from './pageMessages';
 
 // With EditContext, Android's WebView misplaces the cursor and does not scroll it into view.
 Object.assign(EditorView, { EDIT_CONTEXT: false });
@@ -26,6 +26,19 @@ Object.assign(EditorView, { EDIT_CONTEXT: false });
 /** On iOS, `spellcheck="false"` is also what turns off Smart Punctuation. */
 const VERBATIM_INPUT_ATTRIBUTES = { autocapitalize: 'none', autocorrect: 'off', spellcheck: 'false' };
 const KEY_COMMANDS = { moveLeft: cursorCharLeft, moveRight: cursorCharRight, undo, redo };
+
+function describeState(id: string, state: EditorState): Omit<EditorChange, 'text'> {
+  const selection = { start: state.selection.main.from, end: state.selection.main.to };
+  return { id, selection, canUndo: undoDepth(state) > 0, canRedo: redoDepth(state) > 0 };
+}
+
+function listEdits({ changes }: ViewUpdate): TextEdit[] {
+  const edits: TextEdit[] = [];
+  changes.iterChanges((oldStart, oldEnd, start, _end, insertedText) => {
+    edits.push({ start, end: start + oldEnd - oldStart, text: insertedText.toString() });
+  });
+  return edits;
+}
 
 /** Owns the CodeMirror view inside the page. Each document keeps its own undo history. */
 export class EditorPageController {
@@ -109,10 +122,11 @@ export class EditorPageController {
   private openDocument(document: EditorDocument): void {
     if (this.documentId !== null) this.inactiveStates.set(this.documentId, this.view.state);
     this.documentId = document.id;
-    this.view.setState(this.inactiveStates.get(document.id) ?? this.createState(document));
+    const state = this.inactiveStates.get(document.id) ?? this.createState(document);
+    this.view.setState(state);
+    this.emitEvent({ type: 'opened', change: { ...describeState(document.id, state), text: state.doc.toString() } });
     this.applyOptions();
     this.view.dispatch({ scrollIntoView: true });
-    this.emitChange(true);
   }
 
   private createState({ text, selection }: EditorDocument): EditorState {
@@ -156,22 +170,17 @@ export class EditorPageController {
   }
 
   private handleUpdate(update: ViewUpdate): void {
-    if (update.docChanged || update.selectionSet) this.emitChange(update.docChanged);
+    if (this.documentId !== null && (update.docChanged || update.selectionSet)) {
+      this.emitEvent({
+        type: 'changed',
+        change: describeState(this.documentId, update.state),
+        edits: listEdits(update),
+      });
+    }
     const contentHeight = Math.ceil(this.view.contentHeight);
     if (contentHeight === this.contentHeight) return;
     this.contentHeight = contentHeight;
     this.emitEvent({ type: 'resized', contentHeight });
-  }
-
-  private emitChange(includesText: boolean): void {
-    if (this.documentId === null) return;
-    const { state } = this.view;
-    const selection = { start: state.selection.main.from, end: state.selection.main.to };
-    this.emitEvent({
-      type: 'changed',
-      change: { id: this.documentId, selection, canUndo: undoDepth(state) > 0, canRedo: redoDepth(state) > 0 },
-      text: includesText ? state.doc.toString() : null,
-    });
   }
 
   private revealCursor(): void {

@@ -6,11 +6,17 @@ export type PageRequest =
   | { type: 'markError'; range: TextRange | null }
   | { type: 'formatSql'; statements: string[]; languageName: SqlLanguageName };
 
+/** Replaces a range of the text that the preceding edits left. */
+export interface TextEdit extends TextRange {
+  text: string;
+}
+
 export type PageEvent =
   | { type: 'ready' }
   | { type: 'focused' }
-  /** `text` is null when only the selection moved, so that a long script does not cross the bridge again. */
-  | { type: 'changed'; change: Omit<EditorChange, 'text'>; text: string | null }
+  /** The text crosses the bridge whole only here, so that a keystroke in a long script is a short message. */
+  | { type: 'opened'; change: EditorChange }
+  | { type: 'changed'; change: Omit<EditorChange, 'text'>; edits: TextEdit[] }
   | { type: 'runShortcut'; isShiftPressed: boolean }
   | { type: 'resized'; contentHeight: number }
   | { type: 'formatted'; layouts: (string | null)[] };
