@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { type CollectionStore, createCollectionStore } from './createCollectionStore';
+import type { SecretStore } from '../services/Services';
+import { createQueryTextStore, type QueryTextStore } from './createQueryTextStore';
 import type { RecordStorage } from './RecordStorage';
 
 const queryDraftSchema = z.object({
@@ -15,8 +16,8 @@ const queryDraftSchema = z.object({
 });
 
 export type QueryDraft = z.infer<typeof queryDraftSchema>;
-export type QueryDraftStore = CollectionStore<QueryDraft>;
+export type QueryDraftStore = QueryTextStore<QueryDraft>;
 
-export function createQueryDraftStore(storage: RecordStorage): QueryDraftStore {
-  return createCollectionStore(storage, 'queryDrafts', queryDraftSchema);
+export function createQueryDraftStore(storage: RecordStorage, secretStore: SecretStore): QueryDraftStore {
+  return createQueryTextStore(storage, secretStore, 'queryDrafts', queryDraftSchema);
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { type CollectionStore, createCollectionStore } from './createCollectionStore';
+import type { SecretStore } from '../services/Services';
+import { createQueryTextStore, type QueryTextStore } from './createQueryTextStore';
 import type { RecordStorage } from './RecordStorage';
 
 export const savedQuerySchema = z.object({
@@ -12,8 +13,8 @@ export const savedQuerySchema = z.object({
 });
 
 export type SavedQuery = z.infer<typeof savedQuerySchema>;
-export type SavedQueryStore = CollectionStore<SavedQuery>;
+export type SavedQueryStore = QueryTextStore<SavedQuery>;
 
-export function createSavedQueryStore(storage: RecordStorage): SavedQueryStore {
-  return createCollectionStore(storage, 'savedQueries', savedQuerySchema);
+export function createSavedQueryStore(storage: RecordStorage, secretStore: SecretStore): SavedQueryStore {
+  return createQueryTextStore(storage, secretStore, 'savedQueries', savedQuerySchema);
 }

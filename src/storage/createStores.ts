@@ -1,6 +1,7 @@
 import type { Services } from '../services/Services';
 import { type AiStores, createAiStores } from './createAiStores';
 import { type CollectionStore, createCollectionStore } from './createCollectionStore';
+import { type ColumnPreferenceStore, createColumnPreferenceStore } from './createColumnPreferenceStore';
 import { createDocumentDraftStore, type DocumentDraftStore } from './createDocumentDraftStore';
 import { createFirstLaunchStore, type FirstLaunch } from './createFirstLaunchStore';
 import { createHistoryStore, type HistoryStore } from './createHistoryStore';
@@ -27,6 +28,7 @@ export interface Stores extends TrustStores, AiStores {
   profileSecrets: ProfileSecretStore;
   history: HistoryStore;
   pendingEdits: PendingEditStore;
+  columnPreferences: ColumnPreferenceStore;
   savedQueries: SavedQueryStore;
   queryDrafts: QueryDraftStore;
   documentDrafts: DocumentDraftStore;
@@ -46,6 +48,7 @@ export function createStores(services: Pick<Services, 'keyValueStore' | 'secretS
     profileSecrets: createProfileSecretStore(services),
     history: createHistoryStore(storage, settings, services.createUuid),
     pendingEdits: createPendingEditStore(storage),
+    columnPreferences: createColumnPreferenceStore(storage),
     savedQueries: createSavedQueryStore(storage, services.secretStore),
     queryDrafts: createQueryDraftStore(storage, services.secretStore),
     documentDrafts: createDocumentDraftStore(storage),

@@ -29,7 +29,7 @@ export interface EditorTextSupport {
   /** Offered while a query tab is empty. */
   templates: QueryTemplate[];
   getCompletions(text: string, cursorIndex: number): CompletionList;
-  /** Replaces each secret with `PASSWORD_MASK` before text goes into the history or an AI draft. */
+  /** Replaces each secret with `PASSWORD_MASK` before text goes into the key-value store or an AI draft. */
   maskSecrets(text: string): string;
   /** Colors the entries of the history and the saved queries. */
   highlightText?(text: string): CodeSpan[];

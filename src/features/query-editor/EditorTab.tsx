@@ -53,7 +53,7 @@ export function EditorTab<Output>(props: EditorTabProps<Output>): ReactNode {
   const { profile, editorText } = useWorkspace();
   const editorRef = useRef<CodeEditorHandle>(null);
   const layout = useTypingLayout(editorRef);
-  const tabs = useQueryTabs(profile.id);
+  const tabs = useQueryTabs(profile.id, family.maskSecrets);
   const { document } = tabs;
   const { runText, runOnStatement } = useRunActions(runner, family, document);
   const { isBusy, activeRun, completedRuns } = useStore(runner.state);

@@ -13,6 +13,7 @@ test.each([
   'ALTER ROLE ann PASSWORD $p$hunter2$p$',
   "ALTER ROLE ann PASSWORD /* new */ E'hunter2'",
   "ALTER ROLE ann PASSWORD 'hunter2",
+  "SELECT 'stray; ALTER ROLE ann PASSWORD 'hunter2'",
   "CREATE USER MAPPING FOR ann SERVER s OPTIONS (user 'a', password 'hunter2')",
   "CREATE SUBSCRIPTION s CONNECTION 'host=a password=hunter2' PUBLICATION p",
   "SELECT dblink_connect('postgresql://ann:hunter2@db/shop')",
@@ -34,8 +35,9 @@ test.each([
   expect(maskPasswords(text, mysqlSyntax)).not.toContain('hunter2');
 });
 
-test('keeps a statement that only names a password column', () => {
-  const text = "SELECT password FROM users WHERE name = 'ann'";
-
+test.each([
+  "SELECT password FROM users WHERE name = 'ann'",
+  "SELECT id FROM users WHERE password_changed_on = '2026-01-05' AND secretary = 'Ann'",
+])('keeps %s', (text) => {
   expect(maskPasswords(text, postgresqlSyntax)).toBe(text);
 });

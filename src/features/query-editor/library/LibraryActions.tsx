@@ -31,7 +31,9 @@ export function LibraryActions({ support, currentText, onOpenText }: LibraryActi
       <IconButton icon={History} label={t('history.title')} onPress={() => setOpenSheet('history')} />
       <IconButton icon={Bookmark} label={t('saved.title')} onPress={() => setOpenSheet('saved')} />
       {openSheet === 'history' && <HistorySheet {...sheetProps} />}
-      {openSheet === 'saved' && <SavedQueriesSheet currentText={currentText} {...sheetProps} />}
+      {openSheet === 'saved' && (
+        <SavedQueriesSheet currentText={currentText} maskSecrets={support.maskSecrets} {...sheetProps} />
+      )}
     </>
   );
 }

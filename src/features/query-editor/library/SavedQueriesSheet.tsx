@@ -20,7 +20,7 @@ import { QueryList } from './QueryList';
 import { QueryPreview } from './QueryPreview';
 import { type EditedQuery, SavedQueryFormSheet } from './SavedQueryFormSheet';
 
-interface SavedQueriesSheetProps extends Pick<EditorTextSupport, 'highlightText'> {
+interface SavedQueriesSheetProps extends Pick<EditorTextSupport, 'highlightText' | 'maskSecrets'> {
   currentText: string;
   onOpenText(text: string, title: string): void;
   onClose(): void;
@@ -29,6 +29,7 @@ interface SavedQueriesSheetProps extends Pick<EditorTextSupport, 'highlightText'
 export function SavedQueriesSheet({
   currentText,
   highlightText,
+  maskSecrets,
   onOpenText,
   onClose,
 }: SavedQueriesSheetProps): ReactNode {
@@ -85,7 +86,9 @@ export function SavedQueriesSheet({
           renderItem={renderQuery}
         />
       </Sheet>
-      {editedQuery && <SavedQueryFormSheet query={editedQuery} onClose={() => setEditedQuery(null)} />}
+      {editedQuery && (
+        <SavedQueryFormSheet query={editedQuery} maskSecrets={maskSecrets} onClose={() => setEditedQuery(null)} />
+      )}
     </>
   );
 }

@@ -17,13 +17,19 @@ import { useConfirm } from '../../../ui/useConfirm';
 import { useToast } from '../../../ui/useToast';
 import { useStores } from '../../StoresContext';
 import { useWorkspace } from '../../workspace/WorkspaceContext';
+import type { EditorTextSupport } from '../EditorFamily';
 
 const formSchema = savedQuerySchema.pick({ title: true, text: true, profileId: true });
 
 /** A query that has no id yet is new. */
 export type EditedQuery = z.infer<typeof formSchema> & { id?: string };
 
-export function SavedQueryFormSheet({ query, onClose }: { query: EditedQuery; onClose(): void }): ReactNode {
+interface SavedQueryFormSheetProps extends Pick<EditorTextSupport, 'maskSecrets'> {
+  query: EditedQuery;
+  onClose(): void;
+}
+
+export function SavedQueryFormSheet({ query, maskSecrets, onClose }: SavedQueryFormSheetProps): ReactNode {
   const { t } = useTranslation(['editor', 'shared']);
   const { createUuid } = useServices();
   const { savedQueries } = useStores();
@@ -37,7 +43,10 @@ export function SavedQueryFormSheet({ query, onClose }: { query: EditedQuery; on
   const profileField = useController({ control, name: 'profileId' }).field;
 
   const saveQuery = handleSubmit((values) => {
-    savedQueries.save({ ...values, id: id ?? createUuid(), updatedAt: new Date().toISOString() });
+    savedQueries.save(
+      { ...values, id: id ?? createUuid(), updatedAt: new Date().toISOString() },
+      maskSecrets(values.text),
+    );
     onClose();
   });
 

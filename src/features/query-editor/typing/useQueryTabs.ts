@@ -3,8 +3,8 @@ import { useStore } from 'zustand';
 import type { EditorChange } from '../../../services/CodeEditor';
 import { useServices } from '../../../services/ServicesContext';
 import type { QueryDraft } from '../../../storage/createQueryDraftStore';
-import { useToast } from '../../../ui/useToast';
 import { useStores } from '../../StoresContext';
+import { useDraftSaver } from './useDraftSaver';
 
 export interface QueryTabs {
   drafts: QueryDraft[];
@@ -22,11 +22,10 @@ function getNextValue(drafts: QueryDraft[], field: 'number' | 'activationOrder')
   return Math.max(0, ...drafts.map((draft) => draft[field])) + 1;
 }
 
-/** Saves each change as it happens, because the system can end the app without notice. */
-export function useQueryTabs(profileId: string): QueryTabs {
+export function useQueryTabs(profileId: string, maskSecrets: (text: string) => string): QueryTabs {
   const { createUuid } = useServices();
   const { queryDrafts } = useStores();
-  const toast = useToast();
+  const saver = useDraftSaver(maskSecrets);
   const [lastChange, setLastChange] = useState<EditorChange | null>(null);
   const [blankDraftId, setBlankDraftId] = useState(createUuid);
 
@@ -46,16 +45,8 @@ export function useQueryTabs(profileId: string): QueryTabs {
   };
   const document = lastChange?.id === id ? lastChange : storedDocument;
 
-  function saveDraft(draft: QueryDraft): void {
-    try {
-      queryDrafts.save(draft);
-    } catch (error) {
-      toast.showError(error);
-    }
-  }
-
   function activateTab(draft: QueryDraft): void {
-    saveDraft({ ...draft, activationOrder: getNextValue(drafts, 'activationOrder') });
+    saver.saveDraft({ ...draft, activationOrder: getNextValue(drafts, 'activationOrder') });
   }
 
   function createTab(fields: Partial<QueryDraft>): void {
@@ -75,10 +66,10 @@ export function useQueryTabs(profileId: string): QueryTabs {
     applyChange(change) {
       setLastChange(change);
       const draft = queryDrafts.find(change.id) ?? (change.id === blankDraftId ? blankDraft : undefined);
-      if (draft && draft.text !== change.text) saveDraft({ ...draft, text: change.text });
+      if (draft && draft.text !== change.text) saver.saveText(draft, change.text);
     },
     addTab() {
-      if (storedDrafts.length === 0) saveDraft(blankDraft);
+      if (storedDrafts.length === 0) saver.saveDraft(blankDraft);
       createTab({});
     },
     openText(newText, title) {
