@@ -74,8 +74,7 @@ export class Authenticator {
 /** A stored secret that is wrong is an error to show. One that was left empty is asked for. */
 function isSecretMissing(profile: NetworkProfile, secrets: ProfileSecrets, error: unknown): boolean {
   if (hasErrorCode(error, 'passphraseRequired')) return true;
-  // A database can require a password in addition to the key of a client certificate.
-  const hasSshKey = profile.kind === 'ssh' && secrets.privateKey !== undefined;
-  const isEmpty = secrets.password === undefined && !hasSshKey;
+  const isKeyOnly = profile.kind === 'ssh' && profile.authMethod === 'privateKey';
+  const isEmpty = (isKeyOnly ? secrets.privateKey : secrets.password) === undefined;
   return isEmpty && hasErrorCode(error, 'authenticationFailed', 'authenticationUnsupported');
 }

@@ -4,7 +4,7 @@ export const DATABASE_ENGINES = ['postgresql', 'mysql', 'mariadb', 'sqlite', 'mo
 export const PROFILE_TYPES = [...DATABASE_ENGINES, 'ssh'] as const;
 export const ENVIRONMENTS = ['production', 'staging', 'development'] as const;
 export const TLS_MODES = ['require', 'prefer', 'disable'] as const;
-export const SSH_AUTH_METHODS = ['password', 'privateKey', 'keyboardInteractive'] as const;
+export const SSH_AUTH_METHODS = ['password', 'privateKey', 'keyAndPassword', 'keyboardInteractive'] as const;
 
 export const portSchema = z.int().min(1).max(65535);
 export const hostSchema = z.string().regex(/^[^\s/@]+$/);
@@ -107,6 +107,10 @@ export type Profile = DatabaseProfile | SshProfile;
 
 /** What a profile connects to. */
 export type ProfileType = (typeof PROFILE_TYPES)[number];
+
+export function usesPrivateKey(authMethod: SshAuthMethod): boolean {
+  return authMethod === 'privateKey' || authMethod === 'keyAndPassword';
+}
 
 export function getProfileType(profile: Profile): ProfileType {
   return profile.engine ?? 'ssh';

@@ -98,6 +98,27 @@ test('the passphrase of a stored key is asked for when the profile has none', as
   expect(await readServerLog(server)).toContain('Accepted publickey');
 });
 
+test('a server that requires a key and a password gets both', async () => {
+  const server = await startOpenssh({ configLines: ['AuthenticationMethods publickey,password'] });
+  const { sessions, stores } = createTrustingSessions({
+    requestCredentials: async ({ secrets }) => ({
+      secrets: { ...secrets, password: server.password },
+      shouldSave: false,
+    }),
+  });
+  const { privateKey } = server.userKey;
+  const profile = await storeTestProfile(stores, 'ssh', {
+    ...server,
+    authMethod: 'keyAndPassword',
+    privateKey,
+    password: '',
+  });
+
+  await sessions.acquireSsh(profile.id).connect();
+
+  expect(await readServerLog(server)).toMatch(/Partial publickey.*Accepted password/s);
+});
+
 describe('a database behind a jump host and a bastion', () => {
   async function storeRoute(jumpHostFields = {}) {
     const { openssh, postgresql } = getSharedServers();

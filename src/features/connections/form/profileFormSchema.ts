@@ -8,6 +8,7 @@ import {
   SSH_AUTH_METHODS,
   sshProfileSchema,
   TLS_MODES,
+  usesPrivateKey,
 } from '../../../storage/Profile';
 import { DEFAULT_PORTS } from '../profiles/defaultPorts';
 import { parseAddressList } from './parseAddressList';
@@ -76,7 +77,7 @@ function checkAddress({ host, port }: ProfileFormValues): FieldErrors {
 function checkSshFields(values: ProfileFormValues): FieldErrors {
   const isTmuxNameValid = sshProfileSchema.shape.tmuxSessionName.safeParse(values.tmuxSessionName).success;
   return {
-    privateKey: values.authMethod === 'privateKey' && values.privateKey === '' && 'privateKeyRequired',
+    privateKey: usesPrivateKey(values.authMethod) && values.privateKey === '' && 'privateKeyRequired',
     tmuxSessionName: values.isTmuxEnabled && !isTmuxNameValid && 'tmuxNameInvalid',
   };
 }

@@ -1,6 +1,6 @@
 import type { ProfileSecrets } from '../../../storage/createProfileSecretStore';
 import { formatAddress } from '../../../storage/formatAddress';
-import { getProfileType, type Profile, type ProfileType } from '../../../storage/Profile';
+import { getProfileType, type Profile, type ProfileType, usesPrivateKey } from '../../../storage/Profile';
 import { DEFAULT_PORTS } from '../profiles/defaultPorts';
 import { SAMPLE_PROFILE_ID } from '../sample/sampleDatabase';
 import { getSqliteFileName } from '../sqlite/sqlitePaths';
@@ -97,11 +97,11 @@ export function convertToProfile(values: ProfileFormValues, metadata: ProfileMet
 export function convertToSecrets(values: ProfileFormValues): ProfileSecrets {
   const isSsh = values.type === 'ssh';
   const usesPassword = !isSsh || values.authMethod !== 'privateKey';
-  const usesPrivateKey = isSsh ? values.authMethod === 'privateKey' : values.clientCertificate !== null;
+  const usesKey = isSsh ? usesPrivateKey(values.authMethod) : values.clientCertificate !== null;
   const password = values.password || findSavedPassword(values);
   return {
     ...(usesPassword && password !== null && { password }),
-    ...(usesPrivateKey && values.privateKey !== '' && { privateKey: values.privateKey }),
-    ...(usesPrivateKey && isSsh && values.passphrase !== '' && { passphrase: values.passphrase }),
+    ...(usesKey && values.privateKey !== '' && { privateKey: values.privateKey }),
+    ...(usesKey && isSsh && values.passphrase !== '' && { passphrase: values.passphrase }),
   };
 }

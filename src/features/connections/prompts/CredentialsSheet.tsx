@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useErrorText } from '../../../i18n/useErrorText';
 import type { CredentialsAnswer, CredentialsRequest } from '../../../sessions/Prompts';
 import type { ProfileSecrets } from '../../../storage/createProfileSecretStore';
+import { usesPrivateKey } from '../../../storage/Profile';
 import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
@@ -23,10 +24,10 @@ export function CredentialsSheet({ request, onAnswer }: PromptProps<CredentialsR
   const [shouldSave, setShouldSave] = useState(true);
   const { privateKey = '', passphrase = '' } = secrets;
 
-  const needsSshKey = profile.kind === 'ssh' && profile.authMethod === 'privateKey';
+  const needsSshKey = profile.kind === 'ssh' && usesPrivateKey(profile.authMethod);
+  const needsPassword = profile.kind !== 'ssh' || profile.authMethod !== 'privateKey';
   const needsClientKey =
     profile.kind === 'database' && profile.tlsMode !== 'disable' && profile.clientCertificate !== null;
-  const typedSecretName = needsSshKey ? 'passphrase' : 'password';
   const isComplete = privateKey !== '' || !(needsSshKey || needsClientKey);
 
   function setSecret(name: keyof ProfileSecrets, text: string): void {
@@ -35,6 +36,19 @@ export function CredentialsSheet({ request, onAnswer }: PromptProps<CredentialsR
 
   function submitSecrets(): void {
     if (isComplete) onAnswer({ secrets, shouldSave });
+  }
+
+  function renderSecretRow(name: 'passphrase' | 'password'): ReactNode {
+    return (
+      <SecretRow
+        label={t(`fields.${name}`)}
+        value={secrets[name] ?? ''}
+        autoFocus={isComplete && (name === 'password' || !needsPassword)}
+        returnKeyType="go"
+        onChangeText={(text) => setSecret(name, text)}
+        onSubmitEditing={submitSecrets}
+      />
+    );
   }
 
   return (
@@ -56,14 +70,8 @@ export function CredentialsSheet({ request, onAnswer }: PromptProps<CredentialsR
           />
         )}
         {needsClientKey && <ClientKeyRow privateKey={privateKey} onChange={(key) => setSecret('privateKey', key)} />}
-        <SecretRow
-          label={t(`fields.${typedSecretName}`)}
-          value={secrets[typedSecretName] ?? ''}
-          autoFocus={isComplete}
-          returnKeyType="go"
-          onChangeText={(text) => setSecret(typedSecretName, text)}
-          onSubmitEditing={submitSecrets}
-        />
+        {needsSshKey && renderSecretRow('passphrase')}
+        {needsPassword && renderSecretRow('password')}
         <SwitchRow label={t('credentials.save')} value={shouldSave} onValueChange={setShouldSave} />
       </Card>
     </Sheet>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SSH_AUTH_METHODS } from '../../../../storage/Profile';
+import { SSH_AUTH_METHODS, usesPrivateKey } from '../../../../storage/Profile';
 import { Card } from '../../../../ui/Card';
 import { PickerRow } from '../../../../ui/PickerRow';
 import { Section } from '../../../../ui/Section';
@@ -14,7 +14,7 @@ export function SshAuthenticationSection(): ReactNode {
   const authMethod = useProfileField('authMethod');
   const privateKey = useProfileField('privateKey');
   const passphrase = useProfileField('passphrase');
-  const usesKey = authMethod.value === 'privateKey';
+  const usesKey = usesPrivateKey(authMethod.value);
 
   return (
     <Section
@@ -37,7 +37,7 @@ export function SshAuthenticationSection(): ReactNode {
           />
         )}
         {usesKey && <ProfileInputRow name="passphrase" placeholder={t('editor.askWhenNeeded')} />}
-        {!usesKey && <PasswordRow />}
+        {authMethod.value !== 'privateKey' && <PasswordRow />}
       </Card>
     </Section>
   );
