@@ -47,13 +47,19 @@ export class ManagedConnection {
   async check(): Promise<void> {
     const { connectionId } = this;
     if (connectionId === null) return;
-    const timer = setTimeout(() => {
+    let eventCount = this.driver.receivedEventCount;
+    const timer = setInterval(() => {
+      // On a slow link the answer waits behind the rows that are still arriving.
+      if (this.driver.receivedEventCount > eventCount) {
+        eventCount = this.driver.receivedEventCount;
+        return;
+      }
       const message = `the server did not answer a ping within ${PING_TIMEOUT_MS} ms`;
       if (this.connectionId === connectionId) this.drop(new DriverError({ code: 'connectionLost', message }));
     }, PING_TIMEOUT_MS);
     // A refusal, such as a Redis ACL's, also shows that the server answers.
     await Promise.allSettled([this.watchRequest(connectionId, this.driver.ping(connectionId))]);
-    clearTimeout(timer);
+    clearInterval(timer);
   }
 
   /** Drops the connection when `request` fails with its loss, so the status is true before the caller sees the error. */
