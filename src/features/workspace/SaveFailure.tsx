@@ -7,14 +7,8 @@ import { useErrorText } from '../../i18n/useErrorText';
 import { Banner } from '../../ui/Banner';
 import { useSessionState, useWorkspace } from './WorkspaceContext';
 
-interface SaveFailureProps {
-  error: unknown;
-  /** Says whether a write whose reply was lost can be repeated. */
-  unconfirmedText: string;
-}
-
 /** The error of a sheet that writes. The sheet covers the workspace's offline banner, so this one offers Reconnect. */
-export function SaveFailure({ error, unconfirmedText }: SaveFailureProps): ReactNode {
+export function SaveFailure({ error }: { error: unknown }): ReactNode {
   const { t } = useTranslation();
   const getErrorText = useErrorText();
   const { session } = useWorkspace();
@@ -25,7 +19,7 @@ export function SaveFailure({ error, unconfirmedText }: SaveFailureProps): React
       tone="danger"
       icon={CircleAlert}
       title={getErrorText(error)}
-      message={hasErrorCode(error, 'connectionLost') ? unconfirmedText : (detail ?? undefined)}
+      message={detail ?? undefined}
       action={isOffline ? { label: t('reconnect'), onPress: () => void session.reconnect() } : undefined}
     />
   );

@@ -1,4 +1,5 @@
 import { areCellsEqual } from '../../../encoding/cells';
+import { sendWrite } from '../edit/sendWrite';
 import { writeIfUnchanged } from '../edit/writeIfUnchanged';
 import { formatName } from '../redisStrings';
 import { readNumber } from '../replies';
@@ -41,7 +42,7 @@ export const setCollection: Collection = {
     }),
 
   async deleteMember({ connection, key }, { value }) {
-    const [reply] = await connection.runRedisCommands([['SREM', key, value]]);
+    const [reply] = await sendWrite(connection, [['SREM', key, value]]);
     assertMemberExists(readNumber(reply) === 1);
   },
 };

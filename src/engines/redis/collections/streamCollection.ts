@@ -1,4 +1,5 @@
 import { runOnExistingKey } from '../edit/runOnExistingKey';
+import { sendWrite } from '../edit/sendWrite';
 import { readArray, readNumber, readPairs, readText, type Reply } from '../replies';
 import type { Collection, Member } from './Collection';
 import { assertMemberExists } from './memberChecks';
@@ -34,7 +35,7 @@ export const streamCollection: Collection = {
     runOnExistingKey(connection, ['XADD', key, 'NOMKSTREAM', '*', ...parseStreamFields(readText(value))]),
 
   async deleteMember({ connection, key }, { label }) {
-    const [reply] = await connection.runRedisCommands([['XDEL', key, label]]);
+    const [reply] = await sendWrite(connection, [['XDEL', key, label]]);
     assertMemberExists(readNumber(reply) === 1);
   },
 };

@@ -9,6 +9,7 @@ import { type KeyType, MISSING_TYPE } from '../keys/KeyType';
 import { getBytes } from '../redisStrings';
 import { readNumber, readReply, readString, readText } from '../replies';
 import { runOnExistingKey } from './runOnExistingKey';
+import { sendWrite } from './sendWrite';
 import { ValueChangedError } from './ValueChangedError';
 import { writeIfUnchanged, type WriteTarget } from './writeIfUnchanged';
 
@@ -48,7 +49,7 @@ export function updateString(target: WriteTarget, original: RedisString, edited:
 
 export async function renameKey({ connection, key }: WriteTarget, newKey: RedisString): Promise<void> {
   if (areCellsEqual(key, newKey)) return;
-  const [typeReply, renameReply] = await connection.runRedisCommands([
+  const [typeReply, renameReply] = await sendWrite(connection, [
     ['TYPE', key],
     ['RENAMENX', key, newKey],
   ]);
@@ -62,7 +63,7 @@ export function setTtl({ connection, key }: WriteTarget, ttlSeconds: number): Pr
 }
 
 export async function removeTtl({ connection, key }: WriteTarget): Promise<void> {
-  const replies = await connection.runRedisCommands([
+  const replies = await sendWrite(connection, [
     ['PERSIST', key],
     ['TYPE', key],
   ]);
@@ -71,6 +72,6 @@ export async function removeTtl({ connection, key }: WriteTarget): Promise<void>
 
 /** UNLINK frees a large value without blocking the server. */
 export async function deleteKey({ connection, key }: WriteTarget): Promise<void> {
-  const [reply] = await connection.runRedisCommands([['UNLINK', key]]);
+  const [reply] = await sendWrite(connection, [['UNLINK', key]]);
   readReply(reply);
 }

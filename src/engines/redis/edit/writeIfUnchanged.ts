@@ -3,6 +3,7 @@ import { AppError } from '../../../errors/AppError';
 import { type KeyType, MISSING_TYPE } from '../keys/KeyType';
 import type { RedisCommand, RedisExecutor } from '../RedisExecutor';
 import { readArray, readReply, readText } from '../replies';
+import { sendWrite } from './sendWrite';
 
 const MAX_ATTEMPT_COUNT = 5;
 
@@ -48,7 +49,7 @@ async function beginWrite({ connection, key }: WriteTarget, write: ConditionalWr
 export async function writeIfUnchanged(target: WriteTarget, write: ConditionalWrite): Promise<void> {
   for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPT_COUNT; attemptIndex++) {
     const commands = await beginWrite(target, write);
-    const replies = await target.connection.runRedisCommands([...commands, ['EXEC']]);
+    const replies = await sendWrite(target.connection, [...commands, ['EXEC']]);
     const execReply = replies.map(readReply).at(-1);
     if (execReply !== null) {
       readArray(execReply).forEach(readReply);

@@ -43,7 +43,7 @@ export function DocumentEditorSheet({ initialDraft, onClose }: DocumentEditorShe
       hasUnsavedChanges={editor.hasUnsavedChanges}
       footer={
         <>
-          {editor.error !== null && <SaveFailure error={editor.error} unconfirmedText={t('editor.unconfirmed')} />}
+          {editor.error !== null && <SaveFailure error={editor.error} />}
           <Button
             label={editor.isInsert ? t('editor.insert') : saveLabel}
             isLoading={editor.isSaving}

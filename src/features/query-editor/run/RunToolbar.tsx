@@ -16,6 +16,7 @@ const SECOND_STATEMENT_PATTERN = /;\s*\S/;
 interface RunToolbarProps {
   document: EditorDocument;
   canRunStatement: boolean;
+  secondStatementPattern?: RegExp;
   isDisabled: boolean;
   leading: ReactNode;
   secondaryAction: Action | undefined;
@@ -28,7 +29,8 @@ export function RunToolbar(props: RunToolbarProps): ReactNode {
   const { t } = useTranslation('editor');
   const styles = useStyles();
   const hasSelection = document.selection.start < document.selection.end;
-  const hasStatementButton = canRunStatement && !hasSelection && SECOND_STATEMENT_PATTERN.test(document.text);
+  const hasSecondStatement = (props.secondStatementPattern ?? SECOND_STATEMENT_PATTERN).test(document.text);
+  const hasStatementButton = canRunStatement && !hasSelection && hasSecondStatement;
 
   const createPressHandler = (action: () => void) => (): void => {
     onBeforePress();

@@ -13,6 +13,8 @@ import { ProductionBanner } from '../../data-grid/commit/ProductionBanner';
 import type { EditorFamily } from '../../query-editor/EditorFamily';
 import { EditorTab } from '../../query-editor/EditorTab';
 import { QueryRunner } from '../../query-editor/run/QueryRunner';
+import { DatabaseChip } from '../../workspace/DatabaseChip';
+import { useDatabaseTitle } from '../../workspace/useDatabaseTitle';
 import { useWorkspace } from '../../workspace/WorkspaceContext';
 import { getDatabaseQueryKey, listLoadedKeys } from '../redisQueries';
 import { useRedisScope } from '../useRedisScope';
@@ -36,6 +38,7 @@ export function RedisCommandTab(): ReactNode {
   const { t } = useTranslation(['redis', 'editor', 'workspace']);
   const { session, profile, objectName, closeObject } = useWorkspace();
   const scope = useRedisScope();
+  const databaseName = useDatabaseTitle();
   const queryClient = useQueryClient();
   const confirm = useConfirm();
   const [runner] = useState(() => new QueryRunner<CommandOutput>());
@@ -48,7 +51,7 @@ export function RedisCommandTab(): ReactNode {
       confirm({
         icon: TriangleAlert,
         title: t('command.riskTitle', { name }),
-        message: t(`command.risks.${name}`),
+        message: t(`command.risks.${name}`, { databaseName }),
         confirmLabel: t('editor:risk.confirm'),
         isDestructive: true,
         content: <ProductionBanner profile={profile} />,
@@ -71,6 +74,7 @@ export function RedisCommandTab(): ReactNode {
     maskSecrets: maskCommandLinePasswords,
     highlightText: highlightCommandLine,
     findStatementRange: async (text, cursorIndex) => findLineRange(text, cursorIndex),
+    secondStatementPattern: /\n[ \t]*\S/,
     prepareRun: (text) => prepareCommandLineRun(text, context),
     OutputView: ReplyView,
   };
@@ -80,6 +84,7 @@ export function RedisCommandTab(): ReactNode {
       title={t('workspace:tabs.Command')}
       family={family}
       runner={runner}
+      toolbarControl={<DatabaseChip databaseName={databaseName} />}
       banner={<MultiBanner sender={sender} />}
     />
   );

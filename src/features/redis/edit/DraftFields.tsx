@@ -59,7 +59,11 @@ export function DraftFields({ editor }: { editor: DraftEditor }): ReactNode {
       {isNewKey && (
         <>
           <View style={styles.types}>
-            <TypeChips selectedType={type} onSelect={(selectedType) => changeDraft({ type: selectedType })} />
+            <TypeChips
+              selectedType={type}
+              chipStyle={styles.type}
+              onSelect={(selectedType) => changeDraft({ type: selectedType })}
+            />
           </View>
           <DraftInput editor={editor} field="keyText" label={t('editor.key')} />
         </>
@@ -105,4 +109,5 @@ export function DraftFields({ editor }: { editor: DraftEditor }): ReactNode {
 
 const styles = StyleSheet.create({
   types: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, rowGap: 12 },
+  type: { flexGrow: 1, minWidth: '30%' },
 });

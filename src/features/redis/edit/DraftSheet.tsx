@@ -37,7 +37,7 @@ export function DraftSheet({ initialDraft, onClose }: { initialDraft: RedisDraft
       hasUnsavedChanges={editor.hasUnsavedChanges}
       footer={
         <>
-          {error && <SaveFailure error={error} unconfirmedText={t('editor.unconfirmed')} />}
+          {error && <SaveFailure error={error} />}
           <Button isLoading={isSaving} {...editor.mainAction} />
         </>
       }

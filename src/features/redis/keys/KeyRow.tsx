@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { KeySummary } from '../../../engines/redis/keys/KeySummary';
 import { isKeyType } from '../../../engines/redis/keys/KeyType';
 import { ListRow } from '../../../ui/ListRow';
+import { Text } from '../../../ui/Text';
 import { createStyles } from '../../../ui/theme/createStyles';
 import { useTheme } from '../../../ui/theme/ThemeProvider';
 import { useWorkspace } from '../../workspace/WorkspaceContext';
@@ -18,7 +19,10 @@ export function KeyRow({ summary: { id, key, type, expiresAt } }: { summary: Key
   const { isLargeText } = useTheme();
   const { hasSidebar, objectName } = useWorkspace();
   const openKey = useOpenKey();
-  const { shortText } = useTtlText(expiresAt);
+  const { shortText, fullText } = useTtlText(expiresAt);
+  const ttlText = expiresAt === null ? undefined : fullText;
+  const isTtlBelowName = hasSidebar || isLargeText;
+  const typeText = isKeyType(type) ? t(`types.${type}`) : (type ?? t('keys.noAccess'));
   const badge = <TypeBadge type={type} />;
   return (
     <ListRow
@@ -27,9 +31,16 @@ export function KeyRow({ summary: { id, key, type, expiresAt } }: { summary: Key
       titleVariant={hasSidebar ? 'mono' : 'code'}
       titleAccessory={isLargeText && badge}
       numberOfLines={3}
-      value={shortText}
-      valueVariant="caption"
-      accessibilityDetail={isKeyType(type) ? t(`types.${type}`) : (type ?? t('keys.noAccess'))}
+      subtitle={isTtlBelowName ? ttlText : undefined}
+      trailing={
+        !isTtlBelowName &&
+        shortText !== undefined && (
+          <Text variant="caption" color="textMuted">
+            {shortText}
+          </Text>
+        )
+      }
+      accessibilityDetail={[typeText, !isTtlBelowName && ttlText].filter(Boolean).join(', ')}
       hasChevron={!hasSidebar}
       isSelected={hasSidebar && id === objectName}
       onPress={() => openKey(key)}

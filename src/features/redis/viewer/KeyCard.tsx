@@ -27,20 +27,21 @@ export function KeyCard({ details, onEditTtl }: KeyCardProps): ReactNode {
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
   const ttlProps = { icon: Timer, label: useTtlText(expiresAt).fullText };
-  const sizeTexts = [
-    isKeyType(type) && t(`key.lengths.${type}`, { count: length }),
-    memoryByteCount !== null && t('key.memory', { size: formatByteCount(memoryByteCount) }),
-  ];
 
   return (
     <Card isPadded style={[styles.card, isLandscape && styles.singleLine]}>
       <View style={isLandscape && styles.fill}>
         <KeyCaption type={type} name={getPreview(key)} />
       </View>
-      <View style={[styles.facts, isLandscape && styles.fill]}>
-        <Text variant="caption" color="textMuted" align={isLandscape ? 'right' : undefined} style={styles.size}>
-          {sizeTexts.filter(Boolean).join(' · ')}
-        </Text>
+      <View style={styles.facts}>
+        <View>
+          {isKeyType(type) && <Text variant="label">{t(`key.lengths.${type}`, { count: length })}</Text>}
+          {memoryByteCount !== null && (
+            <Text variant="caption" color="textMuted">
+              {t('key.memory', { size: formatByteCount(memoryByteCount) })}
+            </Text>
+          )}
+        </View>
         {onEditTtl ? <Chip {...ttlProps} onPress={onEditTtl} /> : <Badge {...ttlProps} />}
       </View>
     </Card>
@@ -51,6 +52,12 @@ const styles = StyleSheet.create({
   card: { marginHorizontal: SCREEN_MARGIN, marginTop: 4, marginBottom: 12 },
   singleLine: { flexDirection: 'row', alignItems: 'center', paddingVertical: 6 },
   fill: { flex: 1 },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
-  size: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 14,
+    rowGap: 8,
+  },
 });

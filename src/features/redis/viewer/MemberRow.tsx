@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { truncateText } from '../../../encoding/cells';
 import type { Member } from '../../../engines/redis/collections/Collection';
+import { highlightCommandLine } from '../../../engines/redis/command/highlightCommandLine';
 import type { CollectionType } from '../../../engines/redis/keys/KeyType';
 import { readText } from '../../../engines/redis/replies';
+import { CodeText } from '../../../ui/CodeText';
 import { Text } from '../../../ui/Text';
 import type { ColorName } from '../../../ui/theme/colors';
 import { createStyles } from '../../../ui/theme/createStyles';
@@ -52,9 +54,12 @@ export function MemberRow({ type, member, onPress }: MemberRowProps): ReactNode 
           {label}
         </Text>
       )}
-      <Text variant="code" numberOfLines={valueLineCount} style={isSingleLine && styles.fill}>
-        {value}
-      </Text>
+      <CodeText
+        variant="code"
+        code={type === 'stream' ? highlightCommandLine(value) : value}
+        numberOfLines={valueLineCount}
+        style={isSingleLine && styles.fill}
+      />
     </Touchable>
   );
 }
