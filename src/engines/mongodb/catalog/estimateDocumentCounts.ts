@@ -2,7 +2,7 @@ import { findNumber } from '../json/BsonType';
 import type { JsonInput } from '../json/formatExactJson';
 import { findString } from '../json/JsonValue';
 import { type MongodbDatabase, runCommand } from '../MongodbExecutor';
-import type { Collection } from './listCollections';
+import { type Collection, isSystemCollection } from './listCollections';
 
 const MAX_COLLECTION_COUNT = 200;
 
@@ -17,7 +17,7 @@ export async function estimateDocumentCounts(
 ): Promise<Map<string, number>> {
   // The built-in roles have no `collStats` privilege on system collections.
   const [firstName, ...otherNames] = collections
-    .filter(({ kind, name }) => kind === 'collection' && !name.startsWith('system.'))
+    .filter((collection) => collection.kind === 'collection' && !isSystemCollection(collection))
     .slice(0, MAX_COLLECTION_COUNT)
     .map(({ name }) => name);
   if (firstName === undefined) return new Map();

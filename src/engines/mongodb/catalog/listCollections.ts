@@ -8,6 +8,10 @@ export interface Collection {
   hasUniqueId: boolean;
 }
 
+export function isSystemCollection({ name }: Collection): boolean {
+  return name.startsWith('system.');
+}
+
 function createCollection(databaseName: string, name: string, type: string | undefined): Collection {
   if (type === 'view' || type === 'timeseries') return { name, kind: type, hasUniqueId: false };
   const isServerLog = name === 'system.profile' || (databaseName === 'local' && name.startsWith('oplog.'));

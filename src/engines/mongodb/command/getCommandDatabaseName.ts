@@ -3,7 +3,7 @@ import { ADMIN_DATABASE_NAME } from '../MongodbExecutor';
 import { getCommandName } from './parseCommand';
 
 /** The database that MongoDB's own clients use when none is selected. */
-const DEFAULT_DATABASE_NAME = 'test';
+export const DEFAULT_DATABASE_NAME = 'test';
 
 /** The server refuses these in any other database. */
 const ADMIN_COMMAND_NAMES = new Set(

@@ -1,4 +1,5 @@
 import { AppError } from '../../../errors/AppError';
+import { awaitWriteReply } from '../../../errors/awaitWriteReply';
 import { findNumber } from '../json/BsonType';
 import type { JsonInput } from '../json/formatExactJson';
 import { findValue, type JsonObject, type JsonValue } from '../json/JsonValue';
@@ -44,7 +45,7 @@ async function readCurrentVersion(target: WriteTarget, document: JsonObject): Pr
 
 /** Returns whether the command matched a document. */
 async function runWrite({ database }: WriteTarget, command: JsonInput): Promise<boolean> {
-  const { documents } = await runCommand(database, command);
+  const { documents } = await awaitWriteReply(runCommand(database, command));
   return findNumber(documents[0], 'n') === 1;
 }
 
@@ -72,7 +73,7 @@ function isChangeAccepted(change: ConcurrentChange, acceptedChanges: ConcurrentC
 }
 
 export async function insertDocument(target: WriteTarget, document: JsonObject): Promise<void> {
-  await runCommand(target.database, { insert: target.collectionName, documents: [document] });
+  await runWrite(target, { insert: target.collectionName, documents: [document] });
 }
 
 /** Writes nothing while the stored document has a change that is not among `acceptedChanges`. */

@@ -43,8 +43,16 @@ export function CellText({ cell, category, color, isStruckOut, numberOfLines = 1
       </Text>
     );
   }
+  // Time-ordered ids differ only at their end.
+  const ellipsizeMode = category === 'uuid' && numberOfLines === 1 ? 'middle' : 'tail';
   return (
-    <Text variant="mono" color={color ?? getCellColor(cell, category)} numberOfLines={numberOfLines} style={textStyle}>
+    <Text
+      variant="mono"
+      color={color ?? getCellColor(cell, category)}
+      numberOfLines={numberOfLines}
+      ellipsizeMode={ellipsizeMode}
+      style={textStyle}
+    >
       {getCellPreview(cell)}
     </Text>
   );

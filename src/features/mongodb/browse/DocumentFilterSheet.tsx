@@ -41,7 +41,7 @@ export function DocumentFilterSheet({ onClose, ...source }: FieldSource & { onCl
         columnLabel={t('filter.field')}
         filter={view.filter}
         renderPreview={renderPreview}
-        onApply={view.setFilter}
+        onApply={(filter) => (filter === EMPTY_FILTER ? view.clearFilters() : view.setFilter(filter))}
         onClose={onClose}
       />
       {convertedText !== null && (

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Collection } from '../../../engines/mongodb/catalog/listCollections';
+import { type Collection, isSystemCollection } from '../../../engines/mongodb/catalog/listCollections';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { ListRow } from '../../../ui/ListRow';
 import { type ListSection, SectionedList } from '../../../ui/SectionedList';
@@ -11,6 +11,13 @@ import { getEstimatesQuery } from '../catalogQueries';
 import { useMongodbScope } from '../useMongodbScope';
 import { useRefresh } from '../useRefresh';
 import { getCollectionIcon } from './getCollectionIcon';
+
+const SECTION_NAMES = ['collections', 'views', 'system'] as const;
+
+function getSectionName(collection: Collection): (typeof SECTION_NAMES)[number] {
+  if (isSystemCollection(collection)) return 'system';
+  return collection.kind === 'view' ? 'views' : 'collections';
+}
 
 interface CollectionSectionsProps {
   collections: Collection[];
@@ -30,7 +37,7 @@ export function CollectionSections({ collections, onSelect }: CollectionSections
       <ListRow
         {...getCollectionIcon(collection)}
         title={collection.name}
-        value={estimate === undefined ? undefined : `~${formatCompactCount(estimate)}`}
+        value={estimate ? `~${formatCompactCount(estimate)}` : undefined}
         valueVariant="caption"
         numberOfLines={2}
         hasChevron
@@ -40,15 +47,9 @@ export function CollectionSections({ collections, onSelect }: CollectionSections
     );
   }
 
-  function createSection(label: string, members: Collection[]): ListSection {
-    return { label, detail: formatCount(members.length), rows: members.map(renderRow) };
-  }
-
-  const storedCollections = collections.filter(({ kind }) => kind !== 'view');
-  const views = collections.filter(({ kind }) => kind === 'view');
-  const sections = [
-    createSection(t('collections.collections'), storedCollections),
-    createSection(t('collections.views'), views),
-  ];
+  const sections = SECTION_NAMES.map((name): ListSection => {
+    const members = collections.filter((collection) => getSectionName(collection) === name);
+    return { label: t(`collections.${name}`), detail: formatCount(members.length), rows: members.map(renderRow) };
+  });
   return <SectionedList sections={sections} separatorInset={SEPARATOR_INSET.icon} {...pullProps} />;
 }

@@ -24,6 +24,7 @@ import { getCollectionsQuery, getFieldSampleQuery } from '../catalogQueries';
 import { useMongodbScope } from '../useMongodbScope';
 import { useRefresh } from '../useRefresh';
 import { CommandOutputView } from './CommandOutputView';
+import { DatabaseChip } from './DatabaseChip';
 import { prepareCommandRun } from './prepareCommandRun';
 
 const LANGUAGE: EditorLanguage = { name: 'json', keywords: [], functionNames: [] };
@@ -48,10 +49,10 @@ export function MongodbCommandTab(): ReactNode {
     fieldPaths: sample?.data?.fields.map(({ path }) => path) ?? [],
   };
 
-  function confirmRisk(text: string, risk: CommandRisk): Promise<boolean> {
+  function confirmRisk(text: string, risk: CommandRisk, databaseName: string): Promise<boolean> {
     return confirm({
       icon: TriangleAlert,
-      title: t('command.riskTitle'),
+      title: t('command.riskTitle', { databaseName }),
       message: t(`command.risks.${risk}`),
       confirmLabel: t('editor:risk.confirm'),
       isDestructive: true,
@@ -85,10 +86,10 @@ export function MongodbCommandTab(): ReactNode {
     prepareRun: (text) =>
       prepareCommandRun(text, {
         ...scope,
-        confirmRisk: (risk) => confirmRisk(text, risk),
+        confirmRisk: (risk, databaseName) => confirmRisk(text, risk, databaseName),
         onDatabaseChanged: () => void refreshDatabase(),
       }),
   };
 
-  return <EditorTab title={t('command.title')} family={family} runner={runner} />;
+  return <EditorTab title={t('command.title')} family={family} runner={runner} toolbarControl={<DatabaseChip />} />;
 }

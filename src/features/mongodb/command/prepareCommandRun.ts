@@ -10,7 +10,7 @@ import { RESULT_BYTE_LIMIT, RESULT_ROW_LIMIT, type RunFailure, type RunTask } fr
 import type { MongodbScope } from '../MongodbScope';
 
 interface CommandContext extends MongodbScope {
-  confirmRisk(risk: CommandRisk): Promise<boolean>;
+  confirmRisk(risk: CommandRisk, databaseName: string): Promise<boolean>;
   onDatabaseChanged(): void;
 }
 
@@ -22,7 +22,7 @@ function createSyntaxFailure(text: string, error: unknown): RunFailure {
 }
 
 export async function prepareCommandRun(text: string, context: CommandContext): Promise<RunTask<CommandResult> | null> {
-  const { session, databaseName } = context;
+  const { session } = context;
   let command: JsonObject;
   try {
     command = parseCommand(text);
@@ -31,11 +31,12 @@ export async function prepareCommandRun(text: string, context: CommandContext): 
   }
   // The session would refuse a write too, but only after the confirmation.
   if (session.isReadOnly) assertReadOnlyMongodbCommand(text);
+  const databaseName = getCommandDatabaseName(command, context.databaseName);
   const risk = findCommandRisk(command);
-  if (risk && !(await context.confirmRisk(risk))) return null;
+  if (risk && !(await context.confirmRisk(risk, databaseName))) return null;
 
   return async ({ signal }) => {
-    const database = { executor: session.editor, name: getCommandDatabaseName(command, databaseName), signal };
+    const database = { executor: session.editor, name: databaseName, signal };
     const isWrite = !isReadOnlyCommand(command);
     try {
       const output = await runCommand(database, command, { rowLimit: RESULT_ROW_LIMIT, byteLimit: RESULT_BYTE_LIMIT });

@@ -112,6 +112,6 @@ const styles = StyleSheet.create({
     paddingLeft: CARD_PADDING,
     paddingVertical: 8,
   },
-  titleText: { flex: 1 },
+  titleText: { flex: 1, minWidth: 0 },
   lines: { paddingVertical: 7 },
 });

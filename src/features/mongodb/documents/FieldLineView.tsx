@@ -77,6 +77,6 @@ export function FieldLineView({ line, isCompact = false, ...listeners }: FieldLi
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingRight: CARD_PADDING, paddingVertical: 4 },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
   type: { marginLeft: 4, fontWeight: '400' },
 });

@@ -28,9 +28,14 @@ export function collectFieldNames(documents: readonly JsonObject[]): string[] {
   return Array.from(collectColumns(documents).keys());
 }
 
+function getCategory(types: BsonType[]): GridColumn['category'] {
+  if (types.length === 0) return 'other';
+  if (types.every(isNumberType)) return 'decimal';
+  return types.every((type) => type === 'ObjectId' || type === 'UUID') ? 'uuid' : 'other';
+}
+
 function createGridColumn(name: string, types: BsonType[]): GridColumn {
-  const category = types.length > 0 && types.every(isNumberType) ? 'decimal' : 'other';
-  return { name, typeName: types.join(' | ') || 'Null', category, isPrimaryKey: name === '_id' };
+  return { name, typeName: types.join(' | ') || 'Null', category: getCategory(types), isPrimaryKey: name === '_id' };
 }
 
 /** A missing field leaves its cell undefined. Strings are quoted in a column that also holds other types. */

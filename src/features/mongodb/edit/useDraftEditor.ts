@@ -6,6 +6,7 @@ import type { JsonObject } from '../../../engines/mongodb/json/JsonValue';
 import { parseJsonObject } from '../../../engines/mongodb/json/parseJsonObject';
 import { useServices } from '../../../services/ServicesContext';
 import type { DocumentDraft } from '../../../storage/createDocumentDraftStore';
+import { dismissKeyboard } from '../../../ui/dismissKeyboard';
 import { useToast } from '../../../ui/useToast';
 import { useStores } from '../../StoresContext';
 import { useWorkspace } from '../../workspace/WorkspaceContext';
@@ -64,6 +65,7 @@ export function useDraftEditor(draft: DocumentDraft, onClose: () => void): Draft
       closeDraft();
     } else {
       playHaptic('error');
+      dismissKeyboard();
       setConflict(outcome);
     }
   }
