@@ -50,5 +50,5 @@ export function ReplyLineView({ line, onOpen }: { line: ReplyLine; onOpen: (valu
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: 8, minHeight: TOUCH_TARGET_SIZE, paddingRight: CARD_PADDING, paddingVertical: 12 },
-  value: { flex: 1 },
+  value: { flex: 1, minWidth: 0 },
 });

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../ui/Text';
+import { BAR_MAX_FONT_SCALE } from '../../../ui/theme/typography';
 import { TypeBadge } from './TypeBadge';
 
 export function KeyCaption({ type, name }: { type: string; name: string }): ReactNode {
   return (
     <View style={styles.caption}>
       <TypeBadge type={type} />
-      <Text selectable variant="code" numberOfLines={3} style={styles.name}>
+      <Text selectable variant="code" maxFontScale={BAR_MAX_FONT_SCALE} numberOfLines={3} style={styles.name}>
         {name}
       </Text>
     </View>
@@ -16,5 +17,5 @@ export function KeyCaption({ type, name }: { type: string; name: string }): Reac
 
 const styles = StyleSheet.create({
   caption: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 });

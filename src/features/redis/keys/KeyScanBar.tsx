@@ -10,8 +10,9 @@ export function KeyScanBar({ scan }: { scan: Scan<KeyPage> }): ReactNode {
   const { formatCompactCount } = useFormatters();
   const { nextCursor, totalKeyCount } = scan.lastPage ?? {};
   if (scan.isComplete) return <ScanBar scan={scan} label={t('shared:loading')} fraction={null} />;
+  if (!nextCursor) return <ScanBar scan={scan} label={t('scan.noProgress')} fraction={null} />;
 
-  const scannedKeyCount = Math.min(nextCursor?.scannedKeyCount ?? 0, totalKeyCount ?? Infinity);
+  const scannedKeyCount = Math.min(nextCursor.scannedKeyCount, totalKeyCount ?? Infinity);
   const counts = { scanned: formatCompactCount(scannedKeyCount), total: formatCompactCount(totalKeyCount ?? 0) };
   return (
     <ScanBar

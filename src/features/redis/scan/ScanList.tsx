@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { CardItem } from '../../../ui/Card';
 import { EmptyState } from '../../../ui/EmptyState';
 import { ErrorState } from '../../../ui/ErrorState';
@@ -14,7 +14,7 @@ import type { IdentifiedPage, Scan } from './useScan';
 interface ScanListProps<Page extends IdentifiedPage> {
   scan: Scan<Page>;
   errorTitle: string;
-  header: ReactNode;
+  header: ReactElement;
   /** Is shown only when a complete scan found nothing. */
   emptyState: ReactNode;
   renderRow: (item: Page['items'][number]) => ReactElement;
@@ -37,7 +37,6 @@ export function ScanList<Page extends IdentifiedPage>(props: ScanListProps<Page>
   return (
     <>
       {error && <RefreshFailure error={error} onRetry={scan.refreshItems} />}
-      <View style={styles.header}>{header}</View>
       <FlashList
         data={items}
         keyExtractor={({ id }) => id}
@@ -51,6 +50,7 @@ export function ScanList<Page extends IdentifiedPage>(props: ScanListProps<Page>
         keyboardDismissMode="on-drag"
         refreshing={scan.isRefreshing}
         contentContainerStyle={styles.content}
+        ListHeaderComponent={header}
         onRefresh={scan.refreshItems}
         onEndReached={onEndReached}
       />
@@ -60,6 +60,5 @@ export function ScanList<Page extends IdentifiedPage>(props: ScanListProps<Page>
 
 const styles = StyleSheet.create({
   skeleton: { flex: 1, overflow: 'hidden' },
-  header: { paddingHorizontal: SCREEN_MARGIN },
   content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN },
 });

@@ -70,5 +70,5 @@ const useStyles = createStyles(({ fontScale }) => ({
   before: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   after: { flexDirection: 'row-reverse', alignItems: 'center', gap: 12 },
   sideLabel: { minWidth: 24 * fontScale, maxWidth: '55%', textAlign: 'right' },
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
 }));

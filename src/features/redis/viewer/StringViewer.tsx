@@ -1,4 +1,6 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import Copy from 'lucide-react-native/icons/copy';
+import Share from 'lucide-react-native/icons/share';
 import TextCursor from 'lucide-react-native/icons/text-cursor';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -59,13 +61,8 @@ function StringPageView({ details, page, onEdit }: StringViewerProps & { page: S
       {isWhole && (
         <ActionBar direction="row">
           <View style={styles.secondaryActions}>
-            <Button
-              label={t('shared:copy')}
-              variant="secondary"
-              size="small"
-              onPress={() => copyToClipboard(getCellText(value))}
-            />
-            <Button variant="secondary" size="small" {...exportAction} />
+            <IconButton icon={Copy} label={t('shared:copy')} onPress={() => copyToClipboard(getCellText(value))} />
+            <IconButton icon={Share} {...exportAction} />
           </View>
           {!session.isReadOnly && (
             <Button label={t('editor.editValue')} size="small" onPress={() => onEdit({ label: '', value })} />
@@ -110,5 +107,5 @@ export function StringViewer({ details, onEdit }: StringViewerProps): ReactNode 
 
 const styles = StyleSheet.create({
   header: { marginHorizontal: SCREEN_MARGIN, marginBottom: 4 },
-  secondaryActions: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  secondaryActions: { flexGrow: 1, flexDirection: 'row', marginLeft: -10, marginVertical: -4 },
 });
