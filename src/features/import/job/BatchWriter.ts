@@ -68,6 +68,8 @@ export class BatchWriter {
   }
 
   async writeBatch(batch: Batch): Promise<void> {
+    // Serializing a batch is the import's longest step, so it gets a task of its own.
+    await this.yieldWhenDue();
     if (this.options.canInsertInBulk && (await this.tryBulkInsert(batch))) return;
     await this.insertEachRow(batch.rows);
   }
