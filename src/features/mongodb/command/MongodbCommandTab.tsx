@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { formatJson, isValidJson } from '../../../encoding/formatJson';
 import type { CommandRisk } from '../../../engines/mongodb/command/findCommandRisk';
 import { getCommandCompletions } from '../../../engines/mongodb/command/getCommandCompletions';
+import { DEFAULT_DATABASE_NAME } from '../../../engines/mongodb/command/getCommandDatabaseName';
 import { isReadOnlyCommandText } from '../../../engines/mongodb/command/isReadOnlyCommand';
 import { listCommandTemplates } from '../../../engines/mongodb/command/listCommandTemplates';
 import { maskCommandPasswords } from '../../../engines/mongodb/command/maskCommandPasswords';
@@ -19,12 +20,12 @@ import type { EditorFamily } from '../../query-editor/EditorFamily';
 import { EditorTab } from '../../query-editor/EditorTab';
 import { QueryPreview } from '../../query-editor/library/QueryPreview';
 import { QueryRunner } from '../../query-editor/run/QueryRunner';
+import { DatabaseChip } from '../../workspace/DatabaseChip';
 import { useWorkspace } from '../../workspace/WorkspaceContext';
 import { getCollectionsQuery, getFieldSampleQuery } from '../catalogQueries';
 import { useMongodbScope } from '../useMongodbScope';
 import { useRefresh } from '../useRefresh';
 import { CommandOutputView } from './CommandOutputView';
-import { DatabaseChip } from './DatabaseChip';
 import { prepareCommandRun } from './prepareCommandRun';
 
 const LANGUAGE: EditorLanguage = { name: 'json', keywords: [], functionNames: [] };
@@ -91,5 +92,12 @@ export function MongodbCommandTab(): ReactNode {
       }),
   };
 
-  return <EditorTab title={t('command.title')} family={family} runner={runner} toolbarControl={<DatabaseChip />} />;
+  return (
+    <EditorTab
+      title={t('command.title')}
+      family={family}
+      runner={runner}
+      toolbarControl={<DatabaseChip databaseName={scope.databaseName || DEFAULT_DATABASE_NAME} />}
+    />
+  );
 }
