@@ -76,6 +76,7 @@ export type AppErrorCode =
   | 'tunnelCycle'
   | 'tunnelMissing'
   | 'unreadableTextFile'
+  | 'writeOutcomeUnknown'
   | 'connectionUrlTypeMismatch'
   | 'tooManyHops';
 
