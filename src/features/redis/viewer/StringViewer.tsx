@@ -17,6 +17,7 @@ import {
 import { ActionBar } from '../../../ui/ActionBar';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
+import { IconButton } from '../../../ui/IconButton';
 import { SectionHeader } from '../../../ui/Section';
 import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
 import { useCopyToClipboard } from '../../../ui/useCopyToClipboard';
