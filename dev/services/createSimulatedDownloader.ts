@@ -53,6 +53,7 @@ export function createSimulatedDownloader(callStorage: CallStorage): Downloader 
 
   return {
     directory: 'cache',
+    copiesFile: false,
     startDownload: (url, destination, listener) =>
       runSimulation({ url, destination, completedStepCount: 0, isPaused: false }, listener),
     async restoreDownload(listener) {

@@ -30,6 +30,8 @@ export interface RestoredDownload {
 export interface Downloader {
   /** The most durable directory that device backups leave out. */
   directory: FileLocation['directory'];
+  /** True when a finished download is copied to its destination, which briefly needs twice its size. */
+  copiesFile: boolean;
   startDownload(url: string, destination: FileLocation, listener: DownloadListener): Download;
   /** Attaches `listener` to the unfinished download of an earlier launch, if there is one. */
   restoreDownload(listener: DownloadListener): Promise<RestoredDownload | null>;

@@ -44,6 +44,8 @@ function attachListener(task: DownloadTask, initialListener: DownloadListener): 
 export const downloader: Downloader = {
   // No library here can exclude a file in Documents from iOS backups. On Android the app has backups turned off.
   directory: Platform.OS === 'ios' ? 'cache' : 'documents',
+  // Before Android 14 the library uses DownloadManager, which can write only to external storage.
+  copiesFile: Platform.OS === 'android' && Platform.Version < 34,
 
   startDownload(url, destination, listener) {
     prepareDestination(destination);

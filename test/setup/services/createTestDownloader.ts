@@ -41,6 +41,7 @@ export function createTestDownloader(files: NodeFileStore): TestDownloader {
 
   return {
     directory: 'cache',
+    copiesFile: false,
     getTask,
     startDownload(url, destination, newListener) {
       task = { url, destination, status: 'running', progress: { receivedByteCount: 0, totalByteCount: null } };

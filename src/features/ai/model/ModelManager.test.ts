@@ -50,18 +50,25 @@ test.each([
   expect(await files.getSize(downloader.getTask().destination)).toBeNull();
 });
 
-test('a download that would not leave 200 MB free is cancelled', async () => {
-  const { manager, downloader, files } = await startDownload();
-  files.setFreeByteCount(1100 * MEGABYTE);
+test.each([
+  { copiesFile: false, megabyteCount: 100 },
+  { copiesFile: true, megabyteCount: 1100 },
+])(
+  'a download that would not leave 200 MB free is cancelled (copiesFile $copiesFile)',
+  async ({ copiesFile, megabyteCount }) => {
+    const { manager, downloader, files } = await startDownload();
+    downloader.copiesFile = copiesFile;
+    files.setFreeByteCount(1100 * MEGABYTE);
 
-  downloader.emitProgress({ receivedByteCount: 0, totalByteCount: 1000 * MEGABYTE });
-  await waitUntil(() => manager.state.getState().status === 'absent');
+    downloader.emitProgress({ receivedByteCount: 0, totalByteCount: 1000 * MEGABYTE });
+    await waitUntil(() => manager.state.getState().status === 'absent');
 
-  expect(manager.state.getState()).toMatchObject({
-    error: { code: 'aiModelTooLarge', values: { megabyteCount: 100 } },
-  });
-  expect(downloader.getTask().status).toBe('cancelled');
-});
+    expect(manager.state.getState()).toMatchObject({
+      error: { code: 'aiModelTooLarge', values: { megabyteCount } },
+    });
+    expect(downloader.getTask().status).toBe('cancelled');
+  },
+);
 
 test('a failed download reports its cause', async () => {
   const { manager, downloader } = await startDownload();

@@ -110,7 +110,8 @@ export class ModelManager {
       await this.assertFreeSpace(0);
     } else if (totalByteCount !== this.source.getState().expectedByteCount) {
       this.source.update({ expectedByteCount: totalByteCount });
-      await this.assertFreeSpace(totalByteCount - receivedByteCount);
+      const copyByteCount = this.services.downloader.copiesFile ? totalByteCount : 0;
+      await this.assertFreeSpace(totalByteCount - receivedByteCount + copyByteCount);
     }
   }
 
