@@ -22,21 +22,15 @@ describe.each([
     expect(screen.queryByText(AI_MENTION)).toBeNull();
   });
 
-  test('Settings has no AI section', async () => {
+  test('Settings and its licenses do not mention AI or the model runtime', async () => {
     const { user } = await launchApp();
 
     await pressButtons(user, 'Settings');
     await screen.findByText('History limit');
-
     expect(screen.queryByText(AI_MENTION)).toBeNull();
-  });
 
-  test('the licenses do not list the model runtime', async () => {
-    const { user } = await launchApp();
-    await pressButtons(user, 'Settings', 'Open-source licenses');
-
+    await pressButtons(user, 'Open-source licenses');
     fillInputs({ Search: 'llama' });
-
     expect(await screen.findByText('No matches')).toBeOnTheScreen();
   });
 });

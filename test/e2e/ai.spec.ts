@@ -1,14 +1,24 @@
+import { saveFakeProvider } from '../../dev/ai/saveFakeProvider';
+import { getSharedServers } from '../servers/getSharedServers';
 import { clickButtons, openAiTab, sendFirstQuestion, sendQuestion, startModelDownload } from './setup/aiPage';
 import { expect, test } from './setup/fixtures';
 
-test('Insert into editor opens the SQL in the editor', async ({ app, page }) => {
-  await openAiTab(app, page);
-  await sendFirstQuestion(page);
+for (const [engine, expectedCommand] of [
+  ['mongodb', '{ "find": "orders", "filter": { "status": "paid" }, "limit": 5 }'],
+  ['redis', 'SCAN 0 MATCH "customer:*" COUNT 100'],
+] as const) {
+  test(`Insert into editor opens a ${engine} command in the command editor`, async ({ app, page }) => {
+    await saveFakeProvider(app.readStores());
+    await app.saveProfile(getSharedServers()[engine], { name: 'Shop' });
+    await app.openProfile('Shop');
+    await page.getByRole('tab', { name: 'AI' }).click();
+    await sendFirstQuestion(page);
 
-  await clickButtons(page, 'Insert into editor');
+    await clickButtons(page, 'Insert into editor');
 
-  await expect(page.getByRole('textbox', { name: 'SQL editor' })).toContainText('ORDER BY spent DESC LIMIT 5;');
-});
+    await expect(page.getByRole('textbox', { name: 'Command editor' })).toHaveText(expectedCommand);
+  });
+}
 
 test('New chat replaces the thread with the suggestions', async ({ app, page }) => {
   await openAiTab(app, page);

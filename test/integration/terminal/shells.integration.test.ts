@@ -64,6 +64,22 @@ describe('output', () => {
     expect(getLines().slice(0, 3)).toEqual(['', '[…]', 'end']);
   });
 
+  test('a hidden full-screen program repaints after more output than the log holds', async () => {
+    const server = await startOpenssh();
+    const { shell, detachDisplay } = await openTestTerminal(server);
+
+    detachDisplay();
+    shell.sendInput(
+      `echo kept > notes; vim --clean notes -c "redraw | call system('head -c 6000000 /dev/zero >$(tty); touch finished')"\r`,
+    );
+    await waitUntil(() => existsSync(join(server.homeDirectory, 'finished')));
+    const { terminal, getLines, waitForLine } = showShell(shell);
+    await waitForLine('kept');
+
+    expect([terminal.buffer.active.type, getLines()[0]]).toEqual(['alternate', 'kept']);
+    expect(shell.output.modes).toEqual({ hasApplicationCursorKeys: true, hasBracketedPaste: true });
+  });
+
   test('a flood on a stalled display does not stall a tunnel on the same connection', async () => {
     const { session, sessions, stores } = await openTestSession(postgresql, { tunnel: openssh });
     const bastion = stores.profiles.getState().find(({ kind }) => kind === 'ssh')!;

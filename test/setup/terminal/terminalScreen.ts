@@ -26,14 +26,11 @@ export async function renderTerminal(server: SshServerInfo, fields: TestProfileO
   return app;
 }
 
-/** Emits the events of a keyboard that changes the hidden field's text. */
-export async function editField(text: string, compositionStart = -1): Promise<void> {
+/** Emits the events of a keyboard that appends to the hidden field. */
+export async function typeText(typedText: string): Promise<void> {
+  const text = getTerminalInput().props.value + typedText;
   await fireEventAsync.changeText(getTerminalInput(), text);
-  await fireEventAsync(getTerminalInput(), 'fieldEdit', { nativeEvent: { text, compositionStart } });
-}
-
-export function typeText(text: string): Promise<void> {
-  return editField(getTerminalInput().props.value + text);
+  await fireEventAsync(getTerminalInput(), 'fieldEdit', { nativeEvent: { text, compositionStart: -1 } });
 }
 
 export async function pressEnter(): Promise<void> {

@@ -14,6 +14,12 @@ test('a wrapped line is read as one line', async () => {
   expect(emulator.readText('viewport')).toBe('systemctl restart\nnext');
 });
 
+test('a request to read the clipboard gets no reply', async () => {
+  const { emulator } = createHeadlessEmulator();
+  const { reply } = await emulator.write({ text: '\x1b]52;c;?\x07', size: SIZE });
+  expect(reply).toBe('');
+});
+
 test.each(['日', '😀'])('%s takes two cells', async (character) => {
   const { emulator, terminal } = createHeadlessEmulator();
   await emulator.write({ text: character, size: SIZE });
