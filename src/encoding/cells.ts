@@ -26,6 +26,11 @@ export function truncateText(text: string, maxLength: number): string {
   return text.length <= maxLength ? text : `${text.slice(0, maxLength).replace(/[\uD800-\uDBFF]$/, '')}…`;
 }
 
+/** For display only. A text view on iOS ends at the first NUL character. */
+export function replaceNulCharacters(text: string): string {
+  return text.replaceAll('\0', '␀');
+}
+
 /** Returns one line for display only. Its cost does not depend on the size of the value. */
 export function getCellPreview(cell: NonNullCell, maxLength = 160): string {
   const prefix = isBytesCell(cell) ? { bytes: cell.bytes.slice(0, maxLength * 4) } : cell;

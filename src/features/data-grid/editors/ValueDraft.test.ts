@@ -1,7 +1,7 @@
 import type { Cell } from '../../../../modules/database-driver/src';
 import { parseSqliteType } from '../../../engines/sqlite/sqliteTypes';
 import { sqliteValues } from '../../../engines/sqlite/sqliteValues';
-import { adaptColumnToCell, canIgnoreProblem, resolveDraft } from './ValueDraft';
+import { adaptColumnToCell, canIgnoreProblem, findInputRestriction, resolveDraft } from './ValueDraft';
 
 function resolveSqliteText(typeName: string, initialCell: Cell, text: string) {
   const column = {
@@ -33,4 +33,8 @@ test('SQLite may store text in a number column', () => {
 
 test('a number that SQLite would round cannot be saved anyway', () => {
   expect(canIgnoreProblem(sqliteValues, resolveSqliteText('INTEGER', null, '9223372036854775809'))).toBe(false);
+});
+
+test('text with a NUL character is not put into a text input', () => {
+  expect(findInputRestriction('before\0after')).toBe('hasNul');
 });

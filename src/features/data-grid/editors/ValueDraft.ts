@@ -32,6 +32,12 @@ export function isTooLargeToEdit(cell: Cell | undefined): boolean {
   return (isBytesCell(cell) ? cell.bytes : getCellText(cell)).length > MAX_EDITABLE_LENGTH;
 }
 
+/** Returns why a text input cannot hold `cell`, or null. On iOS it would drop everything after a NUL character. */
+export function findInputRestriction(cell: Cell | undefined): 'tooLarge' | 'hasNul' | null {
+  if (isTooLargeToEdit(cell)) return 'tooLarge';
+  return typeof cell === 'string' && cell.includes('\0') ? 'hasNul' : null;
+}
+
 /** A cell can be bytes in a text column or text in a binary column. It is edited as what it is. */
 export function adaptColumnToCell(column: Column, cell: Cell | undefined): Column {
   if (cell === null || cell === undefined || isBytesCell(cell) === (column.category === 'binary')) return column;

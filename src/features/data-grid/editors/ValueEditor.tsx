@@ -13,7 +13,7 @@ import { PickerRow } from '../../../ui/PickerRow';
 import { Text } from '../../../ui/Text';
 import { FieldLabel } from '../row-sheet/FieldLabel';
 import { formatLocalTime, parseLocalDate, replaceDate } from './dateText';
-import { getDraftText, isTooLargeToEdit } from './ValueDraft';
+import { findInputRestriction, getDraftText } from './ValueDraft';
 import { ValueInput, type ValueInputProps } from './ValueInput';
 
 const MAX_CHOICE_CHIP_COUNT = 12;
@@ -63,7 +63,7 @@ export function ValueEditor(props: ValueEditorProps): ReactNode {
   const { t } = useTranslation('dataGrid');
   const { DatePicker } = useServices();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
-  const isTooLarge = 'cell' in draft && isTooLargeToEdit(draft.cell);
+  const restriction = 'cell' in draft ? findInputRestriction(draft.cell) : null;
   const isNull = 'cell' in draft && draft.cell === null;
   const isDefault = 'cell' in draft && draft.cell === undefined;
   const hasDefault = isNewRow && (column.defaultExpression !== null || column.identity !== null);
@@ -71,7 +71,7 @@ export function ValueEditor(props: ValueEditorProps): ReactNode {
   const selectedChoice = choices.length === 0 || isNull || isDefault ? null : getDraftText(draft);
   const hasPicker = choices.length > MAX_CHOICE_CHIP_COUNT;
   // A boolean that is stored as an integer can also hold other numbers.
-  const hasInput = !isTooLarge && (choices.length === 0 || Number(column.integerRange?.max) > 1);
+  const hasInput = !restriction && (choices.length === 0 || Number(column.integerRange?.max) > 1);
 
   function toggleCalendar(): void {
     Keyboard.dismiss();
@@ -81,9 +81,9 @@ export function ValueEditor(props: ValueEditorProps): ReactNode {
   return (
     <View style={styles.editor}>
       <FieldLabel name={column.name} detail={column.typeName} />
-      {isTooLarge && (
+      {restriction && (
         <Text variant="callout" color="textMuted">
-          {t('editor.tooLarge')}
+          {t(`editor.${restriction}`)}
         </Text>
       )}
       {hasInput && <ValueInput {...inputProps} />}

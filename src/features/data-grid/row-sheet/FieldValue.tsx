@@ -3,7 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import type { Cell } from '../../../../modules/database-driver/src';
 import { getBase64ByteCount } from '../../../encoding/bytes';
-import { getCellPreview, getCellText, isBytesCell, truncateText, type BytesCell } from '../../../encoding/cells';
+import {
+  getCellPreview,
+  getCellText,
+  isBytesCell,
+  replaceNulCharacters,
+  truncateText,
+  type BytesCell,
+} from '../../../encoding/cells';
 import { formatJson, isJsonContainer } from '../../../encoding/formatJson';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { CodeText } from '../../../ui/CodeText';
@@ -53,7 +60,7 @@ export function FieldValue({ cell, category, color }: Pick<CellTextProps, 'cell'
     );
   }
 
-  const text = truncateText(getCellText(cell), MAX_INLINE_LENGTH);
+  const text = replaceNulCharacters(truncateText(getCellText(cell), MAX_INLINE_LENGTH));
   const code = isJsonContainer(text) ? highlightJson(formatJson(text)) : text;
   return <CodeText variant="code" code={code} color={color ?? getCellColor(cell, category)} style={styles.text} />;
 }

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { replaceNulCharacters } from '../../../encoding/cells';
 import { formatJson } from '../../../encoding/formatJson';
 import { CodeText } from '../../../ui/CodeText';
 import { CARD_PADDING } from '../../../ui/theme/metrics';
@@ -8,7 +9,7 @@ import { highlightJson } from './highlightJson';
 import { splitIntoChunks } from './splitIntoChunks';
 
 export function TextView({ text, isJson }: { text: string; isJson: boolean }): ReactNode {
-  const chunks = useMemo(() => splitIntoChunks(isJson ? formatJson(text) : text), [isJson, text]);
+  const chunks = useMemo(() => splitIntoChunks(isJson ? formatJson(text) : replaceNulCharacters(text)), [isJson, text]);
   return (
     <FlashList
       data={chunks}
