@@ -74,7 +74,8 @@ export function useCommit(): Commit {
 
   const mutation = useMutation({
     async mutationFn(signal: AbortSignal) {
-      // A slow prefetch would hold the connection. The rows are refreshed afterwards.
+      // A slow count or prefetch would hold the connection. The rows are refreshed afterwards.
+      await queryClient.cancelQueries({ queryKey: getQueryKey(scope, 'count') });
       await queryClient.cancelQueries({ queryKey: getQueryKey(scope, 'rows') });
       return commitEdits({ scope, queue, history, signal }, tableEdits);
     },

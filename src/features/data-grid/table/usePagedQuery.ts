@@ -1,4 +1,5 @@
 import { hashKey, type QueryKey, useQuery, useQueryClient, type UseQueryOptions } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 import type { Page } from '../../../engines/sql/page/fetchPage';
 import { useIsSlow } from '../../../ui/useIsSlow';
 import { useToast } from '../../../ui/useToast';
@@ -47,6 +48,12 @@ export function usePagedQuery<Row, Cursor>(
     notifyOnChangeProps: [],
   });
   const count = useQuery({ ...countQuery, enabled: false });
+
+  // The count shares the connection, so rows that are requested after it would wait for it.
+  const cancelCount = useEffectEvent(() => queryClient.cancelQueries({ queryKey: countQuery.queryKey }));
+  useEffect(() => {
+    if (isFetching) void cancelCount();
+  }, [isFetching]);
 
   const isSlow = useIsSlow(isFetching || count.isFetching);
   // The previous page only bridges a short wait. After that it would pass for the result of the new request.
