@@ -36,7 +36,7 @@ test('the next page starts at its first row', async ({ app, page }) => {
   await expect(getButton(page, 'id: 101')).toBeInViewport();
 });
 
-test('dragging the edge of a header widens its column', async ({ app, page }) => {
+test('a column that was widened by a drag keeps its width after a restart', async ({ app, page }) => {
   await app.openSample();
   await getButton(page, 'orders').click();
   const { left, width } = await getColumnBounds(getCell(page, 0, 'status'));
@@ -46,9 +46,40 @@ test('dragging the edge of a header widens its column', async ({ app, page }) =>
   await page.mouse.down();
   await page.mouse.move(left + width + 100, (await handle.boundingBox())?.y ?? 0, { steps: 10 });
   await page.mouse.up();
+  await expect.poll(async () => (await app.readStores()).columnPreferences.getState()).toHaveLength(1);
+  await app.openSample();
+  await getButton(page, 'orders').click();
 
   await expect.poll(async () => (await getColumnBounds(getCell(page, 0, 'status'))).width).toBeGreaterThan(width + 70);
 });
+
+// 02:30 on 2024-03-10 does not exist in New York, and Kiritimati is 14 hours ahead of UTC.
+for (const timezoneId of ['America/New_York', 'Pacific/Kiritimati']) {
+  test.describe(`on a device in ${timezoneId}`, () => {
+    test.use({ timezoneId });
+
+    test("dates and times are the server's text", async ({ app, page }) => {
+      const database = await createTestDatabase('postgresql');
+      await database.runSql(
+        `ALTER DATABASE ${database.database} SET TimeZone = 'Asia/Kolkata'`,
+        `CREATE VIEW times AS SELECT '2024-03-10 02:30:00.123456'::timestamp a,
+          '2024-03-10 02:30:00.000001+00'::timestamptz b, '2024-03-10'::date c, 'infinity'::timestamp d`,
+      );
+      await app.saveProfile(database);
+      await page.setViewportSize({ width: 780, height: 600 });
+      await app.openProfile('Test');
+
+      await getButton(page, 'times').click();
+
+      await expect(page.getByTestId(/^cell-0-/)).toHaveText([
+        '2024-03-10 02:30:00.123456',
+        '2024-03-10 08:00:00.000001+05:30',
+        '2024-03-10',
+        'infinity',
+      ]);
+    });
+  });
+}
 
 test('a new row whose commit was not confirmed is not inserted again without a question', async ({ app, page }) => {
   const database = await createTestDatabase('postgresql');

@@ -1,7 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { createSqliteDatabase } from '../../../test/setup/createSqliteDatabase';
-import { getCell, renderSqliteTable, waitForCellText } from '../../../test/setup/data-grid/dataGridScreens';
-import { measureLargeGrid } from '../../../test/setup/data-grid/measureLargeGrid';
+import { getCell, openTable, renderSqliteTable, waitForCellText } from '../../../test/setup/data-grid/dataGridScreens';
+import { type GridMeasurement, measureLargeGrid } from '../../../test/setup/data-grid/measureLargeGrid';
 import { renderSqlTab, runEditorText } from '../../../test/setup/editor/editorScreen';
 import { fillInputs, pressButtons } from '../../../test/setup/sessions/connectionScreens';
 
@@ -81,6 +82,57 @@ test('hiding a column keeps the other cells under their headers', async () => {
   expect(getCell(0, 'city')).toHaveTextContent('Lyon');
 });
 
+test('a hidden column stays hidden after an app restart', async () => {
+  const { user, restartApp } = await renderSqliteTable('venues', EVENTS);
+  fireEvent(screen.getByTestId('column-header-city'), 'longPress');
+  await pressButtons(user, 'Hide column');
+
+  await restartApp();
+  await openTable(user, 'Test', 'venues');
+
+  expect(screen.getAllByTestId(/^cell-0-/)).toEqual([getCell(0, 'id')]);
+});
+
+test('the row sheet stays on its row when a refresh moves it', async () => {
+  const { database } = await renderSqliteTable('events', EVENTS);
+  await database.runSql('INSERT INTO events(id) VALUES (0)');
+  const { onRefresh } = screen.UNSAFE_getByType(RefreshControl).props as { onRefresh: () => void };
+  fireEvent.press(getCell(0, 'id'));
+
+  act(onRefresh);
+
+  expect(await screen.findByText('Row 2 of 100')).toBeOnTheScreen();
+});
+
+test('the row sheet shows the text after a NUL character', async () => {
+  await renderSqliteTable('notes', ["CREATE TABLE notes AS SELECT 'before' || char(0) || 'after' AS body"]);
+
+  fireEvent.press(getCell(0, 'body'));
+
+  expect(await screen.findByRole('button', { name: 'body' })).toHaveTextContent(/before␀after/);
+});
+
+test('sorting does not wait for a running count', async () => {
+  const { user, database } = await renderSqliteTable('numbers', [
+    'CREATE TABLE bounds AS SELECT 1 AS first, 200 AS last',
+    `CREATE VIEW numbers AS WITH RECURSIVE n(id) AS
+      (SELECT first FROM bounds UNION ALL SELECT id + 1 FROM n, bounds WHERE id < last) SELECT id FROM n`,
+    'PRAGMA journal_mode = WAL',
+  ]);
+  // The prefetch has to finish before the view becomes endless.
+  await pressButtons(user, 'Next page');
+  await waitForCellText(0, 'id', '101');
+  await pressButtons(user, 'Previous page');
+  await database.runSql('UPDATE bounds SET last = 1e15');
+  await pressButtons(user, 'Count');
+  await screen.findByRole('button', { name: 'Cancel' });
+  await database.runSql('UPDATE bounds SET first = 7, last = 9');
+
+  await pressButtons(user, 'id');
+
+  await waitForCellText(0, 'id', '7');
+});
+
 test('Refresh loads a column that another client renamed', async () => {
   const { user, database } = await renderSqliteTable('venues', EVENTS);
   await database.runSql('ALTER TABLE venues RENAME city TO town');
@@ -101,14 +153,20 @@ test('a query result hides only the chosen one of two columns with the same name
 });
 
 describe('a grid of 10,000 rows and 200 columns', () => {
-  test('mounts at most four times the visible cells, with the frozen column among them', async () => {
-    const { mountedCellIds, visibleCellCount } = await measureLargeGrid();
+  let measurement: GridMeasurement;
+
+  beforeAll(async () => {
+    measurement = await measureLargeGrid();
+  });
+
+  test('mounts at most four times the visible cells, with the frozen column among them', () => {
+    const { mountedCellIds, visibleCellCount } = measurement;
 
     expect(mountedCellIds).toEqual(expect.arrayContaining(['cell-5000-c0', 'cell-5000-c101', 'cell-5011-c103']));
     expect(mountedCellIds.length).toBeLessThanOrEqual(4 * visibleCellCount);
   });
 
-  test('renders one row again after an edit', async () => {
-    expect((await measureLargeGrid()).rerenderedRowCount).toBe(1);
+  test('renders one row again after an edit', () => {
+    expect(measurement.rerenderedRowCount).toBe(1);
   });
 });

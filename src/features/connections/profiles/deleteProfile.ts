@@ -21,6 +21,7 @@ function removeProfileRecords(stores: Stores, profileId: string): void {
   stores.documentDrafts.removeWhere((draft) => draft.profileId === profileId);
   stores.redisDrafts.removeWhere((draft) => draft.profileId === profileId);
   stores.pendingEdits.removeWhere((edit) => edit.profileId === profileId);
+  stores.columnPreferences.removeWhere((preference) => preference.profileId === profileId);
   removeAiRecords(stores, profileId);
   stores.profiles.remove(profileId);
 }

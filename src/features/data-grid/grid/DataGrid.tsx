@@ -12,7 +12,7 @@ import type { CellListener, GridRow } from './GridRow';
 import { GridRowView } from './GridRowView';
 import { HeaderCells, type HeaderProps } from './HeaderCells';
 import { SkeletonRows } from './SkeletonRows';
-import { useColumnLayouts } from './useColumnLayouts';
+import { type ColumnWidths, useColumnLayouts } from './useColumnLayouts';
 import { useMountedRange } from './useMountedRange';
 
 /** `columns`, `rows` and the cell listeners must keep their identity between renders, or every cell renders again. */
@@ -20,6 +20,8 @@ export interface DataGridProps extends HeaderProps {
   columns: readonly GridColumn[];
   rows: readonly GridRow[];
   hiddenColumnIndexes?: readonly number[];
+  /** The other columns are fitted to their content. */
+  initialColumnWidths?: ColumnWidths;
   /** Shows skeleton rows in place of `rows`. */
   isLoading?: boolean;
   /** Is shown under the header when there are no rows. */
@@ -40,6 +42,7 @@ export function DataGrid({
   columns,
   rows,
   hiddenColumnIndexes,
+  initialColumnWidths,
   isLoading = false,
   emptyState,
   pageKey,
@@ -60,6 +63,7 @@ export function DataGrid({
     rows,
     hiddenColumnIndexes,
     viewport.width,
+    initialColumnWidths,
   );
 
   const rowHeight = getRowHeight(fontScale);
@@ -145,7 +149,7 @@ export function DataGrid({
         <View
           accessible={isLoading}
           aria-label={isLoading ? t('loading') : undefined}
-          style={[styles.body, { height: rowCount * rowHeight }]}
+          style={[styles.body, rowCount > 0 && styles.filledBody, { height: rowCount * rowHeight }]}
         >
           <View style={[styles.frozenColumn, { width: frozenWidth }]}>{renderRows(frozenLayouts)}</View>
           <Animated.ScrollView
@@ -178,4 +182,6 @@ const useStyles = createStyles(({ colors, fontScale }) => ({
   frozenColumn: { zIndex: 1, borderRightWidth: 1, borderRightColor: colors.border },
   content: { flexGrow: 1 },
   body: { flexDirection: 'row' },
+  // A swipe under the last row also scrolls the columns.
+  filledBody: { flexGrow: 1 },
 }));

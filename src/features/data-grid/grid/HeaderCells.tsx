@@ -17,6 +17,7 @@ export interface HeaderProps {
   sort?: GridSort | null;
   onHeaderPress?: (columnIndex: number) => void;
   onHeaderLongPress?: (columnIndex: number) => void;
+  onColumnResizeEnd?: ColumnResizeListener;
 }
 
 function HeaderCell({
@@ -70,6 +71,7 @@ interface HeaderCellsProps extends HeaderProps {
 export const HeaderCells = memo(function HeaderCells({
   layouts,
   onResize,
+  onColumnResizeEnd,
   ...headerProps
 }: HeaderCellsProps): ReactNode {
   return (
@@ -78,7 +80,7 @@ export const HeaderCells = memo(function HeaderCells({
         <HeaderCell key={layout.columnIndex} layout={layout} {...headerProps} />
       ))}
       {layouts.map((layout) => (
-        <ResizeHandle key={layout.columnIndex} layout={layout} onResize={onResize} />
+        <ResizeHandle key={layout.columnIndex} layout={layout} onResize={onResize} onResizeEnd={onColumnResizeEnd} />
       ))}
     </>
   );

@@ -14,9 +14,14 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 interface ResizeHandleProps {
   layout: ColumnLayout;
   onResize: ColumnResizeListener;
+  onResizeEnd?: ColumnResizeListener;
 }
 
-export function ResizeHandle({ layout: { column, columnIndex, left, width }, onResize }: ResizeHandleProps): ReactNode {
+export function ResizeHandle({
+  layout: { column, columnIndex, left, width },
+  onResize,
+  onResizeEnd,
+}: ResizeHandleProps): ReactNode {
   const { t } = useTranslation('dataGrid');
   const styles = useStyles();
   const startWidth = useSharedValue(width);
@@ -24,7 +29,13 @@ export function ResizeHandle({ layout: { column, columnIndex, left, width }, onR
     .runOnJS(true)
     .activeOffsetX([-4, 4])
     .onStart(() => startWidth.set(width))
-    .onUpdate(({ translationX }) => onResize(columnIndex, startWidth.get() + translationX));
+    .onUpdate(({ translationX }) => onResize(columnIndex, startWidth.get() + translationX))
+    .onEnd(({ translationX }) => onResizeEnd?.(columnIndex, startWidth.get() + translationX));
+
+  function stepWidth(step: number): void {
+    onResize(columnIndex, width + step);
+    onResizeEnd?.(columnIndex, width + step);
+  }
 
   return (
     <GestureDetector gesture={pan}>
@@ -35,7 +46,7 @@ export function ResizeHandle({ layout: { column, columnIndex, left, width }, onR
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         style={[styles.handle, { left: left + width - HANDLE_WIDTH / 2 }]}
         onAccessibilityAction={({ nativeEvent: { actionName } }) =>
-          onResize(columnIndex, width + (actionName === 'increment' ? ACCESSIBILITY_STEP : -ACCESSIBILITY_STEP))
+          stepWidth(actionName === 'increment' ? ACCESSIBILITY_STEP : -ACCESSIBILITY_STEP)
         }
       >
         <View style={styles.grip} />

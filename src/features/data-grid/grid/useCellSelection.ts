@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 import type { CellListener, CellPosition } from './GridRow';
 
-interface CellSelection {
+export interface CellSelection {
   position: CellPosition | null;
   selectCell: CellListener;
   clearSelection: () => void;

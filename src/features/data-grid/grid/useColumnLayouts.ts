@@ -8,6 +8,8 @@ import type { GridRow } from './GridRow';
 const MAX_FITTED_FROZEN_SHARE = 0.45;
 const MAX_RESIZED_FROZEN_SHARE = 0.75;
 
+/** Widths in points, by column index. */
+export type ColumnWidths = Record<number, number>;
 export type ColumnResizeListener = (columnIndex: number, width: number) => void;
 
 interface ColumnLayouts {
@@ -37,10 +39,11 @@ export function useColumnLayouts(
   rows: readonly GridRow[],
   hiddenColumnIndexes: readonly number[] | undefined,
   viewportWidth: number,
+  initialWidths: ColumnWidths = {},
 ): ColumnLayouts {
   const { fontScale } = useTheme();
   const contentWidths = useContentWidths(columns, rows);
-  const [resizedWidths, setResizedWidths] = useState<Record<number, number>>({});
+  const [resizedWidths, setResizedWidths] = useState(initialWidths);
 
   const resizeColumn = useCallback<ColumnResizeListener>((columnIndex, width) => {
     setResizedWidths((widths) => ({ ...widths, [columnIndex]: Math.round(width) }));

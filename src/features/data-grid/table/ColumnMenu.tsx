@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Table } from '../../../engines/sql/catalog/Catalog';
 import { MenuSheet } from '../../../ui/MenuSheet';
+import { useColumnPreference } from './useColumnPreference';
 import type { TableView } from './useTableView';
 
 interface ColumnMenuProps {
@@ -17,7 +18,8 @@ interface ColumnMenuProps {
 
 export function ColumnMenu({ table, columnName, view, onClose }: ColumnMenuProps): ReactNode {
   const { t } = useTranslation('dataGrid');
-  const { sort, hiddenColumnNames, setSort, setHiddenColumnNames } = view;
+  const { sort, setSort } = view;
+  const { hiddenColumnNames, setHiddenColumnNames } = useColumnPreference(table);
   const canHide = table.columns.length - hiddenColumnNames.length > 1;
   return (
     <MenuSheet

@@ -5,20 +5,16 @@ import { Card } from '../../../ui/Card';
 import { HeaderButton } from '../../../ui/HeaderButton';
 import { Sheet } from '../../../ui/Sheet';
 import { SwitchRow } from '../../../ui/SwitchRow';
-import type { TableView } from './useTableView';
+import { useColumnPreference } from './useColumnPreference';
 
 interface ColumnsSheetProps {
   table: Table;
-  view: TableView;
   onClose: () => void;
 }
 
-export function ColumnsSheet({
-  table,
-  view: { hiddenColumnNames, setHiddenColumnNames },
-  onClose,
-}: ColumnsSheetProps): ReactNode {
+export function ColumnsSheet({ table, onClose }: ColumnsSheetProps): ReactNode {
   const { t } = useTranslation('dataGrid');
+  const { hiddenColumnNames, setHiddenColumnNames } = useColumnPreference(table);
   const visibleColumns = table.columns.filter(({ name }) => !hiddenColumnNames.includes(name));
 
   function setColumnVisible(columnName: string, isVisible: boolean): void {

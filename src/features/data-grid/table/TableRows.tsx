@@ -16,7 +16,9 @@ import { EmptyPage } from './EmptyPage';
 import { findColumnForeignKey } from './foreignKeyLinks';
 import { TableRowSheet } from './TableRowSheet';
 import { getNextSort } from './getNextSort';
+import { useColumnPreference } from './useColumnPreference';
 import type { RowEditing } from './useRowEditing';
+import { useRowSelection } from './useRowSelection';
 import type { TablePage } from './useTablePage';
 import type { TableView } from './useTableView';
 
@@ -38,7 +40,8 @@ interface TableRowsProps {
 
 /** The rows of a page with their pending edits, and the sheets that a cell or a header opens. */
 export function TableRows({ catalog, table, view, tablePage, editing }: TableRowsProps): ReactNode {
-  const { filter, sort, cursors, hiddenColumnNames } = view;
+  const { filter, sort, cursors } = view;
+  const { hiddenColumnNames, columnWidths, setColumnWidth } = useColumnPreference(table);
   const storedRows = tablePage.page?.rows;
   const edits = usePendingEdits();
   const columns = useMemo(() => listGridColumns(catalog, table), [catalog, table]);
@@ -49,7 +52,7 @@ export function TableRows({ catalog, table, view, tablePage, editing }: TableRow
   );
   const refreshDatabase = useRefreshDatabase();
   const refreshProps = usePullToRefresh();
-  const sheet = useCellSelection(rows.length);
+  const sheet = useRowSelection(table, rows);
   const menu = useCellSelection(rows.length);
   const [menuColumnIndex, setMenuColumnIndex] = useState<number | null>(null);
   const sheetRow = rows[sheet.position?.rowIndex ?? -1];
@@ -63,6 +66,7 @@ export function TableRows({ catalog, table, view, tablePage, editing }: TableRow
         columns={columns}
         rows={rows}
         hiddenColumnIndexes={hiddenColumnIndexes}
+        initialColumnWidths={columnWidths}
         sort={
           sort && { columnIndex: columns.findIndex(({ name }) => name === sort.columnName), direction: sort.direction }
         }
@@ -84,6 +88,7 @@ export function TableRows({ catalog, table, view, tablePage, editing }: TableRow
         onCellLongPress={menu.selectCell}
         onHeaderPress={(columnIndex) => view.setSort(getNextSort(sort, columns[columnIndex]?.name ?? ''))}
         onHeaderLongPress={setMenuColumnIndex}
+        onColumnResizeEnd={setColumnWidth}
         {...refreshProps}
       />
       {sheet.position && sheetRow && (

@@ -16,6 +16,7 @@ import { RefreshFailure } from '../RefreshFailure';
 import { EditRestrictionNote } from './EditRestrictionNote';
 import { TableRows } from './TableRows';
 import { TableSheets, type TableSheetName } from './TableSheets';
+import { useColumnPreference } from './useColumnPreference';
 import { useRowEditing } from './useRowEditing';
 import { useTablePage } from './useTablePage';
 import type { TableView } from './useTableView';
@@ -51,7 +52,7 @@ export function TableScreen({
   const editRestriction = findEditRestriction(table, session.isReadOnly);
   const editing = useRowEditing(table, editRestriction === null && !isCommitting);
   const [openSheet, setOpenSheet] = useState<TableSheetName | null>(null);
-  const hiddenColumnCount = view.hiddenColumnNames.length;
+  const hiddenColumnCount = useColumnPreference(table).hiddenColumnNames.length;
 
   return (
     <WorkspaceScreenFrame

@@ -91,7 +91,7 @@ export function TableSheets({ catalog, table, page, view, openSheet, onOpenSheet
       {openSheet === 'filter' && (
         <TableFilterSheet table={table} filter={view.filter} onApply={view.setFilter} onClose={closeSheet} />
       )}
-      {openSheet === 'columns' && <ColumnsSheet table={table} view={view} onClose={closeSheet} />}
+      {openSheet === 'columns' && <ColumnsSheet table={table} onClose={closeSheet} />}
       {openSheet === 'tables' && (
         <PickerSheet
           title={t('objects.switchTitle')}

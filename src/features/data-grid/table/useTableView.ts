@@ -7,8 +7,6 @@ import { useStores } from '../../StoresContext';
 import { useWorkspace } from '../../workspace/WorkspaceContext';
 import type { RowLayout } from '../filter/FilterBar';
 
-const NO_COLUMN_NAMES: string[] = [];
-
 interface TableViewState<Cursor> extends RowSelection {
   pageSize: Settings['pageSize'];
   /** The cursors of the pages after the first, up to the current one. */
@@ -17,22 +15,19 @@ interface TableViewState<Cursor> extends RowSelection {
 
 export interface TableView<Cursor = PageCursor> extends TableViewState<Cursor> {
   layout: RowLayout;
-  hiddenColumnNames: string[];
   setFilter(filter: Filter): void;
   setSort(sort: SortSpec | null): void;
   setCursors(cursors: Cursor[]): void;
   setLayout(layout: RowLayout): void;
-  setHiddenColumnNames(columnNames: string[]): void;
 }
 
 /**
  * How the selected table is shown. Filter, sort and page belong to one visit, so going back along a foreign key restores
- * them. Hidden columns belong to the table.
+ * them.
  */
 export function useTableView<Cursor = PageCursor>(initialLayout: RowLayout = 'grid'): TableView<Cursor> {
-  const { schemaName, objectName, objectFilter, objectVisitId } = useWorkspace();
+  const { objectFilter, objectVisitId } = useWorkspace();
   const [statesByVisit, setStatesByVisit] = useState<Record<number, TableViewState<Cursor>>>({});
-  const [hiddenNamesByTable, setHiddenNamesByTable] = useState<Record<string, string[]>>({});
   const [layout, setLayout] = useState(initialLayout);
   const pageSize = useStore(useStores().settings, (settings) => settings.pageSize);
   const storedState = statesByVisit[objectVisitId] ?? {
@@ -42,7 +37,6 @@ export function useTableView<Cursor = PageCursor>(initialLayout: RowLayout = 'gr
     cursors: [],
   };
   const state = storedState.pageSize === pageSize ? storedState : { ...storedState, pageSize, cursors: [] };
-  const tableKey = JSON.stringify([schemaName, objectName]);
 
   function setState(nextState: TableViewState<Cursor>): void {
     setStatesByVisit({ ...statesByVisit, [objectVisitId]: nextState });
@@ -51,11 +45,9 @@ export function useTableView<Cursor = PageCursor>(initialLayout: RowLayout = 'gr
   return {
     ...state,
     layout,
-    hiddenColumnNames: hiddenNamesByTable[tableKey] ?? NO_COLUMN_NAMES,
     setFilter: (filter) => setState({ ...state, filter, cursors: [] }),
     setSort: (sort) => setState({ ...state, sort, cursors: [] }),
     setCursors: (cursors) => setState({ ...state, cursors }),
     setLayout,
-    setHiddenColumnNames: (columnNames) => setHiddenNamesByTable({ ...hiddenNamesByTable, [tableKey]: columnNames }),
   };
 }
