@@ -22,6 +22,9 @@ const REFERENTIAL_ACTIONS: Record<string, string> = {
   d: 'SET DEFAULT',
 };
 
+/** The server prints a constant default with a cast that the column's type implies: `'new'::text`. */
+const CAST_LITERAL_PATTERN = /^('(?:[^']|'')*')::[\w ."[\]]+$/;
+
 function createColumnReader(typeRecords: ResultRecord[]): (record: ResultRecord) => Column {
   const types = new Map(
     typeRecords.map((typeRecord) => [
@@ -38,7 +41,7 @@ function createColumnReader(typeRecords: ResultRecord[]): (record: ResultRecord)
       ...entry.type,
       name: record.getText('name'),
       isNullable: !record.getBoolean('is_not_null') && !entry.typeRecord.getBoolean('is_not_null'),
-      defaultExpression,
+      defaultExpression: defaultExpression?.replace(CAST_LITERAL_PATTERN, '$1') ?? null,
       identity: IDENTITY_KINDS[record.getText('identity_kind')] ?? serialIdentity,
       isGenerated: record.getBoolean('is_generated'),
     };

@@ -69,12 +69,20 @@ function parseModifiers(category: TypeCategory, formattedName: string): Partial<
   return /^(time|interval)/.test(formattedName) ? { scale: Number(first) } : {};
 }
 
+/** Replaces the longest standard names with PostgreSQL's own aliases, which fit beside a column name on a phone. */
+function abbreviateTypeName(typeName: string): string {
+  return typeName
+    .replace(/^character varying/, 'varchar')
+    .replace(/^(time|timestamp)(\(\d\))? without time zone/, '$1$2')
+    .replace(/^(time|timestamp)(\(\d\))? with time zone/, '$1tz$2');
+}
+
 /** Reads a row of the `types` catalog statement. */
 export function readPostgresqlType(record: ResultRecord): ColumnType {
   const baseName = record.getText('base_name');
   const traits = BASE_TYPES.get(baseName) ?? { category: 'other' };
   const type: ColumnType = {
-    typeName: record.getText('name'),
+    typeName: abbreviateTypeName(record.getText('name')),
     shortTypeName: baseName,
     isComparable: record.getBoolean('is_comparable'),
     ...traits,

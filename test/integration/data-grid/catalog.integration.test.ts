@@ -33,7 +33,7 @@ describe.each(SQL_ENGINES)('%s on a read-only profile', (engine) => {
 
   test('reads sizes, nullability and defaults', () => {
     expect(goals.definition.columns.slice(3)).toMatchObject([
-      { category: 'text', maxLength: 30, isNullable: true, defaultExpression: expect.stringMatching(/^'it''s'/) },
+      { category: 'text', maxLength: 30, isNullable: true, defaultExpression: "'it''s'" },
       { category: 'decimal', precision: 5, scale: 2, isNullable: false, defaultExpression: null },
     ]);
   });
@@ -155,6 +155,18 @@ describe('postgresql', () => {
 
     expect(listIncomingForeignKeys(table.catalog, table.definition)).toMatchObject([
       { table: { schemaName: 'audit', name: 'entries' } },
+    ]);
+  });
+
+  test('types and constant defaults are read in their short form', async () => {
+    const { table } = await createTestTable('postgresql', 'visits', [
+      "CREATE TABLE visits(state varchar(9) DEFAULT 'it''s::new', seen_at timestamptz(3) DEFAULT now(), slots time[])",
+    ]);
+
+    expect(table.definition.columns).toMatchObject([
+      { typeName: 'varchar(9)', defaultExpression: "'it''s::new'" },
+      { typeName: 'timestamptz(3)', defaultExpression: 'now()' },
+      { typeName: 'time[]', defaultExpression: null },
     ]);
   });
 
