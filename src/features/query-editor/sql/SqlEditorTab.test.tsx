@@ -1,7 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createSqliteDatabase } from '../../../../test/setup/createSqliteDatabase';
+import { createTestServices } from '../../../../test/setup/createTestServices';
 import { getSqlEditor, openSqlTab, renderSqlTab, runEditorText } from '../../../../test/setup/editor/editorScreen';
+import { renderApp } from '../../../../test/setup/renderApp';
 import { fillInputs, pressButtons } from '../../../../test/setup/sessions/connectionScreens';
+import type { SavedQuery } from '../../../storage/createSavedQueryStore';
+import { createStores } from '../../../storage/createStores';
 
 async function renderLedger(fields?: Parameters<typeof renderSqlTab>[1]) {
   const database = await createSqliteDatabase();
@@ -50,29 +54,31 @@ describe('running', () => {
   });
 });
 
-describe('a production DELETE without WHERE', () => {
-  async function deleteOnProduction() {
-    const app = await renderLedger({ environment: 'production' });
-    fireEvent.changeText(getSqlEditor(), 'DELETE FROM ledger');
-    await pressButtons(app.user, 'Run', 'Run anyway');
-    await screen.findByText('2 rows changed');
+test.each([
+  ['Commit', 'Transaction committed', '0'],
+  ['Rollback', 'Transaction rolled back', '2'],
+])('a production DELETE without WHERE waits for %s', async (buttonName, message, expectedCount) => {
+  const { user, database } = await renderLedger({ environment: 'production' });
+  fireEvent.changeText(getSqlEditor(), 'DELETE FROM ledger');
+  await pressButtons(user, 'Run', 'Run anyway');
+  await screen.findByText('2 rows changed');
+
+  await pressButtons(user, buttonName);
+  await screen.findByText(message);
+
+  expect(await database.runSql('SELECT count(*) FROM ledger')).toEqual([[expectedCount]]);
+});
+
+describe('an open transaction', () => {
+  async function beginTransaction() {
+    const app = await renderLedger();
+    await pressButtons(app.user, 'Begin transaction');
+    await screen.findByText(/^In transaction/);
     return app;
   }
 
-  test.each([
-    ['Commit', 'Transaction committed', '0'],
-    ['Rollback', 'Transaction rolled back', '2'],
-  ])('waits for %s', async (buttonName, message, expectedCount) => {
-    const { user, database } = await deleteOnProduction();
-
-    await pressButtons(user, buttonName);
-    await screen.findByText(message);
-
-    expect(await database.runSql('SELECT count(*) FROM ledger')).toEqual([[expectedCount]]);
-  });
-
   test('makes leaving the workspace ask first', async () => {
-    const { user } = await deleteOnProduction();
+    const { user } = await beginTransaction();
 
     await pressButtons(user, 'Back');
 
@@ -80,7 +86,7 @@ describe('a production DELETE without WHERE', () => {
   });
 
   test('gets a warning on return from the background', async () => {
-    const { services } = await deleteOnProduction();
+    const { services } = await beginTransaction();
 
     await act(async () => {
       for (const status of ['background', 'inactive', 'active'] as const) services.lifecycle.emitAppStatus(status);
@@ -127,13 +133,13 @@ describe('history', () => {
     expect(getSqlEditor()).toHaveDisplayValue('SELECT id FROM ledger');
   });
 
-  test('stores no password, not even from the error that quotes it', async () => {
+  test('and the draft store no password, not even from the error that quotes it', async () => {
     const { user, services } = await renderLedger();
 
     await runEditorText(user, "SELECT 1 password 'hunter2'");
 
-    const entries = [...services.keyValueStore.values].filter(([key]) => key.startsWith('history/'));
-    expect(entries).toEqual([[expect.any(String), expect.not.stringContaining('hunter2')]]);
+    expect(createStores(services).history.getState()).toMatchObject([{ text: "SELECT 1 password '********'" }]);
+    expect([...services.keyValueStore.values.values()].join()).not.toContain('hunter2');
   });
 
   test('a statement with a masked password is not run', async () => {
@@ -145,19 +151,36 @@ describe('history', () => {
   });
 });
 
-describe('a saved query', () => {
-  async function saveQuery({ isShared = false } = {}) {
-    const app = await renderLedger();
-    fireEvent.changeText(getSqlEditor(), 'SELECT 1');
-    await pressButtons(app.user, 'Saved queries', 'Save current query');
-    fillInputs({ Name: 'Totals' });
-    fireEvent(screen.getByRole('switch'), 'valueChange', isShared);
-    await pressButtons(app.user, 'Save');
-    return app;
+describe('saved queries', () => {
+  async function openSavedQueries(...queries: Pick<SavedQuery, 'title' | 'profileId'>[]) {
+    const services = createTestServices();
+    const { savedQueries } = createStores(services);
+    const text = 'SELECT 1';
+    for (const query of queries)
+      savedQueries.save({ ...query, id: query.title, text, updatedAt: '2026-01-05T00:00:00Z' }, text);
+    const { user } = await renderApp(services);
+    await openSqlTab(user, 'Sample database');
+    fireEvent.changeText(getSqlEditor(), "ALTER USER ann PASSWORD 'hunter2'");
+    await pressButtons(user, 'Saved queries');
+    return { user, services };
   }
 
+  test('store the current text with its password masked', async () => {
+    const { user, services } = await openSavedQueries();
+
+    await pressButtons(user, 'Save current query');
+    fillInputs({ Name: 'Reset' });
+    fireEvent(screen.getByRole('switch'), 'valueChange', true);
+    await pressButtons(user, 'Save');
+    await screen.findByText('All connections');
+
+    expect(createStores(services).savedQueries.getState()).toMatchObject([
+      { title: 'Reset', text: "ALTER USER ann PASSWORD '********'", profileId: null },
+    ]);
+  });
+
   test('can be renamed and edited', async () => {
-    const { user } = await saveQuery();
+    const { user } = await openSavedQueries({ title: 'Totals', profileId: null });
 
     await pressButtons(user, 'Edit Totals');
     fillInputs({ Name: 'Sums', Query: 'SELECT 2' });
@@ -167,23 +190,22 @@ describe('a saved query', () => {
   });
 
   test('can be deleted', async () => {
-    const { user } = await saveQuery();
+    const { user } = await openSavedQueries({ title: 'Totals', profileId: null });
 
     await pressButtons(user, 'Edit Totals', 'Delete query', 'Delete');
 
     expect(await screen.findByText('No saved queries')).toBeOnTheScreen();
   });
 
-  test.each([
-    [true, 'Totals'],
-    [false, 'No saved queries'],
-  ])('with isShared %s makes another profile list %s', async (isShared, expected) => {
-    const { user } = await saveQuery({ isShared });
+  test('of another profile are not listed', async () => {
+    await openSavedQueries(
+      { title: 'Foreign totals', profileId: 'other' },
+      { title: 'Own totals', profileId: 'sample' },
+      { title: 'Shared totals', profileId: null },
+    );
 
-    await pressButtons(user, 'Close', 'Back');
-    await openSqlTab(user, 'Sample database');
-    await pressButtons(user, 'Saved queries');
+    const titles = await screen.findAllByText(/ totals$/);
 
-    expect(await screen.findByText(expected)).toBeOnTheScreen();
+    expect(titles.map((title) => title.props.children)).toEqual(['Own totals', 'Shared totals']);
   });
 });
