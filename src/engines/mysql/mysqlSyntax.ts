@@ -10,6 +10,7 @@ import {
   STANDARD_STRING_RULE,
   WORD_RULE,
 } from '../sql/syntax/tokenRules';
+import { findNonTransactionalChanges } from './findNonTransactionalChanges';
 
 const SINGLE_QUOTED_RULE = createDelimitedRule('string', /[bBnNxX]?'/, /[^'\\]*(?:(?:\\[^]|'')[^'\\]*)*'(?!')/);
 const DOUBLE_QUOTED_RULE = createDelimitedRule('string', /"/, /[^"\\]*(?:(?:\\[^]|"")[^"\\]*)*"(?!")/);
@@ -62,6 +63,7 @@ export const mysqlSyntax: SqlSyntax = {
   // The server does not enforce a function's READS SQL DATA, so any stored function may write.
   writingFunctionsSql: `
     SELECT ROUTINE_NAME AS function_name FROM information_schema.ROUTINES WHERE ROUTINE_TYPE = 'FUNCTION'`,
+  findIrreversibleStatements: findNonTransactionalChanges,
   hasTransactionalDefinitions: false,
   foldsIdentifierCase: false,
   keywords: createKeywordSet(`
@@ -72,7 +74,7 @@ export const mysqlSyntax: SqlSyntax = {
     now curdate date year month day hour date_format date_add date_sub datediff timestampdiff str_to_date from_unixtime
     unix_timestamp extract ifnull group_concat greatest least ceil floor power sqrt mod rand char_length locate instr
     substring_index lpad rpad format convert hex unhex md5 sha2 regexp_replace json_extract json_unquote json_object
-    json_array json_arrayagg json_contains json_set stddev variance uuid last_insert_id version`),
+    json_array json_arrayagg json_contains json_set stddev variance uuid last_insert_id row_count found_rows version`),
 };
 
 export const mariadbSyntax: SqlSyntax = {

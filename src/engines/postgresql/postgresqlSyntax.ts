@@ -1,6 +1,7 @@
 import type { SqlSyntax } from '../sql/syntax/SqlSyntax';
 import { createFunctionNameSet, createKeywordSet } from '../sql/syntax/standardWords';
 import { createPostgresqlLexer } from './createPostgresqlLexer';
+import { findCommittingStatements } from './findCommittingStatements';
 
 const standardLexer = createPostgresqlLexer({ hasStandardStrings: true });
 const backslashLexer = createPostgresqlLexer({ hasStandardStrings: false });
@@ -45,6 +46,7 @@ export const postgresqlSyntax: SqlSyntax = {
   writingFunctionsSql: `
     SELECT proname AS function_name FROM pg_catalog.pg_proc JOIN pg_catalog.pg_language l ON l.oid = prolang
     WHERE provolatile = 'v' AND lanname NOT IN ('c', 'internal') AND pronamespace <> 'pg_catalog'::regnamespace`,
+  findIrreversibleStatements: findCommittingStatements,
   hasTransactionalDefinitions: true,
   foldsIdentifierCase: true,
   keywords: createKeywordSet(`

@@ -128,6 +128,15 @@ CALL list_values();`;
     expect(getResultRows(await editor.runScript(String.raw`SELECT 'C:\'; SELECT 2`))).toEqual([[['C:\\']], [['2']]]);
   });
 
+  test.each([
+    'UPDATE ledger SET id = id + 10; SELECT ROW_COUNT()',
+    'SELECT SQL_CALC_FOUND_ROWS id FROM ledger LIMIT 1; SELECT FOUND_ROWS()',
+  ])('counts the rows of the previous statement in %s', async (text) => {
+    const editor = await openLedgerEditor(engine);
+
+    expect(getResultRows(await editor.runScript(text))[1]).toEqual([['2']]);
+  });
+
   test('shows the warnings of a statement', async () => {
     const editor = await openLedgerEditor(engine);
 

@@ -112,18 +112,27 @@ test('a cancelled PostgreSQL statement has SQLSTATE 57014', async () => {
   expect(run?.failure?.error).toMatchObject({ engineCode: '57014' });
 });
 
-describe.each(SQL_SERVER_ENGINES)('%s connection loss', (engine) => {
-  async function openEditorThatDisconnectsAt(pattern: RegExp) {
-    const database = await createTestDatabase(engine);
-    await database.runSql(...CREATE_LEDGER);
-    const proxy = await startProxy(database);
-    const { session } = await openTestSession(database, { port: proxy.port });
-    proxy.setRequestTrigger({ pattern, shouldDeliver: true, action: proxy.resetConnections });
-    return createTestEditor(session);
-  }
+async function openEditorThatDisconnectsAt(engine: SqlServerEngine, pattern: RegExp) {
+  const database = await createTestDatabase(engine);
+  await database.runSql(...CREATE_LEDGER);
+  const proxy = await startProxy(database);
+  const { session } = await openTestSession(database, { port: proxy.port });
+  proxy.setRequestTrigger({ pattern, shouldDeliver: true, action: proxy.resetConnections });
+  return createTestEditor(session);
+}
 
+test('connection loss during a SELECT of a writing function is an unknown outcome', async () => {
+  const editor = await openEditorThatDisconnectsAt('postgresql', /SELECT clear_ledger/);
+  await editor.runScript('CREATE FUNCTION clear_ledger() RETURNS void LANGUAGE sql AS $$ DELETE FROM ledger $$');
+
+  const run = await editor.runScript('SELECT clear_ledger()');
+
+  expect(run?.failure?.consequence).toBe('outcomeUnknown');
+});
+
+describe.each(SQL_SERVER_ENGINES)('%s connection loss', (engine) => {
   test('during an autocommitted write is an unknown outcome', async () => {
-    const editor = await openEditorThatDisconnectsAt(/INSERT/);
+    const editor = await openEditorThatDisconnectsAt(engine, /INSERT/);
 
     const run = await editor.runScript('INSERT INTO ledger VALUES (3)');
 
@@ -134,7 +143,7 @@ describe.each(SQL_SERVER_ENGINES)('%s connection loss', (engine) => {
     [/INSERT/, undefined, true],
     [/COMMIT/, 'outcomeUnknown', false],
   ])('at %s in a transaction has consequence %s and isLost %s', async (pattern, consequence, isLost) => {
-    const editor = await openEditorThatDisconnectsAt(pattern);
+    const editor = await openEditorThatDisconnectsAt(engine, pattern);
 
     const run = await editor.runScript('BEGIN; INSERT INTO ledger VALUES (3); COMMIT');
 
@@ -143,7 +152,7 @@ describe.each(SQL_SERVER_ENGINES)('%s connection loss', (engine) => {
   });
 
   test('refuses the next run when it discarded session settings', async () => {
-    const editor = await openEditorThatDisconnectsAt(/SELECT 7/);
+    const editor = await openEditorThatDisconnectsAt(engine, /SELECT 7/);
     await editor.runScript("SET NAMES 'utf8'; SELECT 7");
     await editor.session.reconnect();
 

@@ -1,5 +1,4 @@
 import { getCellText } from '../../../src/encoding/cells';
-import type { Catalog } from '../../../src/engines/sql/catalog/Catalog';
 import { QueryRunner } from '../../../src/features/query-editor/run/QueryRunner';
 import type { CompletedRun, RunPreparer } from '../../../src/features/query-editor/run/Run';
 import type { Risk } from '../../../src/features/query-editor/sql/findRisks';
@@ -27,12 +26,12 @@ export function createTestEditor(session: DatabaseSession) {
   return {
     session,
     shownRisks,
-    runScript(text: string, { shouldConfirm = true, catalog }: { shouldConfirm?: boolean; catalog?: Catalog } = {}) {
+    runScript(text: string, { shouldConfirm = true } = {}) {
       const confirmRisks = async (risks: Risk[]) => {
         shownRisks.push(...risks);
         return shouldConfirm;
       };
-      return startRun(text, (_, signal) => scriptRunner.prepareRun(text, { catalog, signal, confirmRisks }));
+      return startRun(text, (_, signal) => scriptRunner.prepareRun(text, { signal, confirmRisks }));
     },
     explainText: (text: string) => startRun(text, (_, signal) => prepareExplain(session, text, signal)),
     cancelRun: () => runner.cancelRun(),

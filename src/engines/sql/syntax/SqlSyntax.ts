@@ -1,3 +1,5 @@
+import type { SqlExecutor } from '../SqlExecutor';
+import type { ClassifiedStatement } from './classifyStatement';
 import type { Lexer } from './Lexer';
 
 /** `session` changes only the connection's state. `other` is administration and everything unrecognized. */
@@ -38,6 +40,8 @@ export interface SqlSyntax {
   unsafeFunctionPattern: RegExp;
   /** Selects the user-defined functions that may write, as the column `function_name`. */
   writingFunctionsSql?: string;
+  /** Returns the statements that ROLLBACK cannot undo although their class has `canRollBack`. */
+  findIrreversibleStatements?(executor: SqlExecutor, statements: ClassifiedStatement[]): Promise<ClassifiedStatement[]>;
   hasTransactionalDefinitions: boolean;
   /** True when the engine reads an unquoted name as lowercase. */
   foldsIdentifierCase: boolean;

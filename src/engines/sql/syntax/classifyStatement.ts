@@ -1,6 +1,7 @@
 import { type DataChange, findDataChanges } from './findDataChanges';
 import { getOutline } from './getOutline';
 import type { Lexer, Token } from './Lexer';
+import type { ScriptStatement } from './splitScript';
 import type { SqlSyntax, StatementKind, StatementRule } from './SqlSyntax';
 import { getIdentifierName, isCodeToken, isIdentifierToken, tokenizeSql } from './tokenizeSql';
 
@@ -11,7 +12,11 @@ export interface StatementClass {
   destructiveAction: DestructiveAction | null;
   /** False when the statement has effects that a ROLLBACK would not undo. */
   canRollBack: boolean;
+  /** True when the statement executes a SELECT, unlike SHOW or a plain EXPLAIN. */
+  isQuery: boolean;
 }
+
+export type ClassifiedStatement = ScriptStatement & StatementClass;
 
 const STANDARD_RULES: StatementRule[] = [
   { pattern: /^(?:\( )*(?:SELECT|WITH|VALUES|TABLE) (?:.* )?INTO /, kind: 'definition' },
@@ -24,6 +29,7 @@ const STANDARD_RULES: StatementRule[] = [
   { pattern: /^(?:SET|USE|PREPARE|DEALLOCATE) /, kind: 'session' },
 ];
 
+const QUERY_PATTERN = /^(?:\( )*(?:SELECT|WITH|VALUES|TABLE) /;
 const DATA_STATEMENT_PATTERN = /^(?:\( )*(?:WITH|INSERT|UPDATE|DELETE|MERGE|REPLACE|COPY \() /;
 const EXPLAIN_PREFIX_PATTERN =
   /^(?:EXPLAIN|DESCRIBE|DESC) (?:(?:\( (?!SELECT |WITH |VALUES |TABLE |\()[^)]*\)|ANALY[SZ]E|VERBOSE|FORMAT = \S+|INTO \S+|FOR (?:SCHEMA|DATABASE) \S+) )*/;
@@ -46,7 +52,12 @@ export function classifyStatement(sql: string, syntax: SqlSyntax, lexer: Lexer =
     kind,
     destructiveAction: findDestructiveAction(outline, dataChanges),
     canRollBack: kind === 'definition' ? syntax.hasTransactionalDefinitions : kind !== 'other',
+    isQuery: QUERY_PATTERN.test(outline),
   };
+}
+
+export function isWriteKind(kind: StatementKind): boolean {
+  return kind === 'dataChange' || kind === 'definition' || kind === 'other';
 }
 
 /** EXPLAIN ANALYZE executes its statement, so it has that statement's class. */

@@ -1,6 +1,6 @@
 import { getOutlineTerms } from './getOutline';
 import { getPossibleLexers } from './getPossibleLexers';
-import type { Lexer, Token } from './Lexer';
+import type { Token } from './Lexer';
 import type { SqlSyntax } from './SqlSyntax';
 import { getIdentifierName, tokenizeSql } from './tokenizeSql';
 

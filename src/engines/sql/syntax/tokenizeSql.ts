@@ -22,3 +22,10 @@ export function getIdentifierName(token: Token): string {
   const closingQuote = token.text.slice(-1);
   return token.text.slice(1, -1).replaceAll(closingQuote + closingQuote, closingQuote);
 }
+
+/** Returns the keywords and identifiers of `text`. */
+export function listLowercaseNames(text: string, lexer: Lexer): string[] {
+  return tokenizeSql(text, lexer)
+    .filter(isIdentifierToken)
+    .map((token) => getIdentifierName(token).toLowerCase());
+}

@@ -18,7 +18,7 @@ export interface RunFailure {
   /** The token that the error refers to. */
   errorRange?: TextRange;
   /** What the failure means for the user's data, where the error itself does not say. */
-  consequence?: 'outcomeUnknown' | 'transactionEnded';
+  consequence?: 'outcomeUnknown' | 'transactionEnded' | 'needsTransaction';
 }
 
 /** A script that stops at an error has both an output and a failure. */

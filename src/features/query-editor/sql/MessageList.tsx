@@ -15,7 +15,7 @@ import { CARD_PADDING, SCREEN_MARGIN } from '../../../ui/theme/metrics';
 import { useAnnouncement } from '../../../ui/useAnnouncement';
 import { useWorkspace } from '../../workspace/WorkspaceContext';
 import { QueryPreview } from '../library/QueryPreview';
-import { getTotalChangedRowCount, type ScriptResult } from './SqlOutput';
+import { getTotalChangedRowCount, isAwaitingCommit, type ScriptResult } from './SqlOutput';
 import { useResultSummary } from './useResultSummary';
 
 interface MessageListProps {
@@ -34,11 +34,11 @@ function ScriptSummary({ results }: Pick<MessageListProps, 'results'>): ReactNod
       : t('result.rowsChanged', { count: changedRowCount });
   useAnnouncement(title);
 
-  if (status !== 'idle') {
+  if (status === 'open' && isAwaitingCommit(results)) {
     return <Banner tone="warning" icon={GitCommitHorizontal} title={title} message={t('transaction.pending')} />;
   }
   // The transaction may have been rolled back since, so a total would claim changes that do not exist.
-  if (results.some((result) => result.ranInTransaction)) return null;
+  if (results.some((result) => result.transaction !== null)) return null;
   return <Banner tone="success" icon={CircleCheck} title={title} />;
 }
 

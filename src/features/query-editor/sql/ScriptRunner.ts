@@ -1,11 +1,10 @@
-import { DriverError, type QueryOutcome, type StatementResult } from '../../../../modules/database-driver/src';
+import type { QueryOutcome, StatementResult } from '../../../../modules/database-driver/src';
 import { getSqlDialect } from '../../../engines/getSqlDialect';
-import type { Catalog } from '../../../engines/sql/catalog/Catalog';
 import type { SqlDialect } from '../../../engines/sql/SqlDialect';
-import { runStatement } from '../../../engines/sql/SqlExecutor';
-import { classifyStatement } from '../../../engines/sql/syntax/classifyStatement';
+import { type ClassifiedStatement, classifyStatement } from '../../../engines/sql/syntax/classifyStatement';
 import { AppError } from '../../../errors/AppError';
 import { hasErrorCode } from '../../../errors/hasErrorCode';
+import { throwIfAborted } from '../../../formats/createTimeSlicer';
 import type { DatabaseSession } from '../../../sessions/DatabaseSession';
 import type { ExclusiveConnection } from '../../../sessions/SessionConnection';
 import {
@@ -17,16 +16,18 @@ import {
   type RunTask,
 } from '../run/Run';
 import { createStatementFailure } from './createStatementFailure';
-import { type ClassifiedStatement, findRisks, type Risk } from './findRisks';
+import { findRisks, type Risk } from './findRisks';
+import { ProductionGuard, type StatementRequest } from './ProductionGuard';
 import { createUnterminatedFailure, readScript } from './readScript';
 import { getTotalChangedRowCount, hasResultSet, type ScriptResult, type SqlOutput } from './SqlOutput';
-import { checkIsWrite, mayWrite } from './writingFunctions';
+import { type TrackedTransaction, TransactionTracker } from './TransactionTracker';
+import { WriteDetector } from './WriteDetector';
 
-const BEGIN_PATTERN = /^(?:BEGIN|START)/i;
 const COMMIT_PATTERN = /^(?:COMMIT|END)/i;
+/** On MySQL a change of the row limit is a statement, which would reset the count of the write before it. */
+const ROW_COUNT_PATTERN = /\bROW_COUNT\s*\(/i;
 
 interface PrepareOptions {
-  catalog?: Catalog;
   signal?: AbortSignal;
   confirmRisks(risks: Risk[]): Promise<boolean>;
   /** Called after a run that may have changed what other connections see. */
@@ -37,21 +38,24 @@ interface PrepareOptions {
 export class ScriptRunner {
   private readonly session: DatabaseSession;
   private readonly dialect: SqlDialect;
-  private readonly isProduction: boolean;
+  private readonly productionGuard: ProductionGuard | null;
+  private readonly writeDetector: WriteDetector;
+  private readonly transactionTracker: TransactionTracker;
   /** The connection on which the user last ran SET or USE. */
   private configuredConnectionId: number | null = null;
-  /** True from the BEGIN that protects a production write until that write succeeds. */
-  private hasEmptyTransaction = false;
 
   constructor(session: DatabaseSession) {
     this.session = session;
     this.dialect = getSqlDialect(session.profile.engine);
-    this.isProduction = session.profile.environment === 'production';
+    const needsGuard = session.profile.environment === 'production' && !session.isReadOnly;
+    this.productionGuard = needsGuard ? new ProductionGuard(session.editor, this.dialect) : null;
+    this.transactionTracker = new TransactionTracker(session.editor.transaction);
+    this.writeDetector = new WriteDetector(this.dialect);
   }
 
   /** Checks the whole script before any part of it is sent. Resolves to null when the user declines its risks. */
   async prepareRun(text: string, options: PrepareOptions): Promise<RunTask<SqlOutput> | null> {
-    const { catalog, signal, confirmRisks, onDatabaseChanged } = options;
+    const { signal, confirmRisks, onDatabaseChanged } = options;
     const script = await readScript(this.session, text, signal);
     if (script.unterminated) {
       const failure = createUnterminatedFailure(text, script.unterminated);
@@ -60,49 +64,45 @@ export class ScriptRunner {
     if (script.statements.length === 0) throw new AppError('noStatement', 'text has only whitespace and comments');
     this.session.assertStatementsAllowed(script.statements);
 
-    const statements = script.statements.map((statement) => ({
+    const classifiedStatements = script.statements.map((statement) => ({
       ...statement,
       ...classifyStatement(statement.sql, this.dialect.syntax, statement.lexer),
     }));
-    const risks = findRisks(statements, this.isProduction, catalog);
+    const statements =
+      (await this.productionGuard?.markIrreversible(classifiedStatements, signal)) ?? classifiedStatements;
+    const risks = findRisks(statements, this.productionGuard !== null);
     if (risks.length > 0 && !(await confirmRisks(risks))) return null;
-    return async (context) => {
-      const outcome = await this.runScript(statements, context);
-      // Other connections see nothing of an open transaction, and a reload could wait on its locks.
-      const mayHaveWritten = statements.some((statement) => mayWrite(statement, this.dialect.syntax));
-      if (mayHaveWritten && !this.isInTransaction) onDatabaseChanged?.();
-      return outcome;
-    };
+    return (context) => this.runScript(statements, context, onDatabaseChanged);
   }
 
-  private get isInTransaction(): boolean {
-    return this.session.editor.transaction.getState().status !== 'idle';
-  }
-
-  private async runScript(statements: ClassifiedStatement[], context: RunContext): Promise<RunOutcome<SqlOutput>> {
-    const { editor } = this.session;
+  private async runScript(
+    statements: ClassifiedStatement[],
+    context: RunContext,
+    onDatabaseChanged?: () => void,
+  ): Promise<RunOutcome<SqlOutput>> {
+    const { editor, isReadOnly } = this.session;
     const results: ScriptResult[] = [];
+    let mayHaveWritten = false;
     const failure = await editor.runExclusive(async (connection) => {
       this.assertSettingsIntact(connection);
       for (const [index, statement] of statements.entries()) {
         context.reportProgress({ statementNumber: index + 1, statementCount: statements.length });
-        const wasInTransaction = this.isInTransaction;
+        const transaction = this.transactionTracker.findOpenTransaction();
+        const request = { statement, isWrite: false, signal: context.signal };
         try {
-          const isWrite = !this.session.isReadOnly && (await checkIsWrite(connection, this.dialect, statement));
-          if (this.isProduction) await this.protectProduction(connection, statement, isWrite);
-          results.push(...(await this.sendStatement(connection, statement, isWrite, context.signal)));
+          if (!isReadOnly) request.isWrite = await this.writeDetector.checkIsWrite(connection, statement);
+          mayHaveWritten ||= request.isWrite || statement.kind !== 'read';
+          results.push(...(await this.sendStatement(connection, request)));
         } catch (error) {
-          const consequence = this.findConsequence(statement, error, wasInTransaction);
+          const consequence = this.findConsequence(request, error, transaction);
           return { ...createStatementFailure(statement, error), consequence };
         }
       }
       return undefined;
     }, context.signal);
 
-    const shouldRollBack = this.hasEmptyTransaction && this.isInTransaction;
-    this.hasEmptyTransaction = false;
-    // If this fails, the transaction banner still offers Rollback, and the statement's error matters more.
-    if (shouldRollBack) await Promise.allSettled([editor.query([{ sql: 'ROLLBACK' }])]);
+    // Other connections see nothing of an open transaction, and a reload could wait on its locks.
+    if (mayHaveWritten && !this.transactionTracker.findOpenTransaction()) onDatabaseChanged?.();
 
     const rowCount = getTotalChangedRowCount(results) ?? results.filter(hasResultSet).at(-1)?.rows.length;
     return { output: results.length > 0 ? { results } : undefined, failure, rowCount };
@@ -115,45 +115,24 @@ export class ScriptRunner {
     throw new AppError('sessionSettingsLost', `connection ${connectionId} replaced one with session settings`);
   }
 
-  private async protectProduction(
-    connection: ExclusiveConnection,
-    statement: ClassifiedStatement,
-    isWrite: boolean,
-  ): Promise<void> {
-    const { kind, canRollBack, sql } = statement;
-    if (this.isInTransaction) {
-      // MySQL would commit the changes that are waiting for the user's decision.
-      if (kind === 'transactionControl' && BEGIN_PATTERN.test(sql)) {
-        throw new AppError('transactionAlreadyOpen', 'BEGIN was not sent because a transaction is open');
-      }
-      return;
-    }
-    if (isWrite && canRollBack) {
-      this.hasEmptyTransaction = true;
-      await runStatement(connection, { sql: this.dialect.edit.beginSql });
-    }
-  }
-
-  private async sendStatement(
-    connection: ExclusiveConnection,
-    statement: ClassifiedStatement,
-    isWrite: boolean,
-    signal: AbortSignal,
-  ): Promise<ScriptResult[]> {
+  private async sendStatement(connection: ExclusiveConnection, request: StatementRequest): Promise<ScriptResult[]> {
+    const { statement, isWrite, signal } = request;
     const { sql, copyData, kind } = statement;
-    const wasInTransaction = this.isInTransaction;
+    // The server ignores a cancel request that arrives between two statements.
+    throwIfAborted(signal);
+    const transaction = this.transactionTracker.findOpenTransaction();
     const startTime = performance.now();
     // The server stops at the row limit, which would leave `SELECT archive(id) FROM jobs` partly done.
-    const limits = { rowLimit: isWrite ? undefined : RESULT_ROW_LIMIT, byteLimit: RESULT_BYTE_LIMIT };
-    const outcome = await connection.query([{ sql, copyData }], limits);
+    const rowLimit = isWrite || ROW_COUNT_PATTERN.test(sql) ? undefined : RESULT_ROW_LIMIT;
+    const limits = { rowLimit, byteLimit: RESULT_BYTE_LIMIT };
+    const outcome = this.productionGuard
+      ? await this.productionGuard.sendStatement(connection, request, limits)
+      : await connection.query([{ sql, copyData }], limits);
     const durationMs = performance.now() - startTime;
     if (outcome.errors[0]) throw outcome.errors[0];
     // MySQL answers a cancelled SLEEP() or BENCHMARK() with a row instead of an error.
-    if (signal.aborted && kind === 'read' && !isWrite) {
-      throw new DriverError({ code: 'cancelled', message: 'the read was cancelled' });
-    }
+    if (kind === 'read' && !isWrite) throwIfAborted(signal);
 
-    this.hasEmptyTransaction = false;
     if (kind === 'session') this.configuredConnectionId = connection.connectionId;
     return outcome.results.map((result) => ({
       ...result,
@@ -161,20 +140,23 @@ export class ScriptRunner {
       isTruncated: result.isTruncated || result.rows.length > RESULT_ROW_LIMIT,
       statement,
       durationMs,
-      ranInTransaction: wasInTransaction,
-      transactionEvent: wasInTransaction ? findTransactionEvent(statement, result, outcome) : null,
+      transaction,
+      transactionEvent: transaction ? findTransactionEvent(statement, result, outcome) : null,
     }));
   }
 
   private findConsequence(
-    { kind, canRollBack, sql }: ClassifiedStatement,
+    { statement, isWrite }: StatementRequest,
     error: unknown,
-    wasInTransaction: boolean,
+    transaction: TrackedTransaction | null,
   ): RunFailure['consequence'] {
     const { editor } = this.session;
-    if (hasErrorCode(error, 'server'))
-      return wasInTransaction && !this.isInTransaction ? 'transactionEnded' : undefined;
-    if (!hasErrorCode(error, 'connectionLost') || kind === 'read') return undefined;
+    const { kind, canRollBack, sql } = statement;
+    if (hasErrorCode(error, 'server')) {
+      if (transaction) return transaction.isOpen ? undefined : 'transactionEnded';
+      return this.productionGuard?.isHiddenWrite(statement, error) ? 'needsTransaction' : undefined;
+    }
+    if (!hasErrorCode(error, 'connectionLost') || (kind === 'read' && !isWrite)) return undefined;
 
     const wasRolledBack = editor.transaction.getState().isLost && canRollBack && !COMMIT_PATTERN.test(sql);
     if (wasRolledBack) return undefined;

@@ -1,12 +1,14 @@
 import type { StatementResult } from '../../../../modules/database-driver/src';
 import type { Plan } from '../../../engines/sql/plan/Plan';
-import type { ClassifiedStatement } from './findRisks';
+import { type ClassifiedStatement, isWriteKind } from '../../../engines/sql/syntax/classifyStatement';
+import type { TrackedTransaction } from './TransactionTracker';
 
 /** One result of a script. A MySQL `CALL` has one for each of its result sets. */
 export interface ScriptResult extends StatementResult {
   statement: ClassifiedStatement;
   durationMs: number;
-  ranInTransaction: boolean;
+  /** The transaction that was open when the statement was sent. */
+  transaction: TrackedTransaction | null;
   /** Set when the statement ended the transaction in a way that its text does not suggest. */
   transactionEvent: 'committedImplicitly' | 'rolledBackInstead' | null;
 }
@@ -33,4 +35,12 @@ export function getChangedRowCount(result: ScriptResult): number | null {
 export function getTotalChangedRowCount(results: ScriptResult[]): number | null {
   const counts = results.flatMap((result) => getChangedRowCount(result) ?? []);
   return counts.length === 0 ? null : counts.reduce((total, count) => total + count, 0);
+}
+
+/** True when Commit would save, and Rollback would undo, every change that `results` report. */
+export function isAwaitingCommit(results: ScriptResult[]): boolean {
+  const isPending = ({ statement, transaction }: ScriptResult): boolean =>
+    transaction?.isOpen === true && statement.canRollBack && !/^ROLLBACK/i.test(statement.sql);
+  const changes = results.filter(({ statement, transaction }) => transaction !== null || isWriteKind(statement.kind));
+  return changes.length > 0 && changes.every(isPending);
 }

@@ -1,13 +1,13 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SqlDialect } from '../../../engines/sql/SqlDialect';
+import type { ClassifiedStatement } from '../../../engines/sql/syntax/classifyStatement';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { ExportSheet } from '../../export/ExportSheet';
 import { PlanView } from '../plan/PlanView';
 import { ResultBar } from '../run/ResultBar';
 import { canAnalyze, canExplain, type ExplainMode } from './explainStatement';
-import type { ClassifiedStatement } from './findRisks';
 import { ResultSetView } from './ResultSetView';
 import type { ScriptResult, StatementPlan } from './SqlOutput';
 import { useResultSummary } from './useResultSummary';

@@ -3,14 +3,14 @@ import { getSqlDialect } from '../../../engines/getSqlDialect';
 import type { PlanFormat } from '../../../engines/sql/plan/Plan';
 import type { SqlDialect } from '../../../engines/sql/SqlDialect';
 import { runStatement, type SqlExecutor } from '../../../engines/sql/SqlExecutor';
+import type { ClassifiedStatement } from '../../../engines/sql/syntax/classifyStatement';
 import { getOutline } from '../../../engines/sql/syntax/getOutline';
 import { tokenizeSql } from '../../../engines/sql/syntax/tokenizeSql';
 import { AppError } from '../../../errors/AppError';
 import type { DatabaseSession } from '../../../sessions/DatabaseSession';
-import { queryWithHiddenStatements } from '../../../sessions/queryWithHiddenStatements';
 import type { RunFailure } from '../run/Run';
 import { createStatementFailure } from './createStatementFailure';
-import type { ClassifiedStatement } from './findRisks';
+import { queryInScope } from './queryInScope';
 import type { StatementPlan } from './SqlOutput';
 
 export type ExplainMode = 'explain' | 'analyze';
@@ -23,9 +23,8 @@ export interface ExplainOutcome {
 /** An allowlist, because a text such as `ANALYZE DELETE …` would turn EXPLAIN into a statement that executes. */
 const EXPLAINABLE_PATTERN = /^(?:\( )*(?:SELECT|WITH|VALUES|TABLE|INSERT|UPDATE|DELETE|MERGE|REPLACE) /;
 
-const TRANSACTION_SCOPE = { setupSql: [], beforeSql: ['BEGIN'], afterSql: ['ROLLBACK'] };
+const TRANSACTION_SCOPE = { beforeSql: ['BEGIN'], afterSql: ['ROLLBACK'] };
 const SAVEPOINT_SCOPE = {
-  setupSql: [],
   beforeSql: ['SAVEPOINT workbench_explain'],
   afterSql: ['ROLLBACK TO SAVEPOINT workbench_explain', 'RELEASE SAVEPOINT workbench_explain'],
 };
@@ -45,14 +44,10 @@ export function canAnalyze(statement: ClassifiedStatement, dialect: SqlDialect):
 function createRollbackExecutor({ editor, isReadOnly }: DatabaseSession): SqlExecutor {
   if (isReadOnly) return editor;
   return {
-    async query(statements, options) {
+    query(statements, options) {
       const { status } = editor.transaction.getState();
       const scope = status === 'idle' ? TRANSACTION_SCOPE : SAVEPOINT_SCOPE;
-      const batchOptions = { ...options, shouldContinueOnError: true };
-      const outcome = await queryWithHiddenStatements(editor, statements, scope, batchOptions);
-      // Cancelling skips the rest of the batch.
-      if (outcome.transactionStatus !== status) await editor.query(scope.afterSql.map((sql) => ({ sql })));
-      return outcome;
+      return queryInScope(editor, statements, { ...scope, outerStatus: status }, options);
     },
   };
 }

@@ -40,6 +40,6 @@ export function useSqlFamily(): EditorFamily<SqlOutput> {
     getCompletions: (text, cursorIndex) => getSqlCompletions(text, cursorIndex, dialect, catalog),
     OutputView: SqlOutputView,
     prepareRun: (text, signal) =>
-      scriptRunner.prepareRun(text, { catalog, signal, confirmRisks, onDatabaseChanged: () => void refreshDatabase() }),
+      scriptRunner.prepareRun(text, { signal, confirmRisks, onDatabaseChanged: () => void refreshDatabase() }),
   };
 }

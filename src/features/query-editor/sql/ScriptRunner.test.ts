@@ -1,0 +1,37 @@
+import { createSqliteDatabase } from '../../../../test/setup/createSqliteDatabase';
+import { createTestEditor, getOutput } from '../../../../test/setup/editor/createTestEditor';
+import { openTestSession } from '../../../../test/setup/sessions/openTestSession';
+import { isAwaitingCommit } from './SqlOutput';
+
+const INSERT = 'INSERT INTO ledger VALUES (1)';
+
+async function openEditor() {
+  const database = await createSqliteDatabase();
+  await database.runSql('CREATE TABLE ledger (id INT)');
+  return createTestEditor((await openTestSession(database)).session);
+}
+
+test('Cancel between two statements skips the rest of the script', async () => {
+  const editor = await openEditor();
+  editor.session.editor.transaction.subscribe(({ status }) => status === 'open' && editor.cancelRun());
+
+  const run = await editor.runScript(`BEGIN; ${INSERT}; COMMIT`);
+
+  expect(run?.failure?.error).toMatchObject({ code: 'cancelled' });
+  expect(run?.output?.results.map((result) => result.statement.sql)).toEqual(['BEGIN']);
+});
+
+test.each([
+  [`BEGIN; ${INSERT}`, 'SELECT 1', true],
+  [INSERT, 'BEGIN', false],
+  [`BEGIN; ${INSERT}`, 'ROLLBACK; BEGIN', false],
+  [`${INSERT}; BEGIN; ${INSERT}`, 'SELECT 1', false],
+  [`SAVEPOINT a; ${INSERT}; ROLLBACK TO a`, 'SELECT 1', false],
+])('isAwaitingCommit of "%s" after "%s" is %s', async (text, laterText, expected) => {
+  const editor = await openEditor();
+  const { results } = getOutput(await editor.runScript(text));
+
+  getOutput(await editor.runScript(laterText));
+
+  expect(isAwaitingCommit(results)).toBe(expected);
+});
