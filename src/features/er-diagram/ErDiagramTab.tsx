@@ -4,12 +4,13 @@ import Share from 'lucide-react-native/icons/share';
 import Workflow from 'lucide-react-native/icons/workflow';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, View } from 'react-native';
 import { Chip } from '../../ui/Chip';
 import { EmptyState } from '../../ui/EmptyState';
 import { ErrorState } from '../../ui/ErrorState';
 import { IconButton } from '../../ui/IconButton';
 import { Separator } from '../../ui/Separator';
+import { createStyles } from '../../ui/theme/createStyles';
 import { SCREEN_MARGIN } from '../../ui/theme/metrics';
 import { useShareTextFile } from '../../ui/useShareTextFile';
 import { useCatalog } from '../data-grid/catalogQuery';
@@ -29,6 +30,7 @@ import { formatDiagramSvg } from './formatDiagramSvg';
 export function ErDiagramTab(): ReactNode {
   const { t } = useTranslation(['erDiagram', 'shared']);
   const { objectName, objectVisitId, selectObject, openObject } = useWorkspace();
+  const styles = useStyles();
   const shareTextFile = useShareTextFile();
   const [openSheet, setOpenSheet] = useState<'schema' | 'search' | null>(null);
   const [isFocusEnabled, setIsFocusEnabled] = useState(false);
@@ -107,7 +109,7 @@ export function ErDiagramTab(): ReactNode {
             icon={Focus}
             label={t('focus', { name: selectedTable.name })}
             isSelected={isFocusEnabled}
-            style={styles.focusChip}
+            style={[styles.focusChip, !isFocusEnabled && styles.unselectedFocusChip]}
             onPress={() => setIsFocusEnabled(!isFocusEnabled)}
           />
         )}
@@ -120,7 +122,7 @@ export function ErDiagramTab(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   area: { flex: 1, overflow: 'hidden' },
   focusChip: {
     position: 'absolute',
@@ -129,4 +131,6 @@ const styles = StyleSheet.create({
     maxWidth: '80%',
     boxShadow: '0 2px 10px rgba(0, 0, 0, 0.18)',
   },
-});
+  // The default fill is also that of the table headers that pass under the chip.
+  unselectedFocusChip: { backgroundColor: colors.surfaceRaised },
+}));

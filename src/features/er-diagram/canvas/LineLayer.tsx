@@ -1,43 +1,35 @@
-import { type ReactNode, useMemo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import { useTheme } from '../../../ui/theme/ThemeProvider';
 import { isRelationshipOf } from '../buildDiagramModel';
 import { buildLinePaths, LINE_WIDTH } from '../buildLinePaths';
 import type { Line, Rectangle } from '../Diagram';
+import { doesLineCrossTile, listTiles, type Tile, TILE_BITMAP_LENGTH } from './tiles';
 
 const MIN_SCREEN_LINE_WIDTH = 0.5;
 const UNSELECTED_OPACITY = 0.6;
 
-interface LineLayerProps {
+interface LineProps {
   lines: Line[];
   selectedId: string | null;
-  region: Rectangle;
-  scale: number;
 }
 
-/**
- * A native SVG view is a bitmap of its own size, which a whole diagram would make too large to allocate.
- * This one covers only `region`, at the resolution of the current `scale`.
- */
-export function LineLayer({ lines, selectedId, region, scale }: LineLayerProps): ReactNode {
+const LineTile = memo(function LineTile({ lines, selectedId, ...tile }: LineProps & Tile): ReactNode {
   const { colors } = useTheme();
-  const groups = useMemo(
-    () =>
-      [false, true].map((isSelected) => ({
-        isSelected,
-        ...buildLinePaths(lines.filter((line) => isRelationshipOf(line, selectedId) === isSelected)),
-      })),
-    [lines, selectedId],
-  );
-  const size = { width: Math.ceil(region.width * scale), height: Math.ceil(region.height * scale) };
+  const tileLines = lines.filter((line) => doesLineCrossTile(line, tile));
+  if (tileLines.length === 0) return null;
+
+  const { x, y, length } = tile;
+  const scale = TILE_BITMAP_LENGTH / length;
+  const groups = [false, true].map((isSelected) => ({
+    isSelected,
+    ...buildLinePaths(tileLines.filter((line) => isRelationshipOf(line, selectedId) === isSelected)),
+  }));
 
   return (
-    <View
-      aria-hidden
-      style={[styles.layer, size, { left: region.x, top: region.y, transform: [{ scale: 1 / scale }] }]}
-    >
-      <Svg {...size} viewBox={`${region.x} ${region.y} ${size.width / scale} ${size.height / scale}`}>
+    <View aria-hidden style={[styles.tile, { left: x, top: y, transform: [{ scale: 1 / scale }] }]}>
+      <Svg width={TILE_BITMAP_LENGTH} height={TILE_BITMAP_LENGTH} viewBox={`${x} ${y} ${length} ${length}`}>
         {groups.map(({ isSelected, strokes, rings }) => (
           <G
             key={String(isSelected)}
@@ -52,8 +44,28 @@ export function LineLayer({ lines, selectedId, region, scale }: LineLayerProps):
       </Svg>
     </View>
   );
+});
+
+/**
+ * A native SVG view is a bitmap of its own size, which the UI thread draws again after each change. With tiles, memory
+ * does not depend on the size of the diagram, and a pan draws only the tiles that enter `region`.
+ */
+export function LineLayer({
+  region,
+  scale,
+  ...lineProps
+}: LineProps & { region: Rectangle; scale: number }): ReactNode {
+  return listTiles(region, scale).map((tile) => (
+    <LineTile key={`${tile.x},${tile.y},${tile.length}`} {...tile} {...lineProps} />
+  ));
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', transformOrigin: 'left top', pointerEvents: 'none' },
+  tile: {
+    position: 'absolute',
+    width: TILE_BITMAP_LENGTH,
+    height: TILE_BITMAP_LENGTH,
+    transformOrigin: 'left top',
+    pointerEvents: 'none',
+  },
 });
