@@ -1,8 +1,7 @@
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../ui/IconButton';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { READABLE_WIDTH, SCREEN_MARGIN } from '../../ui/theme/metrics';
@@ -15,17 +14,14 @@ import { SendStatus } from './chat/SendStatus';
 import { Suggestions } from './chat/Suggestions';
 import { Thread } from './chat/Thread';
 import { useAiChat } from './chat/useAiChat';
-
-/** Below this height, as on a phone in landscape, the keyboard leaves room only for the input. */
-const MIN_FULL_LAYOUT_HEIGHT = 500;
+import { useChatLayout } from './chat/useChatLayout';
 
 export function AiTab(): ReactNode {
   const { t } = useTranslation(['ai', 'workspace']);
   const confirm = useConfirm();
   const chat = useAiChat();
   const { messages, sendState, providerType, draftActions, updateChat } = chat;
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const isCompact = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT && isKeyboardVisible;
+  const layout = useChatLayout();
   const isSending = sendState.status === 'sending';
   const hasThread = messages.length > 0 || isSending;
 
@@ -40,28 +36,27 @@ export function AiTab(): ReactNode {
     if (isConfirmed) chat.clearThread();
   }
 
+  const providerPicker = (
+    <SegmentedControl
+      label={t('providerPicker')}
+      options={chat.offeredTypes.map((type) => ({ value: type, label: t(`types.${type}`), isDisabled: isSending }))}
+      value={providerType}
+      onChange={(type) => updateChat({ providerType: type })}
+    />
+  );
+
   return (
     <WorkspaceScreenFrame
       title={t('workspace:tabs.Ai')}
       offlineDetail={t('offlineDetail')}
       actions={
-        <IconButton icon={SquarePen} label={t('newChat.action')} isDisabled={!hasThread} onPress={startNewChat} />
+        <>
+          {layout === 'inline' && providerPicker}
+          <IconButton icon={SquarePen} label={t('newChat.action')} isDisabled={!hasThread} onPress={startNewChat} />
+        </>
       }
     >
-      {!isCompact && (
-        <View style={styles.column}>
-          <SegmentedControl
-            label={t('providerPicker')}
-            options={chat.offeredTypes.map((type) => ({
-              value: type,
-              label: t(`types.${type}`),
-              isDisabled: isSending,
-            }))}
-            value={providerType}
-            onChange={(type) => updateChat({ providerType: type })}
-          />
-        </View>
-      )}
+      {layout === 'stacked' && <View style={styles.column}>{providerPicker}</View>}
       {hasThread && <Thread messages={messages} pendingQuestion={isSending ? sendState.questionText : null} />}
       {draftActions && (
         <>
@@ -71,7 +66,7 @@ export function AiTab(): ReactNode {
             style={styles.column}
             onRetry={chat.draft.trim() === '' ? undefined : draftActions.sendDraft}
           />
-          <Composer chat={chat} isCompact={isCompact} {...draftActions} />
+          <Composer chat={chat} layout={layout} {...draftActions} />
         </>
       )}
       {!draftActions && providerType !== 'ondevice' && <ProviderSetup type={providerType} hasThread={hasThread} />}

@@ -10,30 +10,32 @@ import { createStyles } from '../../../ui/theme/createStyles';
 import { TOUCH_TARGET_SIZE } from '../../../ui/theme/metrics';
 import { SchemaToggle } from './SchemaToggle';
 import type { AiChatModel, DraftActions } from './useAiChat';
+import type { ChatLayout } from './useChatLayout';
 
 interface ComposerProps extends DraftActions {
   chat: AiChatModel;
-  /** Leaves only the input, for a window that the keyboard nearly fills. */
-  isCompact: boolean;
+  layout: ChatLayout;
 }
 
-export function Composer({ chat, isCompact, sendDraft, previewPrompt }: ComposerProps): ReactNode {
+export function Composer({ chat, layout, sendDraft, previewPrompt }: ComposerProps): ReactNode {
   const { t } = useTranslation(['ai', 'shared']);
   const styles = useStyles();
   const { height } = useWindowDimensions();
   const isSending = chat.sendState.status === 'sending';
+  const isInline = layout === 'inline';
 
   return (
-    <ActionBar style={styles.bar}>
-      {!isCompact && (
+    <ActionBar direction={isInline ? 'row' : 'column'} style={isInline ? styles.inlineBar : styles.stackedBar}>
+      {layout !== 'inputOnly' && (
         <SchemaToggle
           value={chat.includesSchema}
           isDisabled={isSending}
+          isCompact={isInline}
           previewPrompt={previewPrompt}
           onValueChange={(includesSchema) => chat.updateChat({ includesSchema })}
         />
       )}
-      <View style={styles.inputLine}>
+      <View style={[styles.inputLine, isInline && styles.inlineInputLine]}>
         <TextInput
           multiline
           label={t('composer.question')}
@@ -66,7 +68,9 @@ export function Composer({ chat, isCompact, sendDraft, previewPrompt }: Composer
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  bar: { gap: 2, paddingTop: 4 },
+  stackedBar: { gap: 2, paddingTop: 4 },
+  inlineBar: { gap: 16, paddingVertical: 6 },
+  inlineInputLine: { flex: 1 },
   inputLine: { flexDirection: 'row', alignItems: 'flex-end', gap: 8 },
   input: {
     flex: 1,

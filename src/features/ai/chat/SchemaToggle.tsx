@@ -19,6 +19,8 @@ import { PromptSheet } from './PromptSheet';
 interface SchemaToggleProps {
   value: boolean;
   isDisabled: boolean;
+  /** Takes only the width that it needs, with the schema's size below the label. */
+  isCompact: boolean;
   onValueChange: (value: boolean) => void;
   previewPrompt: () => Promise<Prompt>;
 }
@@ -45,12 +47,18 @@ function SchemaPreviewButton({ previewPrompt }: Pick<SchemaToggleProps, 'preview
   );
 }
 
-export function SchemaToggle({ value, isDisabled, onValueChange, previewPrompt }: SchemaToggleProps): ReactNode {
+export function SchemaToggle({
+  value,
+  isDisabled,
+  isCompact,
+  onValueChange,
+  previewPrompt,
+}: SchemaToggleProps): ReactNode {
   const { t } = useTranslation('ai');
   return (
     <View style={styles.row}>
       <Icon icon={Database} size={16} color="textMuted" />
-      <View style={styles.texts}>
+      <View style={!isCompact && styles.texts}>
         <Text aria-hidden variant="callout" maxFontScale={BAR_MAX_FONT_SCALE}>
           {t('composer.includeSchema')}
         </Text>
