@@ -36,6 +36,8 @@ export interface EditorTextSupport {
   formatText?(text: string, editor: CodeEditorHandle): Promise<string>;
   /** Present when a text can hold several statements. */
   findStatementRange?(text: string, cursorIndex: number): Promise<TextRange | undefined>;
+  /** Matches a text that may hold several statements. The default looks for a semicolon. */
+  secondStatementPattern?: RegExp;
 }
 
 export interface EditorFamily<Output> extends EditorTextSupport {

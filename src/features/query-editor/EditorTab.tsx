@@ -112,6 +112,7 @@ export function EditorTab<Output>(props: EditorTabProps<Output>): ReactNode {
           <RunToolbar
             document={document}
             canRunStatement={family.findStatementRange !== undefined}
+            secondStatementPattern={family.secondStatementPattern}
             isDisabled={!canRun}
             leading={toolbarControl}
             secondaryAction={
