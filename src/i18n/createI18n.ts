@@ -9,6 +9,7 @@ import '@formatjs/intl-pluralrules/locale-data/ru.js';
 import '@formatjs/intl-pluralrules/locale-data/zh.js';
 import { createInstance, type i18n } from 'i18next';
 import type { Language } from '../storage/createSettingsStore';
+import { de } from './de';
 import { en } from './en';
 
 declare module 'i18next' {
@@ -18,7 +19,7 @@ declare module 'i18next' {
   }
 }
 
-const RESOURCES = { en };
+const RESOURCES = { de, en };
 
 export function createI18n(language: Language): i18n {
   const instance = createInstance();
