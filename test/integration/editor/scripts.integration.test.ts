@@ -159,10 +159,11 @@ test('SQLite keeps a trigger body whole and ignores a trailing comment', async (
 describe('a write that returns more rows than the cap', () => {
   const NUMBERS = `(WITH RECURSIVE s (n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM s WHERE n < 101)
     SELECT a.n * 1000 + b.n AS n FROM s a, s b) AS numbers`;
+  const MYSQL_BODY = 'DETERMINISTIC BEGIN INSERT INTO ledger VALUES (n); RETURN n; END';
 
   test.each([
     ['postgresql', 'LANGUAGE sql AS $$ INSERT INTO ledger VALUES (n) RETURNING id $$'],
-    ['mysql', 'DETERMINISTIC BEGIN INSERT INTO ledger VALUES (n); RETURN n; END'],
+    ['mysql', MYSQL_BODY],
   ] as const)('calls its function for every row on %s', async (engine, body) => {
     const editor = await openLedgerEditor(engine);
     await editor.database.runSql(`CREATE FUNCTION add_entry(n INT) RETURNS INT ${body}`);
@@ -170,6 +171,15 @@ describe('a write that returns more rows than the cap', () => {
     await editor.runScript(`SELECT add_entry(n) FROM ${NUMBERS}`);
 
     expect(await editor.readCommittedIds()).toHaveLength(10_203);
+  });
+
+  test('is not undone on MySQL when its result also exceeds the byte limit', async () => {
+    const editor = await openLedgerEditor('mysql');
+    await editor.database.runSql(`CREATE FUNCTION add_entry(n INT) RETURNS INT ${MYSQL_BODY}`);
+
+    await editor.runScript(`SELECT add_entry(n), REPEAT('x', 500000) FROM ${NUMBERS} LIMIT 300`);
+
+    expect(await editor.readCommittedIds()).toHaveLength(302);
   });
 
   test.each(['postgresql', 'sqlite'] as const)('reports all changed rows on %s', async (engine) => {

@@ -1,21 +1,16 @@
-import { DriverError, type QueryOptions, type QueryOutcome } from '../../../../modules/database-driver/src';
+import { DriverError, type QueryOutcome } from '../../../../modules/database-driver/src';
 import type { SqlDialect } from '../../../engines/sql/SqlDialect';
 import { runStatement, type SqlExecutor } from '../../../engines/sql/SqlExecutor';
 import type { ClassifiedStatement } from '../../../engines/sql/syntax/classifyStatement';
 import { AppError } from '../../../errors/AppError';
 import { throwIfAborted } from '../../../formats/createTimeSlicer';
 import type { SessionConnection } from '../../../sessions/SessionConnection';
-import { queryInScope } from './queryInScope';
+import { queryInScope, type Scope } from './queryInScope';
+import { queryWithLimits, type StatementRequest } from './queryWithLimits';
 
 const BEGIN_PATTERN = /^(?:BEGIN|START)/i;
 /** PostgreSQL's SQLSTATE and MySQL's error number for a write in a read-only transaction. */
 const READ_ONLY_TRANSACTION_CODES = ['25006', '1792'];
-
-export interface StatementRequest {
-  statement: ClassifiedStatement;
-  isWrite: boolean;
-  signal: AbortSignal;
-}
 
 /** Ensures that nothing is committed on a production database without the user's decision. */
 export class ProductionGuard {
@@ -36,19 +31,19 @@ export class ProductionGuard {
     return statements.map((statement) => (matches.has(statement) ? { ...statement, canRollBack: false } : statement));
   }
 
-  async sendStatement(executor: SqlExecutor, request: StatementRequest, options: QueryOptions): Promise<QueryOutcome> {
-    const { sql, copyData, kind, canRollBack, isQuery } = request.statement;
+  async sendStatement(executor: SqlExecutor, request: StatementRequest): Promise<QueryOutcome> {
+    const { sql, kind, canRollBack, isQuery } = request.statement;
     if (this.isInTransaction) {
       // MySQL would commit the changes that are waiting for the user's decision.
       if (kind === 'transactionControl' && BEGIN_PATTERN.test(sql)) {
         throw new AppError('transactionAlreadyOpen', 'BEGIN was not sent because a transaction is open');
       }
     } else if (request.isWrite && canRollBack) {
-      return this.sendInNewTransaction(executor, request, options);
+      return this.sendInNewTransaction(executor, request);
     } else if (!request.isWrite && isQuery) {
-      return this.sendReadOnly(executor, sql, options);
+      return this.sendReadOnly(executor, request);
     }
-    return executor.query([{ sql, copyData }], options);
+    return queryWithLimits(executor, request);
   }
 
   /** True when `error` is the server stopping a write that `sendReadOnly` did not allow. */
@@ -61,16 +56,12 @@ export class ProductionGuard {
   }
 
   /** Leaves the transaction open only if the write succeeded. */
-  private async sendInNewTransaction(
-    executor: SqlExecutor,
-    { statement: { sql, copyData }, signal }: StatementRequest,
-    options: QueryOptions,
-  ): Promise<QueryOutcome> {
+  private async sendInNewTransaction(executor: SqlExecutor, request: StatementRequest): Promise<QueryOutcome> {
     let hasWritten = false;
     try {
       await runStatement(executor, { sql: this.dialect.edit.beginSql });
-      throwIfAborted(signal);
-      const outcome = await executor.query([{ sql, copyData }], options);
+      throwIfAborted(request.signal);
+      const outcome = await queryWithLimits(executor, request);
       hasWritten = outcome.errors.length === 0;
       return outcome;
     } finally {
@@ -80,10 +71,11 @@ export class ProductionGuard {
   }
 
   /** A view or an operator can call a function that writes, which the text of the query does not reveal. */
-  private sendReadOnly(executor: SqlExecutor, sql: string, options: QueryOptions): Promise<QueryOutcome> {
+  private sendReadOnly(executor: SqlExecutor, request: StatementRequest): Promise<QueryOutcome> {
     const { beforeSql } = this.dialect.session.readOnlyGuard;
     // Unlike ROLLBACK, COMMIT keeps a setting that the query changed, as autocommit does.
     const afterSql = beforeSql.length > 0 ? ['COMMIT'] : [];
-    return queryInScope(executor, [{ sql }], { beforeSql, afterSql, outerStatus: 'idle' }, options);
+    const scope: Scope = { beforeSql, afterSql, outerStatus: 'idle' };
+    return queryWithLimits({ query: (batch, options) => queryInScope(executor, batch, scope, options) }, request);
   }
 }

@@ -7,25 +7,17 @@ import { hasErrorCode } from '../../../errors/hasErrorCode';
 import { throwIfAborted } from '../../../formats/createTimeSlicer';
 import type { DatabaseSession } from '../../../sessions/DatabaseSession';
 import type { ExclusiveConnection } from '../../../sessions/SessionConnection';
-import {
-  RESULT_BYTE_LIMIT,
-  RESULT_ROW_LIMIT,
-  type RunContext,
-  type RunFailure,
-  type RunOutcome,
-  type RunTask,
-} from '../run/Run';
+import { RESULT_ROW_LIMIT, type RunContext, type RunFailure, type RunOutcome, type RunTask } from '../run/Run';
 import { createStatementFailure } from './createStatementFailure';
 import { findRisks, type Risk } from './findRisks';
-import { ProductionGuard, type StatementRequest } from './ProductionGuard';
+import { ProductionGuard } from './ProductionGuard';
+import { queryWithLimits, type StatementRequest } from './queryWithLimits';
 import { createUnterminatedFailure, readScript } from './readScript';
 import { getTotalChangedRowCount, hasResultSet, type ScriptResult, type SqlOutput } from './SqlOutput';
 import { type TrackedTransaction, TransactionTracker } from './TransactionTracker';
 import { WriteDetector } from './WriteDetector';
 
 const COMMIT_PATTERN = /^(?:COMMIT|END)/i;
-/** On MySQL a change of the row limit is a statement, which would reset the count of the write before it. */
-const ROW_COUNT_PATTERN = /\bROW_COUNT\s*\(/i;
 
 interface PrepareOptions {
   signal?: AbortSignal;
@@ -117,17 +109,14 @@ export class ScriptRunner {
 
   private async sendStatement(connection: ExclusiveConnection, request: StatementRequest): Promise<ScriptResult[]> {
     const { statement, isWrite, signal } = request;
-    const { sql, copyData, kind } = statement;
+    const { kind } = statement;
     // The server ignores a cancel request that arrives between two statements.
     throwIfAborted(signal);
     const transaction = this.transactionTracker.findOpenTransaction();
     const startTime = performance.now();
-    // The server stops at the row limit, which would leave `SELECT archive(id) FROM jobs` partly done.
-    const rowLimit = isWrite || ROW_COUNT_PATTERN.test(sql) ? undefined : RESULT_ROW_LIMIT;
-    const limits = { rowLimit, byteLimit: RESULT_BYTE_LIMIT };
     const outcome = this.productionGuard
-      ? await this.productionGuard.sendStatement(connection, request, limits)
-      : await connection.query([{ sql, copyData }], limits);
+      ? await this.productionGuard.sendStatement(connection, request)
+      : await queryWithLimits(connection, request);
     const durationMs = performance.now() - startTime;
     if (outcome.errors[0]) throw outcome.errors[0];
     // MySQL answers a cancelled SLEEP() or BENCHMARK() with a row instead of an error.
