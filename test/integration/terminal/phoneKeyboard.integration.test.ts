@@ -1,19 +1,13 @@
-import { createKeyboardInput } from '../../../src/features/terminal/input/createKeyboardInput';
-import { encodeKey } from '../../../src/features/terminal/input/encodeKey';
 import { getSharedServers } from '../../servers/getSharedServers';
+import { createShellKeyboard } from '../../setup/terminal/createShellKeyboard';
 import { openTestTerminal, PROMPT } from '../../setup/terminal/openTestTerminal';
 
 const { openssh } = getSharedServers();
 
 async function openKeyboardTerminal(platform: { isIos: boolean }) {
   const terminal = await openTestTerminal(openssh);
-  const { shell } = terminal;
-  const keyboard = createKeyboardInput(platform);
+  const keyboard = createShellKeyboard(terminal.shell, platform);
   const padding = keyboard.field.getState().text;
-  keyboard.setListeners({
-    onKeyPresses: (keyPresses) => shell.sendInput(keyPresses.map((key) => encodeKey(key, shell.output.modes)).join('')),
-    onPaste() {},
-  });
 
   /** Composes each text in turn, and confirms the last. */
   function composeTexts(...texts: string[]): void {
