@@ -3,11 +3,12 @@ import Square from 'lucide-react-native/icons/square';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionBar } from '../../../ui/ActionBar';
 import { IconButton } from '../../../ui/IconButton';
 import { TextInput } from '../../../ui/TextInput';
 import { createStyles } from '../../../ui/theme/createStyles';
-import { TOUCH_TARGET_SIZE } from '../../../ui/theme/metrics';
+import { SCREEN_MARGIN, TOUCH_TARGET_SIZE } from '../../../ui/theme/metrics';
 import { SchemaToggle } from './SchemaToggle';
 import type { AiChatModel, DraftActions } from './useAiChat';
 import type { ChatLayout } from './useChatLayout';
@@ -23,47 +24,56 @@ export function Composer({ chat, layout, sendDraft, previewPrompt }: ComposerPro
   const { height } = useWindowDimensions();
   const isSending = chat.sendState.status === 'sending';
   const isInline = layout === 'inline';
+  const insets = useSafeAreaInsets();
+  // In landscape the bar's background reaches the edges of the display, as the tab bar's does.
+  const { left, right } = isInline ? insets : { left: 0, right: 0 };
+  const inlinePadding = { paddingLeft: left + SCREEN_MARGIN, paddingRight: right + SCREEN_MARGIN };
 
   return (
-    <ActionBar direction={isInline ? 'row' : 'column'} style={isInline ? styles.inlineBar : styles.stackedBar}>
-      {layout !== 'inputOnly' && (
-        <SchemaToggle
-          value={chat.includesSchema}
-          isDisabled={isSending}
-          isCompact={isInline}
-          previewPrompt={previewPrompt}
-          onValueChange={(includesSchema) => chat.updateChat({ includesSchema })}
-        />
-      )}
-      <View style={[styles.inputLine, isInline && styles.inlineInputLine]}>
-        <TextInput
-          multiline
-          label={t('composer.question')}
-          placeholder={t('composer.placeholder')}
-          value={isSending ? '' : chat.draft}
-          readOnly={isSending}
-          style={[styles.input, { maxHeight: height / 5 }]}
-          onChangeText={(draft) => chat.updateChat({ draft })}
-        />
-        {isSending ? (
-          <IconButton
-            variant="primary"
-            icon={Square}
-            iconSize={16}
-            label={t('shared:stop')}
-            onPress={chat.stopQuestion}
-          />
-        ) : (
-          <IconButton
-            variant="primary"
-            icon={ArrowUp}
-            label={t('composer.send')}
-            isDisabled={chat.draft.trim() === ''}
-            onPress={sendDraft}
+    <View style={{ marginLeft: -left, marginRight: -right }}>
+      <ActionBar
+        direction={isInline ? 'row' : 'column'}
+        style={isInline ? [styles.inlineBar, inlinePadding] : styles.stackedBar}
+      >
+        {layout !== 'inputOnly' && (
+          <SchemaToggle
+            value={chat.includesSchema}
+            isDisabled={isSending}
+            isCompact={isInline}
+            previewPrompt={previewPrompt}
+            onValueChange={(includesSchema) => chat.updateChat({ includesSchema })}
           />
         )}
-      </View>
-    </ActionBar>
+        <View style={[styles.inputLine, isInline && styles.inlineInputLine]}>
+          <TextInput
+            multiline
+            label={t('composer.question')}
+            placeholder={t('composer.placeholder')}
+            value={isSending ? '' : chat.draft}
+            readOnly={isSending}
+            style={[styles.input, { maxHeight: height / 5 }]}
+            onChangeText={(draft) => chat.updateChat({ draft })}
+          />
+          {isSending ? (
+            <IconButton
+              variant="primary"
+              icon={Square}
+              iconSize={16}
+              label={t('shared:stop')}
+              onPress={chat.stopQuestion}
+            />
+          ) : (
+            <IconButton
+              variant="primary"
+              icon={ArrowUp}
+              label={t('composer.send')}
+              isDisabled={chat.draft.trim() === ''}
+              onPress={sendDraft}
+            />
+          )}
+        </View>
+      </ActionBar>
+    </View>
   );
 }
 
