@@ -5,11 +5,11 @@ import {
   Platform,
   StyleSheet,
 } from 'react-native';
-import { revertSmartPunctuation } from './revertSmartPunctuation';
 import { InputFocusContext } from './ScrollArea';
 import type { ColorName } from './theme/colors';
 import { useTheme } from './theme/ThemeProvider';
 import { getFontStyle, type TextVariant } from './theme/typography';
+import { useSmartPunctuationFilter } from './useSmartPunctuationFilter';
 
 const TECHNICAL_INPUT_PROPS = {
   autoCapitalize: 'none',
@@ -19,7 +19,7 @@ const TECHNICAL_INPUT_PROPS = {
   smartInsertDelete: false,
 } satisfies NativeTextInputProps;
 
-export interface TextInputProps extends NativeTextInputProps {
+export interface TextInputProps extends Omit<NativeTextInputProps, 'onKeyPress'> {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
@@ -48,17 +48,16 @@ export function TextInput({
   const inputRef = useRef<NativeTextInput>(null);
   useImperativeHandle<NativeTextInput | null, NativeTextInput | null>(ref, () => inputRef.current, []);
 
-  // React Native does not expose `smartQuotesType` or `smartDashesType`. The `ascii-capable` keyboard turns both off,
-  // but it also removes every non-Latin keyboard.
   const shouldRevertPunctuation = Platform.OS === 'ios' && !isProse && !inputProps.secureTextEntry;
   // iOS draws a single line off center when it has a line height.
   const { lineHeight, ...fontStyle } = getFontStyle(variant, fontScale);
   // A sheet receives `value` one commit after its owner sets it. Rendering the old value in between would reset the
   // native text, and with it the cursor and an IME composition.
   const [displayedValue, setOptimisticValue] = useOptimistic(value);
+  const { handleKeyPress, filterText } = useSmartPunctuationFilter(displayedValue);
 
   function handleChangeText(nativeText: string): void {
-    const text = shouldRevertPunctuation ? revertSmartPunctuation(displayedValue, nativeText) : nativeText;
+    const text = filterText(nativeText);
     startTransition(() => setOptimisticValue(text));
     onChangeText(text);
   }
@@ -82,6 +81,7 @@ export function TextInput({
         style,
       ]}
       onChangeText={handleChangeText}
+      onKeyPress={shouldRevertPunctuation ? handleKeyPress : undefined}
       onFocus={(event) => {
         reportFocus?.(inputRef);
         onFocus?.(event);

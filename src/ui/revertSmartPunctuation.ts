@@ -1,18 +1,17 @@
-const SMART_SINGLE_QUOTE = /^[‘’‚‹›]$/;
+const SMART_SINGLE_QUOTES = /[‘’‚‹›]/g;
 /** The French keyboard puts a no-break space inside its guillemets. */
-const SMART_DOUBLE_QUOTE = /^([“”„]|«[\u00A0\u202F]?|[\u00A0\u202F]?»)$/;
-const SMART_DASH = /^[–—]$/;
+const SMART_DOUBLE_QUOTES = /[“”„]|«[\u00A0\u202F]?|[\u00A0\u202F]?»/g;
+const LEADING_SMART_DASH = /^[–—]/;
 
 function getTypedText(removedText: string, insertedText: string): string {
-  if (SMART_SINGLE_QUOTE.test(insertedText)) return "'";
-  if (SMART_DOUBLE_QUOTE.test(insertedText)) return '"';
-  if (removedText === '-' && SMART_DASH.test(insertedText)) return '--';
-  return insertedText;
+  const text = insertedText.replace(SMART_SINGLE_QUOTES, "'").replace(SMART_DOUBLE_QUOTES, '"');
+  return removedText.startsWith('-') ? text.replace(LEADING_SMART_DASH, '--') : text;
 }
 
 /**
- * Returns `nextText` with the substitution undone that iOS Smart Punctuation made for the last key press.
- * Only a change of one key press matches, so existing and pasted text keeps its typographic characters.
+ * Returns `nextText`, the result of a key press, without the substitutions of iOS Smart Punctuation. Only the part
+ * that differs from `previousText` changes. That part spans several key presses when the user types faster than a
+ * correction reaches the native input.
  */
 export function revertSmartPunctuation(previousText: string, nextText: string): string {
   const sharedLength = Math.min(previousText.length, nextText.length);
