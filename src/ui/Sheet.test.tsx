@@ -1,14 +1,17 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { createContext, type ReactNode, use, useState } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { pressAndroidBack } from '../../test/setup/pressAndroidBack';
 import { renderWithUi } from '../../test/setup/renderWithUi';
 import { Button } from './Button';
+import { InertView } from './InertView';
+import { SheetHost } from './sheet/SheetHost';
 import { PickerSheet } from './PickerSheet';
 import { Sheet } from './Sheet';
 import type { SheetProps } from './sheet/SheetProps';
 import { Text } from './Text';
 import { TextPromptSheet } from './TextPromptSheet';
+import { useAndroidBack } from './useAndroidBack';
 import { useCopyToClipboard } from './useCopyToClipboard';
 
 function OpenSheet(props: Omit<SheetProps, 'onClose'>) {
@@ -21,6 +24,11 @@ function performSystemBack(): Promise<unknown> {
   return Platform.OS === 'android'
     ? pressAndroidBack()
     : fireEventAsync(screen.getAllByRole('heading')[0]!, 'accessibilityEscape');
+}
+
+function getLastAnnouncement(): string | undefined {
+  const { announceForAccessibility, announceForAccessibilityWithOptions } = jest.mocked(AccessibilityInfo);
+  return (Platform.OS === 'ios' ? announceForAccessibilityWithOptions : announceForAccessibility).mock.lastCall?.[0];
 }
 
 describe('Sheet', () => {
@@ -61,6 +69,41 @@ describe('Sheet', () => {
 
     expect(screen.getByRole('heading')).toHaveTextContent('Row');
   });
+
+  test('going back closes it when the screen behind starts to handle Back later', async () => {
+    function TableScreen({ onBack }: { onBack?: () => void }) {
+      useAndroidBack(onBack);
+      return <OpenSheet title="Row" />;
+    }
+    await renderWithUi(<TableScreen />);
+    await screen.rerenderAsync(<TableScreen onBack={jest.fn()} />);
+
+    await performSystemBack();
+
+    expect(screen.queryByRole('heading')).toBeNull();
+  });
+
+  test('it is not announced while the lock screen covers it', async () => {
+    await renderWithUi(
+      <InertView isInert>
+        <SheetHost>
+          <OpenSheet title="Password for Orders" />
+        </SheetHost>
+      </InertView>,
+    );
+
+    expect(getLastAnnouncement()).not.toBe('Password for Orders');
+  });
+
+  if (Platform.OS === 'ios') {
+    test('it takes the focus of VoiceOver', async () => {
+      const sendEvent = jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mockClear();
+
+      await renderWithUi(<OpenSheet title="Row" />);
+
+      await waitFor(() => expect(sendEvent.mock.lastCall?.[1]).toBe('focus'));
+    });
+  }
 
   test('a press on the backdrop closes it', async () => {
     const { user } = await renderWithUi(<OpenSheet title="Row" />);
@@ -117,7 +160,7 @@ describe('Sheet', () => {
     await user.press(screen.getByRole('button', { name: 'Copy' }));
 
     expect(screen.getByRole('status')).toHaveTextContent('Copied');
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Copied');
+    expect(getLastAnnouncement()).toBe('Copied');
   });
 });
 
@@ -154,6 +197,24 @@ describe('TextPromptSheet', () => {
     await user.type(input, 'it’s');
 
     expect(input).toHaveDisplayValue(Platform.select({ ios: "it's", default: 'it’s' }));
+  });
+
+  test('a pasted quote is kept', async () => {
+    const { user, input } = await renderPrompt();
+    await user.type(input, 'it');
+
+    await user.paste(input, 'it’');
+
+    expect(input).toHaveDisplayValue('it’');
+  });
+
+  test('the quotes in the text that an IME commits are kept', async () => {
+    const { input } = await renderPrompt();
+
+    await fireEventAsync(input, 'keyPress', { nativeEvent: { key: '“你好”' } });
+    await fireEventAsync.changeText(input, '“你好”');
+
+    expect(input).toHaveDisplayValue('“你好”');
   });
 
   test('an empty value is refused beside the field', async () => {

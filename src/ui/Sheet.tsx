@@ -1,6 +1,7 @@
 import { useContextBridge } from 'its-fine';
 import { type ReactNode, useId, useLayoutEffect } from 'react';
 import { dismissKeyboard } from './dismissKeyboard';
+import { InertContext } from './InertView';
 import { useSheetStack } from './sheet/SheetHost';
 import { SheetPanel } from './sheet/SheetPanel';
 import type { SheetProps } from './sheet/SheetProps';
@@ -19,7 +20,9 @@ function SheetPortal(props: SheetProps): null {
   useLayoutEffect(() => {
     showSheet(id, (presence) => (
       <ContextBridge>
-        <SheetPanel {...props} {...presence} />
+        <InertContext value={presence.isInert}>
+          <SheetPanel {...props} {...presence} />
+        </InertContext>
       </ContextBridge>
     ));
   });

@@ -2,11 +2,12 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useErrorText } from '../i18n/useErrorText';
 import { useServices } from '../services/ServicesContext';
+import { announceText } from './announceText';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { createStyles } from './theme/createStyles';
@@ -50,7 +51,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    announceText(toast.message);
     const timer = setTimeout(() => setToast(null), BASE_DURATION_MS + toast.message.length * DURATION_PER_CHARACTER_MS);
     return () => clearTimeout(timer);
   }, [toast]);

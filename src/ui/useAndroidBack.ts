@@ -1,9 +1,11 @@
-import { useEffect, useEffectEvent } from 'react';
+import { use, useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
+import { InertContext } from './InertView';
 
-/** Handles Android's Back while `onBack` is set. The handler that was enabled last takes precedence. */
+/** Handles Android's Back while `onBack` is set and nothing covers the caller. The handler that was enabled last wins. */
 export function useAndroidBack(onBack: (() => void) | undefined): void {
-  const isEnabled = onBack !== undefined && Platform.OS === 'android';
+  const isInert = use(InertContext);
+  const isEnabled = onBack !== undefined && !isInert && Platform.OS === 'android';
   const handleBack = useEffectEvent(() => onBack?.());
 
   useEffect(() => {

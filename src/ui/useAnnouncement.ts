@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { announceText } from './announceText';
 
 /** Has the screen reader speak `text` when it appears and whenever it changes. */
 export function useAnnouncement(text: string | null | undefined): void {
   useEffect(() => {
-    if (text) AccessibilityInfo.announceForAccessibility(text);
+    if (text) announceText(text);
   }, [text]);
 }

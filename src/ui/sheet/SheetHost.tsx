@@ -1,11 +1,14 @@
 import { FiberProvider } from 'its-fine';
-import { memo, type ReactNode, useMemo, useState } from 'react';
+import { memo, type ReactNode, use, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createRequiredContext } from '../../services/createRequiredContext';
+import { InertContext, InertView } from '../InertView';
 
 export interface SheetPresence {
   /** False while the sheet animates out. */
   isOpen: boolean;
+  /** True while the sheet animates out, and under another sheet or the lock screen. */
+  isInert: boolean;
   onExited: () => void;
 }
 
@@ -31,9 +34,10 @@ export { useSheetStack };
 /** Memoized, because a sheet that is rendered inside another would otherwise update the stack without end. */
 const SheetLayer = memo(function SheetLayer({ entry, isOnTop }: { entry: SheetEntry; isOnTop: boolean }) {
   const { removeSheet } = useSheetStack();
+  const isInert = use(InertContext) || !isOnTop;
   return (
     <View aria-hidden={!isOnTop} collapsable={false} style={[StyleSheet.absoluteFill, !entry.isOpen && styles.closing]}>
-      {entry.render({ isOpen: entry.isOpen, onExited: () => removeSheet(entry.id) })}
+      {entry.render({ isOpen: entry.isOpen, isInert, onExited: () => removeSheet(entry.id) })}
     </View>
   );
 });
@@ -68,9 +72,9 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
   return (
     <FiberProvider>
       <SheetStackContext value={stack}>
-        <View aria-hidden={topEntry !== undefined} collapsable={false} style={styles.content}>
+        <InertView isInert={topEntry !== undefined} style={styles.content}>
           {children}
-        </View>
+        </InertView>
         {entries.map((entry) => (
           <SheetLayer key={entry.id} entry={entry} isOnTop={entry === topEntry} />
         ))}

@@ -16,9 +16,10 @@ import { useTheme } from '../theme/ThemeProvider';
 import { useAndroidBack } from '../useAndroidBack';
 import { useAnnouncement } from '../useAnnouncement';
 import { useConfirmDiscard } from '../useConfirm';
+import { useVoiceOverFocus } from '../useVoiceOverFocus';
 import type { SheetPresence } from './SheetHost';
 import type { SheetProps } from './SheetProps';
-import { useSheetMotion } from './useSheetMotion';
+import { ENTER_DURATION_MS, useSheetMotion } from './useSheetMotion';
 
 const DIALOG_WIDTH = 520;
 const DIALOG_MAX_HEIGHT = 760;
@@ -66,8 +67,7 @@ export function SheetPanel({
   layout = 'scroll',
   isDismissible = true,
   hasUnsavedChanges = false,
-  isOpen,
-  onExited,
+  ...presence
 }: SheetProps & SheetPresence): ReactNode {
   const { t } = useTranslation();
   const { isWideWindow } = useTheme();
@@ -85,9 +85,10 @@ export function SheetPanel({
     if (isDismissible) void requestClose();
   }
 
-  const motion = useSheetMotion({ isOpen, onExited }, dismissSheet);
-  useAndroidBack(isOpen ? dismissSheet : undefined);
-  useAnnouncement(title);
+  const motion = useSheetMotion(presence, dismissSheet);
+  const panelRef = useVoiceOverFocus(!presence.isInert, ENTER_DURATION_MS);
+  useAndroidBack(dismissSheet);
+  useAnnouncement(presence.isInert ? null : title);
 
   const createGesture = (isEnabled: boolean): PanGesture =>
     motion.createSwipeGesture().enabled(isEnabled && isDismissible);
@@ -105,10 +106,11 @@ export function SheetPanel({
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
-        pointerEvents={isOpen ? 'box-none' : 'none'}
+        pointerEvents={presence.isOpen ? 'box-none' : 'none'}
         style={[styles.window, { paddingTop: insets.top + WINDOW_GAP }]}
       >
         <Animated.View
+          ref={panelRef}
           role="dialog"
           aria-label={title}
           style={[styles.panel, layout === 'fill' && styles.fill, safeAreaStyle, motion.panelStyle]}

@@ -6,7 +6,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useTheme } from '../theme/ThemeProvider';
 import type { SheetPresence } from './SheetHost';
 
-const ENTER_DURATION_MS = 280;
+export const ENTER_DURATION_MS = 280;
 const EXIT_DURATION_MS = 180;
 const DISMISS_DISTANCE = 100;
 /** A flick counts as the distance that it would travel in this time. */

@@ -1,9 +1,10 @@
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { createRequiredContext } from '../../../services/createRequiredContext';
 import { useServices } from '../../../services/ServicesContext';
+import { InertView } from '../../../ui/InertView';
 import { useStores } from '../../StoresContext';
 import { AppLockController } from './AppLockController';
 import { LockScreen } from './LockScreen';
@@ -33,9 +34,9 @@ export function AppLockGate({ children }: { children: ReactNode }): ReactNode {
 
   return (
     <AppLockContext value={controller}>
-      <View aria-hidden={isLocked} collapsable={false} style={[styles.content, isLocked && styles.hidden]}>
+      <InertView isInert={isLocked} style={[styles.content, isLocked && styles.hidden]}>
         {children}
-      </View>
+      </InertView>
       {isLocked && <LockScreen onUnlock={() => void controller.requestUnlock(promptText)} />}
     </AppLockContext>
   );
