@@ -1,10 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { createSqliteDatabase } from '../../../test/setup/createSqliteDatabase';
 import { waitForCellText } from '../../../test/setup/data-grid/dataGridScreens';
 import { runEditorText } from '../../../test/setup/editor/editorScreen';
 import { pressAndroidBack } from '../../../test/setup/pressAndroidBack';
-import type { User } from '../../../test/setup/renderApp';
 import { renderWorkspace } from '../../../test/setup/renderWorkspace';
 import type { TestProfileOptions } from '../../../test/setup/saveTestProfile';
 import { listStructureTexts, openDiagram, openStructure } from '../../../test/setup/schema/schemaScreens';
@@ -32,8 +31,11 @@ async function openWorkspace(options?: TestProfileOptions) {
   return app;
 }
 
-function goBack(user: User): Promise<void> {
-  return Platform.OS === 'android' ? pressAndroidBack() : pressButtons(user, 'Back');
+/** Android's Back, or the iOS back swipe on a screen that intercepts it. */
+async function goBack(): Promise<void> {
+  if (Platform.OS === 'android') return pressAndroidBack();
+  const [workspaceScreen] = screen.UNSAFE_getAllByProps({ preventNativeDismiss: true });
+  await fireEventAsync(workspaceScreen!, 'nativeDismissCancelled', { nativeEvent: { dismissCount: 1 } });
 }
 
 describe('frame', () => {
@@ -50,7 +52,7 @@ describe('frame', () => {
     await pressButtons(user, GROUPS);
     await waitForCellText(0, '名前', 'a');
 
-    await goBack(user);
+    await goBack();
 
     expect(screen.getByRole('button', { name: 'notes' })).toBeOnTheScreen();
   });
@@ -63,7 +65,7 @@ describe('frame', () => {
     await user.press(screen.getByRole('tab', { name: 'SQL' }));
     await runEditorText(user, 'BEGIN');
 
-    await goBack(user);
+    await goBack();
     await pressButtons(user, answer);
 
     expect(screen.getByRole('heading', { name: expectedHeading })).toBeOnTheScreen();

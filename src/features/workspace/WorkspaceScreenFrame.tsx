@@ -1,8 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useSystemBack } from '../../navigation/useSystemBack';
 import { Screen } from '../../ui/Screen';
 import type { ColorName } from '../../ui/theme/colors';
-import { useAndroidBack } from '../../ui/useAndroidBack';
 import { ConnectionBanner } from './ConnectionBanner';
 import { TabHeader } from './TabHeader';
 import type { HeaderContent } from './useStatusHeaderProps';
@@ -26,7 +25,7 @@ export function WorkspaceScreenFrame({
   const { hasSidebar, objectFilter } = useWorkspace();
   // The sidebar already shows the list, so there is only a way back along a followed foreign key.
   const goBack = hasSidebar && objectFilter === null ? undefined : onBack;
-  useAndroidBack(useIsFocused() ? goBack : undefined);
+  useSystemBack(goBack);
 
   return (
     <Screen background={background} insets={hasSidebar ? { left: 0 } : { bottom: 0 }}>
