@@ -5,14 +5,16 @@ import type { AppLock } from '../Services';
 
 const MAXIMUM_BLUR_INTENSITY = 1;
 
-function setSnapshotHidden(isHidden: boolean): Promise<void> {
+async function setSnapshotHidden(isHidden: boolean): Promise<void> {
   if (Platform.OS === 'ios') {
     return isHidden
       ? ScreenCapture.enableAppSwitcherProtectionAsync(MAXIMUM_BLUR_INTENSITY)
       : ScreenCapture.disableAppSwitcherProtectionAsync();
   }
-  // On Android one window flag controls both the snapshot and screenshots.
-  return isHidden ? ScreenCapture.preventScreenCaptureAsync() : ScreenCapture.allowScreenCaptureAsync();
+  // On Android one window flag controls both the snapshot and screenshots. A recreated activity has a new window without
+  // the flag, and the library ignores a second `preventScreenCaptureAsync` until the first is undone.
+  await ScreenCapture.allowScreenCaptureAsync();
+  if (isHidden) await ScreenCapture.preventScreenCaptureAsync();
 }
 
 export const appLock: AppLock = {
