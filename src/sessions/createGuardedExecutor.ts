@@ -22,7 +22,8 @@ export function assertStatementsAllowed(policy: AccessPolicy, statements: readon
 
 function getHiddenStatements(dialect: SessionDialect, isReadOnly: boolean, isSetUp: boolean): HiddenStatements {
   const setupSql = isSetUp ? [] : [...dialect.setupSql, ...(isReadOnly ? dialect.readOnlySetupSql : [])];
-  return isReadOnly ? { setupSql, ...dialect.readOnlyGuard } : { setupSql, beforeSql: [], afterSql: [] };
+  const { beforeSql, afterSql } = isReadOnly ? dialect.readOnlyGuard : { beforeSql: [], afterSql: [] };
+  return { setupSql, getBeforeSql: (sql) => [...beforeSql, ...(dialect.getExactOutputSql?.(sql) ?? [])], afterSql };
 }
 
 /** Wraps the executor of one driver connection. Every request of a session passes through here. */

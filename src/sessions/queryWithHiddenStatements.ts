@@ -10,8 +10,8 @@ import type { SqlExecutor } from '../engines/sql/SqlExecutor';
 export interface HiddenStatements {
   /** Precedes the batch. */
   setupSql: string[];
-  /** Precedes each statement. */
-  beforeSql: string[];
+  /** Returns what precedes the statement `sql`. */
+  getBeforeSql(sql: string): string[];
   /** Follows each statement. */
   afterSql: string[];
 }
@@ -23,7 +23,7 @@ export interface HiddenStatements {
 export async function queryWithHiddenStatements(
   executor: SqlExecutor,
   statements: Statement[],
-  { setupSql, beforeSql, afterSql }: HiddenStatements,
+  { setupSql, getBeforeSql, afterSql }: HiddenStatements,
   options: QueryOptions = {},
 ): Promise<QueryOutcome> {
   const createEntries = (sqlList: string[], statementIndex: number): BatchEntry[] =>
@@ -31,7 +31,7 @@ export async function queryWithHiddenStatements(
   const entries = [
     ...createEntries(setupSql, 0),
     ...statements.flatMap((statement, statementIndex) => [
-      ...createEntries(beforeSql, statementIndex),
+      ...createEntries(getBeforeSql(statement.sql), statementIndex),
       { statement, statementIndex, isHidden: false },
       ...createEntries(afterSql, statementIndex),
     ]),

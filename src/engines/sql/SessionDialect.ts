@@ -6,6 +6,8 @@ export interface SessionDialect {
   readOnlySetupSql: string[];
   /** Surrounds each statement of a read-only profile, so that the engine itself refuses a write. */
   readOnlyGuard: { beforeSql: string[]; afterSql: string[] };
+  /** Returns what must precede the statement `sql` for the engine to print its values exactly. */
+  getExactOutputSql?(sql: string): string[];
   /** True where a batch travels as one text, in which the engine cannot reject a second statement in one `sql`. */
   joinsBatches: boolean;
 }

@@ -211,3 +211,16 @@ test.each([
 
   expect(rows).toEqual([texts]);
 });
+
+test.each([false, true])(
+  'a float keeps its digits on a PostgreSQL server that rounds them (read-only: %s)',
+  async (isReadOnly) => {
+    const database = await createTestDatabase('postgresql');
+    await database.runSql(`ALTER DATABASE ${database.database} SET extra_float_digits = 0`);
+    const { session } = await openTestSession(database, { isReadOnly });
+
+    const rows = await queryRows(session.browse, '/* sum */ (SELECT 0.1::float8 + 0.2::float8)');
+
+    expect(rows).toEqual([['0.30000000000000004']]);
+  },
+);

@@ -7,6 +7,13 @@ export function tokenizeSql(text: string, lexer: Lexer): Token[] {
   return tokens;
 }
 
+/** Returns the first unquoted word of `text` in uppercase, or an empty string if it has none. */
+export function readFirstWord(text: string, lexer: Lexer): string {
+  let token = lexer.readToken(text, 0);
+  while (token && token.kind !== 'word') token = lexer.readToken(text, token.end);
+  return token?.text.toUpperCase() ?? '';
+}
+
 export function isCodeToken(token: Token): boolean {
   return token.kind !== 'comment' && token.kind !== 'executableComment';
 }

@@ -17,7 +17,7 @@ export async function queryInScope(
   { beforeSql, afterSql, outerStatus }: Scope,
   options?: QueryOptions,
 ): Promise<QueryOutcome> {
-  const hiddenStatements = { setupSql: [], beforeSql, afterSql };
+  const hiddenStatements = { setupSql: [], getBeforeSql: () => beforeSql, afterSql };
   const batchOptions = { ...options, shouldContinueOnError: true };
   const outcome = await queryWithHiddenStatements(executor, statements, hiddenStatements, batchOptions);
   if (outcome.transactionStatus === outerStatus) return outcome;

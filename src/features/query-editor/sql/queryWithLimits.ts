@@ -23,7 +23,7 @@ export function queryWithLimits(
   const rowLimit = isWrite || ROW_COUNT_PATTERN.test(sql) ? undefined : RESULT_ROW_LIMIT;
   // Past the byte limit, the MySQL driver kills a SELECT that ends its batch, which would undo its writes.
   const afterSql = isWrite && kind === 'read' ? ['SELECT 1'] : [];
-  const hiddenStatements = { setupSql: [], beforeSql: [], afterSql };
+  const hiddenStatements = { setupSql: [], getBeforeSql: () => [], afterSql };
   return queryWithHiddenStatements(executor, [{ sql, copyData }], hiddenStatements, {
     rowLimit,
     byteLimit: RESULT_BYTE_LIMIT,
