@@ -11,6 +11,7 @@ import { createInstance, type i18n } from 'i18next';
 import type { Language } from '../storage/createSettingsStore';
 import { de } from './de';
 import { en } from './en';
+import { es } from './es';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -19,7 +20,7 @@ declare module 'i18next' {
   }
 }
 
-const RESOURCES = { de, en };
+const RESOURCES = { de, en, es };
 
 export function createI18n(language: Language): i18n {
   const instance = createInstance();
