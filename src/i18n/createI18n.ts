@@ -12,6 +12,7 @@ import type { Language } from '../storage/createSettingsStore';
 import { de } from './de';
 import { en } from './en';
 import { es } from './es';
+import { fr } from './fr';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -20,7 +21,7 @@ declare module 'i18next' {
   }
 }
 
-const RESOURCES = { de, en, es };
+const RESOURCES = { de, en, es, fr };
 
 export function createI18n(language: Language): i18n {
   const instance = createInstance();
