@@ -13,6 +13,7 @@ import { de } from './de';
 import { en } from './en';
 import { es } from './es';
 import { fr } from './fr';
+import { ru } from './ru';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -21,7 +22,7 @@ declare module 'i18next' {
   }
 }
 
-const RESOURCES = { de, en, es, fr };
+const RESOURCES = { de, en, es, fr, ru };
 
 export function createI18n(language: Language): i18n {
   const instance = createInstance();
