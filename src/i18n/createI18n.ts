@@ -13,6 +13,7 @@ import { de } from './de';
 import { en } from './en';
 import { es } from './es';
 import { fr } from './fr';
+import { ja } from './ja';
 import { ru } from './ru';
 
 declare module 'i18next' {
@@ -22,7 +23,7 @@ declare module 'i18next' {
   }
 }
 
-const RESOURCES = { de, en, es, fr, ru };
+const RESOURCES = { de, en, es, fr, ja, ru };
 
 export function createI18n(language: Language): i18n {
   const instance = createInstance();
