@@ -15,6 +15,7 @@ import { es } from './es';
 import { fr } from './fr';
 import { ja } from './ja';
 import { ru } from './ru';
+import { zhHans } from './zh-Hans';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -23,7 +24,7 @@ declare module 'i18next' {
   }
 }
 
-const RESOURCES = { de, en, es, fr, ja, ru };
+const RESOURCES = { de, en, es, fr, ja, ru, 'zh-Hans': zhHans };
 
 export function createI18n(language: Language): i18n {
   const instance = createInstance();
