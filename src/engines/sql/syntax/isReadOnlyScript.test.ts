@@ -1,3 +1,6 @@
+import fc from 'fast-check';
+import { sqlFragments } from '../../../../test/setup/sqlFragments';
+import { getSqlDialect, SQL_ENGINES } from '../../getSqlDialect';
 import { mariadbSyntax, mysqlSyntax } from '../../mysql/mysqlSyntax';
 import { postgresqlSyntax } from '../../postgresql/postgresqlSyntax';
 import { sqliteSyntax } from '../../sqlite/sqliteSyntax';
@@ -132,4 +135,15 @@ describe('SQLite', () => {
   ])('refuses %s', (text) => {
     expect(isReadOnlyScript(text, sqliteSyntax)).toBe(false);
   });
+});
+
+test.each(SQL_ENGINES)('%s: no literal or name hides the write after it', (engine) => {
+  const { formatLiteral, quoteIdentifier, syntax } = getSqlDialect(engine);
+  const property = fc.property(sqlFragments, sqlFragments, (value, name) => {
+    const script = `SELECT ${formatLiteral(value)} AS ${quoteIdentifier(name)}; DELETE FROM orders`;
+
+    expect(isReadOnlyScript(script, syntax)).toBe(false);
+  });
+
+  fc.assert(property, { seed: 1 });
 });

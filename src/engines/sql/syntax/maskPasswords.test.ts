@@ -1,3 +1,6 @@
+import fc from 'fast-check';
+import { sqlFragments } from '../../../../test/setup/sqlFragments';
+import { getSqlDialect, SQL_ENGINES } from '../../getSqlDialect';
 import { mysqlSyntax } from '../../mysql/mysqlSyntax';
 import { postgresqlSyntax } from '../../postgresql/postgresqlSyntax';
 import { maskPasswords } from './maskPasswords';
@@ -40,4 +43,15 @@ test.each([
   "SELECT id FROM users WHERE password_changed_on = '2026-01-05' AND secretary = 'Ann'",
 ])('keeps %s', (text) => {
   expect(maskPasswords(text, postgresqlSyntax)).toBe(text);
+});
+
+test.each(SQL_ENGINES)('%s: masks any password', (engine) => {
+  const { formatLiteral, syntax } = getSqlDialect(engine);
+  const property = fc.property(sqlFragments, (prefix) => {
+    expect(maskPasswords(`ALTER USER ann PASSWORD ${formatLiteral(`${prefix}hunter2`)}`, syntax)).not.toContain(
+      'hunter2',
+    );
+  });
+
+  fc.assert(property, { seed: 1 });
 });
