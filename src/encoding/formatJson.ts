@@ -1,5 +1,10 @@
 import { format } from 'jsonc-parser';
 
+/** Above MongoDB's limit of 200 levels, and far below the depth at which recursion overflows the stack. */
+export const MAX_JSON_DEPTH = 256;
+
+const STRING_PATTERN = /"[^"\\]*(?:\\.[^"\\]*)*"/g;
+
 export function isValidJson(text: string): boolean {
   try {
     JSON.parse(text);
@@ -13,8 +18,21 @@ export function isJsonContainer(text: string): boolean {
   return /^\s*[[{]/.test(text) && isValidJson(text);
 }
 
-/** Indents JSON text. Only whitespace changes, so digits, escapes, duplicate keys and key order are kept. */
+function exceedsMaxDepth(text: string): boolean {
+  let depth = 0;
+  for (const bracket of text.replace(STRING_PATTERN, '').replace(/[^[\]{}]+/g, '')) {
+    depth += bracket === '[' || bracket === '{' ? 1 : -1;
+    if (depth > MAX_JSON_DEPTH) return true;
+  }
+  return false;
+}
+
+/**
+ * Indents JSON text. Only whitespace changes, so digits, escapes, duplicate keys and key order are kept.
+ * Text deeper than `MAX_JSON_DEPTH` is returned as it is, because its indentation grows with the square of the depth.
+ */
 export function formatJson(text: string): string {
+  if (exceedsMaxDepth(text)) return text;
   // jsonc-parser's applyEdits copies the whole text for each edit.
   const parts: string[] = [];
   let offset = 0;

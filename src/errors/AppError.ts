@@ -29,6 +29,7 @@ export type AppErrorCode =
   | 'jsonDuplicateKey'
   | 'jsonInvalid'
   | 'jsonObjectExpected'
+  | 'jsonTooDeep'
   | 'mongodbCommandInvalid'
   | 'numberNotExact'
   | 'readOnlyProfile'

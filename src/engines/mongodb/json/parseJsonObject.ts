@@ -1,9 +1,7 @@
 import { visit } from 'jsonc-parser';
+import { MAX_JSON_DEPTH } from '../../../encoding/formatJson';
 import { AppError } from '../../../errors/AppError';
 import { JsonNumber, type JsonObject, type JsonValue } from './JsonValue';
-
-/** Above the server's limit of 200 levels, and far below the depth at which recursion overflows the stack. */
-const MAX_DEPTH = 256;
 
 function createSyntaxError(text: string, offset: number): AppError {
   const lines = text.slice(0, offset).split('\n');
@@ -24,8 +22,10 @@ export function parseJsonValue(text: string): JsonValue {
     else container.set(key, value);
   }
 
-  function openContainer(container: JsonObject | JsonValue[], offset: number): void {
-    if (openContainers.length === MAX_DEPTH) throw createSyntaxError(text, offset);
+  function openContainer(container: JsonObject | JsonValue[]): void {
+    if (openContainers.length === MAX_JSON_DEPTH) {
+      throw new AppError('jsonTooDeep', `text has more than ${MAX_JSON_DEPTH} levels`, { limit: MAX_JSON_DEPTH });
+    }
     addValue(container);
     openContainers.push(container);
   }
@@ -33,8 +33,8 @@ export function parseJsonValue(text: string): JsonValue {
   visit(
     text,
     {
-      onObjectBegin: (offset) => openContainer(new Map(), offset),
-      onArrayBegin: (offset) => openContainer([], offset),
+      onObjectBegin: () => openContainer(new Map()),
+      onArrayBegin: () => openContainer([]),
       onObjectEnd: () => openContainers.pop(),
       onArrayEnd: () => openContainers.pop(),
       onObjectProperty(name) {

@@ -1,4 +1,5 @@
-import { readCertificateFile, readClientKeyFile } from './keyFiles';
+import { createTestDriver } from '../../../../test/setup/createTestDriver';
+import { inspectSshKey, readCertificateFile, readClientKeyFile } from './keyFiles';
 
 function createBlock(label: string, body = 'QUJD'): string {
   return `-----BEGIN ${label}-----\n${body}\n-----END ${label}-----`;
@@ -28,3 +29,9 @@ test.each([createBlock('ENCRYPTED PRIVATE KEY'), createBlock('RSA PRIVATE KEY', 
     );
   },
 );
+
+test('an SSH key of more than 64 KB is refused', async () => {
+  const text = createBlock('OPENSSH PRIVATE KEY', 'A'.repeat(64 * 1024));
+
+  await expect(inspectSshKey(createTestDriver(), text)).rejects.toMatchObject({ code: 'fileTooLarge' });
+});

@@ -35,3 +35,27 @@ test.each([
 
   expect(isAwaitingCommit(results)).toBe(expected);
 });
+
+test('a script of more than 10 million characters is refused', async () => {
+  const editor = await openEditor();
+
+  const run = await editor.runScript(INSERT.padEnd(10_000_001));
+
+  expect(run?.failure?.error).toMatchObject({ code: 'scriptTooLarge' });
+});
+
+test('a result of more than 32 MB is truncated', async () => {
+  const editor = await openEditor();
+
+  const { results } = getOutput(await editor.runScript("VALUES ('a'), (zeroblob(33 * 1024 * 1024))"));
+
+  expect(results).toMatchObject([{ rows: [['a']], isTruncated: true }]);
+});
+
+test('a SQLite value of more than 64 MB is an error', async () => {
+  const editor = await openEditor();
+
+  const run = await editor.runScript('INSERT INTO ledger VALUES (zeroblob(65 * 1024 * 1024))');
+
+  expect(run?.failure?.error).toMatchObject({ message: 'string or blob too big' });
+});
