@@ -7,7 +7,7 @@ import '@formatjs/intl-pluralrules/locale-data/fr.js';
 import '@formatjs/intl-pluralrules/locale-data/ja.js';
 import '@formatjs/intl-pluralrules/locale-data/ru.js';
 import '@formatjs/intl-pluralrules/locale-data/zh.js';
-import { createInstance, type i18n } from 'i18next';
+import { createInstance, type i18n, type ResourceLanguage } from 'i18next';
 import type { Language } from '../storage/createSettingsStore';
 import { de } from './de';
 import { en } from './en';
@@ -24,7 +24,7 @@ declare module 'i18next' {
   }
 }
 
-const RESOURCES = { de, en, es, fr, ja, ru, 'zh-Hans': zhHans };
+export const RESOURCES: Record<Language, ResourceLanguage> = { de, en, es, fr, ja, ru, 'zh-Hans': zhHans };
 
 export function createI18n(language: Language): i18n {
   const instance = createInstance();

@@ -90,6 +90,33 @@ test('Restore sample brings back a deleted sample', async () => {
   expect(screen.getByText('Sample database')).toBeOnTheScreen();
 });
 
+describe('the language', () => {
+  test('a change applies at once', async () => {
+    const { user } = await openSettings();
+
+    await user.press(screen.getByRole('button', { name: 'Language' }));
+    await user.press(screen.getByRole('radio', { name: 'Deutsch' }));
+
+    expect(await screen.findByRole('heading', { name: 'Einstellungen' })).toBeOnTheScreen();
+  });
+
+  test('the default is the language of the device', async () => {
+    await renderApp(createTestServices({ device: { getLanguageTags: () => ['zh-Hans-CN'] } }));
+
+    expect(await screen.findByRole('button', { name: '设置' })).toBeOnTheScreen();
+  });
+
+  test('the default follows a change on the device while the app runs', async () => {
+    const getLanguageTags = jest.fn(() => ['en-US']);
+    const { services } = await openSettings(createTestServices({ device: { getLanguageTags } }));
+
+    getLanguageTags.mockReturnValue(['ru-RU']);
+    await act(async () => services.lifecycle.emitAppStatus('active'));
+
+    expect(screen.getByRole('heading', { name: 'Настройки' })).toBeOnTheScreen();
+  });
+});
+
 describe('app lock', () => {
   async function lockOverOpenSheet() {
     const app = await openSettings();
