@@ -14,6 +14,7 @@ import { findString, type JsonObject } from './json/JsonValue';
 import { ADMIN_DATABASE_NAME, type MongodbExecutor, runCommand } from './MongodbExecutor';
 
 const UNAUTHORIZED_ERROR = '13';
+const OWN_REQUEST_COMMENT = 'database-ssh-workbench:activity';
 
 /** Drivers add these to every command. */
 const SESSION_FIELD_NAMES = new Set(['lsid', '$clusterTime', '$db', '$readPreference']);
@@ -22,7 +23,7 @@ const SESSION_FIELD_NAMES = new Set(['lsid', '$clusterTime', '$db', '$readPrefer
 const CLIENT_OPERATION_FILTER = {
   $or: [{ client: { $exists: true } }, { client_s: { $exists: true } }],
   $nor: ['hello', 'isMaster', 'ismaster'].map((name) => ({ [`command.${name}`]: { $exists: true } })),
-  'command.comment': { $ne: 'activity' },
+  'command.comment': { $ne: OWN_REQUEST_COMMENT },
 };
 
 /** These make up most of the reply. Excluding all of `metrics` would also exclude `mem`. */
@@ -46,7 +47,7 @@ function ignoreUnauthorized(error: unknown): null {
 
 function listCurrentOperations(executor: MongodbExecutor, allUsers: boolean, filter: JsonInput): Promise<JsonObject[]> {
   const pipeline: JsonInput[] = [{ $currentOp: { allUsers } }, { $match: filter }];
-  return runAdminCommand(executor, { aggregate: 1, pipeline, cursor: {}, comment: 'activity' });
+  return runAdminCommand(executor, { aggregate: 1, pipeline, cursor: {}, comment: OWN_REQUEST_COMMENT });
 }
 
 /** An `opid` is not reused until the server restarts, and after a restart the client's port differs. */

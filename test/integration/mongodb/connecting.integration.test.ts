@@ -1,7 +1,9 @@
-import { Decimal128 } from 'mongodb';
+import { Decimal128, Long } from 'mongodb';
 import { listCollections, listDatabaseNames } from '../../../src/engines/mongodb/catalog/listCollections';
+import { saveDocument } from '../../../src/engines/mongodb/edit/writeDocument';
 import { formatScalar } from '../../../src/engines/mongodb/json/formatScalar';
 import { findNumber } from '../../../src/engines/mongodb/json/BsonType';
+import { parseDocument } from '../../../src/engines/mongodb/json/parseDocument';
 import { connectMongodbAdmin } from '../../servers/admin/connectMongodbAdmin';
 import { createTestDatabase, type TestDatabase } from '../../servers/createTestDatabase';
 import { getSharedServers } from '../../servers/getSharedServers';
@@ -18,21 +20,10 @@ import {
 import { runCommandText } from '../../setup/mongodb/runCommandText';
 import { registerCleanup } from '../../setup/registerCleanup';
 import { openTestSession, type TestSessionOptions } from '../../setup/sessions/openTestSession';
+import { ROUTES } from '../../setup/sessions/routes';
 
-const ROUTES: [string, () => TestSessionOptions][] = [
-  ['directly', () => ({})],
-  [
-    'over TLS',
-    () => ({
-      port: getSharedServers().mongodb.tlsPort,
-      tlsMode: 'require',
-      caCertificate: { fileName: 'ca.pem', pem: getSharedServers().certificate.caPem },
-    }),
-  ],
-  ['through a tunnel', () => ({ tunnel: getSharedServers().openssh })],
-];
-
-describe.each(ROUTES)('%s', (_route, getOptions) => {
+describe.each(ROUTES)('%s', (_route, getRouteOptions) => {
+  const getOptions = (): TestSessionOptions => getRouteOptions(getSharedServers().mongodb);
   let samples: TestCollection;
 
   beforeAll(async () => {
@@ -63,24 +54,48 @@ describe.each(ROUTES)('%s', (_route, getOptions) => {
       '1234567890123456789.10',
     ]);
   });
-});
 
-describe.each(['admin', 'its own database'])('a reader who is defined in %s', (home) => {
-  test('logs in with a password of reserved characters and sees only that database', async () => {
-    const login = await createTestDatabase('mongodb');
-    const { database } = login;
-    const credentials = { username: `reader_${database}`, password: 'p@ss:/%1' };
-    const userDatabase = home === 'admin' ? connectMongodbAdmin({ ...login, database: 'admin' }) : login.admin;
-    const roles = [{ role: 'read', db: database }];
-    await userDatabase.command({ createUser: credentials.username, pwd: credentials.password, roles });
-    registerCleanup(() => userDatabase.command({ dropUser: credentials.username }));
-    await login.admin.createCollection(SAMPLES.name);
+  test('an edit keeps the types of the other fields', async () => {
+    const stock = samples.login.admin.collection('stock');
+    await stock.insertOne({ note: 'before', count: Long.fromInt(5) });
+    const [original = new Map()] = await readAllPages(samples.database, {}, { ...SAMPLES, name: 'stock' });
 
-    const { session } = await openTestSession({ ...login, ...credentials }, { authDatabase: '' });
+    await saveDocument(
+      { database: samples.database, collectionName: 'stock' },
+      original,
+      new Map(original).set('note', 'edited'),
+    );
 
-    expect(await listCollections({ executor: session.browse, name: database })).toEqual([SAMPLES]);
-    expect(await listDatabaseNames({ executor: session.browse })).toEqual([database]);
+    expect(await stock.countDocuments({ note: 'edited', count: { $type: 'long' } })).toBe(1);
   });
+
+  test('an edit detects a concurrent change', async () => {
+    const target = { database: samples.database, collectionName: SAMPLES.name };
+    await samples.admin.updateOne({ _id: 1 }, { $set: { note: 'theirs' } });
+
+    const outcome = await saveDocument(target, parseDocument('{"_id": 1}'), parseDocument('{"note": "mine"}'));
+
+    expect(outcome).toEqual({ status: 'changed', changes: [{ path: 'note', value: 'theirs', isOverwritten: true }] });
+  });
+
+  test.each(['admin', 'its own database'])(
+    'a reader defined in %s logs in with a password of reserved characters',
+    async (home) => {
+      const login = await createTestDatabase('mongodb');
+      const { database } = login;
+      const credentials = { username: `reader_${database}`, password: 'p@ss:/%1' };
+      const userDatabase = home === 'admin' ? connectMongodbAdmin({ ...login, database: 'admin' }) : login.admin;
+      const roles = [{ role: 'read', db: database }];
+      await userDatabase.command({ createUser: credentials.username, pwd: credentials.password, roles });
+      registerCleanup(() => userDatabase.command({ dropUser: credentials.username }));
+      await login.admin.createCollection(SAMPLES.name);
+
+      const { session } = await openTestSession({ ...login, ...credentials }, { ...getOptions(), authDatabase: '' });
+
+      expect(await listCollections({ executor: session.browse, name: database })).toEqual([SAMPLES]);
+      expect(await listDatabaseNames({ executor: session.browse })).toEqual([database]);
+    },
+  );
 });
 
 describe('a replica set whose member advertises the address of a proxy', () => {

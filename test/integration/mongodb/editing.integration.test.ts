@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import {
   Binary,
   BSONRegExp,
@@ -12,6 +13,7 @@ import {
   UUID,
 } from 'mongodb';
 import type { Document } from 'mongodb';
+import { summarizeFields } from '../../../src/engines/mongodb/catalog/summarizeFields';
 import {
   type ConcurrentChange,
   deleteUnchangedDocument,
@@ -23,8 +25,9 @@ import {
 import { formatExactJson } from '../../../src/engines/mongodb/json/formatExactJson';
 import type { JsonObject } from '../../../src/engines/mongodb/json/JsonValue';
 import { parseDocument } from '../../../src/engines/mongodb/json/parseDocument';
-import type { MongodbExecutor } from '../../../src/engines/mongodb/MongodbExecutor';
+import { type MongodbExecutor, runCommand } from '../../../src/engines/mongodb/MongodbExecutor';
 import { formatDraftText, parseDraftText } from '../../../src/features/mongodb/edit/draftText';
+import { bsonDocumentArbitrary } from '../../setup/mongodb/bsonDocumentArbitrary';
 import { openTestCollection, readAllPages, SAMPLES, type TestCollection } from '../../setup/mongodb/openTestCollection';
 
 const EVERY_TYPE = {
@@ -46,6 +49,7 @@ const EVERY_TYPE = {
   rare: [new Timestamp({ t: 4294967295, i: 1 }), new Code('f()', { a: 1 }), new BSONSymbol('s'), null, {}, []],
   'dotted.name': '$text\r\n\0😀',
   $dollar: { $inner: 1 },
+  $oid: [{ $numberInt: '5' }, { $$numberInt: '5' }, { $date: 'tomorrow', zone: 'UTC' }],
 };
 
 interface OpenDocument extends TestCollection {
@@ -112,10 +116,30 @@ test('an untouched zero timestamp is not replaced with the current time', async 
   expect(await admin.findOne()).toEqual({ _id: 1, note: 'b', mark: new Timestamp({ t: 0, i: 0 }) });
 });
 
-test('a stored object that looks like a type wrapper is never rewritten as that type', async () => {
-  const { saveNote } = await openDocument({ _id: 1, note: 'a', imported: { $numberInt: '5' } });
+test('a stored object that looks like a type wrapper reads as an object', async () => {
+  const { original } = await openDocument({ _id: 1, imported: { $numberInt: '5' } });
 
-  await expect(saveNote('b')).rejects.toMatchObject({ code: 'documentNotMatched' });
+  expect(summarizeFields([original]).slice(1)).toMatchObject([
+    { path: 'imported', types: [{ type: 'Object' }] },
+    { path: 'imported.$numberInt', types: [{ type: 'String' }] },
+  ]);
+});
+
+test('the text of any document is inserted as the same bytes', async () => {
+  const documents = fc.sample(bsonDocumentArbitrary, { seed: 8, numRuns: 500 }).map((fields, _id) => ({ _id, fields }));
+  const { login, database } = await openTestCollection(documents);
+  const readBytes = (name: string): Promise<string[]> =>
+    login.admin
+      .collection(name)
+      .find<Buffer>({}, { raw: true, sort: '_id' })
+      .map((bytes) => bytes.toString('hex'))
+      .toArray();
+
+  const copies = (await readAllPages(database)).map((document) => parseDocument(formatDraftText(document, [])));
+  await runCommand(database, { insert: 'copies', documents: copies });
+
+  expect(copies).toHaveLength(500);
+  expect(await readBytes('copies')).toEqual(await readBytes(SAMPLES.name));
 });
 
 test('a changed _id is refused', async () => {
@@ -186,6 +210,15 @@ describe('a concurrent change', () => {
     expect(getChanges(await saveNote('mine'))).toMatchObject([{ value: 'A' }]);
   });
 
+  test('of only a type between the check and the write is reported', async () => {
+    const { admin, database, target, saveNote } = await openDocument({ _id: 1, note: 'a', count: Long.fromInt(1) });
+    target.database.executor = runBeforeUpdate(database.executor, () =>
+      admin.updateOne({}, { $set: { count: new Double(1) } }),
+    );
+
+    expect(getChanges(await saveNote('mine'))).toMatchObject([{ path: 'count' }]);
+  });
+
   test('that equals the edit counts as saved, as after a lost reply', async () => {
     const { saveNote } = await openDocument({ _id: 1, note: 'a' });
     await saveNote('mine');
@@ -198,6 +231,13 @@ describe('a concurrent change', () => {
     await admin.deleteOne({});
 
     expect(await saveNote('mine')).toEqual({ status: 'missing' });
+  });
+
+  test('of only the type of a nested number keeps the document from being deleted', async () => {
+    const { admin, target, original } = await openDocument({ _id: 1, items: [{ count: Long.fromInt(1) }] });
+    await admin.updateOne({}, { $set: { 'items.0.count': new Double(1) } });
+
+    expect(await deleteUnchangedDocument(target, original)).toBe(false);
   });
 
   test('keeps the document from being deleted', async () => {

@@ -1,4 +1,5 @@
 import { createMemberFetcher } from '../../../src/engines/redis/collections/createMemberFetcher';
+import { updateString } from '../../../src/engines/redis/edit/keyEdits';
 import { describeKey } from '../../../src/engines/redis/keys/describeKey';
 import { fetchStringPage } from '../../../src/engines/redis/keys/fetchStringPage';
 import { parseName } from '../../../src/engines/redis/redisStrings';
@@ -8,23 +9,10 @@ import { getSharedServers } from '../../servers/getSharedServers';
 import { type DatabaseServer, startDatabaseServer } from '../../servers/startDatabaseServer';
 import { openRedisSession, type RedisTestSession } from '../../setup/redis/openRedisSession';
 import { repeatCommand } from '../../setup/redis/repeatCommand';
-import type { TestSessionOptions } from '../../setup/sessions/openTestSession';
+import { ROUTES } from '../../setup/sessions/routes';
 import { runProfileTest } from '../sessions/runProfileTest';
 
 const VIEWER = { username: 'viewer', password: 'test-password' };
-
-const ROUTES: [string, (server: DatabaseServer) => TestSessionOptions][] = [
-  ['directly', () => ({})],
-  [
-    'over TLS',
-    ({ tlsPort }) => ({
-      port: tlsPort,
-      tlsMode: 'require',
-      caCertificate: { fileName: 'ca.pem', pem: getSharedServers().certificate.caPem },
-    }),
-  ],
-  ['through a tunnel', () => ({ tunnel: getSharedServers().openssh })],
-];
 
 let server: DatabaseServer<'redis'>;
 let database: TestDatabase<'redis'>;
@@ -118,6 +106,24 @@ describe.each(ROUTES)('%s', (_route, getOptions) => {
 
     expect((await admin.runLine('STRLEN "team name"'))?.output).toEqual({ reply: { integer: '9' } });
     expect(await database.runCommand('GET', 'team name')).toBe('say "hi"!');
+  });
+
+  test('an edit of a string keeps its TTL', async () => {
+    await database.runCommand('SET', 'session', 'active', 'EXAT', 4102444800);
+
+    await admin.session.browse.runExclusive((connection) =>
+      updateString({ connection, key: 'session' }, 'active', 'locked'),
+    );
+
+    expect(await database.runCommand('GET', 'session')).toBe('locked');
+    expect(await database.runCommand('EXPIRETIME', 'session')).toBe(4102444800);
+  });
+
+  test('BLPOP is refused without a request', async () => {
+    const outcome = await admin.runLine('BLPOP refused-queue 0');
+
+    expect(outcome?.failure?.error).toMatchObject({ code: 'redisCommandUnsupported' });
+    expect(JSON.stringify(admin.services.driverTransport.sentRequests)).not.toContain('refused-queue');
   });
 
   test('BLPOP inside a value is not refused', async () => {

@@ -1,4 +1,5 @@
 import { type BsonType, findFields, getBsonType } from '../json/BsonType';
+import { formatFieldPath } from '../json/fieldNames';
 import type { JsonObject, JsonPath } from '../json/JsonValue';
 
 export interface FieldSummary {
@@ -50,7 +51,7 @@ function listSummaries(tallies: FieldTallies, parentPath: string[]): FieldSummar
       const valueCount = Array.from(valueCountsByType.values()).reduce((sum, count) => sum + count, 0);
       const types = Array.from(valueCountsByType, ([type, count]) => ({ type, fraction: count / valueCount }));
       const summary = {
-        path: path.join('.'),
+        path: formatFieldPath(path),
         isQueryable: isQueryablePath(path),
         documentCount: documentIndexes.size,
         types: types.sort((first, second) => second.fraction - first.fraction),

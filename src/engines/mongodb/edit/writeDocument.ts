@@ -1,9 +1,11 @@
 import { AppError } from '../../../errors/AppError';
 import { awaitWriteReply } from '../../../errors/awaitWriteReply';
 import { findNumber } from '../json/BsonType';
+import { formatFieldPath } from '../json/fieldNames';
 import type { JsonInput } from '../json/formatExactJson';
 import { findValue, type JsonObject, type JsonValue } from '../json/JsonValue';
 import { type MongodbDatabase, runCommand } from '../MongodbExecutor';
+import { buildVersionCheck } from './buildVersionCheck';
 import { areValuesIdentical, listChangedPaths, mergeChanges } from './documentChanges';
 
 const MAX_ATTEMPT_COUNT = 3;
@@ -33,7 +35,7 @@ function buildIdFilter(document: JsonObject): { _id: JsonInput } {
 /** Matches the document only while it is unchanged. The collection's own collation might ignore a change of case. */
 function matchVersion(document: JsonObject): Record<string, JsonInput> {
   return {
-    q: { ...buildIdFilter(document), $expr: { $eq: ['$$ROOT', { $literal: document }] } },
+    q: { ...buildIdFilter(document), $expr: buildVersionCheck(document) },
     collation: { locale: 'simple' },
   };
 }
@@ -59,7 +61,11 @@ function keepId(original: JsonObject, edited: JsonObject): JsonObject {
 function listConcurrentChanges(original: JsonObject, current: JsonObject, merged: JsonObject): ConcurrentChange[] {
   return listChangedPaths(original, current).map((path) => {
     const value = findValue(current, ...path);
-    return { path: path.join('.'), value, isOverwritten: !areValuesIdentical(value, findValue(merged, ...path)) };
+    return {
+      path: formatFieldPath(path),
+      value,
+      isOverwritten: !areValuesIdentical(value, findValue(merged, ...path)),
+    };
   });
 }
 

@@ -36,6 +36,7 @@ test('the text of any double is accepted as that double', () => {
     fc.property(fc.double(), (value) =>
       expect(Number(formatScalar(parseScalar('Double', formatDouble(value)) ?? null))).toBe(value),
     ),
+    { seed: 8, numRuns: 1000 },
   );
 });
 

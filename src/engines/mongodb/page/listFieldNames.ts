@@ -1,4 +1,5 @@
 import type { Collection } from '../catalog/listCollections';
+import { escapeFieldName } from '../json/fieldNames';
 import { listElements } from '../json/JsonValue';
 import { type MongodbDatabase, streamDocuments } from '../MongodbExecutor';
 import { buildQueryFilter } from './buildQueryFilter';
@@ -19,5 +20,5 @@ export async function listFieldNames(
   await streamDocuments(database, { aggregate: collection.name, pipeline, cursor: {} }, async (documents) => {
     for (const name of documents.flatMap((document) => listElements(document, 'names'))) names.add(String(name));
   });
-  return Array.from(names);
+  return Array.from(names, escapeFieldName);
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getCellPreview } from '../../../encoding/cells';
 import { getBsonType } from '../../../engines/mongodb/json/BsonType';
+import { formatFieldPath } from '../../../engines/mongodb/json/fieldNames';
 import { CodeText } from '../../../ui/CodeText';
 import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
@@ -49,7 +50,7 @@ export function FieldLineView({ line, isCompact = false, ...listeners }: FieldLi
   }
 
   const type = getBsonType(line.value);
-  const name = getCellPreview(String(line.path.at(-1))) || '""';
+  const name = getCellPreview(formatFieldPath(line.path.slice(-1))) || '""';
   const preview =
     line.childCount === undefined
       ? getValuePreview(line.value)

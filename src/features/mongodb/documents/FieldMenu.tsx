@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getCellText, type NonNullCell } from '../../../encoding/cells';
 import { isQueryablePath } from '../../../engines/mongodb/catalog/summarizeFields';
+import { formatFieldPath } from '../../../engines/mongodb/json/fieldNames';
 import { MenuSheet } from '../../../ui/MenuSheet';
 import { useCopyToClipboard } from '../../../ui/useCopyToClipboard';
 import type { Field } from './listFieldLines';
@@ -22,7 +23,7 @@ interface FieldMenuProps {
 export function FieldMenu({ field, onEdit, onFilter, onView, onClose }: FieldMenuProps): ReactNode {
   const { t } = useTranslation(['mongodb', 'dataGrid']);
   const copyToClipboard = useCopyToClipboard();
-  const title = field.path.join('.');
+  const title = formatFieldPath(field.path);
   const getCell = (): NonNullCell => convertToCell(field.value) ?? 'null';
   const canEdit = onEdit !== undefined && field.path[0] !== '_id';
   const canFilter = onFilter !== undefined && isQueryablePath(field.path);

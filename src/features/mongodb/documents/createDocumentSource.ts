@@ -1,3 +1,4 @@
+import { unescapeFieldName } from '../../../engines/mongodb/json/fieldNames';
 import { formatReadableJson } from '../../../engines/mongodb/json/formatReadableJson';
 import type { JsonObject } from '../../../engines/mongodb/json/JsonValue';
 import { AppError } from '../../../errors/AppError';
@@ -48,7 +49,7 @@ export function createDocumentSource(
 
   function createTabularSource(furtherNames: string[]): ExportSource {
     const fieldNames = Array.from(new Set([...collectFieldNames(documents), ...furtherNames]));
-    return createSource(fieldNames, createRowConverter(fieldNames));
+    return createSource(fieldNames.map(unescapeFieldName), createRowConverter(fieldNames));
   }
 
   return {

@@ -1,5 +1,6 @@
 import type { Cell } from '../../../../modules/database-driver/src';
 import { type BsonType, getBsonType, isNumberType } from '../../../engines/mongodb/json/BsonType';
+import { unescapeFieldName } from '../../../engines/mongodb/json/fieldNames';
 import type { JsonObject } from '../../../engines/mongodb/json/JsonValue';
 import type { GridColumn } from '../../data-grid/grid/GridColumn';
 import type { GridRow } from '../../data-grid/grid/GridRow';
@@ -50,5 +51,8 @@ export function tabulateDocuments(documents: readonly JsonObject[]): { columns: 
     }
     return { cells };
   });
-  return { columns: Array.from(columnsByName, ([name, { types }]) => createGridColumn(name, [...types])), rows };
+  return {
+    columns: Array.from(columnsByName, ([name, { types }]) => createGridColumn(unescapeFieldName(name), [...types])),
+    rows,
+  };
 }
