@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import type { Activity } from '../../engines/activity/Activity';
 import { useFormatters } from '../../i18n/useFormatters';
 import { Message } from '../../ui/Message';
 import { SectionedList } from '../../ui/SectionedList';
+import { useRefreshControl } from '../../ui/useRefreshControl';
 import { useWorkspace } from '../workspace/WorkspaceContext';
 import { useDatabaseSize } from './activityQueries';
 import { groupOperations } from './groupOperations';
@@ -38,7 +38,7 @@ export function ActivityList({ activity, isLive, refreshActivity }: ActivityList
   const { formatCount } = useFormatters();
   const { engine } = useWorkspace().profile;
   const sizeQuery = useDatabaseSize();
-  const pullToRefresh = useMutation({ mutationFn: () => Promise.all([refreshActivity(), sizeQuery.refetch()]) });
+  const pullToRefresh = useRefreshControl(() => Promise.all([refreshActivity(), sizeQuery.refetch()]));
   const [selection, setSelection] = useState<OperationSelection | null>(null);
   const groups = groupOperations(activity.operations);
   const operations = groups.flatMap((group) => group.operations);
@@ -71,8 +71,7 @@ export function ActivityList({ activity, isLive, refreshActivity }: ActivityList
           </>
         }
         sections={sections}
-        isRefreshing={pullToRefresh.isPending}
-        onRefresh={() => pullToRefresh.mutate()}
+        {...pullToRefresh}
       />
       {selection && (
         <OperationSheet

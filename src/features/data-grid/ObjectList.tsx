@@ -3,7 +3,7 @@ import Database from 'lucide-react-native/icons/database';
 import Download from 'lucide-react-native/icons/download';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Table2 from 'lucide-react-native/icons/table-2';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Catalog, Table } from '../../engines/sql/catalog/Catalog';
@@ -18,6 +18,7 @@ import { SectionHeader } from '../../ui/Section';
 import { SEPARATOR_INSET } from '../../ui/Separator';
 import { SkeletonList } from '../../ui/Skeleton';
 import { SCREEN_MARGIN } from '../../ui/theme/metrics';
+import { useObjectSearch } from '../workspace/ObjectSearchProvider';
 import { SchemaChip } from '../workspace/SchemaChip';
 import { useWorkspace } from '../workspace/WorkspaceContext';
 import { useCatalog } from './catalogQuery';
@@ -144,7 +145,7 @@ export function ObjectList({ onSelect }: { onSelect?: (table: Table) => void }):
   const { t } = useTranslation('dataGrid');
   const { openObject } = useWorkspace();
   const { data: catalog, error, isPending, isLoadingError, refetch } = useCatalog();
-  const [searchText, setSearchText] = useState('');
+  const { searchText, setSearchText } = useObjectSearch();
   return (
     <View style={styles.fill}>
       <View style={styles.searchBar}>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { ConnectionFailure } from './ConnectionFailure';
+import { ObjectSearchProvider } from './ObjectSearchProvider';
 import { useDatabaseSession } from './useDatabaseSession';
 import { useSessionState } from './WorkspaceContext';
 import { WorkspaceNavigator } from './WorkspaceNavigator';
@@ -21,7 +22,9 @@ export function WorkspaceScreen({ route }: RootScreenProps<'Workspace'>): ReactN
   if (!session) return null;
   return (
     <WorkspaceProvider key={session.id} session={session}>
-      <WorkspaceContent />
+      <ObjectSearchProvider>
+        <WorkspaceContent />
+      </ObjectSearchProvider>
     </WorkspaceProvider>
   );
 }

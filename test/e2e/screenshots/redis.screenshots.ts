@@ -1,6 +1,7 @@
 import type { TestDatabase } from '../../servers/createTestDatabase';
 import { startProxy, type TestProxy } from '../../servers/startProxy';
 import { createCacheDatabase } from '../../setup/redis/createCacheDatabase';
+import { createModuleTypeDatabase } from '../../setup/redis/createModuleTypeDatabase';
 import { repeatCommand } from '../../setup/redis/repeatCommand';
 import { closeSheet, getButton } from '../setup/dataGridActions';
 import { test } from '../setup/fixtures';
@@ -59,7 +60,7 @@ test.describe('connected', () => {
     await database.runCommand('DEL', 'user:1042');
 
     await openKey(page, 'user:1043');
-    await captureScreen('redis-large-hash');
+    await captureScreen('redis-large-hash', { isMainScreen: true });
     await clickButtons(page, 'Back');
     await openKey(page, 'user:1043:session');
     await captureScreen('redis-large-string');
@@ -109,6 +110,17 @@ test.describe('connected', () => {
     await runCommand(page, 'FLUSHALL');
     await captureScreen('redis-flush');
   });
+});
+
+test('module types', async ({ app, page, captureScreen }) => {
+  await app.saveProfile(await createModuleTypeDatabase(), { name: PROFILE_NAME });
+  await app.openProfile(PROFILE_NAME);
+  await clickButtons(page, 'ReJSON-RL');
+  await page.getByText('9007199254740993').waitFor();
+  await captureScreen('redis-json');
+  await clickButtons(page, 'Back', 'TSDB-TYPE');
+  await page.getByText('in memory').waitFor();
+  await captureScreen('redis-other-type');
 });
 
 test.describe('stalled connection', () => {

@@ -13,6 +13,7 @@ import { SearchField } from '../../../ui/SearchField';
 import { SkeletonList } from '../../../ui/Skeleton';
 import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
 import { RefreshFailure } from '../../data-grid/RefreshFailure';
+import { useObjectSearch } from '../../workspace/ObjectSearchProvider';
 import { useWorkspace } from '../../workspace/WorkspaceContext';
 import { getCollectionsQuery } from '../catalogQueries';
 import { useMongodbScope } from '../useMongodbScope';
@@ -39,7 +40,7 @@ export function CollectionList({ onSelect }: { onSelect?: (name: string) => void
   const scope = useMongodbScope();
   const { openCollection } = useCollectionSelection();
   const { data: collections, error, isPending, refetch } = useQuery(getCollectionsQuery(scope));
-  const [searchText, setSearchText] = useState('');
+  const { searchText, setSearchText } = useObjectSearch();
   const [isCreating, setIsCreating] = useState(false);
   const query = searchText.trim();
   const createAction = scope.session.isReadOnly

@@ -2,10 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import type { KeyType } from '../../../engines/redis/keys/KeyType';
+import { isKeyType } from '../../../engines/redis/keys/KeyType';
 import { type KeyCursor, type KeyPage, scanKeys } from '../../../engines/redis/keys/scanKeys';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { Button } from '../../../ui/Button';
@@ -15,6 +15,7 @@ import { IconButton } from '../../../ui/IconButton';
 import { SearchField } from '../../../ui/SearchField';
 import { SectionHeader } from '../../../ui/Section';
 import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
+import { useObjectSearch } from '../../workspace/ObjectSearchProvider';
 import { useWorkspace } from '../../workspace/WorkspaceContext';
 import { useDrafts } from '../edit/useDrafts';
 import { createKeySource } from '../exportSources';
@@ -36,8 +37,9 @@ export function KeyBrowser(): ReactNode {
   const { session, hasSidebar } = useWorkspace();
   const scope = useRedisScope();
   const drafts = useDrafts();
-  const { text, setText, pattern } = usePattern();
-  const [type, setType] = useState<KeyType | null>(null);
+  const { searchText, setSearchText, typeName, setTypeName } = useObjectSearch();
+  const pattern = usePattern(searchText);
+  const type = isKeyType(typeName) ? typeName : null;
   const isFiltered = pattern !== null || type !== null;
 
   const fetchPage = (cursor: KeyCursor | null, signal?: AbortSignal): Promise<KeyPage> =>
@@ -58,8 +60,8 @@ export function KeyBrowser(): ReactNode {
   }));
 
   function clearFilter(): void {
-    setText('');
-    setType(null);
+    setSearchText('');
+    setTypeName(null);
   }
 
   const emptyState = isFiltered ? (
@@ -83,7 +85,13 @@ export function KeyBrowser(): ReactNode {
   return (
     <View style={styles.fill}>
       <View style={styles.searchBar}>
-        <SearchField label={t('keys.pattern')} variant="code" value={text} style={styles.fill} onChangeText={setText} />
+        <SearchField
+          label={t('keys.pattern')}
+          variant="code"
+          value={searchText}
+          style={styles.fill}
+          onChangeText={setSearchText}
+        />
         {hasSidebar && !session.isReadOnly && (
           <IconButton icon={Plus} label={t('keys.add')} style={styles.addButton} onPress={drafts.startNewKey} />
         )}
@@ -95,8 +103,8 @@ export function KeyBrowser(): ReactNode {
         style={styles.typeBar}
         contentContainerStyle={styles.types}
       >
-        <Chip label={t('keys.allTypes')} isSelected={type === null} onPress={() => setType(null)} />
-        <TypeChips selectedType={type} onSelect={setType} />
+        <Chip label={t('keys.allTypes')} isSelected={type === null} onPress={() => setTypeName(null)} />
+        <TypeChips selectedType={type} onSelect={setTypeName} />
       </ScrollView>
       <ScanList
         scan={scan}

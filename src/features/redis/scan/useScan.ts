@@ -1,7 +1,8 @@
-import { hashKey, type QueryKey, useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
+import { hashKey, type QueryKey, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import type { ScanPage } from '../../../engines/redis/ScanPage';
 import { sortById } from '../../../engines/redis/sortById';
+import { useRefreshControl } from '../../../ui/useRefreshControl';
 
 export type IdentifiedPage = ScanPage<{ id: string }, unknown>;
 
@@ -40,7 +41,7 @@ export function useScan<Page extends IdentifiedPage>(options: ScanOptions<Page>)
     enabled: isEnabled,
     gcTime: 0,
   });
-  const refresh = useMutation({ mutationFn: () => refetch() });
+  const { isRefreshing, onRefresh } = useRefreshControl(refetch);
   const items = useMemo(() => {
     const entries = data?.pages.flatMap((page) => page.items.map((item) => [item.id, item] as const));
     const uniqueItems = [...new Map(entries).values()];
@@ -62,7 +63,7 @@ export function useScan<Page extends IdentifiedPage>(options: ScanOptions<Page>)
     error,
     isScanning: isFetching || needsNextPage,
     isComplete: data !== undefined && !hasNextPage,
-    isRefreshing: refresh.isPending,
+    isRefreshing,
     continueScan() {
       setTarget({ queryHash, itemCount: items.length + batchSize });
       void fetchNextPage({ cancelRefetch: false });
@@ -71,6 +72,6 @@ export function useScan<Page extends IdentifiedPage>(options: ScanOptions<Page>)
       setTarget({ queryHash, itemCount: 0 });
       void queryClient.cancelQueries({ queryKey, exact: true });
     },
-    refreshItems: () => refresh.mutate(),
+    refreshItems: onRefresh,
   };
 }

@@ -2,7 +2,6 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { Entry, Member, MemberPage } from '../../../engines/redis/collections/Collection';
 import { COLLECTIONS } from '../../../engines/redis/collections/collections';
 import {
@@ -14,7 +13,6 @@ import { useFormatters } from '../../../i18n/useFormatters';
 import { EmptyState } from '../../../ui/EmptyState';
 import { SearchField } from '../../../ui/SearchField';
 import { SectionHeader } from '../../../ui/Section';
-import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
 import { createMemberSource } from '../exportSources';
 import { getKeyQueryKey } from '../redisQueries';
 import { ScanBar } from '../scan/ScanBar';
@@ -23,6 +21,7 @@ import { usePattern } from '../scan/usePattern';
 import { useScan } from '../scan/useScan';
 import { useExportAction } from '../useExportAction';
 import { useRedisScope } from '../useRedisScope';
+import { KeyLayout } from './KeyLayout';
 import { MemberRow } from './MemberRow';
 import { MemberSheet } from './MemberSheet';
 
@@ -33,16 +32,18 @@ const MIN_SEARCHABLE_LENGTH = 10;
 
 interface CollectionViewerProps {
   details: CollectionDetails;
+  card: ReactNode;
   onEdit: (original: Entry) => void;
 }
 
-export function CollectionViewer({ details, onEdit }: CollectionViewerProps): ReactNode {
+export function CollectionViewer({ details, card, onEdit }: CollectionViewerProps): ReactNode {
   const { t } = useTranslation(['redis', 'shared']);
   const { formatCount } = useFormatters();
   const scope = useRedisScope();
   const { browse } = scope.session;
   const { id, type, length } = details;
-  const { text, setText, pattern } = usePattern();
+  const [text, setText] = useState('');
+  const pattern = usePattern(text);
   const [openMember, setOpenMember] = useState<Member | null>(null);
   const isSearching = pattern !== null;
   const hasSearchField = COLLECTIONS[type].isSearchable && (length >= MIN_SEARCHABLE_LENGTH || text !== '');
@@ -64,16 +65,21 @@ export function CollectionViewer({ details, onEdit }: CollectionViewerProps): Re
     label: t('export.wholeKey'),
   }));
 
-  return (
+  const summary = (
     <>
+      {card}
       {hasSearchField && (
         <SearchField
           label={t(type === 'hash' ? 'members.searchFields' : 'members.searchMembers')}
           value={text}
-          style={styles.search}
           onChangeText={setText}
         />
       )}
+    </>
+  );
+
+  return (
+    <KeyLayout summary={summary}>
       <ScanList
         scan={scan}
         errorTitle={t('key.loadFailed')}
@@ -104,10 +110,6 @@ export function CollectionViewer({ details, onEdit }: CollectionViewerProps): Re
         <MemberSheet details={details} member={openMember} onEdit={onEdit} onClose={() => setOpenMember(null)} />
       )}
       {exportSheet}
-    </>
+    </KeyLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { marginHorizontal: SCREEN_MARGIN, marginBottom: 12 },
-});

@@ -1,7 +1,7 @@
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { KeyDetails } from '../../../engines/redis/keys/describeKey';
 import { isKeyType } from '../../../engines/redis/keys/KeyType';
 import { useFormatters } from '../../../i18n/useFormatters';
@@ -9,7 +9,6 @@ import { Badge } from '../../../ui/Badge';
 import { Card } from '../../../ui/Card';
 import { Chip } from '../../../ui/Chip';
 import { Text } from '../../../ui/Text';
-import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
 import { getPreview } from '../getPreview';
 import { KeyCaption } from '../keys/KeyCaption';
 import { useTtlText } from '../keys/useTtlText';
@@ -24,15 +23,11 @@ export function KeyCard({ details, onEditTtl }: KeyCardProps): ReactNode {
   const { key, type, length, memoryByteCount, expiresAt } = details;
   const { t } = useTranslation('redis');
   const { formatByteCount } = useFormatters();
-  const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
   const ttlProps = { icon: Timer, label: useTtlText(expiresAt).fullText };
 
   return (
-    <Card isPadded style={[styles.card, isLandscape && styles.singleLine]}>
-      <View style={isLandscape && styles.fill}>
-        <KeyCaption type={type} name={getPreview(key)} />
-      </View>
+    <Card isPadded>
+      <KeyCaption type={type} name={getPreview(key)} />
       <View style={styles.facts}>
         <View>
           {isKeyType(type) && <Text variant="label">{t(`key.lengths.${type}`, { count: length })}</Text>}
@@ -49,9 +44,6 @@ export function KeyCard({ details, onEditTtl }: KeyCardProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { marginHorizontal: SCREEN_MARGIN, marginTop: 4, marginBottom: 12 },
-  singleLine: { flexDirection: 'row', alignItems: 'center', paddingVertical: 6 },
-  fill: { flex: 1 },
   facts: {
     flexDirection: 'row',
     flexWrap: 'wrap',

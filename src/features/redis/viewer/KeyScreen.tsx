@@ -18,6 +18,7 @@ import { getKeyDetailsQuery } from '../redisQueries';
 import { useRedisScope } from '../useRedisScope';
 import { CollectionViewer } from './CollectionViewer';
 import { KeyCard } from './KeyCard';
+import { KeyLayout } from './KeyLayout';
 import { type KeySheet, KeySheets } from './KeySheets';
 import { OtherTypeViewer } from './OtherTypeViewer';
 import { QueryContent } from './QueryContent';
@@ -34,12 +35,24 @@ function AddMemberButton({ details: { id, type }, drafts }: KeyPartProps): React
   return <IconButton icon={Plus} label={t(`members.add.${type}`)} onPress={() => drafts.startEdit(id, type)} />;
 }
 
-function KeyValue({ details, drafts }: KeyPartProps): ReactNode {
+function KeyValue({ details, drafts, card }: KeyPartProps & { card: ReactNode }): ReactNode {
   const { id, type } = details;
-  if (!isKeyType(type)) return <OtherTypeViewer details={details} />;
+  if (!isKeyType(type)) {
+    return (
+      <KeyLayout summary={card}>
+        <OtherTypeViewer details={details} />
+      </KeyLayout>
+    );
+  }
   const startEdit = (original: Entry): void => drafts.startEdit(id, type, original);
-  if (type === 'string') return <StringViewer details={details} onEdit={startEdit} />;
-  return <CollectionViewer key={type} details={{ ...details, type }} onEdit={startEdit} />;
+  if (type === 'string') {
+    return (
+      <KeyLayout summary={card}>
+        <StringViewer details={details} onEdit={startEdit} />
+      </KeyLayout>
+    );
+  }
+  return <CollectionViewer key={type} details={{ ...details, type }} card={card} onEdit={startEdit} />;
 }
 
 export function KeyScreen({ keyId, drafts }: { keyId: string; drafts: Drafts }): ReactNode {
@@ -68,15 +81,8 @@ export function KeyScreen({ keyId, drafts }: { keyId: string; drafts: Drafts }):
         />
       );
     }
-    return (
-      <>
-        <KeyCard
-          details={details}
-          onEditTtl={session.isReadOnly ? undefined : () => setSheet({ name: 'ttl', details })}
-        />
-        <KeyValue details={details} drafts={drafts} />
-      </>
-    );
+    const editTtl = session.isReadOnly ? undefined : () => setSheet({ name: 'ttl', details });
+    return <KeyValue details={details} drafts={drafts} card={<KeyCard details={details} onEditTtl={editTtl} />} />;
   }
 
   return (
