@@ -68,8 +68,8 @@ export interface CodeEditorProps {
   options: EditorOptions;
   errorRange: TextRange | null;
   onChange(change: EditorChange): void;
-  onFocus(): void;
+  onFocus?(): void;
   /** Cmd+Enter or Ctrl+Enter. */
-  onRunShortcut(modifiers: { isShiftPressed: boolean }): void;
-  onContentHeightChange(height: number): void;
+  onRunShortcut?(modifiers: { isShiftPressed: boolean }): void;
+  onContentHeightChange?(height: number): void;
 }

@@ -2,58 +2,50 @@ import type { Collection } from 'mongodb';
 import { createCheckoutDatabase } from '../setup/mongodb/createCheckoutDatabase';
 import { closeSheet, getButton } from './setup/dataGridActions';
 import { expect, test } from './setup/fixtures';
-import {
-  chooseDocumentAction,
-  getDocumentInput,
-  openCheckouts,
-  PROFILE_NAME,
-  runCommand,
-  typeStep,
-} from './setup/mongodbPage';
+import { getDocumentInput, openCheckouts, PROFILE_NAME, runCommand, typeStep } from './setup/mongodbPage';
 
 let checkouts: Collection;
 
 test.use({ timezoneId: 'Asia/Tokyo' });
 
-test.beforeEach(async ({ app, page }) => {
+test.beforeEach(async ({ app }) => {
   const database = await createCheckoutDatabase();
   checkouts = database.admin.collection('checkouts');
   await app.saveProfile(database, { name: PROFILE_NAME });
-  await openCheckouts(app, page);
-});
-
-test('a date is shown in UTC whatever the time zone of the device', async ({ page }) => {
-  await expect(getButton(page, 'at: 2027-01-08T09:40:17Z, Date')).toBeVisible();
 });
 
 test('an edit survives a restart and a concurrent change', async ({ app, page }) => {
+  await openCheckouts(app, page);
   await typeStep(page, 'refunded');
   await expect.poll(async () => (await app.readStores()).documentDrafts.getState().length).toBe(1);
   await checkouts.updateMany({}, { $set: { carrier: 'gls' } });
-  await openCheckouts(app, page);
+  await app.openProfile(PROFILE_NAME);
 
   await getButton(page, 'Continue').click();
   await getButton(page, 'Save').click();
   await closeSheet(page, 'Apply my edit');
 
-  await expect(getButton(page, 'step: "refunded", String')).toBeVisible();
   expect(await checkouts.countDocuments({ step: 'refunded', carrier: 'gls', visitor: { $type: 'long' } })).toBe(1);
 });
 
-test('the list shows an insert and a delete', async ({ page }) => {
+test('the list shows an inserted date in UTC until its document is deleted', async ({ app, page }) => {
+  const dateLine = getButton(page, 'at: 1969-12-31T23:59:59.999Z, Date');
+  await openCheckouts(app, page);
   await getButton(page, 'Insert document').click();
-  await getDocumentInput(page).fill('{"_id": 1, "step": "new"}');
+  await getDocumentInput(page).fill('{"_id": 1, "at": {"$date": "1969-12-31T23:59:59.999Z"}}');
   await closeSheet(page, 'Insert');
-  await expect(getButton(page, 'step: "new", String')).toBeVisible();
+  await expect(dateLine).toBeVisible();
 
-  await chooseDocumentAction(page, 'Delete document');
+  await getButton(page, 'Actions for 1').click();
+  await getButton(page, 'Delete document').click();
   await closeSheet(page, 'Delete');
 
-  await expect(getButton(page, 'amount: 129.00, Decimal128')).toHaveCount(0);
+  await expect(dateLine).toHaveCount(0);
   expect(await checkouts.countDocuments()).toBe(250);
 });
 
 test('an export of the collection follows the filter', async ({ app, page }) => {
+  await openCheckouts(app, page);
   await getButton(page, 'Filter').click();
   await getButton(page, 'Field').click();
   await page.getByRole('radio', { name: 'amount', exact: true }).click();
@@ -72,6 +64,7 @@ test('an export of the collection follows the filter', async ({ app, page }) => 
 });
 
 test('shell syntax is refused, and its password stays out of the history', async ({ app, page }) => {
+  await app.openProfile(PROFILE_NAME);
   await page.getByRole('tab', { name: 'Command' }).click();
 
   await runCommand(page, 'db.createUser({pwd: "secret"})');

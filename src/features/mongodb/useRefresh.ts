@@ -1,11 +1,7 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
+import { type PullToRefreshProps, useRefreshControl } from '../../ui/useRefreshControl';
 import { getScopeKey } from './MongodbScope';
 import { useMongodbScope } from './useMongodbScope';
-
-export interface PullToRefreshProps {
-  isRefreshing: boolean;
-  onRefresh: () => void;
-}
 
 /** Reloads everything that was read from the selected database. Only `pullProps` shows a spinner. */
 export function useRefresh(): { refreshDatabase: () => Promise<void>; pullProps: PullToRefreshProps } {
@@ -18,6 +14,5 @@ export function useRefresh(): { refreshDatabase: () => Promise<void>; pullProps:
     return queryClient.invalidateQueries({ queryKey });
   }
 
-  const { isPending, mutate } = useMutation({ mutationFn: refreshDatabase });
-  return { refreshDatabase, pullProps: { isRefreshing: isPending, onRefresh: () => mutate() } };
+  return { refreshDatabase, pullProps: useRefreshControl(refreshDatabase) };
 }

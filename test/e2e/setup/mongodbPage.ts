@@ -24,7 +24,7 @@ export async function chooseDocumentAction(page: Page, name: string): Promise<vo
 export async function typeStep(page: Page, step: string): Promise<void> {
   await chooseDocumentAction(page, 'Edit document');
   const input = getDocumentInput(page);
-  await input.fill((await input.inputValue()).replace('paid', step));
+  await input.fill((await input.innerText()).replace('paid', step));
 }
 
 export async function runCommand(page: Page, text: string): Promise<void> {

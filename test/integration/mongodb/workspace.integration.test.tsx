@@ -34,6 +34,17 @@ test('a value that the server refuses stays in the editor, with the reason', asy
   expect(screen.getByDisplayValue('-1')).toBeOnTheScreen();
 });
 
+test('an edit whose collection is dropped can still be continued', async () => {
+  const { user } = await openCountMenu();
+  await pressButtons(user, 'Edit value');
+  fireEvent.changeText(await screen.findByDisplayValue('5'), '7');
+  await database.admin.dropCollection('stock');
+
+  await pressButtons(user, 'Save', 'Continue');
+
+  expect(await screen.findByDisplayValue('7')).toBeOnTheScreen();
+});
+
 test('a read-only profile offers no edit', async () => {
   await openCountMenu({ isReadOnly: true });
 

@@ -126,14 +126,12 @@ export function CollectionScreen({ collection, tableView }: CollectionScreenProp
         )}
       </FilterBar>
       {editRestriction !== null && <EditRestrictionNote text={editRestriction} />}
-      {!editing.openDraft && <DraftBanner collectionName={collection.name} onContinue={editing.setOpenDraft} />}
+      {!editing.openDraft && <DraftBanner collectionName={collection.name} />}
       {page && error && <RefreshFailure error={error} onRetry={refreshDatabase} />}
       {renderDocuments()}
       <Pager {...pagedDocuments.pagerProps} />
 
-      {editing.openDraft && (
-        <DocumentEditorSheet initialDraft={editing.openDraft} onClose={() => editing.setOpenDraft(null)} />
-      )}
+      {editing.openDraft && <DocumentEditorSheet initialDraft={editing.openDraft} onClose={editing.closeDraft} />}
       <CollectionSheets
         collection={collection}
         view={view}

@@ -10,6 +10,7 @@ import { useWorkspace } from '../../workspace/WorkspaceContext';
 import { WorkspaceScreenFrame } from '../../workspace/WorkspaceScreenFrame';
 import { getCollectionsQuery } from '../catalogQueries';
 import { SkeletonCards } from '../documents/SkeletonCards';
+import { DraftBanner } from '../edit/DraftBanner';
 import { useMongodbScope } from '../useMongodbScope';
 import { CollectionList } from './CollectionList';
 import { useCollectionSelection } from './useCollectionSelection';
@@ -39,12 +40,14 @@ export function CollectionGate({ renderScreen }: { renderScreen: (collection: Co
   if (objectName !== null) {
     return (
       <WorkspaceScreenFrame title={objectName} onBack={closeObject}>
+        <DraftBanner collectionName={objectName} />
         {renderUnavailableState(objectName)}
       </WorkspaceScreenFrame>
     );
   }
   return (
     <WorkspaceScreenFrame>
+      <DraftBanner />
       {hasSidebar ? <NoObjectSelected /> : <CollectionList onSelect={selectCollection} />}
     </WorkspaceScreenFrame>
   );

@@ -11,7 +11,6 @@ import { isReadOnlyCommandText } from '../../../engines/mongodb/command/isReadOn
 import { listCommandTemplates } from '../../../engines/mongodb/command/listCommandTemplates';
 import { maskCommandPasswords } from '../../../engines/mongodb/command/maskCommandPasswords';
 import type { CommandResult } from '../../../engines/mongodb/MongodbExecutor';
-import type { EditorLanguage } from '../../../services/CodeEditor';
 import { Card } from '../../../ui/Card';
 import { useConfirm } from '../../../ui/useConfirm';
 import { ProductionBanner } from '../../data-grid/commit/ProductionBanner';
@@ -23,12 +22,12 @@ import { QueryRunner } from '../../query-editor/run/QueryRunner';
 import { DatabaseChip } from '../../workspace/DatabaseChip';
 import { useWorkspace } from '../../workspace/WorkspaceContext';
 import { getCollectionsQuery, getFieldSampleQuery } from '../catalogQueries';
+import { JSON_LANGUAGE } from '../jsonEditing';
 import { useMongodbScope } from '../useMongodbScope';
 import { useRefresh } from '../useRefresh';
 import { CommandOutputView } from './CommandOutputView';
 import { prepareCommandRun } from './prepareCommandRun';
 
-const LANGUAGE: EditorLanguage = { name: 'json', keywords: [], functionNames: [] };
 const SYMBOLS = Array.from('{}":,[]$_.-');
 const PLACEHOLDER = '{"ping": 1}';
 
@@ -71,7 +70,7 @@ export function MongodbCommandTab(): ReactNode {
   const family: EditorFamily<CommandResult> = {
     editorLabel: t('command.editor'),
     placeholder: PLACEHOLDER,
-    language: LANGUAGE,
+    language: JSON_LANGUAGE,
     symbols: SYMBOLS,
     templates: listCommandTemplates(objectName ?? collections[0]?.name)
       .filter(({ text }) => !scope.session.isReadOnly || isReadOnlyCommandText(text))

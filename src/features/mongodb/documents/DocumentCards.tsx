@@ -11,7 +11,7 @@ import { IconButton } from '../../../ui/IconButton';
 import { Text } from '../../../ui/Text';
 import { CARD_PADDING, SCREEN_MARGIN } from '../../../ui/theme/metrics';
 import { Touchable } from '../../../ui/Touchable';
-import type { PullToRefreshProps } from '../useRefresh';
+import type { PullToRefreshProps } from '../../../ui/useRefreshControl';
 import { FieldLineView } from './FieldLineView';
 import { type Expansion, type Field, isExpandable, listFieldLines, toggleLine } from './listFieldLines';
 import { getValuePreview } from './valueDisplay';

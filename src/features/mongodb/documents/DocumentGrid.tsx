@@ -1,11 +1,12 @@
 import { type ReactNode, useCallback, useMemo } from 'react';
 import { isQueryablePath } from '../../../engines/mongodb/catalog/summarizeFields';
+import { escapeFieldName } from '../../../engines/mongodb/json/fieldNames';
 import type { JsonObject } from '../../../engines/mongodb/json/JsonValue';
 import type { SortSpec } from '../../../engines/sql/page/Filter';
+import type { PullToRefreshProps } from '../../../ui/useRefreshControl';
 import { DataGrid } from '../../data-grid/grid/DataGrid';
 import type { CellListener } from '../../data-grid/grid/GridRow';
 import { getNextSort } from '../../data-grid/table/getNextSort';
-import type { PullToRefreshProps } from '../useRefresh';
 import type { Field } from './listFieldLines';
 import { tabulateDocuments } from './tabulateDocuments';
 
@@ -37,7 +38,7 @@ export function DocumentGrid(props: DocumentGridProps): ReactNode {
   const openFieldMenu = useCallback<CellListener>(
     (rowIndex, columnIndex) => {
       const document = documents[rowIndex];
-      const name = columns[columnIndex]?.name ?? '';
+      const name = escapeFieldName(columns[columnIndex]?.name ?? '');
       const value = document?.get(name);
       if (document && value !== undefined) onOpenFieldMenu(document, { path: [name], value });
     },

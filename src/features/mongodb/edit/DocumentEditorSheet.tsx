@@ -1,17 +1,18 @@
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { formatFieldPath } from '../../../engines/mongodb/json/fieldNames';
 import type { DocumentDraft } from '../../../storage/createDocumentDraftStore';
-import { Button } from '../../../ui/Button';
+import { ScrollArea } from '../../../ui/ScrollArea';
 import { Section } from '../../../ui/Section';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
-import { Sheet } from '../../../ui/Sheet';
 import { TextField } from '../../../ui/TextField';
 import { ProductionBanner } from '../../data-grid/commit/ProductionBanner';
-import { SaveFailure } from '../../workspace/SaveFailure';
+import { DraftSheetFrame } from '../../workspace/DraftSheetFrame';
 import { useWorkspace } from '../../workspace/WorkspaceContext';
 import { ConflictNotice } from './ConflictNotice';
 import { findPlainTextType } from './draftText';
+import { JsonDraftInput } from './JsonDraftInput';
 import { useDraftEditor } from './useDraftEditor';
 
 const BOOLEAN_OPTIONS = ['true', 'false'].map((value) => ({ value, label: value }));
@@ -23,58 +24,58 @@ interface DocumentEditorSheetProps {
 
 /** Edits a new document, a stored one, or one value of a stored one. */
 export function DocumentEditorSheet({ initialDraft, onClose }: DocumentEditorSheetProps): ReactNode {
-  const { t } = useTranslation(['mongodb', 'shared']);
+  const { t } = useTranslation('mongodb');
   const { profile } = useWorkspace();
   const editor = useDraftEditor(initialDraft, onClose);
   const { original, conflict } = editor;
-  const { path } = initialDraft;
+  const { collectionName, path, text } = editor.draft;
   const type = useMemo(() => findPlainTextType(original, path), [original, path]);
   const isWholeDocument = path.length === 0;
-  const label = isWholeDocument ? t('editor.label') : path.join('.');
+  const label = isWholeDocument ? t('editor.label') : formatFieldPath(path);
   const editTitle = t(isWholeDocument ? 'document.edit' : 'document.editValue');
-  const saveLabel = t(conflict ? 'editor.applyEdit' : 'shared:save');
-  const typeHint = type === 'Date' ? t('editor.dateHint') : undefined;
-
-  return (
-    <Sheet
-      title={original ? editTitle : t('editor.newTitle')}
-      closeButton={editor.isSaving ? undefined : 'cancel'}
-      isDismissible={!editor.isSaving}
-      hasUnsavedChanges={editor.hasUnsavedChanges}
-      footer={
-        <>
-          {editor.error !== null && <SaveFailure error={editor.error} />}
-          <Button
-            label={editor.isInsert ? t('editor.insert') : saveLabel}
-            isLoading={editor.isSaving}
-            onPress={editor.saveDraft}
-          />
-        </>
-      }
-      onClose={editor.closeDraft}
-    >
+  const title = original ? editTitle : t('editor.newTitle');
+  const notices = (profile.environment === 'production' || conflict) && (
+    <>
       <ProductionBanner profile={profile} />
       {conflict && <ConflictNotice conflict={conflict} />}
-      <Section label={label} detail={type} footer={type ? typeHint : t('editor.hint')}>
+    </>
+  );
+
+  if (type === undefined) {
+    return (
+      <DraftSheetFrame title={title} layout="fill" controls={editor}>
+        {notices && <ScrollArea style={styles.notices}>{notices}</ScrollArea>}
+        <JsonDraftInput editor={editor} label={label} />
+      </DraftSheetFrame>
+    );
+  }
+
+  return (
+    <DraftSheetFrame title={title} controls={editor}>
+      {notices}
+      <Section
+        label={`${collectionName} · ${label}`}
+        detail={type}
+        footer={type === 'Date' ? t('editor.dateHint') : undefined}
+      >
         {type === 'Boolean' ? (
-          <SegmentedControl label={label} options={BOOLEAN_OPTIONS} value={editor.text} onChange={editor.changeText} />
+          <SegmentedControl label={label} options={BOOLEAN_OPTIONS} value={text} onChange={editor.changeText} />
         ) : (
           <TextField
             label={label}
-            variant={type ? 'code' : 'mono'}
-            value={editor.text}
-            autoFocus={!isWholeDocument}
-            multiline={type === undefined || type === 'String'}
+            variant="code"
+            value={text}
+            autoFocus
+            multiline={type === 'String'}
             readOnly={editor.isSaving}
-            style={isWholeDocument && styles.document}
             onChangeText={editor.changeText}
           />
         )}
       </Section>
-    </Sheet>
+    </DraftSheetFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  document: { minHeight: 220, maxHeight: 300 },
+  notices: { flexGrow: 0 },
 });

@@ -1,3 +1,4 @@
+import { isInputSafeText } from '../../../encoding/isInputSafeText';
 import { getBsonType } from '../../../engines/mongodb/json/BsonType';
 import { formatIndentedJson } from '../../../engines/mongodb/json/formatReadableJson';
 import { formatScalar } from '../../../engines/mongodb/json/formatScalar';
@@ -6,16 +7,13 @@ import { parseDocument, parseDocumentValue } from '../../../engines/mongodb/json
 import { isParsableType, type ParsableType, parseScalar } from '../../../engines/mongodb/json/parseScalar';
 import { AppError } from '../../../errors/AppError';
 
-/** A text input may drop or convert these, so a string that has one is edited with JSON escapes. */
-const CONTROL_CHARACTER_PATTERN = /[\u0000-\u0008\u000b-\u001f]/;
-
 /** Returns the type of the value at `path` if it is edited as plain text, and undefined if it is edited as JSON. */
 export function findPlainTextType(original: JsonObject | null, path: JsonPath): ParsableType | undefined {
   const value = findValue(original, ...path) ?? null;
   const type = getBsonType(value);
   if (!isParsableType(type)) return undefined;
   const text = formatScalar(value);
-  return CONTROL_CHARACTER_PATTERN.test(text) || parseScalar(type, text) === undefined ? undefined : type;
+  return isInputSafeText(text) && parseScalar(type, text) !== undefined ? type : undefined;
 }
 
 /** Returns the text that an edit of the value at `path` starts from. The empty path is the whole document. */

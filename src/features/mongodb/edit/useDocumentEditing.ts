@@ -6,17 +6,15 @@ import type { JsonObject, JsonPath } from '../../../engines/mongodb/json/JsonVal
 import { useServices } from '../../../services/ServicesContext';
 import type { DocumentDraft } from '../../../storage/createDocumentDraftStore';
 import { useToast } from '../../../ui/useToast';
+import { isTooLargeToEdit } from '../../data-grid/editors/ValueDraft';
 import type { DocumentActions } from '../documents/DocumentActions';
 import { useMongodbScope } from '../useMongodbScope';
 import { formatDraftText } from './draftText';
 import { useDeleteDocument } from './useDeleteDocument';
 
-/** A native text input stops responding on longer text. */
-const MAX_TEXT_LENGTH = 200_000;
-
 interface DocumentEditing {
   openDraft: DocumentDraft | null;
-  setOpenDraft: (draft: DocumentDraft | null) => void;
+  closeDraft: () => void;
   insertDocument: () => void;
   actions: DocumentActions;
 }
@@ -30,7 +28,7 @@ export function useDocumentEditing(collectionName: string): DocumentEditing {
   const [openDraft, setOpenDraft] = useState<DocumentDraft | null>(null);
 
   function startDraft(content: Pick<DocumentDraft, 'originalJson' | 'path' | 'text'>): void {
-    if (content.text.length > MAX_TEXT_LENGTH) toast.showInfo(t('editor.tooLarge'));
+    if (isTooLargeToEdit(content.text)) toast.showInfo(t('editor.tooLarge'));
     else setOpenDraft({ id: createUuid(), profileId: session.profile.id, databaseName, collectionName, ...content });
   }
 
@@ -46,7 +44,7 @@ export function useDocumentEditing(collectionName: string): DocumentEditing {
 
   return {
     openDraft,
-    setOpenDraft,
+    closeDraft: () => setOpenDraft(null),
     insertDocument: () => startInsert(new Map()),
     actions: {
       editDocument: (document) => startEdit(document, []),

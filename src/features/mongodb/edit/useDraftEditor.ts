@@ -9,45 +9,33 @@ import type { DocumentDraft } from '../../../storage/createDocumentDraftStore';
 import { dismissKeyboard } from '../../../ui/dismissKeyboard';
 import { useToast } from '../../../ui/useToast';
 import { useStores } from '../../StoresContext';
+import type { DraftControls } from '../../workspace/DraftSheetFrame';
+import { useStoredDraft } from '../../workspace/useStoredDraft';
 import { useWorkspace } from '../../workspace/WorkspaceContext';
 import { getBrowseDatabase } from '../MongodbScope';
 import { useRefresh } from '../useRefresh';
 import { parseDraftText } from './draftText';
 
-interface DraftEditor {
+export interface DraftEditor extends DraftControls {
+  draft: DocumentDraft;
   original: JsonObject | null;
-  text: string;
-  hasUnsavedChanges: boolean;
-  /** True for a new document, and for one that someone else has deleted. */
-  isInsert: boolean;
-  isSaving: boolean;
   /** Why the last save wrote nothing. Saving again accepts it. */
   conflict: SaveOutcome | null;
-  error: unknown;
-  changeText(text: string): void;
-  saveDraft(): void;
-  closeDraft(): void;
+  changeText: (text: string) => void;
 }
 
-/** Stores the text as it is typed, until it is written to the server or the user discards it. */
-export function useDraftEditor(draft: DocumentDraft, onClose: () => void): DraftEditor {
-  const { id, databaseName, collectionName, originalJson, path } = draft;
-  const { t } = useTranslation('mongodb');
+export function useDraftEditor(initialDraft: DocumentDraft, onClose: () => void): DraftEditor {
+  const { t } = useTranslation(['mongodb', 'shared']);
   const { session } = useWorkspace();
-  const { documentDrafts } = useStores();
   const { playHaptic } = useServices();
   const toast = useToast();
   const { refreshDatabase } = useRefresh();
-  const [text, setText] = useState(draft.text);
-  const [isRestored] = useState(() => documentDrafts.find(id) !== undefined);
+  const { changeDraft, ...storedDraft } = useStoredDraft(useStores().documentDrafts, initialDraft, onClose);
+  const { databaseName, collectionName, originalJson, path, text } = storedDraft.draft;
   const [conflict, setConflict] = useState<SaveOutcome | null>(null);
   const original = useMemo(() => (originalJson === null ? null : parseJsonObject(originalJson)), [originalJson]);
   const isInsert = original === null || conflict?.status === 'missing';
-
-  function closeDraft(): void {
-    documentDrafts.remove(id);
-    onClose();
-  }
+  const saveLabel = t(conflict ? 'editor.applyEdit' : 'shared:save');
 
   async function writeDraft(): Promise<SaveOutcome> {
     const target = { database: getBrowseDatabase({ session, databaseName }), collectionName };
@@ -62,10 +50,9 @@ export function useDraftEditor(draft: DocumentDraft, onClose: () => void): Draft
     void refreshDatabase();
     if (outcome.status === 'saved') {
       toast.showSuccess(t(isInsert ? 'editor.inserted' : 'editor.saved'));
-      closeDraft();
+      storedDraft.closeDraft();
     } else {
       playHaptic('error');
-      dismissKeyboard();
       setConflict(outcome);
     }
   }
@@ -73,25 +60,23 @@ export function useDraftEditor(draft: DocumentDraft, onClose: () => void): Draft
   const write = useMutation({ mutationFn: writeDraft, onSuccess: handleOutcome, onError: () => playHaptic('error') });
 
   function changeText(nextText: string): void {
-    setText(nextText);
+    changeDraft({ text: nextText });
     if (write.isError) write.reset();
-    try {
-      documentDrafts.save({ ...draft, text: nextText });
-    } catch (error) {
-      toast.showError(error);
-    }
+  }
+
+  function saveDraft(): void {
+    // Text typed during the write would be lost when the sheet closes.
+    dismissKeyboard();
+    write.mutate();
   }
 
   return {
+    ...storedDraft,
     original,
-    text,
-    hasUnsavedChanges: isRestored || text !== draft.text,
-    isInsert,
-    isSaving: write.isPending,
     conflict,
+    isSaving: write.isPending,
     error: write.error,
+    mainAction: { label: isInsert ? t('editor.insert') : saveLabel, onPress: saveDraft },
     changeText,
-    saveDraft: () => write.mutate(),
-    closeDraft,
   };
 }

@@ -1,15 +1,13 @@
 import FileCode from 'lucide-react-native/icons/file-code';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import type { CodeEditorProps } from '../../../services/CodeEditor';
 import { useServices } from '../../../services/ServicesContext';
 import { Chip } from '../../../ui/Chip';
 import { createStyles } from '../../../ui/theme/createStyles';
 import { SCREEN_MARGIN, TOUCH_TARGET_SIZE } from '../../../ui/theme/metrics';
-import { useTheme } from '../../../ui/theme/ThemeProvider';
-import { useStores } from '../../StoresContext';
 import type { EditorTextSupport } from '../EditorFamily';
+import { useEditorOptions } from './useEditorOptions';
 
 const BORDER_WIDTH = StyleSheet.hairlineWidth;
 
@@ -30,15 +28,10 @@ export function EditorSurface({
   ...editorProps
 }: EditorSurfaceProps): ReactNode {
   const { CodeEditor } = useServices();
-  const { colors, isDark, fontScale } = useTheme();
   const styles = useStyles();
-  const fontSize = useStore(useStores().settings, (settings) => settings.editorFontSize) * fontScale;
   const [contentHeight, setContentHeight] = useState(0);
   const { language, editorLabel, placeholder, templates } = support;
-  const options = useMemo(
-    () => ({ language, colors, isDark, fontSize, placeholder, accessibilityLabel: editorLabel }),
-    [language, colors, isDark, fontSize, placeholder, editorLabel],
-  );
+  const options = useEditorOptions(language, editorLabel, placeholder);
   const sizeStyle = isCompact ? [styles.compact, { height: contentHeight + BORDER_WIDTH }] : styles.fill;
 
   return (

@@ -3,12 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { truncateText } from '../../../encoding/cells';
 import { ValueChangedError } from '../../../engines/redis/edit/ValueChangedError';
 import type { RedisDraft } from '../../../storage/createRedisDraftStore';
-import { Button } from '../../../ui/Button';
 import { CodeBlock } from '../../../ui/CodeBlock';
 import { Section } from '../../../ui/Section';
-import { Sheet } from '../../../ui/Sheet';
 import { ProductionBanner } from '../../data-grid/commit/ProductionBanner';
-import { SaveFailure } from '../../workspace/SaveFailure';
+import { DraftSheetFrame } from '../../workspace/DraftSheetFrame';
 import { useWorkspace } from '../../workspace/WorkspaceContext';
 import { KeyCaption } from '../keys/KeyCaption';
 import { DraftFields } from './DraftFields';
@@ -21,7 +19,7 @@ export function DraftSheet({ initialDraft, onClose }: { initialDraft: RedisDraft
   const { t } = useTranslation('redis');
   const { profile } = useWorkspace();
   const editor = useDraftEditor(initialDraft, onClose);
-  const { draft, error, isSaving } = editor;
+  const { draft, error } = editor;
   const current = error instanceof ValueChangedError ? formatEntry(error.current) : null;
 
   function getTitle(): string {
@@ -30,19 +28,7 @@ export function DraftSheet({ initialDraft, onClose }: { initialDraft: RedisDraft
   }
 
   return (
-    <Sheet
-      title={getTitle()}
-      closeButton={isSaving ? undefined : 'cancel'}
-      isDismissible={!isSaving}
-      hasUnsavedChanges={editor.hasUnsavedChanges}
-      footer={
-        <>
-          {error && <SaveFailure error={error} />}
-          <Button isLoading={isSaving} {...editor.mainAction} />
-        </>
-      }
-      onClose={editor.closeDraft}
-    >
+    <DraftSheetFrame title={getTitle()} controls={editor}>
       <ProductionBanner profile={profile} />
       {!draft.isNewKey && <KeyCaption type={draft.type} name={draft.keyText} />}
       {current && (
@@ -54,6 +40,6 @@ export function DraftSheet({ initialDraft, onClose }: { initialDraft: RedisDraft
         </Section>
       )}
       <DraftFields editor={editor} />
-    </Sheet>
+    </DraftSheetFrame>
   );
 }

@@ -1,4 +1,5 @@
 import type { RedisString } from '../../../../modules/database-driver/src';
+import { isInputSafeText } from '../../../encoding/isInputSafeText';
 import type { Entry } from '../../../engines/redis/collections/Collection';
 import { isStreamFieldsText } from '../../../engines/redis/collections/streamFields';
 import {
@@ -29,9 +30,8 @@ export const NEW_KEY_CONTENT: DraftContent = {
   ttlText: '',
 };
 
-/** A text input may drop or convert control characters other than the tab and the line feed. */
 function isPlainText(value: RedisString): value is string {
-  return typeof value === 'string' && !/[\x00-\x08\x0b-\x1f\x7f\ufeff]/.test(value);
+  return typeof value === 'string' && isInputSafeText(value);
 }
 
 export function formatEntry({ label, value }: Entry): EntryText {

@@ -6,51 +6,27 @@ import { parseName } from '../../../engines/redis/redisStrings';
 import { hasErrorCode } from '../../../errors/hasErrorCode';
 import { useServices } from '../../../services/ServicesContext';
 import type { RedisDraft } from '../../../storage/createRedisDraftStore';
-import { useToast } from '../../../ui/useToast';
 import { useStores } from '../../StoresContext';
+import type { DraftControls } from '../../workspace/DraftSheetFrame';
+import { type StoredDraft, useStoredDraft } from '../../workspace/useStoredDraft';
 import { useOpenKey } from '../useOpenKey';
 import { type DraftContent, type DraftProblems, findDraftProblems } from './draftText';
 import { useWriteKey } from './useWriteKey';
 import { writeDraft } from './writeDraft';
 
-export interface DraftEditor {
-  draft: RedisDraft;
+export interface DraftEditor extends StoredDraft<RedisDraft>, DraftControls {
   /** Empty until the first attempt to save. */
   problems: DraftProblems;
-  error: Error | null;
-  isSaving: boolean;
-  hasUnsavedChanges: boolean;
-  /** Saves, or resolves the conflict that `error` reports. */
-  mainAction: { label: string; onPress: () => void };
-  changeDraft: (changes: Partial<DraftContent>) => void;
-  closeDraft: () => void;
 }
 
-/** Stores the draft as it is typed, until it is written to the server or the user discards it. */
 export function useDraftEditor(initialDraft: RedisDraft, onClose: () => void): DraftEditor {
   const { t } = useTranslation(['redis', 'shared']);
-  const { redisDrafts } = useStores();
   const { playHaptic } = useServices();
-  const { showError } = useToast();
   const writeKey = useWriteKey();
   const openKey = useOpenKey();
-  const [draft, setDraft] = useState(initialDraft);
-  const [isRestored] = useState(() => redisDrafts.find(draft.id) !== undefined);
+  const storedDraft = useStoredDraft(useStores().redisDrafts, initialDraft, onClose);
+  const { draft, changeDraft, closeDraft } = storedDraft;
   const [isSubmitted, setIsSubmitted] = useState(false);
-
-  function closeDraft(): void {
-    redisDrafts.remove(draft.id);
-    onClose();
-  }
-
-  function changeDraft(changes: Partial<DraftContent>): void {
-    setDraft({ ...draft, ...changes });
-    try {
-      redisDrafts.save({ ...draft, ...changes });
-    } catch (storageError) {
-      showError(storageError);
-    }
-  }
 
   const { error, isPending, mutate, reset } = useMutation({
     async mutationFn(content: DraftContent) {
@@ -91,13 +67,10 @@ export function useDraftEditor(initialDraft: RedisDraft, onClose: () => void): D
   }
 
   return {
-    draft,
+    ...storedDraft,
     problems: isSubmitted ? findDraftProblems(draft) : {},
     error,
     isSaving: isPending,
-    hasUnsavedChanges: isRestored || draft !== initialDraft,
     mainAction: getMainAction(),
-    changeDraft,
-    closeDraft,
   };
 }

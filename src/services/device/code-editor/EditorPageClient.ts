@@ -67,11 +67,11 @@ export class EditorPageClient implements CodeEditorHandle {
         this.pageText = event.edits.reduce(applyEdit, this.pageText);
         return this.state.onChange({ ...event.change, text: this.pageText });
       case 'focused':
-        return this.state.onFocus();
+        return this.state.onFocus?.();
       case 'runShortcut':
-        return this.state.onRunShortcut(event);
+        return this.state.onRunShortcut?.(event);
       case 'resized':
-        return this.state.onContentHeightChange(event.contentHeight);
+        return this.state.onContentHeightChange?.(event.contentHeight);
       case 'formatted':
         return this.formatResolvers.shift()?.(event.layouts);
     }
