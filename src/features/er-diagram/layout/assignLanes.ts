@@ -25,10 +25,26 @@ function packBundles(segments: ChannelSegment[]): Lane[] {
 
 /** Returns the heights of the horizontal lines that connect `lane` with one side of the channel. */
 function listConnectionYs(lane: Lane, side: ChannelSegment['startSide']): number[] {
-  return [
-    ...lane.filter((segment) => segment.startSide === side).map((segment) => segment.startY),
-    ...lane.filter((segment) => segment.endSide === side).map((segment) => segment.endY),
-  ];
+  const ys = new Set<number>();
+  for (const { startSide, startY, endSide, endY } of lane) {
+    if (startSide === side) ys.add(startY);
+    if (endSide === side) ys.add(endY);
+  }
+  return [...ys];
+}
+
+/** Returns a function that lists the lanes which connect to the left side at about the height `y`. */
+function indexLeftConnections(lanes: Lane[]): (y: number) => Lane[] {
+  const getRowIndex = (y: number): number => Math.floor(y / TRACK_SPACING);
+  const connectionsByRow = groupBy(
+    lanes.flatMap((lane) => listConnectionYs(lane, 'left').map((y) => ({ lane, y }))),
+    (connection) => getRowIndex(connection.y),
+  );
+  return (y) =>
+    [-1, 0, 1]
+      .flatMap((rowOffset) => connectionsByRow.get(getRowIndex(y) + rowOffset) ?? [])
+      .filter((connection) => Math.abs(connection.y - y) < TRACK_SPACING)
+      .map((connection) => connection.lane);
 }
 
 /**
@@ -36,21 +52,18 @@ function listConnectionYs(lane: Lane, side: ChannelSegment['startSide']): number
  * read as one if their lanes were in the wrong order, so the order avoids that wherever it can.
  */
 export function assignLanes(segments: ChannelSegment[]): Lane[] {
-  const remaining = packBundles(segments).map((lane) => ({
+  const lanes = packBundles(segments);
+  const listLeftConnectedLanes = indexLeftConnections(lanes);
+  const remaining = lanes.map((lane) => ({
     lane,
-    leftYs: listConnectionYs(lane, 'left'),
-    rightYs: listConnectionYs(lane, 'right'),
+    predecessors: listConnectionYs(lane, 'right')
+      .flatMap(listLeftConnectedLanes)
+      .filter((other) => other !== lane),
   }));
-  const orderedLanes: Lane[] = [];
+  const orderedLanes = new Set<Lane>();
   while (remaining.length > 0) {
-    const freeIndex = remaining.findIndex(({ lane, rightYs }) =>
-      remaining.every(
-        (other) =>
-          other.lane === lane ||
-          rightYs.every((y) => other.leftYs.every((leftY) => Math.abs(y - leftY) >= TRACK_SPACING)),
-      ),
-    );
-    orderedLanes.push(...remaining.splice(Math.max(0, freeIndex), 1).map(({ lane }) => lane));
+    const freeIndex = remaining.findIndex(({ predecessors }) => predecessors.every((lane) => orderedLanes.has(lane)));
+    for (const { lane } of remaining.splice(Math.max(0, freeIndex), 1)) orderedLanes.add(lane);
   }
-  return orderedLanes;
+  return [...orderedLanes];
 }

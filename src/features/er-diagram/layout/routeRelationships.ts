@@ -34,23 +34,47 @@ function getAttachmentOffset(parent: RelationshipEnd, bundleIds: Set<string>): n
   return isRequired ? SHARED_COLUMN_OFFSET : -SHARED_COLUMN_OFFSET;
 }
 
+/** Heights, including both ends, at which a line can pass. */
+interface Gap {
+  top: number;
+  bottom: number;
+}
+
+/** Returns the gaps from top to bottom. The last one has no end. */
+function listGaps(layer: Box[]): Gap[] {
+  const boxes = [...layer].sort((first, second) => first.y - second.y);
+  return [0, ...boxes.map((box) => box.y + box.height + BOX_CLEARANCE)]
+    .map((top, index) => ({ top, bottom: (boxes[index]?.y ?? Infinity) - BOX_CLEARANCE }))
+    .filter(hasRoom);
+}
+
+function hasRoom({ top, bottom }: Gap): boolean {
+  return top <= bottom;
+}
+
+/** Returns the free height nearest to `preferredY`, and removes the space around it from `gaps`. */
+function takeTrack(gaps: Gap[], preferredY: number): number {
+  const gapIndex = gaps.findIndex(
+    ({ bottom }, index) => preferredY - bottom < (gaps[index + 1]?.top ?? Infinity) - preferredY,
+  );
+  const gap = gaps[gapIndex];
+  if (!gap) throw new Error(`gaps has no room for preferredY ${preferredY}`);
+  const track = Math.min(Math.max(preferredY, gap.top), gap.bottom);
+  const remainingGaps = [
+    { top: gap.top, bottom: track - TRACK_SPACING },
+    { top: track + TRACK_SPACING, bottom: gap.bottom },
+  ];
+  gaps.splice(gapIndex, 1, ...remainingGaps.filter(hasRoom));
+  return track;
+}
+
 /** Returns a function that gives each bundle its own height at which it passes between the boxes of `layer`. */
 function createTrackAllocator(layer: Box[]): (bundleId: string, preferredY: number) => number {
   const tracksByBundle = new Map<string, number>();
-  const usedTracks: number[] = [];
-  const isFree = (y: number): boolean =>
-    y >= 0 &&
-    usedTracks.every((track) => Math.abs(track - y) >= TRACK_SPACING) &&
-    layer.every((box) => y <= box.y - BOX_CLEARANCE || y >= box.y + box.height + BOX_CLEARANCE);
-
+  const gaps = listGaps(layer);
   return (bundleId, preferredY) => {
-    let track = tracksByBundle.get(bundleId);
-    if (track !== undefined) return track;
-    for (let distance = 0; track === undefined; distance += TRACK_SPACING) {
-      track = [preferredY + distance, preferredY - distance].find(isFree);
-    }
+    const track = tracksByBundle.get(bundleId) ?? takeTrack(gaps, preferredY);
     tracksByBundle.set(bundleId, track);
-    usedTracks.push(track);
     return track;
   };
 }
