@@ -32,6 +32,16 @@ test('records load in the order in which they were first saved', () => {
   expect(loadTitles(keyValueStore)).toEqual(['first, edited', 'second']);
 });
 
+test('saving several records notifies a subscriber once', () => {
+  const { notes } = saveTwoNotes();
+  const listener = jest.fn();
+  notes.subscribe(listener);
+
+  notes.saveAll(['b', 'c'].map((id) => ({ id, title: id })));
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
 test('a removed record does not load again', () => {
   const { keyValueStore, notes } = saveTwoNotes();
 

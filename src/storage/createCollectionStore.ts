@@ -8,6 +8,8 @@ export interface CollectionStore<Item> extends ReadableStore<Item[]> {
   find(id: string): Item | undefined;
   /** Adds `item`, or replaces the record that has its id. */
   save(item: Item): void;
+  /** Notifies subscribers once, also when a write fails after others have succeeded. */
+  saveAll(items: Item[]): void;
   remove(id: string): void;
   removeWhere(predicate: (item: Item) => boolean): void;
 }
@@ -32,11 +34,16 @@ export function createCollectionStore<Item extends { id: string }>(
   const listItems = (): Item[] => Array.from(entries.values(), (entry) => entry.item);
   const { setState, ...store } = createStore<Item[]>(listItems);
 
-  function save(item: Item): void {
-    const entry = { sequence: entries.get(item.id)?.sequence ?? ++lastSequence, item: schema.parse(item) };
-    storage.write(`${name}/${item.id}`, entry);
-    entries.set(item.id, entry);
-    setState(listItems(), true);
+  function saveAll(items: Item[]): void {
+    try {
+      for (const item of items) {
+        const entry = { sequence: entries.get(item.id)?.sequence ?? ++lastSequence, item: schema.parse(item) };
+        storage.write(`${name}/${item.id}`, entry);
+        entries.set(item.id, entry);
+      }
+    } finally {
+      setState(listItems(), true);
+    }
   }
 
   function removeWhere(predicate: (item: Item) => boolean): void {
@@ -50,7 +57,8 @@ export function createCollectionStore<Item extends { id: string }>(
   return {
     ...store,
     find: (id) => entries.get(id)?.item,
-    save,
+    save: (item) => saveAll([item]),
+    saveAll,
     remove: (id) => removeWhere((item) => item.id === id),
     removeWhere,
   };

@@ -23,7 +23,7 @@ export type HistoryEntry = z.infer<typeof historyEntrySchema>;
 export type NewHistoryEntry = Omit<HistoryEntry, 'id' | 'ranAt' | 'isExcerpt'>;
 
 /** The state lists the oldest entry first. */
-export interface HistoryStore extends Omit<CollectionStore<HistoryEntry>, 'save'> {
+export interface HistoryStore extends Omit<CollectionStore<HistoryEntry>, 'save' | 'saveAll'> {
   /** The caller masks passwords in `text` and `error`, because only it knows their language. */
   record(entry: NewHistoryEntry): void;
 }
@@ -33,7 +33,7 @@ export function createHistoryStore(
   settings: ReadableStore<Settings>,
   createUuid: () => string,
 ): HistoryStore {
-  const { save, ...store } = createCollectionStore(storage, 'history', historyEntrySchema);
+  const { save, saveAll, ...store } = createCollectionStore(storage, 'history', historyEntrySchema);
 
   function applyLimit(): void {
     const expiredEntries = new Set(store.getState().slice(0, -settings.getState().historyLimit));

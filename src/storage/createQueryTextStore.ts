@@ -7,7 +7,7 @@ import type { RecordStorage } from './RecordStorage';
 /** The keychain is not built for long values, so a longer text comes back masked after a restart. */
 const MAX_KEYCHAIN_TEXT_LENGTH = 100_000;
 
-export interface QueryTextStore<Item> extends Omit<CollectionStore<Item>, 'save'> {
+export interface QueryTextStore<Item> extends Omit<CollectionStore<Item>, 'save' | 'saveAll'> {
   /** `maskedText` is `item.text` without its passwords. The caller masks them, because only it knows the language. */
   save(item: Item, maskedText: string): void;
   /** Changes a record's text in memory only, until the next `save`. */

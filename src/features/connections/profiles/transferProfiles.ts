@@ -18,7 +18,7 @@ export async function importProfiles(context: ProfileContext): Promise<number | 
   if (!file) return null;
   const profiles = parseProfileFile(file.text, context.createUuid);
   try {
-    for (const profile of profiles) context.stores.profiles.save(profile);
+    context.stores.profiles.saveAll(profiles);
   } catch (error) {
     const importedIds = new Set(profiles.map((profile) => profile.id));
     context.stores.profiles.removeWhere((profile) => importedIds.has(profile.id));

@@ -38,3 +38,7 @@ test('a number that SQLite would round cannot be saved anyway', () => {
 test('text with a NUL character is not put into a text input', () => {
   expect(findInputRestriction('before\0after')).toBe('hasNul');
 });
+
+test('text of more than 200,000 characters is not put into a text input', () => {
+  expect(findInputRestriction('a'.repeat(200_001))).toBe('tooLarge');
+});

@@ -71,10 +71,8 @@ export class EditQueue {
   }
 
   setOutcomeUnknown(edits: RowEdit[], isOutcomeUnknown: boolean): void {
-    for (const { id } of edits) {
-      const edit = this.store.find(id);
-      if (edit) this.store.save({ ...edit, isOutcomeUnknown });
-    }
+    const storedEdits = edits.flatMap(({ id }) => this.store.find(id) ?? []);
+    this.store.saveAll(storedEdits.map((edit) => ({ ...edit, isOutcomeUnknown })));
   }
 
   removeEdits(edits: RowEdit[]): void {
@@ -90,7 +88,7 @@ export class EditQueue {
   }
 
   restoreEdits(edits: PendingEdit[]): void {
-    for (const edit of edits) this.store.save(edit);
+    this.store.saveAll(edits);
   }
 
   private createEdit(operation: RowEdit['operation'], { schemaName, name }: Table, key: ColumnValue[]): PendingEdit {
