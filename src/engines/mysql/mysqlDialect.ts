@@ -2,6 +2,7 @@ import type { SqlDialect } from '../sql/SqlDialect';
 import { createMysqlCatalogLoader } from './createMysqlCatalogLoader';
 import { readMysqlDefault } from './mysqlColumns';
 import { mysqlEdit } from './mysqlEdit';
+import { mysqlExport } from './mysqlExport';
 import { formatMysqlLiteral, quoteMysqlIdentifier } from './mysqlQuoting';
 import { mysqlDefinition } from './mysqlDefinition';
 import { mysqlSession } from './mysqlSession';
@@ -27,6 +28,7 @@ export const mysqlDialect: SqlDialect = {
     storageOrder: 'USE INDEX ()',
   },
   import: mysqlImport,
+  export: mysqlExport,
   session: mysqlSession,
   edit: mysqlEdit,
 };

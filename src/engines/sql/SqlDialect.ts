@@ -2,6 +2,7 @@ import type { Cell } from '../../../modules/database-driver/src';
 import type { Catalog, TypeCategory } from './catalog/Catalog';
 import type { DefinitionDialect } from './definition/DefinitionDialect';
 import type { EditDialect } from './edit/EditDialect';
+import type { ExportDialect } from './ExportDialect';
 import type { SessionDialect } from './SessionDialect';
 import type { ImportDialect } from './import/ImportDialect';
 import type { PageHints } from './page/PageHints';
@@ -28,5 +29,6 @@ export interface SqlDialect {
   pageHints?: PageHints;
   edit: EditDialect;
   import: ImportDialect;
+  export?: ExportDialect;
   session: SessionDialect;
 }

@@ -2,13 +2,15 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { renderSampleTable } from '../../../test/setup/data-grid/dataGridScreens';
 import { renderWithUi } from '../../../test/setup/renderWithUi';
 import { pressButtons } from '../../../test/setup/sessions/connectionScreens';
+import { mysqlDialect } from '../../engines/mysql/mysqlDialect';
+import type { SqlDialect } from '../../engines/sql/SqlDialect';
 import { ExportSheet } from './ExportSheet';
 import type { ExportSource, ExportSources } from './ExportSource';
 
 const NOTES: ExportSource = { columns: [{ name: 'note', typeName: '' }], rows: [['=1+1'], ['@A1']] };
 
-function renderSheet(sources: ExportSources) {
-  return renderWithUi(<ExportSheet name="notes" sources={sources} dialect={null} onClose={() => {}} />);
+function renderSheet(sources: ExportSources, dialect: SqlDialect | null = null) {
+  return renderWithUi(<ExportSheet name="notes" sources={sources} dialect={dialect} onClose={() => {}} />);
 }
 
 test.each([
@@ -39,6 +41,12 @@ test('a truncated result says so', async () => {
   await renderSheet({ result: { ...NOTES, isTruncated: true } });
 
   expect(await screen.findByText('This result is truncated')).toBeOnTheScreen();
+});
+
+test('a MySQL result with a FLOAT column says that the server rounded it', async () => {
+  await renderSheet({ result: { columns: [{ name: 'ratio', typeName: 'float' }], rows: [['1234570']] } }, mysqlDialect);
+
+  expect(await screen.findByText('FLOAT values are rounded')).toBeOnTheScreen();
 });
 
 test('a filtered source says that the filter applies', async () => {

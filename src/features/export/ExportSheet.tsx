@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Share from 'lucide-react-native/icons/share';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SqlDialect } from '../../engines/sql/SqlDialect';
@@ -67,6 +68,8 @@ export function ExportSheet({ name, sources, dialect, onClose }: ExportSheetProp
   const source = getFormatSource(sources[scope] ?? EMPTY_SOURCE, format);
   const selection = { name, source, dialect, format };
   const isRunning = rowCount !== null;
+  const hasRoundedColumn =
+    scope === 'result' && source.columns.some(({ typeName }) => dialect?.export?.roundedTypeNames.includes(typeName));
 
   const footer = isRunning ? (
     <>
@@ -114,6 +117,14 @@ export function ExportSheet({ name, sources, dialect, onClose }: ExportSheetProp
             icon={Scissors}
             title={t('truncated.title')}
             message={t('truncated.message', { count: source.rows.length })}
+          />
+        )}
+        {hasRoundedColumn && (
+          <Banner
+            tone="warning"
+            icon={TriangleAlert}
+            title={t('roundedFloats.title')}
+            message={t('roundedFloats.message')}
           />
         )}
         <Section label={t('preview')}>

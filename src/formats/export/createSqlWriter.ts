@@ -23,7 +23,8 @@ export function createSqlWriter({ name, columns, dialect }: ExportLayout): RowWr
   const prefix = `INSERT INTO ${dialect.quoteIdentifier(name)} (${nameList})${override} VALUES`;
 
   return {
-    header: '',
+    header: dialect.export?.scriptHeader ?? '',
+    footer: dialect.export?.scriptFooter,
     formatRow(row) {
       const values = storedColumns.map(({ index, category }) => formatValue(dialect, row[index] ?? null, category));
       return `${prefix} (${values.join(', ')});\n`;

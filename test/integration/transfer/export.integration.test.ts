@@ -1,6 +1,10 @@
 import { SQL_ENGINES } from '../../servers/engines';
 import { setUpTransfer } from '../../setup/transfer/setUpTransfer';
 
+function splitLines(text: string): string[] {
+  return text.trimEnd().split('\n');
+}
+
 describe.each(SQL_ENGINES)('columns with the same name on %s', (engine) => {
   const sql = `SELECT 'left' AS code, 'right' AS code, 30 AS "1"`;
 
@@ -72,9 +76,40 @@ test.each([
   );
   const expected = await exportTable('samples', 'json');
 
-  await runSql('DELETE FROM samples', await exportTable('samples', 'sql'));
+  await runSql('DELETE FROM samples', ...splitLines(await exportTable('samples', 'sql')));
 
   expect(await exportTable('samples', 'json')).toBe(expected);
+});
+
+describe.each(['mysql', 'mariadb'] as const)('%s', (engine) => {
+  test('SQL output restores an AUTO_INCREMENT id of 0', async () => {
+    const { exportResult, runSql } = await setUpTransfer(
+      engine,
+      'CREATE TABLE result(id INT AUTO_INCREMENT PRIMARY KEY)',
+    );
+
+    await runSql(...splitLines(await exportResult('SELECT 0 AS id', 'sql')));
+
+    expect(await runSql('SELECT id FROM result')).toEqual([['0']]);
+  });
+
+  test('SQL output leaves sql_mode as it was', async () => {
+    const { exportTable, runSql } = await setUpTransfer(engine, 'CREATE TABLE samples(id INT)', "SET sql_mode = ''");
+
+    await runSql(...splitLines(await exportTable('samples', 'sql')));
+
+    expect(await runSql('SELECT @@sql_mode')).toEqual([['']]);
+  });
+
+  test('a table export has every digit of a FLOAT', async () => {
+    const { exportTable } = await setUpTransfer(
+      engine,
+      'CREATE TABLE samples(value FLOAT)',
+      'INSERT INTO samples VALUES (1234567), (0.1), (52.520008), (5.263216e-23)',
+    );
+
+    expect(await exportTable('samples', 'csv')).toBe('value\r\n1234567\r\n0.1\r\n52.520008\r\n5.263216e-23\r\n');
+  });
 });
 
 test('SQL output quotes names', async () => {

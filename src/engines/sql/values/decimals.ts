@@ -1,4 +1,5 @@
 const NUMBER_PATTERN = /^([+-]?)(?=\.?\d)(\d*)(?:\.(\d*))?(?:e([+-]?\d+))?$/i;
+const MAX_FLOAT_DIGIT_COUNT = 17;
 
 /** The number `digits` × 10^`exponent`. `digits` has no leading or trailing zeros and is empty for zero. */
 export interface Decimal {
@@ -33,11 +34,22 @@ export function parseDecimal(text: string): Decimal | null {
   return { isNegative: sign === '-', digits, exponent };
 }
 
+function isSameNumber(text: string, digits: string, exponent: number): boolean {
+  const decimal = parseDecimal(text);
+  return decimal?.digits === digits && decimal.exponent === exponent;
+}
+
 /** True when the nearest binary floating-point number reads back with the same digits. */
 export function isExactAsFloat(decimal: Decimal, bitCount: 32 | 64): boolean {
   if (decimal.digits === '') return true;
-  if (decimal.digits.length > (bitCount === 32 ? 9 : 17)) return false;
+  if (decimal.digits.length > MAX_FLOAT_DIGIT_COUNT) return false;
   const value = Number(`${decimal.digits}e${decimal.exponent}`);
-  const stored = parseDecimal((bitCount === 32 ? Math.fround(value) : value).toExponential(decimal.digits.length - 1));
-  return stored?.digits === decimal.digits && stored.exponent === decimal.exponent;
+  const stored = bitCount === 32 ? Math.fround(value) : value;
+  return (
+    isSameNumber(stored.toExponential(decimal.digits.length - 1), decimal.digits, decimal.exponent) ||
+    isSameNumber(stored.toExponential(), decimal.digits, decimal.exponent) ||
+    // Servers round a tie to even and JavaScript rounds it up, so 2714920.25 reads back as 2714920.2.
+    (/[2468]$/.test(decimal.digits) &&
+      isSameNumber(stored.toExponential(30), `${decimal.digits}5`, decimal.exponent - 1))
+  );
 }
