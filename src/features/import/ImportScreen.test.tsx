@@ -55,6 +55,16 @@ test('a file column can be sent to a table column of another name', async () => 
   expect(await database.runSql('SELECT city FROM visits WHERE id = 1')).toEqual([['Lyon']]);
 });
 
+test('Cancel asks before it discards a column choice', async () => {
+  const { user } = await renderPreview('id,day\n1,03/04/2024');
+  await pressButtons(user, 'Continue');
+  await user.press(screen.getByRole('radio', { name: 'Mar 4, 2024' }));
+
+  await pressButtons(user, 'Cancel');
+
+  expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+});
+
 test('bytes that are not UTF-8 lead to the encoding picker', async () => {
   const { user } = await renderPreview(Buffer.from('id,city\n1,Köln', 'latin1'));
 

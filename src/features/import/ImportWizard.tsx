@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { findTable } from '../../engines/sql/catalog/catalogLookup';
-import { useLeaveConfirmation } from '../../navigation/useLeaveConfirmation';
 import { useServices } from '../../services/ServicesContext';
-import { useConfirmDiscard } from '../../ui/useConfirm';
 import { useRefreshDatabase } from '../data-grid/catalogQuery';
 import { useDatabaseScope } from '../data-grid/useDatabaseScope';
 import { useRowTask } from '../export/useRowTask';
@@ -21,6 +19,7 @@ import { ReportStep } from './ReportStep';
 import { RunningStep } from './RunningStep';
 import { useCsvAnalysis } from './useCsvAnalysis';
 import { useImportPlan } from './useImportPlan';
+import { useWizardExit } from './useWizardExit';
 
 /** The steps of importing one file. */
 export function ImportWizard({ file, ...fileStepProps }: FileStepProps & { file: ImportFile }): ReactNode {
@@ -39,8 +38,16 @@ export function ImportWizard({ file, ...fileStepProps }: FileStepProps & { file:
   const targetName = table?.name ?? plan.newTableName.trim();
   const fileCard = <FileCard file={file} analysis={analysis} />;
 
-  const confirmDiscard = useConfirmDiscard();
-  useLeaveConfirmation(plan.hasColumnChoices && rowCount === null && !report ? confirmDiscard : null);
+  function showPreviousStep(): void {
+    if (report) setReport(null);
+    else setStep(step === 'columns' ? 'preview' : 'file');
+  }
+
+  const canChangeChoices = rowCount === null && (!report || report.outcome === 'rolledBack');
+  useWizardExit(
+    canChangeChoices && step !== 'file' ? showPreviousStep : undefined,
+    plan.hasChoices && rowCount === null && !report,
+  );
 
   const startImport = (rules: RowRules): Promise<void> =>
     runTask(async (controls) => {
@@ -67,7 +74,7 @@ export function ImportWizard({ file, ...fileStepProps }: FileStepProps & { file:
       <ReportStep
         report={report}
         tableName={targetName}
-        onBack={() => setReport(null)}
+        onBack={showPreviousStep}
         onSkipBadRows={() => startImport({ ...plan.rules, shouldSkipBadRows: true })}
         onOpenTable={openTable}
       />
@@ -78,7 +85,7 @@ export function ImportWizard({ file, ...fileStepProps }: FileStepProps & { file:
       <ColumnsStep
         {...{ catalog, table, dialect, fileCard, plan }}
         summary={analysis.summary}
-        onBack={() => setStep('preview')}
+        onBack={showPreviousStep}
         onImport={() => startImport(plan.rules)}
       />
     );
@@ -103,7 +110,7 @@ export function ImportWizard({ file, ...fileStepProps }: FileStepProps & { file:
         plan.resetColumnChoices();
         analysis.changeOptions(options);
       }}
-      onBack={() => setStep('file')}
+      onBack={showPreviousStep}
       onContinue={() => setStep('columns')}
     />
   );

@@ -10,7 +10,6 @@ import { Text } from '../../ui/Text';
 import { createStyles } from '../../ui/theme/createStyles';
 import { READABLE_WIDTH, SCREEN_MARGIN } from '../../ui/theme/metrics';
 import { BAR_MAX_FONT_SCALE } from '../../ui/theme/typography';
-import { useAndroidBack } from '../../ui/useAndroidBack';
 import { ConnectionBanner } from '../workspace/ConnectionBanner';
 
 const STEPS = ['file', 'preview', 'columns', 'report'] as const;
@@ -63,7 +62,6 @@ export function WizardFrame({
 }: WizardFrameProps): ReactNode {
   const { t } = useTranslation(['import', 'shared']);
   const navigation = useNavigation();
-  useAndroidBack(onBack);
   return (
     <Screen footer={footer && <ActionBar>{footer}</ActionBar>}>
       <Header

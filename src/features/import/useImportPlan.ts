@@ -12,7 +12,8 @@ export interface ImportPlan {
   chooseColumn: (fieldIndex: number, choice: ColumnChoice) => void;
   /** For when the file's or the table's columns are no longer the ones that the choices were made for. */
   resetColumnChoices: () => void;
-  hasColumnChoices: boolean;
+  /** True once the user has changed a column or typed a table name. */
+  hasChoices: boolean;
   rules: RowRules;
   changeRules: (rules: Partial<RowRules>) => void;
   newTableName: string;
@@ -30,7 +31,8 @@ export function useImportPlan(
 ): ImportPlan {
   const [choices, setChoices] = useState<ColumnChoices>({});
   const [rules, setRules] = useState(DEFAULT_ROW_RULES);
-  const [newTableName, setNewTableName] = useState(() => suggestIdentifier(fileName.replace(/\.\w+$/, '')));
+  const suggestedTableName = suggestIdentifier(fileName.replace(/\.\w+$/, ''));
+  const [newTableName, setNewTableName] = useState(suggestedTableName);
   const columns = useMemo(
     () => (summary ? planColumns(summary, table, dialect, choices) : []),
     [summary, table, dialect, choices],
@@ -40,7 +42,7 @@ export function useImportPlan(
     columns,
     chooseColumn: (fieldIndex, choice) => setChoices(applyColumnChoice(choices, columns, fieldIndex, choice)),
     resetColumnChoices: () => setChoices({}),
-    hasColumnChoices: Object.keys(choices).length > 0,
+    hasChoices: Object.keys(choices).length > 0 || newTableName !== suggestedTableName,
     rules,
     changeRules: (changes) => setRules({ ...rules, ...changes }),
     newTableName,
