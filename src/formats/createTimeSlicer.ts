@@ -8,6 +8,10 @@ export function throwIfAborted(signal: AbortSignal | undefined): void {
   }
 }
 
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
 /**
  * Returns a function to await between small steps of a long job. It lets the event loop run once per time slice,
  * and throws once `signal` is aborted.
@@ -16,7 +20,7 @@ export function createTimeSlicer(signal?: AbortSignal): () => Promise<void> {
   let sliceStart = performance.now();
   return async () => {
     if (performance.now() - sliceStart >= SLICE_DURATION_MS) {
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       sliceStart = performance.now();
     }
     throwIfAborted(signal);

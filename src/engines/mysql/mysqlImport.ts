@@ -1,5 +1,5 @@
 import type { Cell, DriverError, Statement } from '../../../modules/database-driver/src';
-import type { Table } from '../sql/catalog/Catalog';
+import type { Column, Table } from '../sql/catalog/Catalog';
 import { formatInsertTarget } from '../sql/import/formatInsertTarget';
 import type { ImportDialect, ImportTarget, RowInserter, RowRejection } from '../sql/import/ImportDialect';
 import type { NewColumnCategory } from '../sql/import/NewTable';
@@ -36,6 +36,7 @@ const TYPE_NAMES: Record<Exclude<NewColumnCategory, 'decimal'>, string> = {
   time: 'TIME(6)',
   timestamp: 'DATETIME(6)',
 };
+const TIMESTAMP_WITH_OFFSET = /^([\d-]+[ T][\d:.]+)(?:Z|([+-]\d\d:\d\d))$/;
 
 function findColumnName(message: string, table: Table): string | null {
   const [, keyName] = /for key '(.+)'$/.exec(message) ?? [];
@@ -51,12 +52,27 @@ function readRowRejection({ engineCode = '', message }: DriverError, table: Tabl
   return code ? { code, columnName: findColumnName(message, table) } : null;
 }
 
+function isTimestampColumn(column: Column): boolean {
+  return column.shortTypeName === 'timestamp';
+}
+
+/** A TIMESTAMP is read in the session's time zone, and MariaDB accepts no offset in a literal. */
+function formatInstant(text: string): string | null {
+  const [, localTime, offset = '+00:00'] = TIMESTAMP_WITH_OFFSET.exec(text) ?? [];
+  if (!localTime) return null;
+  return `CONVERT_TZ('${localTime}' - INTERVAL '${offset}' HOUR_MINUTE, '+00:00', @@session.time_zone)`;
+}
+
 function createInserter(target: ImportTarget): RowInserter {
   const { dialect, columns } = target;
   const insertTarget = formatInsertTarget(target);
 
+  function formatCell(column: Column, cell: Cell): string {
+    const instant = typeof cell === 'string' && isTimestampColumn(column) ? formatInstant(cell) : null;
+    return instant ?? dialect.values.formatValue(column, cell, dialect.formatLiteral);
+  }
   function formatRow(row: Cell[]): string {
-    return `(${columns.map((column, index) => dialect.values.formatValue(column, row[index] ?? null, dialect.formatLiteral)).join(',')})`;
+    return `(${columns.map((column, index) => formatCell(column, row[index] ?? null)).join(',')})`;
   }
   const buildBulkInsert = (rows: Cell[][]): Statement => ({
     sql: `INSERT INTO ${insertTarget} VALUES ${rows.map(formatRow).join(',')}`,
@@ -82,6 +98,7 @@ export const mysqlImport: ImportDialect = {
       sql: 'SET sql_mode = COALESCE(@import_sql_mode, @@sql_mode), autocommit = (COALESCE(@import_autocommit, @@autocommit) = 1)',
     },
   ],
+  convertsUtcOffset: isTimestampColumn,
   createInserter: async (_executor, target) => createInserter(target),
   needsRowSavepoints: false,
   canContinueAfterError: true,

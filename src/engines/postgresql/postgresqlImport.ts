@@ -13,6 +13,7 @@ import type {
 import type { NewColumnCategory } from '../sql/import/NewTable';
 
 const COPY_ESCAPES: Record<string, string> = { '\\': '\\\\', '\t': '\\t', '\n': '\\n', '\r': '\\r' };
+const COPY_SPECIAL_CHARACTER = /[\\\t\n\r]/;
 const REJECTION_CODES: Record<string, RowRejection['code']> = {
   '23502': 'required',
   '23503': 'missingReference',
@@ -33,10 +34,13 @@ const TYPE_NAMES: Record<NewColumnCategory, string> = {
 const CHECK_CONSTRAINTS: Statement = { sql: 'SET CONSTRAINTS ALL IMMEDIATE' };
 
 function formatCopyField(cell: Cell): string {
-  if (typeof cell === 'string' && !/[\\\t\n\r]/.test(cell)) return cell;
+  if (typeof cell === 'string' && !COPY_SPECIAL_CHARACTER.test(cell)) return cell;
   if (cell === null) return '\\N';
   if (isBytesCell(cell)) return `\\\\x${convertBase64ToHex(cell.bytes)}`;
-  return getCellText(cell).replace(/[\\\t\n\r]/g, (character) => COPY_ESCAPES[character] ?? character);
+  return getCellText(cell).replace(
+    new RegExp(COPY_SPECIAL_CHARACTER, 'g'),
+    (character) => COPY_ESCAPES[character] ?? character,
+  );
 }
 
 function readRowRejection({ engineCode = '', message, detail = '' }: DriverError): RowRejection | null {
@@ -58,7 +62,7 @@ const deferredConstraints: DeferredConstraints = {
 function createInserter(target: ImportTarget): RowInserter {
   const insertTarget = formatInsertTarget(target);
   return {
-    batchLength: 3_000_000,
+    batchLength: 4_000_000,
     buildBulkInsert: (rows) => ({
       sql: `COPY ${insertTarget} FROM STDIN`,
       copyData: rows.map((row) => `${row.map(formatCopyField).join('\t')}\n`).join(''),

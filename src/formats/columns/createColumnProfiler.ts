@@ -45,6 +45,8 @@ const UNIFORM_SHAPES = [
   /^\d{4}-\d\d-\d\d[ T]\d\d:\d\d:\d\d(?:\.\d+)?(?:Z|\+00)$/,
   /^(?:true|false|t|f)$/,
 ];
+/** Neither a number nor a date, so it adds nothing to a column that is known to hold text. */
+const TEXT_WITHOUT_DIGITS = /^[^\d０-９]*$/;
 
 function getNumberKind(text: string, reading: string): ValueKind {
   if (NUMBER_WITH_MEANINGFUL_SPELLING.test(text)) return 'text';
@@ -107,7 +109,7 @@ export function createColumnProfiler(): ColumnProfiler {
       example ??= text;
       const parsedKind = addNumber(text) ?? addTimestamp(text) ?? findOtherKind(text);
       kinds.add(parsedKind ?? 'text');
-      if (parsedKind) lastShape = UNIFORM_SHAPES.find((shape) => shape.test(field));
+      lastShape = parsedKind ? UNIFORM_SHAPES.find((shape) => shape.test(field)) : TEXT_WITHOUT_DIGITS;
     },
     getProfile: () => ({
       example,

@@ -55,16 +55,29 @@ export function createCsvParser({ delimiter: separator, hasQuotedFields }: CsvSy
   let pendingText = '';
   let lineNumber = 1;
 
+  /** Without quotes each line is a record, so Papa Parse's slow row-by-row reporting is not needed. */
+  function parseUnquotedText(text: string): CsvRecord[] {
+    const endOffset = text.lastIndexOf('\n');
+    const lines = text.slice(0, endOffset + 1).replaceAll('\r\n', '\n');
+    const { data } = Papa.parse<string[]>(lines, { delimiter, newline: '\n', fastMode: true });
+    pendingText = text.slice(endOffset + 1);
+    return data.slice(1, -1).map((values) => ({
+      lineNumber: lineNumber++,
+      fields: values.includes('') ? values.map((value) => value || null) : values,
+    }));
+  }
+
   function parseText(newText: string, isLastChunk: boolean): CsvRecord[] {
     // The leading line feed stops Papa Parse from removing a U+FEFF that starts a record.
     const rawText = `\n${pendingText}${newText}`;
     const text = separator.endsWith(' ') ? removeInitialSpaces(rawText, delimiter, hasQuotedFields) : rawText;
     const lineFeedText = text.replace(LONE_CARRIAGE_RETURN, '\n');
+    if (!hasQuotedFields || !text.includes('"')) return parseUnquotedText(lineFeedText);
+
     const rows: Papa.ParseStepResult<string[]>[] = [];
     Papa.parse<string[]>(lineFeedText, {
       delimiter,
       newline: '\n',
-      fastMode: hasQuotedFields ? undefined : true,
       step: (row) => rows.push(row),
     });
     if (!isLastChunk || rows.at(-1)?.errors.length === 0) {
@@ -78,7 +91,7 @@ export function createCsvParser({ delimiter: separator, hasQuotedFields }: CsvSy
         throw new AppError('csvUnclosedQuote', `quoted field on line ${line} has no valid closing quote`, { line });
       }
       const source = text.slice(offset, meta.cursor);
-      const hasQuotes = hasQuotedFields && source.includes('"');
+      const hasQuotes = source.includes('"');
       const record = {
         lineNumber,
         fields: hasQuotes ? restoreFields(data, source, delimiter) : data.map(convertUnquotedValue),

@@ -1,9 +1,10 @@
 import type { Cell } from '../../../modules/database-driver/src';
-import { encodeBase64, parseHex } from '../../encoding/bytes';
 import type { Column, TypeCategory } from '../../engines/sql/catalog/Catalog';
 import { findValueProblem, type ValueProblem } from '../../engines/sql/values/findValueProblem';
+import { parseColumnText } from '../../engines/sql/values/parseColumnText';
 import type { ValueDialect } from '../../engines/sql/values/ValueDialect';
 import type { CsvField } from '../csv/CsvRecord';
+import { getPlainValuePattern } from './getPlainValuePattern';
 import { readBoolean } from './readBoolean';
 import { type Readings, selectReading } from './Readings';
 import { readNumber } from './readNumber';
@@ -79,16 +80,16 @@ export function createFieldConverter(
 ): (field: CsvField) => ConvertedField {
   const normalize = NORMALIZERS[column.category];
   const acceptsNull = column.isNullable || column.identity !== null;
+  const plainValuePattern = getPlainValuePattern(column, notation.notationIndex);
 
   return (field) => {
+    if (field !== null && plainValuePattern?.test(field)) return { cell: values.parseText(column, field) };
     const trimmedText = field === null ? null : trimField(field, column, values);
     if (trimmedText === null) return acceptsNull ? { cell: null } : { problem: { code: 'required' } };
     const text = normalize ? normalize(trimmedText, notation, column) : trimmedText;
     if (text === null) return { problem: { code: 'otherNotation' } };
     const problem = findValueProblem(column, text);
     if (problem?.code === 'notDate' && DATE_WITH_TIME.test(text)) return { problem: { code: 'timeNotStored' } };
-    if (problem) return { problem };
-    const bytes = column.category === 'binary' ? parseHex(text) : null;
-    return { cell: bytes ? { bytes: encodeBase64(bytes) } : values.parseText(column, text) };
+    return problem ? { problem } : { cell: parseColumnText(values, column, text) };
   };
 }

@@ -5,6 +5,7 @@ const NOTATION_PATTERNS = [
   /^(\d*|[1-9]\d{0,2}(?:[,'’\s]\d{3})+|[1-9]\d?(?:,\d\d)+,\d{3})(?:\.(\d+))?(e[+-]?\d+)?$/i,
   /^(\d*|[1-9]\d{0,2}(?:[.'’\s]\d{3})+)(?:,(\d+))?(e[+-]?\d+)?$/i,
 ];
+export const DECIMAL_COMMA_NOTATION_INDEX = 1;
 const CURRENCY_SIGN = /^([-−+(]?)[$€£¥￥₽₹]\s*|\s?[$€£¥￥₽₹](\)?)$/;
 /** A leading or trailing minus sign, or an accountant's parentheses. */
 const NEGATIVE_NUMBER = /^(?:[-−](.+)|(.+)-|\((.+)\))$/;

@@ -41,6 +41,26 @@ describe.each(['mysql', 'mariadb'] as const)('%s', (engine) => {
     expect(await importCsv('cities', 'name\n東京')).toMatchObject({ outcome: 'rolledBack', failedRowCount: 1 });
   });
 
+  test('an AUTO_INCREMENT id of 0 stays 0', async () => {
+    const { importCsv, runSql } = await setUpTransfer(engine, 'CREATE TABLE visits(id INT AUTO_INCREMENT PRIMARY KEY)');
+
+    await importCsv('visits', 'id\n0\n5');
+
+    expect(await runSql('SELECT * FROM visits')).toEqual([['0'], ['5']]);
+  });
+
+  test('a TIMESTAMP gets the instant of a value with a UTC offset in any session time zone', async () => {
+    const { importCsv, runSql, session } = await setUpTransfer(
+      engine,
+      'CREATE TABLE visits(seen_at TIMESTAMP(1) NULL)',
+    );
+    await session.browse.query([{ sql: "SET time_zone = '+09:00'" }]);
+
+    await importCsv('visits', 'seen_at\n2024-01-01T00:00:00.5Z\n2023-12-31 20:30:00.5-03:30\n2024-01-01 14:00:00.5+14');
+
+    expect(await runSql('SELECT count(*) FROM visits WHERE UNIX_TIMESTAMP(seen_at) = 1704067200.5')).toEqual([['3']]);
+  });
+
   test('the session settings are restored afterwards', async () => {
     const { importCsv, exportResult, session } = await setUpTransfer(engine, 'CREATE TABLE visits(id INT)');
     await session.browse.query([{ sql: "SET sql_mode = 'ANSI_QUOTES'" }]);

@@ -42,6 +42,8 @@ export interface ImportDialect {
   setupStatements: Statement[];
   /** Undoes `setupStatements`, and is harmless on a connection that never ran them. */
   restoreStatements: Statement[];
+  /** True for a column that stores an instant but takes no UTC offset, which the inserter then applies itself. */
+  convertsUtcOffset?(column: Column): boolean;
   createInserter(executor: SqlExecutor, target: ImportTarget): Promise<RowInserter>;
   /** False when a failed INSERT always leaves the transaction as it was before. */
   needsRowSavepoints: boolean;

@@ -6,6 +6,7 @@ import { runStatements, type SqlExecutor } from '../../../engines/sql/SqlExecuto
 import { createTimeSlicer } from '../../../formats/createTimeSlicer';
 import { splitRows } from '../../../formats/splitRows';
 import type { Batch } from './buildBatches';
+import type { ReadBatchRows } from './createBatchRowReader';
 import type { RowFailure } from './ImportReport';
 import type { ImportTally } from './ImportTally';
 import type { ImportRow } from './readImportRows';
@@ -35,6 +36,7 @@ interface BatchWriterOptions {
   target: ImportTarget;
   inserter: RowInserter;
   tally: ImportTally;
+  readBatchRows: ReadBatchRows;
   shouldSkipBadRows: boolean;
   canInsertInBulk: boolean;
 }
@@ -68,10 +70,8 @@ export class BatchWriter {
   }
 
   async writeBatch(batch: Batch): Promise<void> {
-    // Serializing a batch is the import's longest step, so it gets a task of its own.
-    await this.yieldWhenDue();
     if (this.options.canInsertInBulk && (await this.tryBulkInsert(batch))) return;
-    await this.insertEachRow(batch.rows);
+    await this.insertEachRow(await this.options.readBatchRows(batch));
   }
 
   /** Retries the postponed rows until none succeeds. Alternating the direction resolves a reversed chain at once. */
@@ -86,12 +86,12 @@ export class BatchWriter {
     this.postponedRows.forEach(({ failure }) => this.options.tally.addFailure(failure));
   }
 
-  private async tryBulkInsert({ rows, statements }: Batch): Promise<boolean> {
+  private async tryBulkInsert({ rowCount, statements }: Batch): Promise<boolean> {
     const { executor, target, tally } = this.options;
     const { results, errors, transactionStatus } = await executor.query([...statements, ...MOVE_SAVEPOINT]);
     const [error] = errors;
     if (!error) {
-      tally.addValidRows(rows.length, sumAffectedRows(results.slice(0, statements.length)));
+      tally.addValidRows(rowCount, sumAffectedRows(results.slice(0, statements.length)));
       return true;
     }
     const hasEnded = transactionStatus === 'idle';

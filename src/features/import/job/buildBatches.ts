@@ -1,17 +1,20 @@
 import type { Statement } from '../../../../modules/database-driver/src';
 import type { RowInserter } from '../../../engines/sql/import/ImportDialect';
+import { yieldToEventLoop } from '../../../formats/createTimeSlicer';
 import { splitRows } from '../../../formats/splitRows';
 import type { ImportRow } from './readImportRows';
 
-/** The rows of one request, and the statements that insert them all. */
+/** The statements of one request. It holds no rows, which take several times the memory of their statements. */
 export interface Batch {
-  rows: ImportRow[];
+  /** No row of an earlier batch starts on or after this line. */
+  firstLineNumber: number;
+  rowCount: number;
   statements: Statement[];
 }
 
 function appendRows(batch: Batch, rows: ImportRow[], inserter: RowInserter): void {
   for (const group of splitRows(rows, rows[0]?.cells.length ?? 1)) {
-    batch.rows.push(...group);
+    batch.rowCount += group.length;
     batch.statements.push(inserter.buildBulkInsert(group.map((row) => row.cells)));
   }
 }
@@ -21,7 +24,7 @@ export async function* buildBatches(
   rowChunks: AsyncIterable<ImportRow[]>,
   inserter: RowInserter,
 ): AsyncGenerator<Batch, void> {
-  let batch: Batch = { rows: [], statements: [] };
+  let batch: Batch = { firstLineNumber: 1, rowCount: 0, statements: [] };
   let batchLength = 0;
 
   for await (const rows of rowChunks) {
@@ -30,7 +33,7 @@ export async function* buildBatches(
       if (batchLength > 0 && batchLength + row.length > inserter.batchLength) {
         appendRows(batch, pendingRows, inserter);
         yield batch;
-        batch = { rows: [], statements: [] };
+        batch = { firstLineNumber: row.lineNumber, rowCount: 0, statements: [] };
         batchLength = 0;
         pendingRows = [];
       }
@@ -47,10 +50,16 @@ export async function sendBatches(
   batches: AsyncGenerator<Batch, void>,
   sendBatch: (batch: Batch) => Promise<void>,
 ): Promise<void> {
+  // Serializing a batch is the import's longest step, so building never shares a task with it.
+  async function buildNextBatch(): Promise<IteratorResult<Batch, void>> {
+    await yieldToEventLoop();
+    return batches.next().finally(yieldToEventLoop);
+  }
+
   try {
-    let next = await batches.next();
+    let next = await buildNextBatch();
     while (!next.done) {
-      const [sending, building] = await Promise.allSettled([sendBatch(next.value), batches.next()]);
+      const [sending, building] = await Promise.allSettled([sendBatch(next.value), buildNextBatch()]);
       if (sending.status === 'rejected') throw sending.reason;
       if (building.status === 'rejected') throw building.reason;
       next = building.value;

@@ -2,6 +2,7 @@ import type { Cell } from '../../../../modules/database-driver/src';
 import { truncateText } from '../../../encoding/cells';
 import type { Table } from '../../../engines/sql/catalog/Catalog';
 import { getColumn } from '../../../engines/sql/catalog/catalogLookup';
+import { getImportColumn } from '../../../engines/sql/import/getImportColumn';
 import { type CsvRecord, getFilledWidth, isEmptyRecord } from '../../../formats/csv/CsvRecord';
 import { readCsvTable } from '../../../formats/csv/readCsvTable';
 import { createFieldConverter } from '../../../formats/values/createFieldConverter';
@@ -23,10 +24,10 @@ function createRecordConverter(
   request: ImportRequest,
   table: Table,
 ): (record: CsvRecord, columnCount: number) => ImportRow | RowFailure {
-  const converters = request.mappings.map((mapping) => ({
-    ...mapping,
-    convertField: createFieldConverter(getColumn(table, mapping.columnName), mapping, request.dialect.values),
-  }));
+  const converters = request.mappings.map((mapping) => {
+    const column = getImportColumn(request.dialect, getColumn(table, mapping.columnName));
+    return { ...mapping, convertField: createFieldConverter(column, mapping, request.dialect.values) };
+  });
 
   return ({ lineNumber, fields }, columnCount) => {
     const isTooShort = fields.length < columnCount && !request.shouldPadShortRows;
@@ -55,7 +56,7 @@ export async function* readImportRows(
   table: Table,
   onFailure: (failure: RowFailure) => void,
   knownFailuresByLine?: ReadonlyMap<number, RowFailure>,
-): AsyncGenerator<ImportRow[]> {
+): AsyncGenerator<ImportRow[], void> {
   const convertRecord = createRecordConverter(request, table);
 
   for await (const { firstRecord, records } of readCsvTable(request.openReader, request.csvOptions, request.signal)) {

@@ -48,6 +48,17 @@ describe.each(['ROLLBACK', 'FAIL', 'ABORT'])('a trigger with RAISE(%s)', (action
   });
 });
 
+test('duplicates in later batches are skipped, and every other row is inserted once', async () => {
+  const { importCsv, runSql } = await setUpTransfer('sqlite', 'CREATE TABLE notes(id INT UNIQUE, body TEXT)');
+  const fieldsById: Record<number, string> = { 25: '1', 26: 'none', 45: '1', 99: '1' };
+  const content = createNumberedCsv('id,body', 100, (id) => `${fieldsById[id] ?? id},${'x'.repeat(10_000)}`);
+
+  const { failures } = await importCsv('notes', content, SKIP_BAD_ROWS);
+
+  expect(failures.map(({ lineNumber }) => lineNumber)).toEqual([26, 27, 46, 100]);
+  expect(await runSql('SELECT count(*), sum(id) FROM notes')).toEqual([['96', '4855']]);
+});
+
 test('a row that a trigger drops is not counted as inserted', async () => {
   const trigger = "CREATE TRIGGER drop_x BEFORE INSERT ON pairs WHEN new.a = 'x' BEGIN SELECT RAISE(IGNORE); END";
   const { importCsv } = await setUpTransfer('sqlite', CREATE_PAIRS, trigger);

@@ -6,13 +6,14 @@ import type { ImportTarget, RowInserter } from '../../../engines/sql/import/Impo
 import { buildCreateTable } from '../../../engines/sql/import/NewTable';
 import { runStatements, type SqlExecutor } from '../../../engines/sql/SqlExecutor';
 import { AppError } from '../../../errors/AppError';
-import { hasErrorCode } from '../../../errors/hasErrorCode';
+import { isReplyLost } from '../../../errors/isReplyLost';
 import { throwIfAborted } from '../../../formats/createTimeSlicer';
 import { runWithAbortListener } from '../../../sessions/abortSignals';
 import { commitTransaction } from '../../../sessions/commitTransaction';
 import type { SessionConnection } from '../../../sessions/SessionConnection';
 import { BatchWriter, CREATE_SAVEPOINT, TransactionEndedError } from './BatchWriter';
 import { buildBatches, sendBatches } from './buildBatches';
+import { createBatchRowReader } from './createBatchRowReader';
 import type { ImportOutcome, ImportReport, RowFailure } from './ImportReport';
 import type { ImportRequest } from './ImportRequest';
 import { ImportTally } from './ImportTally';
@@ -54,7 +55,7 @@ class ImportJob {
         report = await this.runPass();
       }
     } catch (error) {
-      const isCountUnknown = !this.canRollBack && hasErrorCode(error, 'connectionLost');
+      const isCountUnknown = !this.canRollBack && isReplyLost(error);
       report = this.tally.createReport(isCountUnknown ? 'unknown' : this.getUncommittedOutcome(), error);
     }
     await this.cleanUp(report.outcome);
@@ -136,8 +137,19 @@ class ImportJob {
     // A bulk INSERT is tried only where its failure can be undone on its own.
     const canInsertInBulk = this.canRollBack && !this.canRowEndTransaction;
     const { shouldSkipBadRows } = request;
-    const writer = new BatchWriter({ executor, target, inserter, tally, shouldSkipBadRows, canInsertInBulk });
     const rowChunks = readImportRows(request, target.table, addFailure, this.transactionEndingFailures);
+    // This pass starts only if a batch has to be sent row by row. The first pass has counted its failures.
+    const repeatedRowChunks = readImportRows(request, target.table, () => {}, this.transactionEndingFailures);
+    const readBatchRows = createBatchRowReader(repeatedRowChunks);
+    const writer = new BatchWriter({
+      executor,
+      target,
+      inserter,
+      tally,
+      readBatchRows,
+      shouldSkipBadRows,
+      canInsertInBulk,
+    });
     try {
       await sendBatches(buildBatches(rowChunks, inserter), (batch) => writer.writeBatch(batch));
       await writer.finishWriting();
@@ -147,6 +159,8 @@ class ImportJob {
       this.canRowEndTransaction = true;
       if (error.failure) this.transactionEndingFailures.set(error.failure.lineNumber, error.failure);
       return false;
+    } finally {
+      await repeatedRowChunks.return();
     }
   }
 

@@ -1,4 +1,5 @@
 import type { Column, Table } from '../../../engines/sql/catalog/Catalog';
+import { getImportColumn } from '../../../engines/sql/import/getImportColumn';
 import type { SqlDialect } from '../../../engines/sql/SqlDialect';
 import { getUniqueNames } from '../../../formats/columns/getUniqueNames';
 import { matchColumns } from '../../../formats/columns/matchColumns';
@@ -40,7 +41,12 @@ function getColumnName(choice: ColumnChoice, suggestedName: string | null = null
   return choice.columnName === undefined ? suggestedName : choice.columnName;
 }
 
-function planExistingColumns(fileColumns: FileColumn[], table: Table, choices: ColumnChoices): ColumnPlan[] {
+function planExistingColumns(
+  fileColumns: FileColumn[],
+  table: Table,
+  dialect: SqlDialect,
+  choices: ColumnChoices,
+): ColumnPlan[] {
   const suggestedNames = suggestTargets(fileColumns, table);
   return fileColumns.map(({ fieldIndex, header, profile }, index) => {
     const choice = choices[fieldIndex] ?? {};
@@ -52,7 +58,7 @@ function planExistingColumns(fileColumns: FileColumn[], table: Table, choices: C
       example: profile.example,
       columnName,
       newType: null,
-      ...planNotation(profile, column, choice),
+      ...planNotation(profile, column && getImportColumn(dialect, column), choice),
     };
   });
 }
@@ -86,7 +92,9 @@ export function planColumns(
   choices: ColumnChoices,
 ): ColumnPlan[] {
   const fileColumns = listFileColumns(summary);
-  return table ? planExistingColumns(fileColumns, table, choices) : planNewColumns(fileColumns, dialect, choices);
+  return table
+    ? planExistingColumns(fileColumns, table, dialect, choices)
+    : planNewColumns(fileColumns, dialect, choices);
 }
 
 /** Records a choice. A table column takes one file column, so the one that had it before is skipped. */
