@@ -37,7 +37,9 @@ export function startDriverProcess(): DriverProcess {
     pid: child.pid,
     exit,
     send(request) {
-      child.stdin.write(`${request}\n`);
+      // Appending the line feed would copy a large request on the JavaScript heap, which the native transport does not.
+      child.stdin.write(request);
+      child.stdin.write('\n');
     },
     subscribe(listener) {
       listeners.add(listener);
