@@ -61,6 +61,10 @@ module.exports = defineConfig([
       'no-restricted-globals': [
         'error',
         ...['Buffer', 'crypto', 'WebAssembly'].map((name) => ({ name, message: 'Hermes does not provide it.' })),
+        ...['fetch', 'XMLHttpRequest', 'WebSocket'].map((name) => ({
+          name,
+          message: 'Network access goes through Services, where tests observe it.',
+        })),
       ],
     },
   },
