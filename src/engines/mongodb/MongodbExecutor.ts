@@ -1,7 +1,7 @@
 import type { MongodbCommand, MongodbCommandOptions, MongodbOutcome } from '../../../modules/database-driver/src';
 import { formatExactJson, type JsonInput } from './json/formatExactJson';
 import type { JsonObject } from './json/JsonValue';
-import { parseJsonObject } from './json/parseJsonObject';
+import { parseReplyDocument } from './json/parseReplyDocument';
 
 export const ADMIN_DATABASE_NAME = 'admin';
 
@@ -41,10 +41,10 @@ export async function runCommand(
     ...limits,
     // Parsing each chunk as it arrives keeps a large result from blocking the JavaScript thread.
     onDocuments(texts) {
-      for (const text of texts) documents.push(parseJsonObject(text));
+      for (const text of texts) documents.push(parseReplyDocument(text));
     },
   });
-  return { documents: reply === null ? documents : [parseJsonObject(reply)], isCursor: reply === null, isTruncated };
+  return { documents: reply === null ? documents : [parseReplyDocument(reply)], isCursor: reply === null, isTruncated };
 }
 
 /** Delivers every document of a cursor, and awaits `onDocuments` before the next chunk. */
@@ -53,5 +53,5 @@ export async function streamDocuments(
   command: JsonInput,
   onDocuments: (documents: JsonObject[]) => Promise<void>,
 ): Promise<void> {
-  await sendCommand(database, command, { onDocuments: (texts) => onDocuments(texts.map(parseJsonObject)) });
+  await sendCommand(database, command, { onDocuments: (texts) => onDocuments(texts.map(parseReplyDocument)) });
 }
