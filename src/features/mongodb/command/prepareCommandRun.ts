@@ -4,21 +4,15 @@ import { assertReadOnlyMongodbCommand, isReadOnlyCommand } from '../../../engine
 import { parseCommand } from '../../../engines/mongodb/command/parseCommand';
 import type { JsonObject } from '../../../engines/mongodb/json/JsonValue';
 import { type CommandResult, runCommand } from '../../../engines/mongodb/MongodbExecutor';
-import { AppError } from '../../../errors/AppError';
 import { hasErrorCode } from '../../../errors/hasErrorCode';
-import { RESULT_BYTE_LIMIT, RESULT_ROW_LIMIT, type RunFailure, type RunTask } from '../../query-editor/run/Run';
+import { isReplyLost } from '../../../errors/isReplyLost';
+import { RESULT_BYTE_LIMIT, RESULT_ROW_LIMIT, type RunTask } from '../../query-editor/run/Run';
+import { findSyntaxErrorRange } from '../jsonEditing';
 import type { MongodbScope } from '../MongodbScope';
 
 interface CommandContext extends MongodbScope {
   confirmRisk(risk: CommandRisk, databaseName: string): Promise<boolean>;
   onDatabaseChanged(): void;
-}
-
-function createSyntaxFailure(text: string, error: unknown): RunFailure {
-  const offset = error instanceof AppError ? error.values.offset : undefined;
-  if (typeof offset !== 'number') return { error };
-  const start = Math.max(0, Math.min(offset, text.length - 1));
-  return { error, errorRange: { start, end: start + 1 } };
 }
 
 export async function prepareCommandRun(text: string, context: CommandContext): Promise<RunTask<CommandResult> | null> {
@@ -27,7 +21,7 @@ export async function prepareCommandRun(text: string, context: CommandContext): 
   try {
     command = parseCommand(text);
   } catch (error) {
-    return async () => ({ failure: createSyntaxFailure(text, error) });
+    return async () => ({ failure: { error, errorRange: findSyntaxErrorRange(text, error) } });
   }
   // The session would refuse a write too, but only after the confirmation.
   if (session.isReadOnly) assertReadOnlyMongodbCommand(text);
@@ -42,7 +36,7 @@ export async function prepareCommandRun(text: string, context: CommandContext): 
       const output = await runCommand(database, command, { rowLimit: RESULT_ROW_LIMIT, byteLimit: RESULT_BYTE_LIMIT });
       return { output, rowCount: output.isCursor ? output.documents.length : undefined };
     } catch (error) {
-      const isOutcomeUnknown = isWrite && hasErrorCode(error, 'connectionLost', 'cancelled');
+      const isOutcomeUnknown = isWrite && (isReplyLost(error) || hasErrorCode(error, 'cancelled'));
       return { failure: { error, consequence: isOutcomeUnknown ? 'outcomeUnknown' : undefined } };
     } finally {
       // A failed write may have changed some documents.

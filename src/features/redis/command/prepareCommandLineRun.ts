@@ -6,8 +6,9 @@ import { parseCommandLine } from '../../../engines/redis/command/parseCommandLin
 import type { RedisCommand } from '../../../engines/redis/RedisExecutor';
 import { AppError } from '../../../errors/AppError';
 import { hasErrorCode } from '../../../errors/hasErrorCode';
+import { isReplyLost } from '../../../errors/isReplyLost';
 import type { DatabaseSession } from '../../../sessions/DatabaseSession';
-import type { RunTask } from '../../query-editor/run/Run';
+import type { RunFailure, RunTask } from '../../query-editor/run/Run';
 import type { CommandSender } from './CommandSender';
 
 const RISKY_COMMAND_NAMES = ['FLUSHALL', 'FLUSHDB', 'SHUTDOWN'] as const;
@@ -42,6 +43,13 @@ function prepareSelect(command: RedisCommand, context: CommandContext): RunTask<
   };
 }
 
+function findConsequence({ editor }: DatabaseSession, writeName: string, error: unknown): RunFailure['consequence'] {
+  if (!isReplyLost(error) && !hasErrorCode(error, 'cancelled')) return undefined;
+  // EXEC may have run the queued commands, so the app must not also report them as discarded.
+  if (writeName === 'EXEC') editor.acknowledgeLostTransaction();
+  return editor.transaction.getState().isLost ? undefined : 'outcomeUnknown';
+}
+
 export async function prepareCommandLineRun(
   text: string,
   context: CommandContext,
@@ -62,8 +70,7 @@ export async function prepareCommandLineRun(
       const reply = await context.sender.sendCommand(command, signal);
       return { output: { reply }, rowCount: Array.isArray(reply) ? reply.length : undefined };
     } catch (error) {
-      const isOutcomeUnknown = mayWrite && hasErrorCode(error, 'connectionLost', 'cancelled', 'replyTooLarge');
-      return { failure: { error, consequence: isOutcomeUnknown ? 'outcomeUnknown' : undefined } };
+      return { failure: { error, consequence: mayWrite ? findConsequence(context.session, name, error) : undefined } };
     } finally {
       if (mayWrite) context.onDataChanged();
     }
