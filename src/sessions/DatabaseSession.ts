@@ -134,12 +134,10 @@ export class DatabaseSession {
 
   private async connect(): Promise<void> {
     try {
-      if (this.state.getState().serverVersion !== null) {
-        await Promise.all([
-          this.options.connector.checkTunnel?.(),
-          ...this.connections.map((connection) => connection.check()),
-        ]);
-      }
+      await Promise.all([
+        this.options.connector.checkTunnel?.(),
+        ...this.connections.map((connection) => connection.check()),
+      ]);
       if (this.isClosed) return;
       const { serverVersion, encryption } = await this.browse.open();
       // If this fails, the editor's first request opens the connection again and reports the error.

@@ -111,13 +111,13 @@ export class ShellSession {
   }
 
   private async runConnectAttempt(): Promise<void> {
-    const { hasConnected } = this.store.getState();
+    const { status, hasConnected } = this.store.getState();
     this.channelController = new AbortController();
     const { signal } = this.channelController;
     this.store.setState({ status: hasConnected ? 'reconnecting' : 'connecting', error: null });
     try {
       const lease = this.renewLease();
-      if (hasConnected) await lease.checkConnection();
+      if (status === 'offline') await lease.checkConnection();
       const [connectionId] = await Promise.all([lease.connect(), this.firstSize]);
       if (signal.aborted) return;
       if (hasConnected) void this.appendOutput(RECONNECT_RESET);
