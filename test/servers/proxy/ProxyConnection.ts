@@ -6,7 +6,9 @@ import type { TrafficMeter } from './TrafficMeter';
 export interface RequestTrigger {
   /** Matched against each chunk that a client sends, read as Latin-1. */
   pattern: RegExp;
-  action(): unknown;
+  action?(): unknown;
+  /** Is sent to the client as if the server had answered with it. */
+  reply?: Buffer;
   /** Whether the matching chunk still reaches the server. Its reply never precedes the action. */
   shouldDeliver: boolean;
 }
@@ -73,7 +75,8 @@ export class ProxyConnection {
     this.uplink.send(chunk.length, () => {
       this.serverDepth = depth;
       if (!trigger || trigger.shouldDeliver) this.server.write(chunk);
-      trigger?.action();
+      if (trigger?.reply) this.client.write(trigger.reply);
+      trigger?.action?.();
     });
   }
 

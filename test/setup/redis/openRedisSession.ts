@@ -33,7 +33,10 @@ export async function openRedisSession(
   login: DatabaseLogin<'redis'>,
   options?: TestSessionOptions,
 ): Promise<RedisTestSession> {
-  const testSession = await openTestSession(login, options);
+  return createRedisClient(await openTestSession(login, options));
+}
+
+export function createRedisClient(testSession: TestSession): RedisTestSession {
   const { session } = testSession;
   const context = {
     session,

@@ -1,0 +1,101 @@
+import { runExport } from '../../../../src/features/export/runExport';
+import { createTestDatabase } from '../../../servers/createTestDatabase';
+import type { SqlServerEngine } from '../../../servers/engines';
+import { TestTable } from '../../../setup/data-grid/TestTable';
+import { createTestEditor } from '../../../setup/editor/createTestEditor';
+import { createTransferClient } from '../../../setup/transfer/createTransferClient';
+import { type EngineFamily, getRunReport, type Operation } from './Ledger';
+
+const TRANSACTION_SCRIPT =
+  "BEGIN; UPDATE ledger SET entry = 'first'; INSERT INTO ledger(entry) VALUES ('second'); COMMIT";
+
+const prepareGridCommit: Operation['prepare'] = async (app) => {
+  const table = await TestTable.open(app, 'ledger');
+  await table.editCell(0, 'entry', 'first');
+  table.addRow({ entry: 'second' });
+  return () => table.commitEdits();
+};
+
+function prepareScript(script: string): Operation['prepare'] {
+  return async ({ session }) =>
+    async () =>
+      getRunReport(session, await createTestEditor(session).runScript(script));
+}
+
+const prepareImport: Operation['prepare'] = async (app) => () =>
+  createTransferClient(app).importCsv('ledger', 'entry\nfirst\nsecond');
+
+const OPERATIONS: Operation[] = [
+  {
+    name: 'a read',
+    pattern: /ledger/,
+    async prepare(app) {
+      const table = await TestTable.open(app, 'ledger');
+      return async () => void (await table.readPage());
+    },
+  },
+  {
+    name: 'the edits of a grid commit',
+    pattern: /second/,
+    prepare: prepareGridCommit,
+    expectedOutcome: 'rolledBack',
+    expectedEditMarks: [false, false],
+  },
+  {
+    name: 'the COMMIT of a grid commit',
+    pattern: /COMMIT/,
+    prepare: prepareGridCommit,
+    expectedOutcome: 'unknown',
+    expectedEditMarks: [true, true],
+    entriesAfterDelivery: ['first', 'second'],
+  },
+  {
+    name: 'an editor transaction',
+    pattern: /second/,
+    prepare: prepareScript(TRANSACTION_SCRIPT),
+    expectedOutcome: 'rolledBack',
+  },
+  {
+    name: 'the COMMIT of an editor transaction',
+    pattern: /COMMIT/,
+    prepare: prepareScript(TRANSACTION_SCRIPT),
+    expectedOutcome: 'unknown',
+    entriesAfterDelivery: ['first', 'second'],
+  },
+  { name: 'an import', pattern: /second/, prepare: prepareImport, expectedOutcome: 'rolledBack' },
+];
+
+const EXPORT_OPERATION: Operation = {
+  name: 'an export',
+  pattern: /ledger/,
+  async prepare(app) {
+    const request = await createTransferClient(app).planTableExport('ledger', 'csv');
+    return async () => void (await runExport(app.services.files, request));
+  },
+};
+
+export function createSqlFamily(engine: SqlServerEngine): EngineFamily {
+  const sleepSql = `SELECT ${engine === 'postgresql' ? 'pg_sleep' : 'sleep'}(60) FROM ledger`;
+  return {
+    operations: [
+      ...OPERATIONS,
+      { name: 'a long query', pattern: /sleep\(60\)/, isSlow: true, prepare: prepareScript(sleepSql) },
+    ],
+    exportOperation: EXPORT_OPERATION,
+    async createLedger(server) {
+      const login = await createTestDatabase(engine, { server });
+      await login.runSql(
+        'CREATE TABLE ledger(id SERIAL PRIMARY KEY, entry TEXT)',
+        "INSERT INTO ledger(entry) VALUES ('old')",
+      );
+      return {
+        login,
+        readStoredEntries: async () => (await login.runSql('SELECT entry FROM ledger ORDER BY id')).flat(),
+      };
+    },
+    async readEntries(app) {
+      const table = await TestTable.open(app, 'ledger');
+      return (await table.readTexts()).map(([, entry]) => entry);
+    },
+  };
+}

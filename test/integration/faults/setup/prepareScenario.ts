@@ -1,0 +1,105 @@
+import { createStores } from '../../../../src/storage/createStores';
+import { getSharedServers } from '../../../servers/getSharedServers';
+import { startProxy } from '../../../servers/startProxy';
+import { openTestSession } from '../../../setup/sessions/openTestSession';
+import { LEDGER_EXPORT_LOCATION } from './exportLedger';
+import type { Fault } from './faults';
+import { getMessage } from './getMessage';
+import type { EngineFamily, Ledger, Operation, Report } from './Ledger';
+import { relaunchApp } from './relaunchApp';
+
+export const DRAFT_TEXT = 'an unfinished query';
+
+export interface Observation {
+  /** What the app showed when the operation ended. A killed app shows nothing. */
+  failure?: { status: string; message: string; outcome?: string; exportByteCount: number | null };
+  statusAfterReconnect: string;
+  entriesAfterReconnect: unknown;
+  storedEntries: unknown;
+  /** How often the interrupted request was sent, up to the end of Reconnect. */
+  requestCount: number;
+  storedEditMarks: boolean[];
+  storedDraftTexts: string[];
+}
+
+/** One operation of one app, with one fault. */
+export interface Scenario {
+  /** Starts the operation, and resolves once the fault has been injected. */
+  injectFault(): Promise<void>;
+  /** Waits for the operation's end, then repairs the network and reconnects. */
+  observeRecovery(): Promise<Observation>;
+}
+
+async function openProxiedApp({ login }: Ledger, fault: Fault) {
+  const { openssh } = getSharedServers();
+  const serverProxy = await startProxy(login);
+  const firstProxy = fault.usesTunnel ? await startProxy(openssh) : serverProxy;
+  const tunnel = fault.usesTunnel ? { ...openssh, port: firstProxy.port } : undefined;
+  const app = await openTestSession(login, { port: serverProxy.port, tunnel });
+  const profileId = app.session.profile.id;
+  app.stores.queryDrafts.save(
+    { id: 'draft', profileId, number: 1, title: null, text: DRAFT_TEXT, activationOrder: 1 },
+    DRAFT_TEXT,
+  );
+  return { app, serverProxy, firstProxy };
+}
+
+export async function prepareScenario(
+  family: EngineFamily,
+  ledger: Ledger,
+  operation: Operation,
+  fault: Fault,
+): Promise<Scenario> {
+  const { app, serverProxy, firstProxy } = await openProxiedApp(ledger, fault);
+  const { services } = app;
+  const runOperation = await operation.prepare(app);
+  let pendingFailure: Promise<Observation['failure']>;
+
+  async function observeFailure(): Promise<Observation['failure']> {
+    const report = (await runOperation().catch((error: unknown): Report => ({ error }))) ?? { error: 'no error' };
+    return {
+      status: app.session.state.getState().status,
+      message: getMessage(report.error),
+      outcome: report.outcome,
+      exportByteCount: await services.files.getSize(LEDGER_EXPORT_LOCATION),
+    };
+  }
+
+  async function injectFault(): Promise<void> {
+    const { pattern, isSlow = false } = operation;
+    serverProxy.clearStatistics();
+    const injection = new Promise((resolve) => {
+      const action = () => resolve(fault.inject(firstProxy, services));
+      serverProxy.setRequestTrigger({ pattern, shouldDeliver: isSlow || !fault.restartsServer, action });
+    });
+    pendingFailure = observeFailure();
+    await Promise.race([injection, pendingFailure]);
+  }
+
+  async function reconnect() {
+    if (!fault.restartsApp) return app.session.reconnect().then(() => app);
+    const newApp = relaunchApp(services);
+    return { ...newApp, session: await newApp.openSession(app.session.profile) };
+  }
+
+  async function observeRecovery(): Promise<Observation> {
+    const failure = fault.restartsApp ? undefined : await pendingFailure;
+    await firstProxy.resume();
+    const reconnectedApp = await reconnect();
+    const { pendingEdits, queryDrafts } = createStores(services);
+    const observation = {
+      failure,
+      statusAfterReconnect: reconnectedApp.session.state.getState().status,
+      requestCount: serverProxy.getSentBytes().toString('latin1').split(operation.pattern).length - 1,
+      entriesAfterReconnect: await family.readEntries(reconnectedApp).catch(getMessage),
+      storedEntries: await ledger.readStoredEntries(),
+      storedEditMarks: pendingEdits.getState().map((edit) => edit.isOutcomeUnknown),
+      storedDraftTexts: queryDrafts.getState().map((draft) => draft.text),
+    };
+    await reconnectedApp.services.driverTransport.stop();
+    firstProxy.resetConnections();
+    return observation;
+  }
+
+  return { injectFault, observeRecovery };
+}
