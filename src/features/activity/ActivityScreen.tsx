@@ -3,11 +3,13 @@ import Play from 'lucide-react-native/icons/play';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../ui/EmptyState';
 import { ErrorState } from '../../ui/ErrorState';
 import { Header } from '../../ui/Header';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
+import { READABLE_WIDTH } from '../../ui/theme/metrics';
 import { RefreshFailure } from '../data-grid/RefreshFailure';
 import { ConnectionBanner } from '../workspace/ConnectionBanner';
 import { useStatusHeaderProps } from '../workspace/useStatusHeaderProps';
@@ -43,9 +45,15 @@ export function ActivityScreen(): ReactNode {
   return (
     <Screen>
       <Header {...headerProps} />
-      <ConnectionBanner offlineDetail={activity && t('offline.detail')} />
-      {activity && error && <RefreshFailure error={error} onRetry={refetch} />}
-      {renderContent()}
+      <View style={styles.column}>
+        <ConnectionBanner offlineDetail={activity && t('offline.detail')} />
+        {activity && error && <RefreshFailure error={error} onRetry={refetch} />}
+        {renderContent()}
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: READABLE_WIDTH },
+});

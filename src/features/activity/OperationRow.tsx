@@ -14,6 +14,7 @@ import { CARD_PADDING } from '../../ui/theme/metrics';
 import { Touchable } from '../../ui/Touchable';
 import type { ListedOperation } from './groupOperations';
 import { highlightOperation } from './highlightOperation';
+import { useDurationText } from './useDurationText';
 
 const PREVIEW_LENGTH = 300;
 
@@ -27,11 +28,12 @@ interface OperationRowProps {
 
 export function OperationRow({ engine, operation, onPress }: OperationRowProps): ReactNode {
   const { t } = useTranslation('activity');
-  const { formatDuration, formatDateTime } = useFormatters();
+  const { formatDateTime } = useFormatters();
+  const getDurationText = useDurationText();
   const { id, state, text, durationMs, finishedAt, blockerIds, waiterIds } = operation;
   const stateLabel = blockerIds[0] ? t('waitsFor', { id: blockerIds[0] }) : t(`states.${state}`);
   const blockingLabel = waiterIds.length > 0 && t('blocks', { count: waiterIds.length });
-  const duration = durationMs !== null && formatDuration(durationMs);
+  const duration = getDurationText(durationMs);
   const spans = text ? highlightOperation(engine, truncateText(text.trim(), PREVIEW_LENGTH)) : [];
   const preview = spans.map((span) => ({ ...span, text: span.text.replace(/\s+/g, ' ') }));
   const origin = [

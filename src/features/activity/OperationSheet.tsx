@@ -17,6 +17,7 @@ import { useSessionState, useWorkspace } from '../workspace/WorkspaceContext';
 import type { ListedOperation } from './groupOperations';
 import { highlightOperation } from './highlightOperation';
 import { OperationRow } from './OperationRow';
+import { useDurationText } from './useDurationText';
 import { STOP_ICONS, useStopOperation } from './useStopOperation';
 
 const STOP_ACTIONS: StopAction[] = ['cancel', 'terminate'];
@@ -36,15 +37,13 @@ interface OperationSheetProps extends OperationSelection {
 
 function OperationFields({ operation }: { operation: ListedOperation }): ReactNode {
   const { t } = useTranslation('activity');
-  const { formatDuration, formatDateTime } = useFormatters();
+  const { formatDateTime } = useFormatters();
+  const getDurationText = useDurationText();
   const { state, durationMs, transactionDurationMs, finishedAt } = operation;
   const fields = [
     [t('fields.state'), t(`states.${state}`)],
-    [t('fields.duration'), durationMs !== null && formatDuration(durationMs)],
-    [
-      t('fields.transactionDuration'),
-      typeof transactionDurationMs === 'number' && formatDuration(transactionDurationMs),
-    ],
+    [t('fields.duration'), getDurationText(durationMs)],
+    [t('fields.transactionDuration'), getDurationText(transactionDurationMs)],
     [t('fields.finishedAt'), finishedAt !== undefined && formatDateTime(finishedAt)],
     [t('fields.serverState'), operation.serverState],
     [t('fields.username'), operation.username],

@@ -65,7 +65,7 @@ test('missing privileges', async ({ app, page, captureScreen }) => {
 test('loading', async ({ app, page, captureScreen }) => {
   const database = await createTestDatabase('redis');
   const proxy = await startProxy(database);
-  proxy.setRequestTrigger({ pattern: /SLOWLOG/, shouldDeliver: false, action: () => undefined });
+  proxy.setRequestTrigger({ pattern: /SLOWLOG/, shouldDeliver: false });
   await openActivity({ app, page }, database, { port: proxy.port });
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await captureScreen('activity-loading');

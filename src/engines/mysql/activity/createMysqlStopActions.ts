@@ -5,11 +5,14 @@ import { formatMysqlLiteral } from '../mysqlQuoting';
 import { type ActivityVariant, START_TIME_SQL, TRANSACTION_KEY_SQL } from './mysqlActivitySql';
 
 const UNKNOWN_THREAD_ERROR = '1094';
+/** InnoDB serves its previous list of transactions to a read that comes within 100 ms of the last one. */
+const EXPIRE_TRANSACTION_LIST_SQL = 'DO SLEEP(0.11)';
 
 /** The check and the KILL travel in one batch, so no round trip lies between the two. No thread has the id -1. */
 function createStop(target: 'QUERY' | 'CONNECTION', threadId: bigint, conditionSql: string): StopOperation {
   return async (executor) => {
     const { errors } = await executor.query([
+      { sql: EXPIRE_TRANSACTION_LIST_SQL },
       { sql: `SET @stopped_thread_id = IF(${conditionSql}, ${threadId}, -1)` },
       { sql: `KILL ${target} @stopped_thread_id` },
     ]);

@@ -1,0 +1,30 @@
+import { screen } from '@testing-library/react-native';
+import { createTestDatabase } from '../../servers/createTestDatabase';
+import { startProxy } from '../../servers/startProxy';
+import { startLockWait } from '../../setup/activity/startLockWait';
+import { renderWorkspace } from '../../setup/renderWorkspace';
+import { pressButtons } from '../../setup/sessions/connectionScreens';
+
+test('declining the confirmation terminates nothing', async () => {
+  const database = await createTestDatabase('postgresql');
+  const { blocker } = await startLockWait(database);
+  const { user } = await renderWorkspace(database);
+
+  await pressButtons(user, 'Activity', `Operation #${blocker.id}`, 'Terminate connection', 'Leave it');
+
+  expect(await blocker.runSql('SELECT balance FROM accounts')).toEqual([['1']]);
+});
+
+test('the list is live again after Reconnect', async () => {
+  const database = await createTestDatabase('postgresql');
+  const proxy = await startProxy(database);
+  const { user } = await renderWorkspace(database, { port: proxy.port });
+  await pressButtons(user, 'Activity');
+  await screen.findByText('Live');
+  proxy.resetConnections();
+  await screen.findByText('Paused');
+
+  await pressButtons(user, 'Reconnect');
+
+  expect(await screen.findByText('Live')).toBeOnTheScreen();
+});
