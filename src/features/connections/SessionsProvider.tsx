@@ -15,6 +15,8 @@ export function SessionsProvider({ children }: { children: ReactNode }): ReactNo
     createSessionManager({ driver: new DatabaseDriver(driverTransport), files, stores, prompts: queue.prompts }),
   );
   useEffect(() => sessions.watchLifecycle(lifecycle), [sessions, lifecycle]);
+  // Android unmounts the app and keeps its process when it recreates the activity, as after a change of text size.
+  useEffect(() => () => sessions.shells.closeAllShells(), [sessions]);
 
   return (
     <SessionsContext value={sessions}>

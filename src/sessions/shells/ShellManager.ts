@@ -76,6 +76,10 @@ export class ShellManager {
     if (this.store.getState().selectedShell === shell) this.selectShell(this.findLastUsedShell(shell.profileId));
   }
 
+  closeAllShells(): void {
+    for (const shell of this.store.getState().shells) this.closeShell(shell);
+  }
+
   /** Opens a shell in place of `shell`, whose number becomes free for it. */
   replaceShell(shell: ShellSession): void {
     this.removeShell(shell);

@@ -180,3 +180,12 @@ describe('shells', () => {
     expect(proxy.getStatistics().connectionCount).toBe(1);
   });
 });
+
+test('unmounting the app closes its shells', async () => {
+  const proxy = await startProxy(openssh);
+  await renderTerminal(openssh, { port: proxy.port });
+
+  await screen.unmountAsync();
+
+  await waitFor(() => expect(proxy.getOpenConnectionCount()).toBe(0));
+});
