@@ -4,6 +4,7 @@ import type { SqlDialect } from '../../../engines/sql/SqlDialect';
 import { type ClassifiedStatement, classifyStatement } from '../../../engines/sql/syntax/classifyStatement';
 import { AppError } from '../../../errors/AppError';
 import { hasErrorCode } from '../../../errors/hasErrorCode';
+import { isReplyLost } from '../../../errors/isReplyLost';
 import { throwIfAborted } from '../../../formats/createTimeSlicer';
 import type { DatabaseSession } from '../../../sessions/DatabaseSession';
 import type { ExclusiveConnection } from '../../../sessions/SessionConnection';
@@ -145,7 +146,7 @@ export class ScriptRunner {
       if (transaction) return transaction.isOpen ? undefined : 'transactionEnded';
       return this.productionGuard?.isHiddenWrite(statement, error) ? 'needsTransaction' : undefined;
     }
-    if (!hasErrorCode(error, 'connectionLost') || (kind === 'read' && !isWrite)) return undefined;
+    if (!isReplyLost(error) || (kind === 'read' && !isWrite)) return undefined;
 
     const wasRolledBack = editor.transaction.getState().isLost && canRollBack && !COMMIT_PATTERN.test(sql);
     if (wasRolledBack) return undefined;
