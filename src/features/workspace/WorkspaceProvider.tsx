@@ -1,6 +1,7 @@
 import { type ReactNode, useCallback, useMemo, useReducer, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { DatabaseSession } from '../../sessions/DatabaseSession';
+import { useIsShortWindow } from '../../ui/useIsShortWindow';
 import { useToast } from '../../ui/useToast';
 import { useIsAiAvailable } from '../ai/useIsAiAvailable';
 import { createWorkspaceActions } from './createWorkspaceActions';
@@ -11,8 +12,6 @@ import { type Workspace, WorkspaceContext } from './WorkspaceContext';
 import { WORKSPACE_FAMILIES } from './workspaceFamilies';
 
 const SIDEBAR_MIN_WINDOW_WIDTH = 800;
-/** Excludes a phone in landscape, which is turned to see more columns. */
-const SIDEBAR_MIN_WINDOW_HEIGHT = 500;
 
 interface WorkspaceProviderProps {
   session: DatabaseSession;
@@ -23,9 +22,10 @@ export function WorkspaceProvider({ session, children }: WorkspaceProviderProps)
   const { tabs, ObjectList, DatabaseSwitcher } = WORKSPACE_FAMILIES[session.profile.engine];
   const { showError } = useToast();
   const isAiAvailable = useIsAiAvailable();
-  const { width, height } = useWindowDimensions();
-  const hasSidebar =
-    width >= SIDEBAR_MIN_WINDOW_WIDTH && height >= SIDEBAR_MIN_WINDOW_HEIGHT && ObjectList !== undefined;
+  const { width } = useWindowDimensions();
+  // A phone is turned to landscape to see more columns.
+  const isShortWindow = useIsShortWindow();
+  const hasSidebar = width >= SIDEBAR_MIN_WINDOW_WIDTH && !isShortWindow && ObjectList !== undefined;
   const { addLeaveGuard, confirmLeave } = useLeaveGuardRegistry();
   const [selection, dispatch] = useReducer(reduceSelection, EMPTY_SELECTION);
   const [actions] = useState(() => createWorkspaceActions(dispatch, tabs.Sql ? 'Sql' : 'Command'));

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
@@ -16,6 +16,7 @@ import { useTheme } from '../theme/ThemeProvider';
 import { useAndroidBack } from '../useAndroidBack';
 import { useAnnouncement } from '../useAnnouncement';
 import { useConfirmDiscard } from '../useConfirm';
+import { useIsShortWindow } from '../useIsShortWindow';
 import { useVoiceOverFocus } from '../useVoiceOverFocus';
 import type { SheetPresence } from './SheetHost';
 import type { SheetProps } from './SheetProps';
@@ -25,8 +26,6 @@ const DIALOG_WIDTH = 520;
 const DIALOG_MAX_HEIGHT = 760;
 const WINDOW_GAP = 12;
 const FOOTER_GAP = 8;
-/** In a lower window, a pinned footer and the keyboard would leave no room for the focused input. */
-const PINNED_FOOTER_MIN_WINDOW_HEIGHT = 500;
 
 interface ScrollingBodyProps {
   createGesture: (isEnabled: boolean) => PanGesture;
@@ -73,7 +72,8 @@ export function SheetPanel({
   const { isWideWindow } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isFooterInBody = useWindowDimensions().height < PINNED_FOOTER_MIN_WINDOW_HEIGHT && layout === 'scroll';
+  // In a short window, a pinned footer and the keyboard would leave no room for the focused input.
+  const isFooterInBody = useIsShortWindow() && layout === 'scroll';
   const hasPinnedFooter = Boolean(footer) && !isFooterInBody;
   const confirmDiscard = useConfirmDiscard();
 
