@@ -16,9 +16,11 @@ const OBJECTS_SQL = `SELECT name, type, wr AS is_without_rowid FROM pragma_table
   WHERE schema = 'main' AND name NOT GLOB 'sqlite_*' ORDER BY name COLLATE NOCASE`;
 const COLUMNS_SQL = `SELECT * FROM pragma_table_xinfo(?1, 'main') WHERE hidden <> 1`;
 const FOREIGN_KEY_COLUMNS_SQL = `SELECT * FROM pragma_foreign_key_list(?1, 'main') ORDER BY id DESC, seq`;
-const INDEX_KEYS_SQL = `SELECT i.name, i."unique", i.origin, k.name AS column_name, k."desc", s.sql
+/** `sqlite_schema` has no index, so it is scanned only for an expression or a predicate, which no pragma reports. */
+const INDEX_KEYS_SQL = `SELECT i.name, i."unique", i.origin, k.name AS column_name, k."desc",
+    CASE WHEN i.partial OR k.name IS NULL
+      THEN (SELECT sql FROM main.sqlite_schema WHERE type = 'index' AND name = i.name) END AS sql
   FROM pragma_index_list(?1, 'main') i JOIN pragma_index_xinfo(i.name, 'main') k
-  LEFT JOIN main.sqlite_schema s ON s.type = 'index' AND s.name = i.name
   WHERE k.key ORDER BY i.origin <> 'pk', i.name, k.seqno`;
 
 interface TableRecords {
@@ -64,7 +66,8 @@ function readIndexes(keyRecords: ResultRecord[]): Index[] {
   return Array.from(
     groupBy(keyRecords, (record) => record.getText('name')),
     ([name, records]) => {
-      const { keyTexts, predicate } = parseIndexSql(records[0].getText('sql'));
+      const sql = records.map((record) => record.findText('sql')).find((text) => text !== null);
+      const { keyTexts, predicate } = parseIndexSql(sql ?? '');
       const keys = records.map((record, keyIndex) => ({
         text: record.findText('column_name') ?? keyTexts[keyIndex] ?? '',
         isExpression: record.findText('column_name') === null,
@@ -113,14 +116,17 @@ function readTable({ object, columns, indexKeys, boundedRowCount, rowIdSpan }: T
   };
 }
 
-function findByName<Item extends { name: string }>(items: Item[], name: string): Item | undefined {
-  return items.find((item) => item.name.toLowerCase() === name.toLowerCase());
+function findColumn(table: Table | undefined, name: string): Column | undefined {
+  return table?.columns.find((column) => column.name.toLowerCase() === name.toLowerCase());
 }
 
 /** A REFERENCES clause is reported as it was typed: in any letter case, and without columns for the primary key. */
-function readForeignKeys({ object, foreignKeyColumns }: TableRecords, tables: Table[]): ForeignKey[] {
+function readForeignKeys(
+  { object, foreignKeyColumns }: TableRecords,
+  tablesByLowercaseName: Map<string, Table>,
+): ForeignKey[] {
   return Array.from(groupBy(foreignKeyColumns, (record) => record.getText('id')).values(), (records) => {
-    const referencedTable = findByName(tables, records[0].getText('table'));
+    const referencedTable = tablesByLowercaseName.get(records[0].getText('table').toLowerCase());
     return {
       name: null,
       table: { schemaName: SCHEMA_NAME, name: object.getText('name') },
@@ -128,7 +134,7 @@ function readForeignKeys({ object, foreignKeyColumns }: TableRecords, tables: Ta
       referencedTable: { schemaName: SCHEMA_NAME, name: referencedTable?.name ?? records[0].getText('table') },
       referencedColumnNames: records.map((record, keyIndex) => {
         const name = record.findText('to') ?? referencedTable?.primaryKey[keyIndex] ?? '';
-        return findByName(referencedTable?.columns ?? [], name)?.name ?? name;
+        return findColumn(referencedTable, name)?.name ?? name;
       }),
       onUpdate: records[0].getText('on_update'),
       onDelete: records[0].getText('on_delete'),
@@ -141,6 +147,7 @@ export async function loadSqliteCatalog(executor: SqlExecutor): Promise<Catalog>
   const { objects } = await queryRecords(executor, { objects: { sql: OBJECTS_SQL } });
   const tableRecords = await Promise.all(objects.map((object) => queryTableRecords(executor, object)));
   const tables = tableRecords.map(readTable);
+  const tablesByLowercaseName = new Map(tables.map((table) => [table.name.toLowerCase(), table]));
   return {
     databaseName: null,
     databaseNames: [],
@@ -148,6 +155,6 @@ export async function loadSqliteCatalog(executor: SqlExecutor): Promise<Catalog>
     schemaNames: [SCHEMA_NAME],
     defaultSchemaName: SCHEMA_NAME,
     tables,
-    foreignKeys: tableRecords.flatMap((records) => readForeignKeys(records, tables)),
+    foreignKeys: tableRecords.flatMap((records) => readForeignKeys(records, tablesByLowercaseName)),
   };
 }
