@@ -5,10 +5,10 @@ import { isAwaitingCommit } from './SqlOutput';
 
 const INSERT = 'INSERT INTO ledger VALUES (1)';
 
-async function openEditor() {
+async function openEditor(profileFields = {}) {
   const database = await createSqliteDatabase();
   await database.runSql('CREATE TABLE ledger (id INT)');
-  return createTestEditor((await openTestSession(database)).session);
+  return createTestEditor((await openTestSession(database, profileFields)).session);
 }
 
 test('Cancel between two statements skips the rest of the script', async () => {
@@ -34,6 +34,14 @@ test.each([
   getOutput(await editor.runScript(laterText));
 
   expect(isAwaitingCommit(results)).toBe(expected);
+});
+
+test('the write that opens a transaction on production is awaiting Commit', async () => {
+  const editor = await openEditor({ environment: 'production' });
+
+  const { results } = getOutput(await editor.runScript(INSERT));
+
+  expect(isAwaitingCommit(results)).toBe(true);
 });
 
 test('a script of more than 10 million characters is refused', async () => {

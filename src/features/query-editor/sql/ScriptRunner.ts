@@ -130,7 +130,8 @@ export class ScriptRunner {
       isTruncated: result.isTruncated || result.rows.length > RESULT_ROW_LIMIT,
       statement,
       durationMs,
-      transaction,
+      // The production guard opens a transaction around a write.
+      transaction: transaction ?? (isWrite ? this.transactionTracker.findOpenTransaction() : null),
       transactionEvent: transaction ? findTransactionEvent(statement, result, outcome) : null,
     }));
   }

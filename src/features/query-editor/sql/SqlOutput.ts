@@ -7,7 +7,7 @@ import type { TrackedTransaction } from './TransactionTracker';
 export interface ScriptResult extends StatementResult {
   statement: ClassifiedStatement;
   durationMs: number;
-  /** The transaction that was open when the statement was sent. */
+  /** The transaction in which the statement ran. */
   transaction: TrackedTransaction | null;
   /** Set when the statement ended the transaction in a way that its text does not suggest. */
   transactionEvent: 'committedImplicitly' | 'rolledBackInstead' | null;
