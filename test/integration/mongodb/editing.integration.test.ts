@@ -142,6 +142,29 @@ test('the text of any document is inserted as the same bytes', async () => {
   expect(await readBytes('copies')).toEqual(await readBytes(SAMPLES.name));
 });
 
+test.each([
+  ['removes a field', '{"_id":"x","b":"2"}'],
+  ['reorders fields', '{"_id":"x","b":"2","a":"1"}'],
+  ['sets a field to null and adds another', '{"_id":"x","a":null,"b":"2","c":"$b"}'],
+])('an edit that %s is stored as typed', async (_description, text) => {
+  const { admin, target, original } = await openDocument({ _id: 'x', a: '1', b: '2' });
+
+  await saveDocument(target, original, parseDocument(text));
+
+  expect(JSON.stringify(await admin.findOne())).toBe(text);
+});
+
+test.each([
+  ['9 MB', 'x'.repeat(9_000_000)],
+  ['90 levels', JSON.parse(`${'['.repeat(90)}1${']'.repeat(90)}`)],
+])('a value in a document of %s can be edited', async (_size, content) => {
+  const { admin, saveNote } = await openDocument({ _id: 1, note: 'a', content });
+
+  await saveNote('b');
+
+  expect(await admin.countDocuments({ note: 'b' })).toBe(1);
+});
+
 test('a changed _id is refused', async () => {
   const { target, original } = await openDocument({ _id: 1 });
 

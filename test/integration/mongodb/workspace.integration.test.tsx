@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Long } from 'mongodb';
+import { createStores } from '../../../src/storage/createStores';
 import { createTestDatabase, type TestDatabase } from '../../servers/createTestDatabase';
 import type { RenderedApp } from '../../setup/renderApp';
 import { renderWorkspace } from '../../setup/renderWorkspace';
@@ -43,6 +44,34 @@ test('an edit whose collection is dropped can still be continued', async () => {
   await pressButtons(user, 'Save', 'Continue');
 
   expect(await screen.findByDisplayValue('7')).toBeOnTheScreen();
+});
+
+test('an export of the collection follows the filter', async () => {
+  await database.admin.collection('stock').insertOne({ count: 6 });
+  const { user, services } = await renderWorkspace(database);
+  await pressButtons(user, 'stock', 'Filter');
+  fireEvent.changeText(await screen.findByLabelText('Value'), '1');
+  await pressButtons(user, 'Apply');
+  await waitFor(() => expect(screen.getAllByLabelText(/^count: /)).toHaveLength(1));
+  await pressButtons(user, 'More', 'Export');
+  await user.press(await screen.findByRole('radio', { name: 'JSON' }));
+  await user.press(screen.getByRole('radio', { name: 'Collection' }));
+
+  await user.press(await screen.findByRole('button', { name: /^Export all/ }));
+
+  await waitFor(() => expect(services.shareSheet.sharedFiles).toHaveLength(1));
+  expect(JSON.parse(services.shareSheet.sharedFiles[0]?.text ?? '')).toEqual([{ _id: 1, count: { $numberLong: '5' } }]);
+});
+
+test('shell syntax is refused, and its password stays out of the history', async () => {
+  const { user, services } = await renderWorkspace(database);
+  await user.press(await screen.findByRole('tab', { name: 'Command' }));
+  fireEvent.changeText(await screen.findByLabelText('Command editor'), 'db.createUser({pwd: "secret"})');
+
+  await pressButtons(user, 'Run');
+
+  expect(await screen.findByText('Enter a database command as JSON')).toBeOnTheScreen();
+  expect(createStores(services).history.getState()).toMatchObject([{ text: 'db.createUser({pwd: "********"})' }]);
 });
 
 test('a read-only profile offers no edit', async () => {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createTestDatabase } from '../../servers/createTestDatabase';
 import { createCacheDatabase } from '../../setup/redis/createCacheDatabase';
 import { createModuleTypeDatabase } from '../../setup/redis/createModuleTypeDatabase';
 import { renderWorkspace } from '../../setup/renderWorkspace';
@@ -16,6 +17,38 @@ test('the pattern and the type filter stay when the key list moves into the side
 
   expect(screen.getByDisplayValue('cart')).toBeOnTheScreen();
   expect(await screen.findByText('No matching keys')).toBeOnTheScreen();
+});
+
+test('the key list follows an added, renamed and deleted key', async () => {
+  const database = await createTestDatabase('redis');
+  await database.runCommand('SET', 'user:1042', 'active');
+  const { user } = await renderWorkspace(database);
+  async function submitKeyName(name: string, buttonName: string): Promise<void> {
+    fireEvent.changeText(await screen.findByLabelText('Key name'), name);
+    await pressButtons(user, buttonName, 'Back', name, 'More');
+  }
+
+  await pressButtons(user, 'Add key');
+  await submitKeyName('draft', 'Save');
+  await pressButtons(user, 'Rename');
+  await submitKeyName('final', 'Rename');
+  await pressButtons(user, 'Delete key', 'Delete');
+
+  expect(await screen.findByRole('button', { name: 'user:1042' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /draft|final/ })).toBeNull();
+  expect(await database.runCommand('EXISTS', 'draft', 'final')).toBe(0);
+});
+
+test('a confirmed FLUSHDB empties the key list', async () => {
+  const { user } = await renderWorkspace(await createCacheDatabase());
+  await screen.findByText('user:1042');
+  await user.press(screen.getByRole('tab', { name: 'Command' }));
+  fireEvent.changeText(await screen.findByLabelText('Command editor'), 'FLUSHDB');
+  await pressButtons(user, 'Run', 'Run anyway');
+
+  await user.press(await screen.findByRole('tab', { name: 'Data' }));
+
+  expect(await screen.findByText('No keys')).toBeOnTheScreen();
 });
 
 test('a JSON document is shown with every digit and cannot be edited', async () => {

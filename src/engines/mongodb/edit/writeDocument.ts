@@ -40,6 +40,15 @@ function matchVersion(document: JsonObject): Record<string, JsonInput> {
   };
 }
 
+/** Sends only the changed fields where it can: the command also holds `current`, and may not exceed 16 MB. */
+function buildReplacement(current: JsonObject, merged: JsonObject): JsonInput {
+  const mergedNames = Array.from(merged.keys());
+  const keepsFieldOrder = Array.from(current.keys()).every((name, index) => name === mergedNames[index]);
+  if (!keepsFieldOrder) return { $literal: merged };
+  const changedFields = Array.from(merged).filter(([name, value]) => !areValuesIdentical(value, current.get(name)));
+  return { $mergeObjects: ['$$ROOT', { $literal: new Map(changedFields) }] };
+}
+
 async function readCurrentVersion(target: WriteTarget, document: JsonObject): Promise<JsonObject | undefined> {
   const command = { find: target.collectionName, filter: buildIdFilter(document), limit: 1 };
   return (await runCommand(target.database, command)).documents[0];
@@ -99,7 +108,7 @@ export async function saveDocument(
     if (!changes.every((change) => isChangeAccepted(change, acceptedChanges))) return { status: 'changed', changes };
 
     // In a plain replacement, a field name with a dollar sign would be read as an update operator.
-    const update = { ...matchVersion(current), u: [{ $replaceWith: { $literal: merged } }] };
+    const update = { ...matchVersion(current), u: [{ $replaceWith: buildReplacement(current, merged) }] };
     if (await runWrite(target, { update: target.collectionName, updates: [update] })) return { status: 'saved' };
   }
   throw new AppError(
