@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { saveFakeProvider } from '../dev/ai/saveFakeProvider';
 import { createTestServices, type TestServices } from '../test/setup/createTestServices';
 import { openTable } from '../test/setup/data-grid/dataGridScreens';
@@ -6,6 +6,8 @@ import { runEditorText } from '../test/setup/editor/editorScreen';
 import { renderApp } from '../test/setup/renderApp';
 import { openProfileEditor, pressButtons } from '../test/setup/sessions/connectionScreens';
 import { storeTestProfile } from '../test/setup/sessions/storeTestProfile';
+import { waitUntil } from '../test/setup/waitUntil';
+import { writeExportFile } from './features/export/writeExportFile';
 import { createStores } from './storage/createStores';
 
 const networkApi = jest.fn();
@@ -71,5 +73,29 @@ describe('no network request is made', () => {
     await pressButtons(user, 'Cancel', 'Settings', 'Cloud', 'Back', 'On-device', 'Back', 'Open-source licenses');
 
     expect(listNetworkRequests(services)).toEqual([]);
+  });
+});
+
+describe('a launch', () => {
+  test('deletes the partial file of an export during which the app was killed', async () => {
+    const services = createTestServices();
+    void writeExportFile({ ...services.files, move: () => new Promise(() => {}) }, 'orders.csv', (writeText) =>
+      writeText('id'),
+    );
+    await waitUntil(() => services.files.listCacheFileNames().includes('orders.csv'));
+
+    await renderApp(services);
+
+    await waitFor(() => expect(services.files.listCacheFileNames()).toEqual([]));
+  });
+
+  test('keeps a finished export, which the receiving app may still be reading', async () => {
+    const services = createTestServices();
+    await writeExportFile(services.files, 'orders.csv', (writeText) => writeText('id\r\n'));
+
+    await renderApp(services);
+    await screen.findByText('Sample database');
+
+    expect(services.files.listCacheFileNames()).toEqual(['orders.csv']);
   });
 });

@@ -12,6 +12,7 @@ import { StoresContext } from './features/StoresContext';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Services } from './services/Services';
 import { ServicesContext } from './services/ServicesContext';
+import { deleteTemporaryFiles } from './services/temporaryFiles';
 import { createStores } from './storage/createStores';
 import { ErrorBoundary } from './ui/ErrorBoundary';
 import { OverlayProvider } from './ui/OverlayProvider';
@@ -31,6 +32,8 @@ export function App({ services }: { services: Services }): ReactNode {
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
+  // A file that cannot be deleted now is retried at the next launch.
+  useEffect(() => void Promise.allSettled([deleteTemporaryFiles(services.files)]), [services]);
 
   if (!isReady) return null;
   return (

@@ -1,4 +1,3 @@
-import { readdirSync } from 'node:fs';
 import { createTestServices } from '../../../test/setup/createTestServices';
 import { pickTextFile } from './pickTextFile';
 
@@ -12,7 +11,7 @@ test.each([
 
   await Promise.allSettled([pickTextFile(services, 4)]);
 
-  expect(readdirSync(services.files.getAbsolutePath({ directory: 'cache', path: '.' }))).toEqual([]);
+  expect(services.files.listCacheFileNames()).toEqual([]);
 });
 
 test('a document that is refused unread is released', async () => {

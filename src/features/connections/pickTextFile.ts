@@ -1,10 +1,9 @@
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { AppError } from '../../errors/AppError';
-import type { FileLocation } from '../../services/FileStore';
 import type { Services } from '../../services/Services';
+import { getTemporaryLocation } from '../../services/temporaryFiles';
 
-/** One fixed path, so that the next pick deletes a copy that a crash left. */
-const COPY_LOCATION: FileLocation = { directory: 'cache', path: 'picked-text-file' };
+const COPY_LOCATION = getTemporaryLocation('picked-text-file');
 
 export interface TextFile {
   fileName: string;

@@ -1,6 +1,6 @@
 import { setUpTransfer } from '../../../test/setup/transfer/setUpTransfer';
 
-const NUMBERS_FILE = { directory: 'cache', path: 'exports/numbers.csv' } as const;
+const NUMBERS_FILE = { directory: 'cache', path: 'shared/exports/numbers.csv' } as const;
 const CREATE_NUMBERS = `CREATE TABLE numbers AS
   WITH RECURSIVE series(n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM series WHERE n < 50000) SELECT n FROM series`;
 
@@ -77,7 +77,7 @@ test('a cancelled export leaves no file', async () => {
   const exporting = exportTable('numbers', 'csv', { signal: controller.signal, onProgress: () => controller.abort() });
 
   await expect(exporting).rejects.toMatchObject({ code: 'cancelled' });
-  expect(await services.files.getSize(NUMBERS_FILE)).toBeNull();
+  expect(services.files.listCacheFileNames()).toEqual([]);
 });
 
 test('an export onto a full disk leaves no file', async () => {
@@ -85,5 +85,5 @@ test('an export onto a full disk leaves no file', async () => {
   services.files.setFreeByteCount(100_000);
 
   await expect(exportTable('numbers', 'csv')).rejects.toMatchObject({ code: 'fileAccessFailed' });
-  expect(await services.files.getSize(NUMBERS_FILE)).toBeNull();
+  expect(services.files.listCacheFileNames()).toEqual([]);
 });

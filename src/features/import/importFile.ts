@@ -1,10 +1,11 @@
 import { AppError } from '../../errors/AppError';
-import { getErrorMessage } from '../../errors/getErrorMessage';
+import { throwFileError } from '../../errors/throwFileError';
 import type { FileLocation } from '../../services/FileStore';
 import type { Services } from '../../services/Services';
+import { getTemporaryLocation } from '../../services/temporaryFiles';
 
 export const MAX_IMPORT_BYTE_COUNT = 50 * 1024 * 1024;
-export const IMPORT_DIRECTORY: FileLocation = { directory: 'cache', path: 'imports' };
+export const IMPORT_DIRECTORY = getTemporaryLocation('imports');
 
 /** A private copy of the picked document, so that every pass reads the same bytes. */
 export interface ImportFile {
@@ -40,9 +41,8 @@ export async function pickImportFile(services: Services): Promise<ImportFile | n
     return { name: document.name, byteCount, location };
   } catch (error) {
     await services.files.delete(location);
-    throw error instanceof AppError
-      ? error
-      : new AppError('fileAccessFailed', `copy failed: ${getErrorMessage(error)}`);
+    if (error instanceof AppError) throw error;
+    return throwFileError(error);
   } finally {
     document.release();
   }

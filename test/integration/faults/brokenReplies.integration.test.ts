@@ -4,7 +4,6 @@ import { startProxy } from '../../servers/startProxy';
 import { createTestEditor } from '../../setup/editor/createTestEditor';
 import { openTestSession } from '../../setup/sessions/openTestSession';
 import { createTransferClient } from '../../setup/transfer/createTransferClient';
-import { LEDGER_EXPORT_LOCATION } from './setup/exportLedger';
 import { openLedger } from './setup/openLedger';
 
 /** Each is a complete frame of its protocol with invalid content, and the connection stays open after it. */
@@ -63,5 +62,5 @@ test.each(SQL_SERVER_ENGINES)('%s: a reply that ends among the rows of an export
   const exportedText = exportTable('ledger', 'csv', { onProgress: proxy.resetConnections });
 
   await expect(exportedText).rejects.toMatchObject({ code: 'connectionLost' });
-  expect(await services.files.getSize(LEDGER_EXPORT_LOCATION)).toBeNull();
+  expect(services.files.listCacheFileNames()).toEqual([]);
 });

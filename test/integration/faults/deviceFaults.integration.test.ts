@@ -25,7 +25,7 @@ describe.each(SERVER_ENGINES)('%s: a disk that fills up at the last row of an ex
   });
 
   test('leaves no partial file', async () => {
-    expect(await ledger.app.services.files.getSize(LEDGER_EXPORT_LOCATION)).toBeNull();
+    expect(ledger.app.services.files.listCacheFileNames()).toEqual([]);
   });
 
   test('leaves the connection usable', async () => {

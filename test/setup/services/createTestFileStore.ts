@@ -1,4 +1,4 @@
-import { statSync } from 'node:fs';
+import { existsSync, readdirSync, statSync } from 'node:fs';
 import { createNodeFileStore, type NodeFileStore, SAMPLE_DATABASE_PATH } from '../createNodeFileStore';
 import { createTemporaryDirectory } from '../createTemporaryDirectory';
 
@@ -7,6 +7,8 @@ const DEFAULT_FREE_BYTE_COUNT = 64 * 1024 ** 3;
 export interface TestFileStore extends NodeFileStore {
   /** Makes writes fail with ENOSPC once `byteCount` more bytes have been written. */
   setFreeByteCount(byteCount: number): void;
+  /** Returns the names of the files at every depth of the cache. */
+  listCacheFileNames(): string[];
 }
 
 export function createTestFileStore(): TestFileStore {
@@ -23,6 +25,11 @@ export function createTestFileStore(): TestFileStore {
     ...files,
     setFreeByteCount(byteCount) {
       freeByteCount = byteCount;
+    },
+    listCacheFileNames() {
+      const cachePath = files.getAbsolutePath({ directory: 'cache', path: '.' });
+      const entries = existsSync(cachePath) ? readdirSync(cachePath, { recursive: true, withFileTypes: true }) : [];
+      return entries.filter((entry) => entry.isFile()).map(({ name }) => name);
     },
     getFreeByteCount: async () => freeByteCount,
     writeBytes: (location, bytes) => writeWithinLimit(bytes.length, () => files.writeBytes(location, bytes)),

@@ -1,3 +1,4 @@
+import { shareTextFile } from '../../../services/shareTextFile';
 import { pickTextFile } from '../pickTextFile';
 import type { ProfileContext } from '../ProfileContext';
 import { SAMPLE_PROFILE_ID } from '../sample/sampleDatabase';
@@ -5,11 +6,10 @@ import { parseProfileFile, serializeProfileFile } from './profileFile';
 
 const MAX_FILE_BYTE_COUNT = 10 * 1024 ** 2;
 
-export async function exportProfiles({ stores, files, shareSheet }: ProfileContext): Promise<void> {
-  const profiles = stores.profiles.getState().filter((profile) => profile.id !== SAMPLE_PROFILE_ID);
-  const location = { directory: 'cache', path: 'connection-profiles.json' } as const;
-  await files.writeText(location, serializeProfileFile(profiles));
-  await shareSheet.shareFile(location, 'application/json');
+export async function exportProfiles(context: ProfileContext): Promise<void> {
+  const profiles = context.stores.profiles.getState().filter((profile) => profile.id !== SAMPLE_PROFILE_ID);
+  const text = serializeProfileFile(profiles);
+  await shareTextFile(context, { name: 'connection-profiles.json', mimeType: 'application/json', text });
 }
 
 /** Adds all profiles of a picked file, or none. Returns their count, or null when the user cancels. */

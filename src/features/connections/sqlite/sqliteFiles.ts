@@ -1,13 +1,12 @@
 import { readRecords } from '../../../engines/sql/catalog/queryRecords';
 import { runStatement, runStatements, type SqlExecutor } from '../../../engines/sql/SqlExecutor';
 import { AppError } from '../../../errors/AppError';
+import { createSharedFile } from '../../../services/createSharedFile';
 import type { FileLocation } from '../../../services/FileStore';
 import { sanitizeFileName } from '../../../services/sanitizeFileName';
 import { connectToSqlite } from '../../../sessions/connectToSqlite';
 import type { ProfileContext } from '../ProfileContext';
 import { createStagedPath, getSqliteDirectory, getSqliteFileName, getSqliteLocation } from './sqlitePaths';
-
-const SHARE_DIRECTORY: FileLocation = { directory: 'cache', path: 'shared-database' };
 
 async function runOnDatabase(
   context: ProfileContext,
@@ -80,9 +79,8 @@ export function stageSqliteCopy(context: ProfileContext, sourcePath: string): Pr
 }
 
 export async function shareSqliteFile(context: ProfileContext, sqlitePath: string): Promise<void> {
-  const location = { ...SHARE_DIRECTORY, path: `${SHARE_DIRECTORY.path}/${getSqliteFileName(sqlitePath)}` };
-  // The receiving app may still be reading a copy when the share sheet closes, so it is deleted on the next share.
-  await context.files.delete(SHARE_DIRECTORY);
-  await copyDatabase(context, sqlitePath, location);
+  const location = await createSharedFile(context.files, 'databases', getSqliteFileName(sqlitePath), (destination) =>
+    copyDatabase(context, sqlitePath, destination),
+  );
   await context.shareSheet.shareFile(location, 'application/vnd.sqlite3');
 }

@@ -40,7 +40,7 @@ function describeScenario(
         status: 'offline',
         message: operation.expectedMessage ?? getExpectedMessage(fault, isConnect),
         outcome: operation.expectedOutcome,
-        exportByteCount: null,
+        cacheFileNames: [],
       });
     });
   }

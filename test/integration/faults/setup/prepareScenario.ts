@@ -2,7 +2,6 @@ import { createStores } from '../../../../src/storage/createStores';
 import { getSharedServers } from '../../../servers/getSharedServers';
 import { startProxy } from '../../../servers/startProxy';
 import { openTestSession } from '../../../setup/sessions/openTestSession';
-import { LEDGER_EXPORT_LOCATION } from './exportLedger';
 import type { Fault } from './faults';
 import { getMessage } from './getMessage';
 import type { EngineFamily, Ledger, Operation, Report } from './Ledger';
@@ -12,7 +11,7 @@ export const DRAFT_TEXT = 'an unfinished query';
 
 export interface Observation {
   /** What the app showed when the operation ended. A killed app shows nothing. */
-  failure?: { status: string; message: string; outcome?: string; exportByteCount: number | null };
+  failure?: { status: string; message: string; outcome?: string; cacheFileNames: string[] };
   statusAfterReconnect: string;
   entriesAfterReconnect: unknown;
   storedEntries: unknown;
@@ -61,7 +60,7 @@ export async function prepareScenario(
       status: app.session.state.getState().status,
       message: getMessage(report.error),
       outcome: report.outcome,
-      exportByteCount: await services.files.getSize(LEDGER_EXPORT_LOCATION),
+      cacheFileNames: services.files.listCacheFileNames(),
     };
   }
 
