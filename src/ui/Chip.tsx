@@ -10,6 +10,10 @@ import { useTheme } from './theme/ThemeProvider';
 import { Touchable } from './Touchable';
 
 const PILL_HEIGHT = 32;
+const SHAPES = {
+  pill: { minHeight: PILL_HEIGHT, borderRadius: 999 },
+  box: { minHeight: 40, borderRadius: RADIUS.control },
+};
 
 interface ChipProps {
   label: string;
@@ -45,13 +49,14 @@ export function Chip({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const color = tone === 'neutral' ? 'text' : TONE_COLORS[tone].foreground;
+  const { minHeight, borderRadius } = SHAPES[shape];
   const hitSlop = getHitSlop(PILL_HEIGHT);
   return (
     <View
       style={[
         styles.chip,
-        styles[shape],
-        { backgroundColor: colors[TONE_COLORS[tone].background] },
+        onRemove && styles.removable,
+        { borderRadius, backgroundColor: colors[TONE_COLORS[tone].background] },
         isSelected && { boxShadow: `inset 0 0 0 1.5px ${colors.accent}` },
         style,
       ]}
@@ -61,7 +66,7 @@ export function Chip({
         aria-selected={isSelected}
         isDisabled={isDisabled}
         hitSlop={hitSlop}
-        style={[styles.body, onRemove && styles.removableBody]}
+        style={[styles.body, { minHeight }, onRemove && styles.removableBody]}
         onPress={onPress}
       >
         {icon && <Icon icon={icon} size={16} color={color} />}
@@ -85,12 +90,11 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  chip: { flexDirection: 'row', maxWidth: '100%' },
-  pill: { minHeight: PILL_HEIGHT, borderRadius: 999 },
-  box: { minHeight: 40, borderRadius: RADIUS.control },
+  // The body stretches across a column. In a row it would need `flexGrow`, which on a phone widens the chip itself.
+  chip: { justifyContent: 'center', maxWidth: '100%' },
+  removable: { flexDirection: 'row' },
   body: {
     flexDirection: 'row',
-    flexGrow: 1,
     flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',

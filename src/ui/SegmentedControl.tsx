@@ -3,7 +3,7 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { createStyles } from './theme/createStyles';
-import { getHitSlop } from './theme/metrics';
+import { getHitSlop, TOUCH_TARGET_SIZE } from './theme/metrics';
 import { BAR_MAX_FONT_SCALE } from './theme/typography';
 import { Touchable } from './Touchable';
 
@@ -24,19 +24,24 @@ interface SegmentedControlProps<Value> {
   value: Value;
   onChange: (value: Value) => void;
   role?: 'radiogroup' | 'tablist';
+  /** Set it inside a row, where on a phone the growing segments would make the control take the whole line. */
+  shouldFitContent?: boolean;
+  segmentMinWidth?: number;
   style?: StyleProp<ViewStyle>;
 }
 
-/** Fills the width of a column, and takes the width of its labels in a row. */
 export function SegmentedControl<Value extends string | number>({
   label,
   options,
   value,
   onChange,
   role = 'radiogroup',
+  shouldFitContent = false,
+  segmentMinWidth = TOUCH_TARGET_SIZE,
   style,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
+  const segmentSize = { flexGrow: shouldFitContent ? 0 : 1, minWidth: segmentMinWidth };
   return (
     <View role={role} aria-label={label} style={[styles.track, style]}>
       {options.map((option) => {
@@ -50,7 +55,7 @@ export function SegmentedControl<Value extends string | number>({
               : { role: 'radio', 'aria-checked': isSelected })}
             isDisabled={option.isDisabled}
             hitSlop={SEGMENT_HIT_SLOP}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[styles.segment, segmentSize, isSelected && styles.selected]}
             onPress={() => onChange(option.value)}
           >
             {option.icon ? (
@@ -70,11 +75,9 @@ export function SegmentedControl<Value extends string | number>({
 const useStyles = createStyles(({ colors }) => ({
   track: { flexDirection: 'row', maxWidth: '100%', padding: 2, borderRadius: 11, backgroundColor: colors.fill },
   segment: {
-    flexGrow: 1,
     flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: 44,
     minHeight: SEGMENT_HEIGHT,
     paddingHorizontal: 10,
     paddingVertical: 4,

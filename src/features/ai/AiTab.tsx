@@ -38,6 +38,7 @@ export function AiTab(): ReactNode {
 
   const providerPicker = (
     <SegmentedControl
+      shouldFitContent={layout === 'inline'}
       label={t('providerPicker')}
       options={chat.offeredTypes.map((type) => ({ value: type, label: t(`types.${type}`), isDisabled: isSending }))}
       value={providerType}

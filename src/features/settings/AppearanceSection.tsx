@@ -30,6 +30,7 @@ export function AppearanceSection(): ReactNode {
     <Card separatorInset={SEPARATOR_INSET.icon}>
       <ControlRow icon={SunMoon} label={t('theme.title')}>
         <SegmentedControl
+          shouldFitContent
           label={t('theme.title')}
           options={THEMES.map((theme) => ({ value: theme, label: t(`theme.${theme}`) }))}
           value={settings.theme}

@@ -23,7 +23,7 @@ export function TabHeader(content: HeaderContent): ReactNode {
     titleAlignment: 'start',
     title: content.title ?? t(`tabs.${tabName}`),
     onBack: content.onBack,
-    centerControl: isSingleLine && <TabSwitcher tabName={tabName} />,
+    centerControl: isSingleLine && <TabSwitcher tabName={tabName} shouldFitContent />,
     actions: content.actions,
   };
   return (

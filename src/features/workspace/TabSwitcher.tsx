@@ -9,11 +9,12 @@ const TAB_WIDTH = 76;
 
 interface TabSwitcherProps {
   tabName: TabName;
+  shouldFitContent?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Replaces the tab bar beside the sidebar. */
-export function TabSwitcher({ tabName, style }: TabSwitcherProps): ReactNode {
+export function TabSwitcher({ tabName, ...controlProps }: TabSwitcherProps): ReactNode {
   const { t } = useTranslation('workspace');
   const { tabNames, openTab } = useWorkspace();
   return (
@@ -22,8 +23,9 @@ export function TabSwitcher({ tabName, style }: TabSwitcherProps): ReactNode {
       label={t('tabList')}
       options={tabNames.map((name) => ({ value: name, label: t(`tabs.${name}`) }))}
       value={tabName}
-      style={[{ minWidth: TAB_WIDTH * tabNames.length }, style]}
+      segmentMinWidth={TAB_WIDTH}
       onChange={openTab}
+      {...controlProps}
     />
   );
 }

@@ -75,6 +75,7 @@ export function FilterBar({
         {children}
       </ScrollView>
       <SegmentedControl
+        shouldFitContent
         label={t('layout.label')}
         options={[
           { value: 'grid', label: t('layout.grid'), icon: Table2 },

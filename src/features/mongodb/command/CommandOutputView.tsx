@@ -34,6 +34,7 @@ export function CommandOutputView({ output, run }: OutputViewProps<CommandResult
       >
         {isCursor && hasDocuments && (
           <SegmentedControl
+            shouldFitContent
             label={t('dataGrid:layout.label')}
             options={LAYOUTS.map((value) => ({ value, label: t(`dataGrid:layout.${value}`) }))}
             value={layout}

@@ -45,6 +45,7 @@ export function StatementView({ statement, result, plan, dialect, onLoadPlan }: 
         onExport={visibleResult && (() => setIsExporting(true))}
       >
         <SegmentedControl<ViewName>
+          shouldFitContent
           label={t('result.view')}
           value={viewName}
           options={[
