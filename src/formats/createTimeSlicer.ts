@@ -1,4 +1,5 @@
 import { DriverError } from '../../modules/database-driver/src';
+import { yieldToEventLoop } from '../engines/yieldToEventLoop';
 
 const SLICE_DURATION_MS = 16;
 
@@ -6,10 +7,6 @@ export function throwIfAborted(signal: AbortSignal | undefined): void {
   if (signal?.aborted) {
     throw new DriverError({ code: 'cancelled', message: 'signal was aborted' });
   }
-}
-
-export function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
 /**

@@ -1,4 +1,5 @@
 import type { MongodbCommand, MongodbCommandOptions, MongodbOutcome } from '../../../modules/database-driver/src';
+import { yieldToEventLoop } from '../yieldToEventLoop';
 import { formatExactJson, type JsonInput } from './json/formatExactJson';
 import type { JsonObject } from './json/JsonValue';
 import { parseReplyDocument } from './json/parseReplyDocument';
@@ -39,8 +40,9 @@ export async function runCommand(
   const documents: JsonObject[] = [];
   const { reply, isTruncated } = await sendCommand(database, command, {
     ...limits,
-    // Parsing each chunk as it arrives keeps a large result from blocking the JavaScript thread.
-    onDocuments(texts) {
+    // Parsing each chunk in a task of its own keeps a large result from blocking the JavaScript thread.
+    async onDocuments(texts) {
+      if (documents.length > 0) await yieldToEventLoop();
       for (const text of texts) documents.push(parseReplyDocument(text));
     },
   });

@@ -1,6 +1,6 @@
 import type { Statement } from '../../../../modules/database-driver/src';
 import type { RowInserter } from '../../../engines/sql/import/ImportDialect';
-import { yieldToEventLoop } from '../../../formats/createTimeSlicer';
+import { yieldToEventLoop } from '../../../engines/yieldToEventLoop';
 import { splitRows } from '../../../formats/splitRows';
 import type { ImportRow } from './readImportRows';
 
