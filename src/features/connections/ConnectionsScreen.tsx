@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleEllipsis from 'lucide-react-native/icons/circle-ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -8,11 +7,10 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { useErrorText } from '../../i18n/useErrorText';
 import type { RootScreenProps } from '../../navigation/routes';
 import type { Profile } from '../../storage/Profile';
-import { Banner } from '../../ui/Banner';
 import { CardItem } from '../../ui/Card';
+import { ErrorBanner } from '../../ui/ErrorBanner';
 import { Header } from '../../ui/Header';
 import { IconButton } from '../../ui/IconButton';
 import { Message } from '../../ui/Message';
@@ -38,7 +36,6 @@ import { useProfileName } from './useProfileName';
 
 export function ConnectionsScreen({ navigation }: RootScreenProps<'Connections'>): ReactNode {
   const { t } = useTranslation(['connections', 'shared']);
-  const getErrorText = useErrorText();
   const getProfileName = useProfileName();
   const { showSuccess, showError } = useToast();
   const context = useProfileContext();
@@ -110,11 +107,9 @@ export function ConnectionsScreen({ navigation }: RootScreenProps<'Connections'>
               <SearchField label={t('shared:search')} value={searchText} onChangeText={setSearchText} />
             )}
             {sampleInstallation.isError && (
-              <Banner
-                tone="danger"
-                icon={CircleAlert}
+              <ErrorBanner
                 title={t('sampleFailed')}
-                message={getErrorText(sampleInstallation.error)}
+                error={sampleInstallation.error}
                 action={{ label: t('shared:retry'), onPress: () => sampleInstallation.refetch() }}
               />
             )}

@@ -8,7 +8,7 @@ interface TaskState {
   errorText: string | undefined;
 }
 
-/** Runs actions whose failure is shown in place, where the user has time to read it. */
+/** Runs actions whose failure is shown inline, where the user has time to read it. */
 export function useTask(): TaskState {
   const getErrorText = useErrorText();
   const { mutate, isPending, error } = useMutation({ mutationFn: (task: () => Promise<unknown>) => task(), gcTime: 0 });

@@ -1,23 +1,18 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useErrorText } from '../../i18n/useErrorText';
-import { Banner } from '../../ui/Banner';
+import { ErrorBanner } from '../../ui/ErrorBanner';
 import { SCREEN_MARGIN } from '../../ui/theme/metrics';
 import { useSessionState } from '../workspace/WorkspaceContext';
 
 /** Says that the content on screen is out of date. While the session is offline, its own banner says so. */
 export function RefreshFailure({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
   const { t } = useTranslation(['dataGrid', 'shared']);
-  const getErrorText = useErrorText();
   if (useSessionState().status !== 'connected') return null;
   return (
-    <Banner
-      tone="danger"
-      icon={CircleAlert}
+    <ErrorBanner
       title={t('refreshFailed')}
-      message={getErrorText(error)}
+      error={error}
       action={{ label: t('shared:retry'), onPress: onRetry }}
       style={styles.banner}
     />

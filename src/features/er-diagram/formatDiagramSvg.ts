@@ -1,4 +1,4 @@
-import { escapeContent } from '../../formats/export/escapeMarkup';
+import { escapeContent, replaceNonXmlCharacters } from '../../formats/export/escapeMarkup';
 import { LIGHT_COLORS as COLORS } from '../../ui/theme/colors';
 import { buildLinePaths, LINE_WIDTH } from './buildLinePaths';
 import type { Box, Diagram } from './Diagram';
@@ -7,8 +7,6 @@ import { BOX, getRowCenterY } from './layout/boxMetrics';
 /** Moves a line of text from its baseline to its center. Not every viewer supports `dominant-baseline`. */
 const BASELINE_OFFSET = 4;
 const KEY_LABELS = { primary: 'PK', foreign: 'FK' };
-/** XML 1.0 cannot hold these, even as character references. */
-const FORBIDDEN_CHARACTERS = /[\0-\x08\v\f\x0E-\x1F\uFFFE\uFFFF]/g;
 
 const STYLE_SHEET = `
 text { font-family: 'JetBrains Mono', Menlo, Consolas, monospace; font-size: ${BOX.rowFontSize}px; fill: ${COLORS.text} }
@@ -23,7 +21,7 @@ path { stroke: ${COLORS.textMuted}; stroke-width: ${LINE_WIDTH} }
 type FormatHiddenCount = (count: number) => string;
 
 function formatText(className: string, x: number, centerY: number, text: string): string {
-  const content = escapeContent(text.replace(FORBIDDEN_CHARACTERS, '\uFFFD'));
+  const content = escapeContent(replaceNonXmlCharacters(text));
   return `<text class="${className}" x="${x}" y="${centerY + BASELINE_OFFSET}">${content}</text>`;
 }
 

@@ -1,4 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Share from 'lucide-react-native/icons/share';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -6,11 +5,11 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SqlDialect } from '../../engines/sql/SqlDialect';
 import type { ExportFormat } from '../../formats/export/exportFormats';
-import { useErrorText } from '../../i18n/useErrorText';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { CodeBlock } from '../../ui/CodeBlock';
 import type { CodeSpan } from '../../ui/CodeText';
+import { ErrorBanner } from '../../ui/ErrorBanner';
 import { Section } from '../../ui/Section';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Sheet } from '../../ui/Sheet';
@@ -60,7 +59,6 @@ function ExportPreview({
 /** Mount it to open it. Unmounting cancels a running export. */
 export function ExportSheet({ name, sources, dialect, onClose }: ExportSheetProps): ReactNode {
   const { t } = useTranslation('export');
-  const getErrorText = useErrorText();
   const scopes = EXPORT_SCOPES.filter((candidate) => sources[candidate]);
   const [scope, setScope] = useState<ExportScope>(scopes[0] ?? 'result');
   const [format, setFormat] = useState<ExportFormat>('csv');
@@ -82,7 +80,7 @@ export function ExportSheet({ name, sources, dialect, onClose }: ExportSheetProp
     </>
   ) : (
     <>
-      {error !== null && <Banner tone="danger" icon={CircleAlert} title={t('failed')} message={getErrorText(error)} />}
+      {error !== null && <ErrorBanner title={t('failed')} error={error} />}
       <Button
         label={source.streamRows ? t('exportAll') : t('exportRows', { count: source.rows.length })}
         icon={Share}

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { getCellPreview } from '../../encoding/cells';
 import { Button } from '../../ui/Button';
 import { CodeBlock } from '../../ui/CodeBlock';
-import { Message } from '../../ui/Message';
-import { Sheet } from '../../ui/Sheet';
+import { MessageSheet } from '../../ui/MessageSheet';
 import type { FormulaHandling } from './runExport';
 
 interface FormulaSheetProps {
@@ -17,9 +16,11 @@ interface FormulaSheetProps {
 export function FormulaSheet({ cellText, onAnswer, onClose }: FormulaSheetProps): ReactNode {
   const { t } = useTranslation(['export', 'shared']);
   return (
-    <Sheet
+    <MessageSheet
+      icon={ShieldAlert}
+      tone="warning"
       title={t('formulas.title')}
-      hasHeader={false}
+      message={t('formulas.message')}
       onClose={onClose}
       footer={
         <>
@@ -29,8 +30,7 @@ export function FormulaSheet({ cellText, onAnswer, onClose }: FormulaSheetProps)
         </>
       }
     >
-      <Message icon={ShieldAlert} tone="warning" title={t('formulas.title')} message={t('formulas.message')} />
       <CodeBlock code={getCellPreview(cellText)} />
-    </Sheet>
+    </MessageSheet>
   );
 }

@@ -1,6 +1,6 @@
 import CircleX from 'lucide-react-native/icons/circle-x';
 import type { TFunction } from 'i18next';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ExportRow } from '../../formats/export/RowWriter';
 import { splitList } from '../../formats/splitRows';
@@ -8,9 +8,9 @@ import { Card } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 import { SEPARATOR_INSET } from '../../ui/Separator';
-import { ExportSheet } from '../export/ExportSheet';
 import type { ExportSource } from '../export/ExportSource';
 import { PREVIEW_LINE_COUNT } from '../export/getExportPreview';
+import { useExportSheet } from '../export/useExportSheet';
 import { describeFailure } from './describeReport';
 import type { ImportReport, RowFailure } from './job/ImportReport';
 
@@ -40,13 +40,13 @@ function createFailureSource(t: TFunction<'import'>, failures: RowFailure[]): Ex
 
 export function FailureSection({ report, tableName }: { report: ImportReport; tableName: string }): ReactNode {
   const { t } = useTranslation('import');
-  const [exportSource, setExportSource] = useState<ExportSource | null>(null);
+  const { openExport, exportSheet } = useExportSheet(`${tableName}-failed-rows`);
   const { failures, failedRowCount } = report;
 
   return (
     <Section
       label={t('report.failedRows')}
-      action={{ label: t('report.export'), onPress: () => setExportSource(createFailureSource(t, failures)) }}
+      action={{ label: t('report.export'), onPress: () => openExport({ result: createFailureSource(t, failures) }) }}
       footer={
         failedRowCount > MAX_SHOWN_FAILURES
           ? t('report.moreFailures', { shownCount: MAX_SHOWN_FAILURES, listedCount: failures.length })
@@ -71,14 +71,7 @@ export function FailureSection({ report, tableName }: { report: ImportReport; ta
           );
         })}
       </Card>
-      {exportSource && (
-        <ExportSheet
-          name={`${tableName}-failed-rows`}
-          sources={{ result: exportSource }}
-          dialect={null}
-          onClose={() => setExportSource(null)}
-        />
-      )}
+      {exportSheet}
     </Section>
   );
 }

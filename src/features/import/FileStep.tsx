@@ -1,4 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
 import Table2 from 'lucide-react-native/icons/table-2';
@@ -6,11 +5,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Catalog } from '../../engines/sql/catalog/Catalog';
-import { useErrorText } from '../../i18n/useErrorText';
 import { useFormatters } from '../../i18n/useFormatters';
-import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { ErrorBanner } from '../../ui/ErrorBanner';
 import { Message } from '../../ui/Message';
 import { PickerRow } from '../../ui/PickerRow';
 import { ScrollArea } from '../../ui/ScrollArea';
@@ -39,7 +37,6 @@ export function FileStep({
 }: FileStepProps): ReactNode {
   const { t } = useTranslation('import');
   const { formatByteCount } = useFormatters();
-  const getErrorText = useErrorText();
   const tableOptions = [
     { value: null, label: t('file.newTable'), icon: Plus },
     ...catalog.tables
@@ -73,9 +70,7 @@ export function FileStep({
             />
           </View>
         )}
-        {fileState.error !== null && (
-          <Banner tone="danger" icon={CircleAlert} title={t('file.failed')} message={getErrorText(fileState.error)} />
-        )}
+        {fileState.error !== null && <ErrorBanner title={t('file.failed')} error={fileState.error} />}
         <Section label={t('file.destination')}>
           <Card>
             <PickerRow<string | null>

@@ -1,4 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -8,10 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { hasErrorCode } from '../../errors/hasErrorCode';
 import { getErrorDetail } from '../../i18n/getErrorText';
-import { useErrorText } from '../../i18n/useErrorText';
 import { useFormatters } from '../../i18n/useFormatters';
-import { Banner } from '../../ui/Banner';
 import { type Action, Button } from '../../ui/Button';
+import { ErrorBanner } from '../../ui/ErrorBanner';
 import { Message, type MessageProps } from '../../ui/Message';
 import { ScrollArea } from '../../ui/ScrollArea';
 import { StatisticTile, StatisticTiles } from '../../ui/StatisticTile';
@@ -43,7 +41,6 @@ function CountTile({ label, count, color }: { label: string; count: number; colo
 
 export function ReportStep({ report, tableName, onBack, onSkipBadRows, onOpenTable }: ReportStepProps): ReactNode {
   const { t } = useTranslation('import');
-  const getErrorText = useErrorText();
   const { outcome, error, insertedRowCount, failedRowCount, validRowCount } = report;
   const description = describeReport(t, report, tableName);
   // Once the table may have changed, importing again would insert rows twice.
@@ -67,12 +64,7 @@ export function ReportStep({ report, tableName, onBack, onSkipBadRows, onOpenTab
       <ScrollArea contentContainerStyle={styles.content}>
         <Message {...OUTCOME_MARKS[outcome]} {...description} />
         {error !== null && !hasErrorCode(error, 'cancelled') && (
-          <Banner
-            tone="danger"
-            icon={CircleAlert}
-            title={getErrorText(error)}
-            message={getErrorDetail(error) ?? undefined}
-          />
+          <ErrorBanner error={error} detail={getErrorDetail(error)} />
         )}
         {outcome !== 'unknown' && (
           <StatisticTiles>

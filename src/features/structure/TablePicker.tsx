@@ -1,8 +1,7 @@
-import Eye from 'lucide-react-native/icons/eye';
-import Table2 from 'lucide-react-native/icons/table-2';
 import type { ReactNode } from 'react';
 import type { Table } from '../../engines/sql/catalog/Catalog';
 import { PickerSheet } from '../../ui/PickerSheet';
+import { getTableIcon } from '../data-grid/ObjectRow';
 import { useWorkspace } from '../workspace/WorkspaceContext';
 
 interface TablePickerProps {
@@ -19,7 +18,7 @@ export function TablePicker({ tables, ...sheetProps }: TablePickerProps): ReactN
       options={tables.map((table) => ({
         value: table,
         label: table.name,
-        icon: table.kind === 'table' ? Table2 : Eye,
+        ...getTableIcon(table),
       }))}
       value={tables.find((table) => table.name === objectName)}
       onSelect={selectObject}

@@ -4,7 +4,7 @@ import { type CsvField, type CsvRecord, isEmptyRecord } from './CsvRecord';
 import type { OpenByteReader } from './readCsvRecords';
 import { readCsvTable } from './readCsvTable';
 
-export const PREVIEW_ROW_COUNT = 20;
+const PREVIEW_ROW_COUNT = 20;
 
 export interface CsvPreview {
   /** Null for a column without a header. */

@@ -1,5 +1,5 @@
 import type { Cell } from '../../../modules/database-driver/src';
-import { getCellText } from '../../encoding/cells';
+import { getCellText, replaceNulCharacters } from '../../encoding/cells';
 import { isNumericCategory } from '../../engines/sql/catalog/catalogLookup';
 import { escapeContent } from './escapeMarkup';
 import type { ExportLayout, RowWriter } from './RowWriter';
@@ -12,7 +12,7 @@ th, td { border: 1px solid #8885; padding: 6px 10px; text-align: left; vertical-
 
 /** An HTML parser drops NUL, so it is shown as its control picture. */
 function formatText(text: string): string {
-  return escapeContent(text).replaceAll('\0', '␀');
+  return replaceNulCharacters(escapeContent(text));
 }
 
 function formatCell(cell: Cell, isNumeric = false): string {

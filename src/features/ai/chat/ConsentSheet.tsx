@@ -9,9 +9,8 @@ import { getEndpointHost } from '../../../services/ai/endpoints';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { ListRow } from '../../../ui/ListRow';
-import { Message } from '../../../ui/Message';
+import { MessageSheet } from '../../../ui/MessageSheet';
 import { SEPARATOR_INSET } from '../../../ui/Separator';
-import { Sheet } from '../../../ui/Sheet';
 import { useProfileName } from '../../connections/useProfileName';
 import { useWorkspace } from '../../workspace/WorkspaceContext';
 import { useAiFamily } from '../families/aiFamilies';
@@ -33,9 +32,12 @@ export function ConsentSheet({ provider, prompt, onAnswer }: ConsentRequest): Re
       : { title: t('consent.schema'), subtitle: t(`families.${family.name}.schemaDetail`, { count }) };
 
   return (
-    <Sheet
+    <MessageSheet
+      icon={provider.type === 'cloud' ? CloudUpload : Server}
+      tone="accent"
       title={title}
-      hasHeader={false}
+      message={t('consent.message', { name: getProfileName(profile) })}
+
       onClose={() => onAnswer(false)}
       footer={
         <>
@@ -44,12 +46,6 @@ export function ConsentSheet({ provider, prompt, onAnswer }: ConsentRequest): Re
         </>
       }
     >
-      <Message
-        icon={provider.type === 'cloud' ? CloudUpload : Server}
-        tone="accent"
-        title={title}
-        message={t('consent.message', { name: getProfileName(profile) })}
-      />
       <Card separatorInset={SEPARATOR_INSET.icon}>
         <ListRow icon={MessageSquare} title={t('consent.messages')} subtitle={t('consent.messagesDetail')} />
         <ListRow
@@ -63,6 +59,6 @@ export function ConsentSheet({ provider, prompt, onAnswer }: ConsentRequest): Re
       </Card>
       <CleartextWarning endpoint={provider.endpoint} />
       {isPromptOpen && <PromptSheet prompt={prompt} onClose={() => setIsPromptOpen(false)} />}
-    </Sheet>
+    </MessageSheet>
   );
 }

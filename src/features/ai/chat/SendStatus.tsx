@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { Banner } from '../../../ui/Banner';
-import { ErrorBanner } from '../ErrorBanner';
+import { AiErrorBanner } from '../AiErrorBanner';
 import type { SendState } from './QuestionSender';
 
 interface SendStatusProps {
@@ -20,7 +20,7 @@ export function SendStatus({ state, style, onRetry }: SendStatusProps): ReactNod
   return (
     <View style={style}>
       {state.status === 'failed' ? (
-        <ErrorBanner error={state.error} action={action} />
+        <AiErrorBanner error={state.error} action={action} />
       ) : (
         <Banner tone="neutral" icon={CircleStop} title={t('thread.stopped')} action={action} />
       )}

@@ -1,11 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useServices } from '../../../services/ServicesContext';
 import type { AiChat, AiMessage, AiProviderType } from '../../../storage/createAiStores';
+import { announceText } from '../../../ui/announceText';
 import { dismissKeyboard } from '../../../ui/dismissKeyboard';
 import { useToast } from '../../../ui/useToast';
 import { useStores } from '../../StoresContext';
@@ -72,7 +72,7 @@ export function useAiChat(): AiChatModel {
     if (await sender.sendQuestion(sentQuestion)) {
       // "Ask AI" may have added to the draft in the meantime.
       updateChat({ draft: getSettings().draft.replace(sentQuestion.text, '').trim(), providerType });
-      AccessibilityInfo.announceForAccessibility(t('thread.answered'));
+      announceText(t('thread.answered'));
     } else if (sender.state.getState().status === 'failed') {
       services.playHaptic('error');
     }

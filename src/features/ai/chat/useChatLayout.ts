@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useIsShortWindow } from '../../../ui/useIsShortWindow';
 
-const STACKED_MIN_WINDOW_HEIGHT = 500;
 const INLINE_MIN_WINDOW_WIDTH = 660;
 
 /**
@@ -11,9 +11,10 @@ const INLINE_MIN_WINDOW_WIDTH = 660;
 export type ChatLayout = 'stacked' | 'inline' | 'inputOnly';
 
 export function useChatLayout(): ChatLayout {
-  const { width, height } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  if (height >= STACKED_MIN_WINDOW_HEIGHT) return 'stacked';
+  if (!isShortWindow) return 'stacked';
   if (width >= INLINE_MIN_WINDOW_WIDTH) return 'inline';
   return isKeyboardVisible ? 'inputOnly' : 'stacked';
 }

@@ -1,4 +1,4 @@
-import { type Collection, listCollections } from '../../../engines/mongodb/catalog/listCollections';
+import { type Collection, isSystemCollection, listCollections } from '../../../engines/mongodb/catalog/listCollections';
 import { sampleFields } from '../../../engines/mongodb/catalog/sampleFields';
 import type { FieldSummary } from '../../../engines/mongodb/catalog/summarizeFields';
 import type { MongodbDatabase } from '../../../engines/mongodb/MongodbExecutor';
@@ -32,7 +32,7 @@ async function listSchemaFields(database: MongodbDatabase, collection: Collectio
 
 export async function sampleCollections(database: MongodbDatabase): Promise<SchemaObject[]> {
   if (database.name === '') return [];
-  const collections = (await listCollections(database)).filter(({ name }) => !name.startsWith('system.'));
+  const collections = (await listCollections(database)).filter((collection) => !isSystemCollection(collection));
   const objects: SchemaObject[] = [];
   for (const collection of collections) {
     // Reading a view can run its whole pipeline.

@@ -15,7 +15,7 @@ import { SkeletonList } from '../../../ui/Skeleton';
 import { useConfirm } from '../../../ui/useConfirm';
 import { useToast } from '../../../ui/useToast';
 import { useStores } from '../../StoresContext';
-import { ErrorBanner } from '../ErrorBanner';
+import { AiErrorBanner } from '../AiErrorBanner';
 import { PROVIDER_ICONS } from '../providerIcons';
 import { useModelManager } from './ModelManagerProvider';
 import { ModelRow } from './ModelRow';
@@ -67,7 +67,7 @@ export function AiModelScreen({ navigation }: RootScreenProps<'AiModel'>): React
       <ScrollArea contentContainerStyle={styles.content}>
         <Message icon={PROVIDER_ICONS.ondevice} tone="accent" title={t('model.title')} message={t('model.message')} />
         {state.status === 'unknown' && <SkeletonList rowCount={1} />}
-        {state.status === 'absent' && state.error !== undefined && <ErrorBanner error={state.error} />}
+        {state.status === 'absent' && state.error !== undefined && <AiErrorBanner error={state.error} />}
         {state.status === 'absent' && <ModelUrlForm savedUrl={url} />}
         {state.status === 'downloading' && (
           <ModelDetails

@@ -6,7 +6,7 @@ import { useServices } from '../../../services/ServicesContext';
 import { PickerSheet } from '../../../ui/PickerSheet';
 import { SkeletonList } from '../../../ui/Skeleton';
 import { Text } from '../../../ui/Text';
-import { ErrorBanner } from '../ErrorBanner';
+import { AiErrorBanner } from '../AiErrorBanner';
 
 interface ModelListSheetProps {
   options: RemoteAiOptions;
@@ -33,7 +33,7 @@ export function ModelListSheet({ options, ...pickerProps }: ModelListSheetProps)
     >
       {models.isPending && <SkeletonList rowCount={4} />}
       {models.isError && (
-        <ErrorBanner error={models.error} action={{ label: t('shared:retry'), onPress: models.refetch }} />
+        <AiErrorBanner error={models.error} action={{ label: t('shared:retry'), onPress: models.refetch }} />
       )}
       {!models.isPending && !models.data?.length && (
         <Text variant="callout" color="textMuted" align="center">

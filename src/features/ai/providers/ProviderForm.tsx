@@ -2,19 +2,19 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useLeaveConfirmation } from '../../../navigation/useLeaveConfirmation';
+import { useFormExit } from '../../../navigation/useFormExit';
 import type { RemoteProviderType } from '../../../services/AiClient';
 import { Button } from '../../../ui/Button';
 import { Header } from '../../../ui/Header';
 import { HeaderButton } from '../../../ui/HeaderButton';
 import { Screen } from '../../../ui/Screen';
 import { ScrollArea } from '../../../ui/ScrollArea';
-import { useConfirm, useConfirmDiscard } from '../../../ui/useConfirm';
+import { useConfirm } from '../../../ui/useConfirm';
 import { useStores } from '../../StoresContext';
-import { ErrorBanner } from '../ErrorBanner';
+import { AiErrorBanner } from '../AiErrorBanner';
 import { ProviderFields } from './ProviderFields';
 import { createEmptyProvider, providerFormSchema } from './providerFormSchema';
 import { type ProviderInput, removeProvider, saveProvider } from './providerRecords';
@@ -30,17 +30,13 @@ export function ProviderForm({ type, savedValues }: ProviderFormProps): ReactNod
   const navigation = useNavigation();
   const stores = useStores();
   const confirm = useConfirm();
-  const confirmDiscard = useConfirmDiscard();
   const form = useForm<ProviderInput>({
     defaultValues: savedValues ?? createEmptyProvider(type),
     resolver: zodResolver(providerFormSchema),
   });
   const write = useMutation({ mutationFn: (writeRecords: () => Promise<unknown>) => writeRecords(), gcTime: 0 });
 
-  useLeaveConfirmation(form.formState.isDirty && !write.isSuccess ? confirmDiscard : null);
-  useEffect(() => {
-    if (write.isSuccess) navigation.goBack();
-  }, [write.isSuccess, navigation]);
+  useFormExit({ isDirty: form.formState.isDirty, isSaved: write.isSuccess });
 
   const submitForm = form.handleSubmit((values) => write.mutate(() => saveProvider(stores, values)));
 
@@ -63,7 +59,7 @@ export function ProviderForm({ type, savedValues }: ProviderFormProps): ReactNod
         actions={<HeaderButton isPrimary label={t('shared:save')} isDisabled={write.isPending} onPress={submitForm} />}
       />
       <ScrollArea>
-        {write.error && <ErrorBanner error={write.error} />}
+        {write.error && <AiErrorBanner error={write.error} />}
         <ProviderFields type={type} form={form} />
         {savedValues && <Button variant="dangerPlain" label={t('provider.remove')} onPress={confirmRemoval} />}
       </ScrollArea>

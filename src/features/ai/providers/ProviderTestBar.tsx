@@ -10,7 +10,7 @@ import { ActionBar } from '../../../ui/ActionBar';
 import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
 import { dismissKeyboard } from '../../../ui/dismissKeyboard';
-import { ErrorBanner } from '../ErrorBanner';
+import { AiErrorBanner } from '../AiErrorBanner';
 import type { ProviderInput } from './providerRecords';
 
 /** Holds nothing from any connection, so it needs no consent. */
@@ -42,7 +42,7 @@ export function ProviderTestBar({ form }: { form: UseFormReturn<ProviderInput> }
 
   return (
     <ActionBar>
-      {error && <ErrorBanner error={error} />}
+      {error && <AiErrorBanner error={error} />}
       {durationMs !== undefined && (
         <Banner
           tone="success"

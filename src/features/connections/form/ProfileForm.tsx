@@ -4,13 +4,12 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useEffect } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useLeaveConfirmation } from '../../../navigation/useLeaveConfirmation';
+import { useFormExit } from '../../../navigation/useFormExit';
 import type { Profile } from '../../../storage/Profile';
 import { Header } from '../../../ui/Header';
 import { HeaderButton } from '../../../ui/HeaderButton';
 import { Screen } from '../../../ui/Screen';
 import { ScrollArea } from '../../../ui/ScrollArea';
-import { useConfirmDiscard } from '../../../ui/useConfirm';
 import { useToast } from '../../../ui/useToast';
 import { saveProfile } from '../profiles/saveProfile';
 import { STAGING_DIRECTORY } from '../sqlite/sqlitePaths';
@@ -39,7 +38,6 @@ export function ProfileForm({ profileId, isNew, initialValues }: ProfileFormProp
   const context = useProfileContext();
   const { files } = context;
   const { showError } = useToast();
-  const confirmDiscard = useConfirmDiscard();
   const form = useForm({ defaultValues: initialValues, resolver: zodResolver(profileFormSchema) });
   const [type, tlsMode] = useWatch({ control: form.control, name: ['type', 'tlsMode'] });
 
@@ -55,11 +53,7 @@ export function ProfileForm({ profileId, isNew, initialValues }: ProfileFormProp
     gcTime: 0,
   });
 
-  useLeaveConfirmation(form.formState.isDirty && !saving.isSuccess ? confirmDiscard : null);
-  // Leaves one render after the save, when the confirmation above is no longer active.
-  useEffect(() => {
-    if (saving.isSuccess) navigation.goBack();
-  }, [saving.isSuccess, navigation]);
+  useFormExit({ isDirty: form.formState.isDirty, isSaved: saving.isSuccess });
   useEffect(() => () => void files.delete(STAGING_DIRECTORY).catch(showError), [files, showError]);
 
   return (

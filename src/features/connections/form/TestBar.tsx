@@ -2,11 +2,12 @@ import { Fragment, type ReactNode, useEffect, useRef } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
-import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { hasErrorCode } from '../../../errors/hasErrorCode';
 import type { Profile } from '../../../storage/Profile';
 import { ActionBar } from '../../../ui/ActionBar';
 import { Button } from '../../../ui/Button';
+import { dismissKeyboard } from '../../../ui/dismissKeyboard';
 import { Separator } from '../../../ui/Separator';
 import { useConfirmWithoutTls } from '../useConfirmWithoutTls';
 import type { ProfileFormValues } from './profileFormSchema';
@@ -28,7 +29,7 @@ export function TestBar({ buildProfile }: { buildProfile(values: ProfileFormValu
   useEffect(() => subscribe({ formState: { values: true }, callback: clearTest }), [subscribe, clearTest]);
 
   const startTest = handleSubmit((values) => {
-    void KeyboardController.dismiss();
+    dismissKeyboard();
     void runTest(buildProfile(values), convertToSecrets(values));
   });
 

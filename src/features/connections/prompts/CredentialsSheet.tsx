@@ -1,13 +1,11 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useErrorText } from '../../../i18n/useErrorText';
 import type { CredentialsAnswer, CredentialsRequest } from '../../../sessions/Prompts';
 import type { ProfileSecrets } from '../../../storage/createProfileSecretStore';
 import { usesPrivateKey } from '../../../storage/Profile';
-import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
+import { ErrorBanner } from '../../../ui/ErrorBanner';
 import { Sheet } from '../../../ui/Sheet';
 import { SwitchRow } from '../../../ui/SwitchRow';
 import { SecretRow } from '../form/SecretRow';
@@ -18,7 +16,6 @@ import { LoginTargetRow } from './LoginTargetRow';
 
 export function CredentialsSheet({ request, onAnswer }: PromptProps<CredentialsRequest, CredentialsAnswer>): ReactNode {
   const { t } = useTranslation('connections');
-  const getErrorText = useErrorText();
   const { profile, error } = request;
   const [secrets, setSecrets] = useState(request.secrets);
   const [shouldSave, setShouldSave] = useState(true);
@@ -59,7 +56,7 @@ export function CredentialsSheet({ request, onAnswer }: PromptProps<CredentialsR
       onClose={() => onAnswer(null)}
       footer={<Button label={t('credentials.connect')} isDisabled={!isComplete} onPress={submitSecrets} />}
     >
-      {error !== null && <Banner tone="danger" icon={CircleAlert} title={getErrorText(error)} />}
+      {error !== null && <ErrorBanner error={error} />}
       <Card>
         <LoginTargetRow profile={profile} />
         {needsSshKey && (

@@ -6,8 +6,7 @@ import { useFormatters } from '../../../i18n/useFormatters';
 import { useServices } from '../../../services/ServicesContext';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
-import { Message } from '../../../ui/Message';
-import { Sheet } from '../../../ui/Sheet';
+import { MessageSheet } from '../../../ui/MessageSheet';
 import { DetailRow } from '../DetailRow';
 
 interface Fingerprint {
@@ -38,9 +37,12 @@ export function TrustSheet({ title, message, presented, trusted, onAnswer, child
   }, [hasChanged, services]);
 
   return (
-    <Sheet
+    <MessageSheet
+      icon={hasChanged ? ShieldAlert : ShieldQuestionMark}
+      tone={hasChanged ? 'danger' : 'accent'}
       title={title}
-      hasHeader={false}
+      message={message}
+
       onClose={refuseServer}
       footer={
         <>
@@ -50,12 +52,6 @@ export function TrustSheet({ title, message, presented, trusted, onAnswer, child
         </>
       }
     >
-      <Message
-        icon={hasChanged ? ShieldAlert : ShieldQuestionMark}
-        tone={hasChanged ? 'danger' : 'accent'}
-        title={title}
-        message={message}
-      />
       {trusted ? (
         <Card>
           <DetailRow
@@ -74,6 +70,6 @@ export function TrustSheet({ title, message, presented, trusted, onAnswer, child
         </Card>
       )}
       {children}
-    </Sheet>
+    </MessageSheet>
   );
 }

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ColumnValue } from '../../../engines/sql/edit/RowEdit';
 import { Button, type Action } from '../../../ui/Button';
-import { FieldError } from '../../../ui/FieldError';
 import { IconButton } from '../../../ui/IconButton';
+import { RowError } from '../../../ui/RowError';
 import { Text } from '../../../ui/Text';
 import { createStyles } from '../../../ui/theme/createStyles';
 import { CARD_PADDING, RADIUS } from '../../../ui/theme/metrics';
@@ -58,7 +58,7 @@ export function ChangeRow({ children, undo, conflict, error }: ChangeRowProps): 
           </View>
         </View>
       )}
-      <FieldError message={error} style={styles.error} />
+      <RowError message={error} />
     </View>
   );
 }
@@ -76,5 +76,4 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.warningSoft,
   },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 8, marginTop: 4 },
-  error: { paddingHorizontal: CARD_PADDING, paddingBottom: 10 },
 }));

@@ -5,7 +5,6 @@ import Table2 from 'lucide-react-native/icons/table-2';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { SqlDialect } from '../../../engines/sql/SqlDialect';
 import { Chip } from '../../../ui/Chip';
 import { MenuSheet } from '../../../ui/MenuSheet';
 import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
@@ -18,26 +17,11 @@ import { useCopyMenuItems } from './useCopyMenuItems';
 
 interface ResultGridProps extends Omit<DataGridProps, 'rows' | 'onCellPress' | 'onCellLongPress'> {
   rows: readonly GridRow['cells'][];
-  /** Classifies the columns that have no `category`. */
-  dialect?: SqlDialect | null;
 }
 
 /** A read-only grid with a row sheet, a copy menu, and a header menu for hidden columns and the card layout. */
-export function ResultGrid({
-  columns: resultColumns,
-  rows: resultRows,
-  dialect,
-  ...gridProps
-}: ResultGridProps): ReactNode {
+export function ResultGrid({ columns, rows: resultRows, ...gridProps }: ResultGridProps): ReactNode {
   const { t } = useTranslation('dataGrid');
-  const columns = useMemo(
-    () =>
-      resultColumns.map((column) => ({
-        ...column,
-        category: column.category ?? dialect?.getTypeCategory(column.typeName),
-      })),
-    [dialect, resultColumns],
-  );
   const rows = useMemo(() => resultRows.map((cells) => ({ cells })), [resultRows]);
   const { getCopyCellItem, listCopyRowItems } = useCopyMenuItems(columns);
   const sheet = useCellSelection(rows.length);

@@ -1,12 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../ui/Badge';
 import { Card } from '../../../ui/Card';
 import { SkeletonList } from '../../../ui/Skeleton';
 import { Text } from '../../../ui/Text';
-import { createStyles } from '../../../ui/theme/createStyles';
 import { CARD_PADDING, SCREEN_MARGIN } from '../../../ui/theme/metrics';
 import { Touchable } from '../../../ui/Touchable';
 import { CellText, getCellLabel } from './CellText';
@@ -25,7 +24,7 @@ interface RowCardProps {
 
 function RowCard({ row, fields, onPress }: RowCardProps): ReactNode {
   const { t } = useTranslation('dataGrid');
-  const styles = useStyles();
+
   const presentFields = fields.filter(
     ({ columnIndex }) => row.cells[columnIndex] !== undefined || row.status === 'inserted',
   );
@@ -82,7 +81,6 @@ export function RowCards({
   onRefresh,
   onCellPress,
 }: DataGridProps): ReactNode {
-  const styles = useStyles();
   if (isLoading) return <SkeletonList style={[styles.content, styles.skeleton]} />;
   if (rows.length === 0) return emptyState;
   const fields = columns
@@ -100,7 +98,7 @@ export function RowCards({
   );
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_MARGIN },
   skeleton: { flex: 1 },
   card: { marginBottom: 10 },
@@ -109,4 +107,4 @@ const useStyles = createStyles(() => ({
   field: { flexDirection: 'row', gap: 12, minHeight: 19 },
   name: { flexDirection: 'row', alignItems: 'center', gap: 4, width: '34%' },
   nameText: { flexShrink: 1 },
-}));
+});

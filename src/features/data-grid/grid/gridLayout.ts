@@ -1,5 +1,6 @@
 import type { Cell } from '../../../../modules/database-driver/src';
 import { getCellText, isBytesCell } from '../../../encoding/cells';
+import { countCharacterCells } from '../../../encoding/countCharacterCells';
 import type { GridColumn } from './GridColumn';
 import type { GridRow } from './GridRow';
 
@@ -13,7 +14,6 @@ const SAMPLE_ROW_COUNT = 100;
 /** Advance widths in points at font scale 1. The one of a name is an average, because its font is proportional. */
 const CHARACTER_WIDTHS = { cell: 7.8, name: 7.6, type: 6.6 };
 const HEADER_ICON_WIDTH = 17;
-const WIDE_CHARACTER_PATTERN = /[\u1100-\ud7ff\uf900-\uffef]/g;
 
 export interface ColumnLayout {
   column: GridColumn;
@@ -33,16 +33,16 @@ export function getRowHeight(fontScale: number): number {
   return Math.max(44, Math.round(19 * fontScale) + 18);
 }
 
-function countCharacterCells(text: string): number {
+function countFittedCells(text: string): number {
   if (text.length >= MAX_FITTED_CHARACTER_COUNT) return MAX_FITTED_CHARACTER_COUNT;
-  return Math.min(text.length + (text.match(WIDE_CHARACTER_PATTERN)?.length ?? 0), MAX_FITTED_CHARACTER_COUNT);
+  return Math.min(countCharacterCells(text), MAX_FITTED_CHARACTER_COUNT);
 }
 
 function measureCell(cell: Cell | undefined): number {
   if (cell === undefined) return DEFAULT_CHARACTER_COUNT;
   if (cell === null) return NULL_CHARACTER_COUNT;
   if (isBytesCell(cell) && cell.bytes.length > MAX_FITTED_CHARACTER_COUNT) return MAX_FITTED_CHARACTER_COUNT;
-  return countCharacterCells(getCellText(cell));
+  return countFittedCells(getCellText(cell));
 }
 
 /** Returns the width of each column's content at font scale 1, measured on rows spread over the whole list. */
@@ -52,8 +52,8 @@ export function measureColumns(columns: readonly GridColumn[], rows: readonly Gr
   return columns.map((column, columnIndex) => {
     const iconCount = column.isPrimaryKey || column.isForeignKey ? 2 : 1;
     return Math.max(
-      countCharacterCells(column.name) * CHARACTER_WIDTHS.name + iconCount * HEADER_ICON_WIDTH,
-      countCharacterCells(column.shortTypeName ?? column.typeName) * CHARACTER_WIDTHS.type,
+      countFittedCells(column.name) * CHARACTER_WIDTHS.name + iconCount * HEADER_ICON_WIDTH,
+      countFittedCells(column.shortTypeName ?? column.typeName) * CHARACTER_WIDTHS.type,
       ...sampleRows.map((row) => measureCell(row.cells[columnIndex]) * CHARACTER_WIDTHS.cell),
     );
   });

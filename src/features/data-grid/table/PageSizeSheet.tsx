@@ -1,19 +1,17 @@
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { PAGE_SIZES } from '../../../storage/createSettingsStore';
 import { PickerSheet } from '../../../ui/PickerSheet';
-import { useStores } from '../../StoresContext';
+import { useSettings } from '../../settings/useSettings';
 
 export function PageSizeSheet(sheetProps: { title: string; onClose: () => void }): ReactNode {
   const { formatCount } = useFormatters();
-  const { settings } = useStores();
-  const { pageSize } = useStore(settings);
+  const [{ pageSize }, updateSettings] = useSettings();
   return (
     <PickerSheet
       options={PAGE_SIZES.map((value) => ({ value, label: formatCount(value) }))}
       value={pageSize}
-      onSelect={(value) => settings.update({ pageSize: value })}
+      onSelect={(value) => updateSettings({ pageSize: value })}
       {...sheetProps}
     />
   );

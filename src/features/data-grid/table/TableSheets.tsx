@@ -11,11 +11,10 @@ import type { Page } from '../../../engines/sql/page/fetchPage';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useWorkspaceNavigation } from '../../../navigation/routes';
 import { MenuSheet } from '../../../ui/MenuSheet';
-import { PickerSheet } from '../../../ui/PickerSheet';
 import { ExportSheet } from '../../export/ExportSheet';
+import { TablePicker } from '../../structure/TablePicker';
 import { useWorkspace } from '../../workspace/WorkspaceContext';
 import { useRefreshDatabase } from '../catalogQuery';
-import { getTableIcon } from '../ObjectRow';
 import { useDatabaseScope } from '../useDatabaseScope';
 import { ColumnsSheet } from './ColumnsSheet';
 import { getExportSources } from './getExportSources';
@@ -39,7 +38,7 @@ interface TableSheetsProps {
 export function TableSheets({ catalog, table, page, view, openSheet, onOpenSheet }: TableSheetsProps): ReactNode {
   const { t } = useTranslation(['dataGrid', 'shared']);
   const { formatCount } = useFormatters();
-  const { session, openObject } = useWorkspace();
+  const { session } = useWorkspace();
   const navigation = useWorkspaceNavigation();
   const scope = useDatabaseScope();
   const refreshDatabase = useRefreshDatabase();
@@ -93,13 +92,7 @@ export function TableSheets({ catalog, table, page, view, openSheet, onOpenSheet
       )}
       {openSheet === 'columns' && <ColumnsSheet table={table} onClose={closeSheet} />}
       {openSheet === 'tables' && (
-        <PickerSheet
-          title={t('objects.switchTitle')}
-          options={catalog.tables.map((option) => ({ value: option, label: option.name, ...getTableIcon(option) }))}
-          value={table}
-          onSelect={openObject}
-          onClose={closeSheet}
-        />
+        <TablePicker title={t('objects.switchTitle')} tables={catalog.tables} onClose={closeSheet} />
       )}
     </>
   );

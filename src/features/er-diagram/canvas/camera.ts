@@ -5,7 +5,7 @@ export interface Camera extends Point {
   scale: number;
 }
 
-export const MAX_SCALE = 1.75;
+const MAX_SCALE = 1.75;
 
 /** The smallest scale at which the columns are comfortable to read. */
 export const READABLE_SCALE = 0.8;

@@ -1,3 +1,4 @@
+import { countCharacterCells } from '../../../encoding/countCharacterCells';
 import { MONO_CHARACTER_WIDTH_RATIO } from '../../../ui/theme/typography';
 import type { Box, Entity, Size } from '../Diagram';
 
@@ -17,12 +18,10 @@ export const BOX_GAP = 40;
 
 const MIN_WIDTH = 150;
 const NAME_TYPE_GAP = 12;
-const WIDE_CHARACTERS = /[\u1100-\u115F\u2E80-\uD7FF\uF900-\uFFEF]/g;
 
 /** Exact for the monospaced font, and an upper estimate for a title. */
 export function estimateTextWidth(text: string, fontSize: number): number {
-  const wideCharacterCount = text.match(WIDE_CHARACTERS)?.length ?? 0;
-  return (text.length + wideCharacterCount) * fontSize * MONO_CHARACTER_WIDTH_RATIO;
+  return countCharacterCells(text) * fontSize * MONO_CHARACTER_WIDTH_RATIO;
 }
 
 export function measureEntity({ title, columns, hiddenColumnCount }: Entity): Size {

@@ -9,10 +9,9 @@ import { savedQuerySchema } from '../../../storage/createSavedQueryStore';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { IconButton } from '../../../ui/IconButton';
-import { Section } from '../../../ui/Section';
+import { RequiredTextField } from '../../../ui/RequiredTextField';
 import { Sheet } from '../../../ui/Sheet';
 import { SwitchRow } from '../../../ui/SwitchRow';
-import { TextField } from '../../../ui/TextField';
 import { useConfirm } from '../../../ui/useConfirm';
 import { useToast } from '../../../ui/useToast';
 import { useStores } from '../../StoresContext';
@@ -38,8 +37,6 @@ export function SavedQueryFormSheet({ query, maskSecrets, onClose }: SavedQueryF
   const toast = useToast();
   const { id } = query;
   const { control, formState, handleSubmit } = useForm({ resolver: zodResolver(formSchema), defaultValues: query });
-  const titleField = useController({ control, name: 'title' }).field;
-  const textField = useController({ control, name: 'text' }).field;
   const profileField = useController({ control, name: 'profileId' }).field;
 
   const saveQuery = handleSubmit((values) => {
@@ -70,26 +67,8 @@ export function SavedQueryFormSheet({ query, maskSecrets, onClose }: SavedQueryF
       }
       footer={<Button label={t('shared:save')} onPress={() => void saveQuery().catch(toast.showError)} />}
     >
-      <Section label={t('saved.name')}>
-        <TextField
-          isProse
-          autoFocus={id === undefined}
-          label={t('saved.name')}
-          value={titleField.value}
-          error={formState.errors.title && t('shared:valueRequired')}
-          onChangeText={titleField.onChange}
-        />
-      </Section>
-      <Section label={t('saved.text')}>
-        <TextField
-          multiline
-          variant="code"
-          label={t('saved.text')}
-          value={textField.value}
-          error={formState.errors.text && t('shared:valueRequired')}
-          onChangeText={textField.onChange}
-        />
-      </Section>
+      <RequiredTextField control={control} name="title" label={t('saved.name')} isProse autoFocus={id === undefined} />
+      <RequiredTextField control={control} name="text" label={t('saved.text')} multiline variant="code" />
       <Card>
         <SwitchRow
           label={t('saved.share')}

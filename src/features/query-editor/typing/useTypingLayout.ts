@@ -1,15 +1,14 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { type RefObject, useCallback, useEffect, useState } from 'react';
-import { Keyboard, type LayoutChangeEvent, useWindowDimensions } from 'react-native';
+import { Keyboard, type LayoutChangeEvent } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import type { CodeEditorHandle } from '../../../services/CodeEditor';
+import { useIsShortWindow } from '../../../ui/useIsShortWindow';
 
 /** With a hardware keyboard, iOS still reports its shortcut bar as a keyboard. */
 const MIN_SOFTWARE_KEYBOARD_HEIGHT = 120;
 /** The height above the keyboard that each part needs, so that it leaves a few lines to the editor. */
 const MIN_HEIGHTS = { keyBars: 190, tabBar: 260, results: 560 };
-/** A phone in landscape has no room for a result under the editor. */
-const MIN_SPLIT_WINDOW_HEIGHT = 500;
 
 interface TypingLayout {
   hasKeyBars: boolean;
@@ -29,7 +28,8 @@ export function useTypingLayout(editorRef: RefObject<CodeEditorHandle | null>): 
   const [isResultExpanded, setIsResultExpanded] = useState(false);
   const [height, setHeight] = useState(Infinity);
   const hasKeyboard = useKeyboardState((state) => state.isVisible && state.height >= MIN_SOFTWARE_KEYBOARD_HEIGHT);
-  const isShortWindow = useWindowDimensions().height < MIN_SPLIT_WINDOW_HEIGHT;
+  // A short window has no room for a result under the editor.
+  const isShortWindow = useIsShortWindow();
   const availableHeight = isTyping && hasKeyboard ? height : Infinity;
 
   const stopTyping = useCallback(() => {

@@ -1,34 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
-import { type Control, useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { type Snippet, snippetSchema } from '../../../storage/createSnippetStore';
 import { Button } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
-import { Section } from '../../../ui/Section';
+import { RequiredTextField } from '../../../ui/RequiredTextField';
 import { Sheet } from '../../../ui/Sheet';
-import { TextField, type TextFieldProps } from '../../../ui/TextField';
 import { useConfirm } from '../../../ui/useConfirm';
 import { useToast } from '../../../ui/useToast';
 import { useStores } from '../../StoresContext';
-
-interface SnippetFieldProps extends Partial<TextFieldProps> {
-  control: Control<Snippet>;
-  name: 'name' | 'command';
-}
-
-function SnippetField({ control, name, ...fieldProps }: SnippetFieldProps): ReactNode {
-  const { t } = useTranslation(['terminal', 'shared']);
-  const { field, fieldState } = useController({ control, name });
-  const label = t(`snippets.${name}`);
-  const error = fieldState.error && t('shared:valueRequired');
-  return (
-    <Section label={label}>
-      <TextField {...fieldProps} label={label} value={field.value} error={error} onChangeText={field.onChange} />
-    </Section>
-  );
-}
 
 /** A snippet without a name has not been saved yet. */
 export function SnippetFormSheet({ snippet, onClose }: { snippet: Snippet; onClose(): void }): ReactNode {
@@ -72,8 +54,8 @@ export function SnippetFormSheet({ snippet, onClose }: { snippet: Snippet; onClo
       footer={<Button label={t('shared:save')} onPress={() => void saveSnippet().catch(showError)} />}
       onClose={onClose}
     >
-      <SnippetField control={control} name="name" isProse autoFocus={isNew} />
-      <SnippetField control={control} name="command" multiline variant="code" />
+      <RequiredTextField control={control} name="name" label={t('snippets.name')} isProse autoFocus={isNew} />
+      <RequiredTextField control={control} name="command" label={t('snippets.command')} multiline variant="code" />
     </Sheet>
   );
 }
