@@ -1,17 +1,11 @@
 import { hasErrorCode } from '../errors/hasErrorCode';
 import type { ProfileSecrets } from '../storage/createProfileSecretStore';
 import type { NetworkProfile } from '../storage/Profile';
-import type { OpenConnection } from './ManagedConnection';
-import { requireAnswer } from './requestTrust';
+import { connectToHost, type HostTarget } from './connectToHost';
+import type { ConnectAttempt, OpenConnection } from './ManagedConnection';
+import { requireAnswer } from './requireAnswer';
 import type { SessionContext } from './SessionContext';
 import { readProfileSecrets, saveProfileWithSecrets } from './storedSecrets';
-
-interface LoginAttempt {
-  connect(secrets: ProfileSecrets): Promise<OpenConnection>;
-  /** The SSH hosts that `connect` goes through as `host:port`, first hop first. */
-  route: string[];
-  signal: AbortSignal;
-}
 
 /** Supplies a profile's secrets from the keychain or a prompt, and keeps accepted ones for later connections. */
 export class Authenticator {
@@ -24,16 +18,17 @@ export class Authenticator {
     this.profile = profile;
   }
 
-  async logIn(attempt: LoginAttempt): Promise<OpenConnection> {
-    const secrets = this.acceptedSecrets ?? (await this.readStoredSecrets(attempt.route));
-    if (secrets === null) return this.logInWithPrompt(attempt, { secrets: {}, error: null });
+  /** `target.profile` differs from the authenticator's at most in its database. */
+  async logIn(target: HostTarget, attempt: ConnectAttempt): Promise<OpenConnection> {
+    const secrets = this.acceptedSecrets ?? (await this.readStoredSecrets(target.tunnel?.route ?? []));
+    if (secrets === null) return this.logInWithPrompt(target, attempt, { secrets: {}, error: null });
     try {
-      const connection = await attempt.connect(secrets);
+      const connection = await connectToHost(this.context, { ...target, secrets }, attempt);
       this.acceptedSecrets = secrets;
       return connection;
     } catch (error) {
       if (!isSecretMissing(this.profile, secrets, error)) throw error;
-      return this.logInWithPrompt(attempt, { secrets, error: null });
+      return this.logInWithPrompt(target, attempt, { secrets, error: null });
     }
   }
 
@@ -45,21 +40,22 @@ export class Authenticator {
   }
 
   private async logInWithPrompt(
-    attempt: LoginAttempt,
+    target: HostTarget,
+    attempt: ConnectAttempt,
     request: { secrets: ProfileSecrets; error: unknown },
   ): Promise<OpenConnection> {
     const answer = await this.context.prompts.requestCredentials({ ...request, profile: this.profile }, attempt.signal);
     const { secrets, shouldSave } = requireAnswer(answer);
     let connection: OpenConnection | undefined;
     try {
-      connection = await attempt.connect(secrets);
+      connection = await connectToHost(this.context, { ...target, secrets }, attempt);
       this.acceptedSecrets = secrets;
-      if (shouldSave) await this.saveSecrets(secrets, attempt.route);
+      if (shouldSave) await this.saveSecrets(secrets, target.tunnel?.route ?? []);
       return connection;
     } catch (error) {
       await connection?.close();
       if (!hasErrorCode(error, 'authenticationFailed', 'passphraseRequired', 'passphraseIncorrect')) throw error;
-      return this.logInWithPrompt(attempt, { secrets, error });
+      return this.logInWithPrompt(target, attempt, { secrets, error });
     }
   }
 

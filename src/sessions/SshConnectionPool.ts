@@ -2,7 +2,6 @@ import { DriverError } from '../../modules/database-driver/src';
 import { formatAddress } from '../storage/formatAddress';
 import type { NetworkProfile, SshProfile } from '../storage/Profile';
 import { Authenticator } from './Authenticator';
-import { connectToHost } from './connectToHost';
 import { getSshRoute } from './getSshRoute';
 import { isProfileReadOnly } from './isProfileReadOnly';
 import { ManagedConnection } from './ManagedConnection';
@@ -73,11 +72,7 @@ export class SshConnectionPool {
     const authenticator = new Authenticator(context, profile);
     const connection = new ManagedConnection(context.driver, async (attempt) => {
       const tunnel = jumpLease && (await openTunnel(jumpLease));
-      return authenticator.logIn({
-        connect: (secrets) => connectToHost(context, { profile, secrets, tunnel }, attempt),
-        route: tunnel?.route ?? [],
-        signal: attempt.signal,
-      });
+      return authenticator.logIn({ profile, tunnel }, attempt);
     });
     return { connection, jumpLease, leaseCount: 0 };
   }

@@ -3,7 +3,8 @@ import type { ProfileSecrets } from '../storage/createProfileSecretStore';
 import type { NetworkProfile } from '../storage/Profile';
 import { buildConnectOptions, type ConnectTarget } from './buildConnectOptions';
 import type { ConnectAttempt, OpenConnection } from './ManagedConnection';
-import { requestCertificateTrust, requestHostKeyTrust, requireAnswer } from './requestTrust';
+import { requestCertificateTrust, requestHostKeyTrust } from './requestTrust';
+import { requireAnswer } from './requireAnswer';
 import type { SessionContext } from './SessionContext';
 
 /** A live SSH connection that another connection goes through. */
@@ -11,6 +12,11 @@ export interface Tunnel {
   connectionId: number;
   /** Its own `host:port`, after those of its jump hosts. */
   route: string[];
+}
+
+export interface HostTarget {
+  profile: NetworkProfile;
+  tunnel: Tunnel | null;
 }
 
 type Handshake = Omit<OpenConnection, 'close'>;
@@ -59,7 +65,7 @@ async function runTrustedHandshake(
 /** Opens one connection to a database server or SSH host, with a forward of its own when `tunnel` is given. */
 export async function connectToHost(
   context: SessionContext,
-  { profile, secrets, tunnel }: { profile: NetworkProfile; secrets: ProfileSecrets; tunnel: Tunnel | null },
+  { profile, secrets, tunnel }: HostTarget & { secrets: ProfileSecrets },
   attempt: ConnectAttempt,
 ): Promise<OpenConnection> {
   const { driver } = context;

@@ -1,6 +1,5 @@
 import type { DatabaseProfile, ServerProfile, SqliteProfile } from '../storage/Profile';
 import { Authenticator } from './Authenticator';
-import { connectToHost } from './connectToHost';
 import { connectToSqlite } from './connectToSqlite';
 import type { ConnectAttempt, OpenConnection } from './ManagedConnection';
 import { openTunnel } from './openTunnel';
@@ -36,11 +35,7 @@ function createServerConnector(
       lease ??= pool.acquireTunnel(profile);
       const tunnel = lease && (await openTunnel(lease));
       const target = { profile: isBoundToDatabase ? { ...profile, database } : profile, tunnel };
-      return authenticator.logIn({
-        connect: (secrets) => connectToHost(context, { ...target, secrets }, attempt),
-        route: tunnel?.route ?? [],
-        signal: attempt.signal,
-      });
+      return authenticator.logIn(target, attempt);
     },
     checkTunnel: async () => lease?.checkConnection(),
     releaseTunnel: async () => lease?.release(),

@@ -1,14 +1,8 @@
 import type { CertificateDetails, PublicKeyDetails } from '../../modules/database-driver/src';
-import { AppError } from '../errors/AppError';
 import { getEndpointId } from '../storage/createTrustStores';
 import type { ConnectTarget } from './buildConnectOptions';
+import { requireAnswer } from './requireAnswer';
 import type { SessionContext } from './SessionContext';
-
-/** Returns the answer to a prompt, and throws `connectionCancelled` when the user cancelled it. */
-export function requireAnswer<Answer>(answer: Answer | null): Answer {
-  if (answer === null) throw new AppError('connectionCancelled', 'the user cancelled a prompt');
-  return answer;
-}
 
 /** Stores the host key once the user accepts it. */
 export async function requestHostKeyTrust(

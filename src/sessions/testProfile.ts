@@ -34,10 +34,8 @@ export async function testProfile(context: SessionContext, test: ProfileTest): P
 
   function connect(profile: Profile, tunnel: Tunnel | null): Promise<OpenConnection> {
     if (profile.engine === 'sqlite') return connectToSqlite(context, profile);
-    const connectWithSecrets = (secrets: ProfileSecrets): Promise<OpenConnection> =>
-      connectToHost(context, { profile, secrets, tunnel }, { signal });
-    if (profile === test.profile) return connectWithSecrets(test.secrets);
-    return new Authenticator(context, profile).logIn({ connect: connectWithSecrets, route, signal });
+    if (profile === test.profile) return connectToHost(context, { profile, tunnel, secrets: test.secrets }, { signal });
+    return new Authenticator(context, profile).logIn({ profile, tunnel }, { signal });
   }
 
   for (const profile of profiles) {
