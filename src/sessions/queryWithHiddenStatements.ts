@@ -16,6 +16,12 @@ export interface HiddenStatements {
   afterSql: string[];
 }
 
+interface BatchEntry {
+  statement: Statement;
+  statementIndex: number;
+  isHidden: boolean;
+}
+
 /**
  * Sends `statements` and the hidden ones as one batch, and reports it as if only `statements` had been sent.
  * The error of a hidden statement is reported for the statement that it belongs to.
@@ -64,10 +70,4 @@ export async function queryWithHiddenStatements(
         }),
     ),
   };
-}
-
-interface BatchEntry {
-  statement: Statement;
-  statementIndex: number;
-  isHidden: boolean;
 }

@@ -13,6 +13,7 @@ import type { RunOutcome } from '../../../src/features/query-editor/run/Run';
 import { CommandSender } from '../../../src/features/redis/command/CommandSender';
 import { type CommandOutput, prepareCommandLineRun } from '../../../src/features/redis/command/prepareCommandLineRun';
 import type { DatabaseLogin } from '../../servers/TestServer';
+import { createRunSource } from '../editor/createRunSource';
 import { openTestSession, type TestSession, type TestSessionOptions } from '../sessions/openTestSession';
 
 export interface RedisTestSession extends TestSession {
@@ -51,8 +52,9 @@ export function createRedisClient(testSession: TestSession): RedisTestSession {
     ...testSession,
     describeCollection,
     runLine(text) {
-      const source = { documentId: 'test', documentText: text, range: { start: 0, end: text.length } };
-      return new QueryRunner<CommandOutput>().startRun(source, () => prepareCommandLineRun(text, context));
+      return new QueryRunner<CommandOutput>().startRun(createRunSource(text), () =>
+        prepareCommandLineRun(text, context),
+      );
     },
     listKeys: (filter) =>
       listItems((cursor: KeyCursor | null) =>
