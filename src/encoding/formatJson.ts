@@ -18,9 +18,13 @@ export function isJsonContainer(text: string): boolean {
   return /^\s*[[{]/.test(text) && isValidJson(text);
 }
 
+export function removeJsonStrings(text: string): string {
+  return text.replace(STRING_PATTERN, '');
+}
+
 function exceedsMaxDepth(text: string): boolean {
   let depth = 0;
-  for (const bracket of text.replace(STRING_PATTERN, '').replace(/[^[\]{}]+/g, '')) {
+  for (const bracket of removeJsonStrings(text).replace(/[^[\]{}]+/g, '')) {
     depth += bracket === '[' || bracket === '{' ? 1 : -1;
     if (depth > MAX_JSON_DEPTH) return true;
   }

@@ -1,5 +1,5 @@
 import { encodeUtf8, parseHex } from '../../../encoding/bytes';
-import { isValidJson } from '../../../encoding/formatJson';
+import { isValidJson, removeJsonStrings } from '../../../encoding/formatJson';
 import type { ColumnType, TypeCategory } from '../catalog/Catalog';
 import { isExactAsFloat, isIntegerInRange, isIntegerText, isNumberText, parseDecimal } from './decimals';
 
@@ -14,7 +14,6 @@ type ValueCheck = (type: ColumnType, text: string) => ValueProblem | null;
 const DATE_PATTERN = /^(\d{4,6})-(\d\d)-(\d\d)$/;
 const TIME_PATTERN = /^(-?\d{1,3}):[0-5]\d(?::[0-5]\d(?:\.\d+)?)? ?(Z|[+-]\d\d(?::?\d\d){0,2})?$/;
 const UUID_PATTERN = /^[0-9a-f]{8}(?:-?[0-9a-f]{4}){3}-?[0-9a-f]{12}$/i;
-const JSON_STRING_PATTERN = /"[^"\\]*(?:\\.[^"\\]*)*"/g;
 const EMBEDDED_NUMBER_PATTERN = /-?(?:\d+\.?\d*|\.\d+)(?:e[+-]?\d+)?/gi;
 const INFINITY_PATTERN = /^[+-]?infinity$/i;
 const ERA_PATTERN = / BC$/;
@@ -108,7 +107,7 @@ const checkBinary: ValueCheck = ({ maxByteCount = Infinity }, text) => {
 
 const checkJson: ValueCheck = (type, text) => {
   if (!isValidJson(text)) return { code: 'notJson' };
-  return type.floatBitCount ? checkEachNumber(type, text.replace(JSON_STRING_PATTERN, '')) : null;
+  return type.floatBitCount ? checkEachNumber(type, removeJsonStrings(text)) : null;
 };
 
 const checkOther: ValueCheck = (type, text) => {
