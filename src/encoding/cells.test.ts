@@ -12,8 +12,11 @@ test('a preview of bytes is hexadecimal', () => {
   expect(getCellPreview({ bytes: 'AP8A'.repeat(100) }, 6)).toBe('0x00FF…');
 });
 
-test('cells of different storage classes are not equal', () => {
+test('cells of the same storage class and value are equal', () => {
   expect(areCellsEqual({ integer: '1' }, { integer: '1' })).toBe(true);
+});
+
+test('cells of different storage classes are not equal', () => {
   expect(areCellsEqual({ integer: '1' }, '1')).toBe(false);
   expect(areCellsEqual(null, 'null')).toBe(false);
 });

@@ -44,13 +44,20 @@ test('a refused answer asks again with the cause, until the user cancels', async
 });
 
 test('a password that is not saved still serves a reconnect', async () => {
-  const { services, lease, requests, listSecrets } = await prepareLogin({ shouldSave: false });
+  const { services, lease, requests } = await prepareLogin({ shouldSave: false });
   const firstConnectionId = await lease.connect();
   services.lifecycle.emitNetworkChange({ isConnected: false });
 
   expect(await lease.connect()).not.toBe(firstConnectionId);
 
   expect(requests).toHaveLength(1);
+});
+
+test('a password that the user does not save stays out of the keychain', async () => {
+  const { lease, listSecrets } = await prepareLogin({ shouldSave: false });
+
+  await lease.connect();
+
   expect(listSecrets()).toEqual([]);
 });
 
@@ -68,7 +75,7 @@ test('a wrong stored password fails without a prompt', async () => {
   await expect(lease.connect()).rejects.toMatchObject({ code: 'authenticationFailed' });
 });
 
-test('a keychain entry that is gone is asked for', async () => {
+test('a missing keychain entry is asked for', async () => {
   const { services, lease, requests } = await prepareLogin({ storedSecrets: { password: 'correct' } });
   services.secretStore.secrets.clear();
 

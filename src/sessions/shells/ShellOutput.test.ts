@@ -88,17 +88,32 @@ test('no snapshot is taken within an escape sequence', async () => {
   expect((await attachEmulator()).getText()).toBe('red');
 });
 
-test('without a display the log stays bounded, keeps the modes and asks for a redraw', async () => {
-  const { append, appendFiller, attachEmulator, onIncompleteReplay } = setUpOutput();
-  await append('\x1b[?1049;2004h');
-  await appendFiller(2 * MAX_LOG_LENGTH);
+describe('after twice the log limit of output without a display', () => {
+  async function replayOverflowedLog() {
+    const { append, appendFiller, attachEmulator, onIncompleteReplay } = setUpOutput();
+    await append('\x1b[?1049;2004h');
+    await appendFiller(2 * MAX_LOG_LENGTH);
+    return { ...(await attachEmulator()), onIncompleteReplay };
+  }
 
-  const { terminal, replayedText } = await attachEmulator();
+  let replay: Awaited<ReturnType<typeof replayOverflowedLog>>;
 
-  expect(replayedText.length).toBeLessThan(MAX_LOG_LENGTH + 100);
-  expect(terminal.buffer.active.type).toBe('alternate');
-  expect(terminal.modes.bracketedPasteMode).toBe(true);
-  expect(onIncompleteReplay).toHaveBeenCalledTimes(1);
+  beforeAll(async () => {
+    replay = await replayOverflowedLog();
+  });
+
+  test('the log stays bounded', () => {
+    expect(replay.replayedText.length).toBeLessThan(MAX_LOG_LENGTH + 100);
+  });
+
+  test('the modes are kept', () => {
+    expect(replay.terminal.buffer.active.type).toBe('alternate');
+    expect(replay.terminal.modes.bracketedPasteMode).toBe(true);
+  });
+
+  test('a redraw is requested', () => {
+    expect(replay.onIncompleteReplay).toHaveBeenCalledTimes(1);
+  });
 });
 
 describe('discarded output', () => {
