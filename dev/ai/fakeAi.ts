@@ -6,14 +6,14 @@ export const FAKE_AI_ENDPOINT = 'https://api.example.com/v1';
 /** The models other than `canned` show the panel's waiting and error states. */
 const FAKE_MODELS = ['canned', 'never-answers', 'status-401', 'status-429', 'status-503'];
 
-export const FAKE_READ_SQL = `SELECT c.name, sum(o.total) AS spent
+const FAKE_READ_SQL = `SELECT c.name, sum(o.total) AS spent
 FROM orders o
 JOIN customers c ON c.id = o.customer_id
 WHERE o.status = 'paid'
 GROUP BY c.id
 ORDER BY spent DESC LIMIT 5;`;
 
-export const FAKE_WRITE_SQL = 'DELETE FROM reviews\nWHERE rating = 1;';
+const FAKE_WRITE_SQL = 'DELETE FROM reviews\nWHERE rating = 1;';
 
 const FENCE = '```';
 

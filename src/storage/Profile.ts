@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const DATABASE_ENGINES = ['postgresql', 'mysql', 'mariadb', 'sqlite', 'mongodb', 'redis'] as const;
+const DATABASE_ENGINES = ['postgresql', 'mysql', 'mariadb', 'sqlite', 'mongodb', 'redis'] as const;
 export const PROFILE_TYPES = [...DATABASE_ENGINES, 'ssh'] as const;
 export const ENVIRONMENTS = ['production', 'staging', 'development'] as const;
 export const TLS_MODES = ['require', 'prefer', 'disable'] as const;

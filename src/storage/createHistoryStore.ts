@@ -20,7 +20,7 @@ const historyEntrySchema = z.object({
 });
 
 export type HistoryEntry = z.infer<typeof historyEntrySchema>;
-export type NewHistoryEntry = Omit<HistoryEntry, 'id' | 'ranAt' | 'isExcerpt'>;
+type NewHistoryEntry = Omit<HistoryEntry, 'id' | 'ranAt' | 'isExcerpt'>;
 
 /** The state lists the oldest entry first. */
 export interface HistoryStore extends Omit<CollectionStore<HistoryEntry>, 'save' | 'saveAll'> {

@@ -3,7 +3,7 @@ import type { FileStore } from '../../../src/services/FileStore';
 import type { ShareSheet } from '../../../src/services/Services';
 
 /** A file's content at the moment it was shared. */
-export interface SharedFile {
+interface SharedFile {
   name: string;
   mimeType: string;
   bytes: Uint8Array;

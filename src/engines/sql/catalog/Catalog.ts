@@ -55,7 +55,7 @@ export interface Column extends ColumnType {
   isGenerated: boolean;
 }
 
-export interface IndexKey {
+interface IndexKey {
   /** A column name, or the text of an expression. */
   text: string;
   isExpression: boolean;

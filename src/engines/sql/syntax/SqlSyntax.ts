@@ -12,7 +12,7 @@ export interface StatementRule {
 }
 
 /** A server setting that changes where a quoted token ends. */
-export interface QuotingSetting {
+interface QuotingSetting {
   /** The lexers for the setting's other values. */
   alternativeLexers: Lexer[];
   /** Selects the current value as a single cell. */
