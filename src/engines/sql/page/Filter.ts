@@ -41,12 +41,12 @@ export function isNullOperator(operator: FilterOperator): operator is 'IS NULL' 
   return operator === 'IS NULL' || operator === 'IS NOT NULL';
 }
 
-const LIST_ITEM_PATTERN = /\s*(?:"((?:[^"]|"")*)"|'((?:[^']|'')*)'|([^,]*?))\s*(?:,|$)/g;
+const LIST_ITEM_PATTERN = /\s*(?:"((?:[^"]|"")*)"|'((?:[^']|'')*)'|([^,]*))\s*(?:,|$)/g;
 
 /** Splits at commas. An item in single or double quotes keeps its commas and spaces, and may be empty. */
 export function parseValueList(text: string): string[] {
   return Array.from(text.matchAll(LIST_ITEM_PATTERN)).flatMap(
     ([, doubleQuoted, singleQuoted, unquoted]) =>
-      doubleQuoted?.replaceAll('""', '"') ?? singleQuoted?.replaceAll("''", "'") ?? (unquoted || []),
+      doubleQuoted?.replaceAll('""', '"') ?? singleQuoted?.replaceAll("''", "'") ?? (unquoted?.trimEnd() || []),
   );
 }

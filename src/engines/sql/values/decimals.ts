@@ -28,7 +28,8 @@ export function parseDecimal(text: string): Decimal | null {
   if (!match) return null;
   const [, sign, integerDigits = '', fractionDigits = '', exponentText = '0'] = match;
   const paddedDigits = (integerDigits + fractionDigits).replace(/^0+/, '');
-  const digits = paddedDigits.replace(/0+$/, '');
+  // `/0+$/` takes quadratic time on a long run of zeros within the digits.
+  const digits = paddedDigits.slice(0, paddedDigits.search(/[1-9]0*$/) + 1);
   if (digits === '') return { isNegative: false, digits, exponent: 0 };
   const exponent = Number(exponentText) - fractionDigits.length + paddedDigits.length - digits.length;
   return { isNegative: sign === '-', digits, exponent };
