@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { findCommandRisk } from './findCommandRisk';
 import { getCommandCompletions } from './getCommandCompletions';
 import { isReadOnlyCommandText } from './isReadOnlyCommand';
@@ -66,4 +67,14 @@ test.each([
   const { start, end, items } = getCommandCompletions(text, markedText.indexOf('|'), names);
 
   expect(items[0] && text.slice(0, start) + items[0].insertText + text.slice(end)).toBe(expectedText);
+});
+
+test('any password is masked', () => {
+  const property = fc.property(fc.string({ unit: 'binary-ascii' }), (prefix) => {
+    expect(maskCommandPasswords(JSON.stringify({ createUser: 'ann', pwd: `${prefix}hunter2` }))).not.toContain(
+      'hunter2',
+    );
+  });
+
+  fc.assert(property, { seed: 1 });
 });

@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+import { formatArgument } from '../redisStrings';
 import { getCommandLineCompletions } from './getCommandLineCompletions';
 import { isBlockedCommand } from './isBlockedCommand';
 import { isReadOnlyCommandLine } from './isReadOnlyCommand';
@@ -62,4 +64,12 @@ test.each([
   const { items } = getCommandLineCompletions(text, text.length, ['team name', 'user:1']);
 
   expect(items.map(({ insertText }) => insertText)).toEqual(expected);
+});
+
+test('any password is masked', () => {
+  const property = fc.property(fc.string({ unit: 'binary-ascii' }), (prefix) => {
+    expect(maskCommandLinePasswords(`AUTH ${formatArgument(`${prefix}hunter2`)}`)).not.toContain('hunter2');
+  });
+
+  fc.assert(property, { seed: 1 });
 });

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { parseAnswer } from './parseAnswer';
 
 const parseSqlAnswer = (markdown: string) => parseAnswer(markdown, ['sql']);
@@ -44,4 +45,15 @@ test.each([
 
 test('thousands of nested quotes keep their text', () => {
   expect(JSON.stringify(parseSqlAnswer(`${'>'.repeat(10_000)} deep`))).toContain('> deep');
+});
+
+test('any fenced text becomes the command unchanged', () => {
+  const texts = fc.string({ unit: fc.constantFrom(...'*_#>|[]<&\\ \n', '&amp;', '`a') });
+  const property = fc.property(texts, (text) => {
+    const command = `SELECT ${text};`;
+
+    expect(parseSqlAnswer(`~~~sql\n${command}\n~~~`)).toEqual([{ type: 'command', text: command }]);
+  });
+
+  fc.assert(property, { seed: 1 });
 });
