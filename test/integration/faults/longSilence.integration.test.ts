@@ -1,32 +1,38 @@
+import { setTimeout } from 'node:timers/promises';
 import { runCommand } from '../../../src/engines/mongodb/MongodbExecutor';
 import type { DatabaseSession } from '../../../src/sessions/DatabaseSession';
+import { createTestDatabase } from '../../servers/createTestDatabase';
 import { SERVER_ENGINES, type ServerEngine } from '../../servers/engines';
+import { getSharedServers } from '../../servers/getSharedServers';
 import type { TestProxy } from '../../servers/startProxy';
+import { registerCleanup } from '../../setup/registerCleanup';
+import { openTestSession, type TestSessionOptions } from '../../setup/sessions/openTestSession';
 import { queryRows } from '../../setup/sessions/queryRows';
+import { ROUTES } from '../../setup/sessions/routes';
 import { waitUntil } from '../../setup/waitUntil';
 import { createConcurrentSetup } from './setup/createConcurrentSetup';
 import { openLedger } from './setup/openLedger';
 
 /** Longer than the 24 s of silence after which the driver gives up a server. */
-const QUERY_SECONDS = 26;
+const SILENCE_SECONDS = 26;
 const WAIT_TIMEOUT_MS = 60_000;
 
 const addSetupTask = createConcurrentSetup();
 
-const runMysqlSleep = ({ editor }: DatabaseSession) => queryRows(editor, `SELECT SLEEP(${QUERY_SECONDS})`);
+const runMysqlSleep = ({ editor }: DatabaseSession) => queryRows(editor, `SELECT SLEEP(${SILENCE_SECONDS})`);
 
 const LONG_QUERIES: Record<ServerEngine, (session: DatabaseSession) => Promise<unknown>> = {
-  postgresql: ({ editor }) => queryRows(editor, `SELECT pg_sleep(${QUERY_SECONDS})`),
+  postgresql: ({ editor }) => queryRows(editor, `SELECT pg_sleep(${SILENCE_SECONDS})`),
   mysql: runMysqlSleep,
   mariadb: runMysqlSleep,
   mongodb: ({ editor, state }) =>
     runCommand(
       { executor: editor, name: state.getState().database },
-      { find: 'ledger', filter: { $where: `sleep(${QUERY_SECONDS * 1000})` } },
+      { find: 'ledger', filter: { $where: `sleep(${SILENCE_SECONDS * 1000})` } },
     ),
   redis: ({ editor }) =>
     editor.runRedisCommands([
-      ['CLIENT', 'PAUSE', String(QUERY_SECONDS * 1000), 'WRITE'],
+      ['CLIENT', 'PAUSE', String(SILENCE_SECONDS * 1000), 'WRITE'],
       ['SET', 'delayed', '1'],
     ]),
 };
@@ -93,4 +99,38 @@ const getRowCountAfterProbe = addSetupTask(async () => {
 
 test('watching a connection does not reset ROW_COUNT()', async () => {
   expect(await getRowCountAfterProbe()).toEqual([['1']]);
+});
+
+/** Pauses at the first chunk of a result that is larger than the socket buffers and the SSH window. */
+async function countRowsWithPause(options: TestSessionOptions): Promise<number> {
+  const { session } = await openTestSession(getSharedServers().postgresql, options);
+  let rowCount = 0;
+  await session.browse.query([{ sql: "SELECT repeat('x', 10000) FROM generate_series(1, 1000)" }], {
+    async onRows({ rows }) {
+      if (rowCount === 0) await setTimeout(SILENCE_SECONDS * 1000);
+      rowCount += rows.length;
+    },
+  });
+  return rowCount;
+}
+
+describe.each(ROUTES)('connected %s', (_route, getOptions) => {
+  const getRowCount = addSetupTask(() => countRowsWithPause(getOptions(getSharedServers().postgresql)));
+
+  test('a paused consumer receives every row', async () => {
+    expect(await getRowCount()).toBe(1000);
+  });
+});
+
+const getRowsAtConnectionLimit = addSetupTask(async () => {
+  const database = await createTestDatabase('mysql');
+  const username = database.database;
+  await database.runSql(`CREATE USER ${username} IDENTIFIED BY '${database.password}' WITH MAX_USER_CONNECTIONS 2`);
+  registerCleanup(() => database.runSql(`DROP USER ${username}`));
+  const { session } = await openTestSession(database, { username, database: '' });
+  return runMysqlSleep(session);
+});
+
+test('a long query completes when the account may open no further connection', async () => {
+  expect(await getRowsAtConnectionLimit()).toEqual([['0']]);
 });
