@@ -48,6 +48,7 @@ describe.each(SQL_ENGINES)('%s', (engine) => {
     test.each([
       ["SELECT 1;\nSELECT '😀é', totl FROM ledger", 'totl'],
       ["SELECT '😀é'\nFROM ledger WHERE ORDER id", 'ORDER'],
+      ["SELECT 'a\nb'\nFROM ledger WHERE ORDER id", 'ORDER'],
       ['SELECT id FROM ledgr', 'ledgr'],
     ])('marks the error of %j at %s', async (text, expected) => {
       expect(getMarkedText(await editor.runScript(text))).toBe(expected);

@@ -2,18 +2,7 @@ import type { DriverError } from '../../../../modules/database-driver/src';
 import type { Lexer, Token } from './Lexer';
 import { getIdentifierName, isIdentifierToken, tokenizeSql } from './tokenizeSql';
 
-/** MySQL quotes the rest of the statement, cut to 80 characters, instead of reporting an offset. */
-const NEAR_TEXT_PATTERN = / near '([^]*?)(?:\.\.\.)?' at line (\d+)$/;
 const NAME_PATTERN = /^(?:Unknown column|Column|Table) '(.+?)' (?:in|doesn't)|^no such \w+: (.+)|^FUNCTION (\S+) does/;
-
-function findNearTextOffset(sql: string, message: string): number | undefined {
-  const [, nearText, lineNumber] = NEAR_TEXT_PATTERN.exec(message) ?? [];
-  if (nearText === undefined) return undefined;
-  if (sql.endsWith(nearText)) return sql.length - nearText.length;
-  const lineStart = sql.split('\n', Number(lineNumber) - 1).join('\n').length;
-  const offset = sql.indexOf(nearText, lineStart);
-  return offset === -1 ? undefined : offset;
-}
 
 function findNamedToken(tokens: Token[], message: string): Token | undefined {
   const qualifiedName = NAME_PATTERN.exec(message)?.slice(1).find(Boolean);
@@ -26,7 +15,7 @@ function findNamedToken(tokens: Token[], message: string): Token | undefined {
 /** Returns the token of `sql` that the engine's error refers to, if the error tells. */
 export function locateError(sql: string, error: DriverError, lexer: Lexer): Token | undefined {
   const tokens = tokenizeSql(sql, lexer);
-  const offset = error.position ?? findNearTextOffset(sql, error.message);
+  const offset = error.position;
   if (offset === undefined) return findNamedToken(tokens, error.message);
   return tokens.find((token) => token.end > offset) ?? tokens.at(-1);
 }
