@@ -1,5 +1,6 @@
 import { once } from 'node:events';
-import { join } from 'node:path';
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
 import { WebSocket } from 'ws';
 import { findFreePort } from '../../test/servers/process/findFreePort';
 import { createTemporaryDirectory } from '../../test/setup/createTemporaryDirectory';
@@ -29,8 +30,11 @@ async function sendRequest(path: string, request: object): Promise<unknown> {
   return JSON.parse(String(reply));
 }
 
-function createSqliteFile(relativePath: string): Promise<unknown> {
-  const parameters = { engine: 'sqlite', path: join(dataDirectory, relativePath), shouldCreate: true };
+function openEmptySqliteFile(relativePath: string): Promise<unknown> {
+  const path = join(dataDirectory, relativePath);
+  mkdirSync(dirname(path), { recursive: true });
+  writeFileSync(path, '');
+  const parameters = { engine: 'sqlite', path };
   return sendRequest('/driver/first', { command: { method: 'connect', parameters } });
 }
 
@@ -70,9 +74,9 @@ test('a file outside the install is not written', async () => {
 });
 
 test('the driver opens a SQLite file inside the install', async () => {
-  expect(await createSqliteFile('first/inside.db')).toMatchObject({ type: 'reply', reply: { method: 'connect' } });
+  expect(await openEmptySqliteFile('first/inside.db')).toMatchObject({ type: 'reply', reply: { method: 'connect' } });
 });
 
 test('the driver does not open a SQLite file outside the install', async () => {
-  expect(await createSqliteFile('outside.db')).toMatchObject({ type: 'error', error: { code: 'fileNotFound' } });
+  expect(await openEmptySqliteFile('outside.db')).toMatchObject({ type: 'error', error: { code: 'fileNotFound' } });
 });

@@ -1,3 +1,4 @@
+import { existsSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Cell } from '../../modules/database-driver/src';
 import { createSqlAdmin, type SqlAdmin } from '../servers/admin/SqlAdmin';
@@ -19,8 +20,9 @@ function formatCell(cell: Cell): string | null {
 export async function createSqliteDatabase(
   path = join(createTemporaryDirectory(), 'test.db'),
 ): Promise<SqliteTestDatabase> {
+  if (!existsSync(path)) writeFileSync(path, '');
   const driver = createTestDriver();
-  const { connectionId } = await driver.connect({ engine: 'sqlite', path, shouldCreate: true });
+  const { connectionId } = await driver.connect({ engine: 'sqlite', path });
   const admin = createSqlAdmin(async (sql) => {
     const { results, errors } = await driver.query(connectionId, [{ sql }]);
     if (errors[0]) throw errors[0];
