@@ -53,6 +53,13 @@ const useStyles = createStyles(({ fontScale }) => ({
     paddingVertical: 10,
     borderRadius: RADIUS.button,
   },
-  body: { flexGrow: 1, flexShrink: 1, flexBasis: 150 * fontScale, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  body: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    flexBasis: 150 * fontScale,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+  },
   texts: { flex: 1 },
 }));

@@ -62,6 +62,6 @@ const styles = StyleSheet.create({
     paddingTop: 2,
     paddingBottom: 6,
   },
-  label: { flexGrow: 1, flexShrink: 1 },
+  label: { flexGrow: 1, maxWidth: '100%' },
   footer: { paddingHorizontal: 4, paddingTop: 8 },
 });

@@ -94,5 +94,5 @@ const useStyles = createStyles(({ colors }) => ({
   summary: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: SUMMARY_HEIGHT },
   dot: { width: 7, height: 7, marginRight: 6, borderRadius: 4, backgroundColor: colors.warning },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 10, maxWidth: '100%' },
-  discarded: { flexGrow: 1, flexShrink: 1 },
+  discarded: { flexGrow: 1, maxWidth: '100%' },
 }));

@@ -89,7 +89,7 @@ const useStyles = createStyles(({ colors }) => ({
   },
   actions: {
     flexGrow: 1,
-    flexShrink: 1,
+    maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

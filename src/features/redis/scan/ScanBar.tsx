@@ -42,5 +42,5 @@ export function ScanBar({ scan, label, fraction, continueLabel }: ScanBarProps):
 }
 
 const styles = StyleSheet.create({
-  progress: { flexGrow: 1, flexShrink: 1, flexBasis: 140, gap: 6 },
+  progress: { flexGrow: 1, flexBasis: 140, gap: 6 },
 });
