@@ -63,6 +63,13 @@ const OPERATIONS: Operation[] = [
     entriesAfterDelivery: ['first', 'second'],
   },
   { name: 'an import', pattern: /second/, prepare: prepareImport, expectedOutcome: 'rolledBack' },
+  {
+    name: 'the COMMIT of an import',
+    pattern: /COMMIT/,
+    prepare: prepareImport,
+    expectedOutcome: 'unknown',
+    entriesAfterDelivery: ['old', 'first', 'second'],
+  },
 ];
 
 const EXPORT_OPERATION: Operation = {

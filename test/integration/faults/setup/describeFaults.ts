@@ -21,7 +21,7 @@ async function startScenarios(fault: Fault, engine: ServerEngine): Promise<Map<O
   for (const [index, operation] of listOperations(engine).entries()) {
     scenarios.set(operation, await prepareScenario(family, await family.createLedger(server, index), operation, fault));
   }
-  await Promise.all(Array.from(scenarios.values(), (scenario) => scenario.injectFault()));
+  for (const scenario of scenarios.values()) await scenario.injectFault();
   await server?.restart();
   return scenarios;
 }

@@ -25,7 +25,8 @@ export const CONNECT_OPERATION: Operation = {
   },
 };
 
+/** Connecting is last, so that its timeout does not run while the others reach their fault. */
 export function listOperations(engine: ServerEngine): Operation[] {
   const { operations, exportOperation } = ENGINE_FAMILIES[engine];
-  return [CONNECT_OPERATION, ...operations, exportOperation];
+  return [...operations, exportOperation, CONNECT_OPERATION];
 }

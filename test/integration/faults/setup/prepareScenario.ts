@@ -2,6 +2,7 @@ import { createStores } from '../../../../src/storage/createStores';
 import { getSharedServers } from '../../../servers/getSharedServers';
 import { startProxy } from '../../../servers/startProxy';
 import { openTestSession } from '../../../setup/sessions/openTestSession';
+import { waitUntil } from '../../../setup/waitUntil';
 import type { Fault } from './faults';
 import { getMessage } from './getMessage';
 import type { EngineFamily, Ledger, Operation, Report } from './Ledger';
@@ -75,6 +76,12 @@ export async function prepareScenario(
     await Promise.race([injection, pendingFailure]);
   }
 
+  /** The server completes a delivered write on its own, possibly after the app has noticed the fault. */
+  async function waitForDeliveredWrite(): Promise<void> {
+    if (fault.restartsServer || !operation.entriesAfterDelivery) return;
+    await waitUntil(async () => String(await ledger.readStoredEntries()) !== 'old');
+  }
+
   async function reconnect() {
     if (!fault.restartsApp) return app.session.reconnect().then(() => app);
     const newApp = relaunchApp(services);
@@ -83,6 +90,7 @@ export async function prepareScenario(
 
   async function observeRecovery(): Promise<Observation> {
     const failure = fault.restartsApp ? undefined : await pendingFailure;
+    await waitForDeliveredWrite();
     await firstProxy.resume();
     const reconnectedApp = await reconnect();
     const { pendingEdits, queryDrafts } = createStores(services);
