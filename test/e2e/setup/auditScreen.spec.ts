@@ -19,6 +19,16 @@ const CASES = [
     expected: [expect.stringContaining('insufficient color contrast')],
   },
   {
+    name: 'a content-sized row with a growing child',
+    html: '<div style="display: flex"><p style="display: flex"><b style="flex-grow: 1">Chip</b></p></div>',
+    expected: ['"Chip" takes all available width on a phone'],
+  },
+  {
+    name: 'a wrapping row whose only flexible child grows and shrinks',
+    html: '<p style="display: flex; flex-wrap: wrap"><b style="flex: auto">Lost</b><b style="flex: none">!</b></p>',
+    expected: ['"Lost!" does not wrap on a phone'],
+  },
+  {
     name: 'nothing in a horizontal scroll view',
     html: '<div style="overflow-x: auto"><p style="width: 500px">Wide</p></div>',
     expected: [],

@@ -1,6 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { findOverflows } from './findOverflows';
+import { findYogaDifferences } from './findYogaDifferences';
 
 /** The rules whose findings carry over to a phone. The others concern HTML documents. */
 const AXE_RULES = [
@@ -16,7 +17,11 @@ const AXE_RULES = [
   'role-img-alt',
 ];
 
-/** Describes each horizontal overflow, unlabeled control and contrast failure on the current screen. */
+export async function findLayoutFaults(page: Page): Promise<string[]> {
+  return [...(await findOverflows(page)), ...(await findYogaDifferences(page))];
+}
+
+/** Describes each layout fault, unlabeled control and contrast failure on the current screen. */
 export async function auditScreen(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
     .include('#root')
@@ -26,5 +31,5 @@ export async function auditScreen(page: Page): Promise<string[]> {
   const axeFindings = violations.flatMap(({ id, help, nodes }) =>
     nodes.map((node) => `${id === 'color-contrast' ? node.any[0]?.message : help}: ${node.html}`),
   );
-  return [...(await findOverflows(page)), ...axeFindings];
+  return [...(await findLayoutFaults(page)), ...axeFindings];
 }

@@ -2,8 +2,7 @@ import { resolve } from 'node:path';
 import { test as base, expect } from '@playwright/test';
 import { openCleanupScope, registerCleanup } from '../../setup/registerCleanup';
 import { applyDisplay, DEFAULT_DISPLAY, type Display } from './applyDisplay';
-import { auditScreen } from './auditScreen';
-import { findOverflows } from './findOverflows';
+import { auditScreen, findLayoutFaults } from './auditScreen';
 import { PreviewApp } from './PreviewApp';
 import { waitForStableScreen } from './waitForStableScreen';
 
@@ -20,6 +19,13 @@ const VARIANTS: Record<string, Partial<Display>> = {
   ja: { languageTag: 'ja-JP' },
 };
 
+/** Each display combines several variants, so that three of them cover both themes and the tightest layouts. */
+const COMBINED_AUDITS: [Partial<Display>, typeof auditScreen][] = [
+  [{ colorScheme: 'light', languageTag: 'ru-RU', window: 'narrow' }, auditScreen],
+  [{ colorScheme: 'dark', languageTag: 'de-DE', window: 'narrow' }, auditScreen],
+  [{ fontScale: 2 }, findLayoutFaults],
+];
+
 interface Fixtures {
   cleanupScope: void;
   app: PreviewApp;
@@ -27,6 +33,8 @@ interface Fixtures {
   setDisplay(changes: Partial<Display>): Promise<Display>;
   /** Saves and audits the screen in light and dark, and a main screen in every variant too. */
   captureScreen(name: string, options?: { isMainScreen?: boolean }): Promise<void>;
+  /** The fast form of `captureScreen`: it audits fewer displays and saves nothing. */
+  expectAuditToPass(name: string): Promise<void>;
 }
 
 export { expect };
@@ -86,9 +94,19 @@ export const test = base.extend<Fixtures>({
       await saveScreenshot(`${name}-dark`, auditScreen);
       for (const [variantName, changes] of isMainScreen ? Object.entries(VARIANTS) : []) {
         await setDisplay({ ...initialDisplay, ...changes });
-        await saveScreenshot(`${name}-${variantName}`, findOverflows);
+        await saveScreenshot(`${name}-${variantName}`, findLayoutFaults);
       }
       await setDisplay(initialDisplay);
+    });
+  },
+
+  async expectAuditToPass({ page, setDisplay }, provide) {
+    await provide(async (name) => {
+      for (const [changes, findFaults] of COMBINED_AUDITS) {
+        await setDisplay({ ...DEFAULT_DISPLAY, ...changes });
+        expect.soft(await findFaults(page), `audit of ${name} with ${JSON.stringify(changes)}`).toEqual([]);
+      }
+      await setDisplay(DEFAULT_DISPLAY);
     });
   },
 });
