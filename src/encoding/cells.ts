@@ -1,5 +1,6 @@
 import type { Cell } from '../../modules/database-driver/src';
 import { convertBase64ToHex } from './bytes';
+import { truncateText } from './truncateText';
 
 export type NonNullCell = Exclude<Cell, null>;
 export type BytesCell = Extract<Cell, { bytes: string }>;
@@ -19,16 +20,6 @@ export function getCellText(cell: NonNullCell): string {
   if (typeof cell === 'string') return cell;
   if ('bytes' in cell) return `0x${convertBase64ToHex(cell.bytes)}`;
   return 'integer' in cell ? cell.integer : cell.real;
-}
-
-/** Returns the start of `text`, ending in an ellipsis when it is longer than `maxLength` code units. */
-export function truncateText(text: string, maxLength: number): string {
-  return text.length <= maxLength ? text : `${text.slice(0, maxLength).replace(/[\uD800-\uDBFF]$/, '')}…`;
-}
-
-/** For display only. A text view on iOS ends at the first NUL character. */
-export function replaceNulCharacters(text: string): string {
-  return text.replaceAll('\0', '␀');
 }
 
 /** Returns one line for display only. Its cost does not depend on the size of the value. */

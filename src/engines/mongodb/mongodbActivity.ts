@@ -1,5 +1,5 @@
 import { DriverError } from '../../../modules/database-driver/src';
-import { truncateText } from '../../encoding/cells';
+import { truncateText } from '../../encoding/truncateText';
 import {
   type Activity,
   type ActivitySource,

@@ -3,7 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { truncateText } from '../../encoding/cells';
+import { truncateText } from '../../encoding/truncateText';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { DatabaseEngine } from '../../storage/Profile';
 import { Badge } from '../../ui/Badge';

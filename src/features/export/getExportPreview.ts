@@ -1,5 +1,6 @@
 import type { Cell } from '../../../modules/database-driver/src';
-import { isBytesCell, truncateText } from '../../encoding/cells';
+import { isBytesCell } from '../../encoding/cells';
+import { truncateText } from '../../encoding/truncateText';
 import { EXPORT_FORMATS, type ExportFormat, joinRows } from '../../formats/export/exportFormats';
 import type { ExportLayout } from '../../formats/export/RowWriter';
 

@@ -1,5 +1,5 @@
 import type { RedisString } from '../../../modules/database-driver/src';
-import { truncateText } from '../../encoding/cells';
+import { truncateText } from '../../encoding/truncateText';
 import { formatName } from '../../engines/redis/redisStrings';
 
 const MAX_PREVIEW_LENGTH = 240;

@@ -1,5 +1,6 @@
 import type { Cell } from '../../../modules/database-driver/src';
-import { getCellText, replaceNulCharacters } from '../../encoding/cells';
+import { getCellText } from '../../encoding/cells';
+import { replaceNulCharacters } from '../../encoding/replaceNulCharacters';
 import { isNumericCategory } from '../../engines/sql/catalog/catalogLookup';
 import { escapeContent } from './escapeMarkup';
 import type { ExportLayout, RowWriter } from './RowWriter';

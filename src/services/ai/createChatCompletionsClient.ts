@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { truncateText } from '../../encoding/cells';
+import { truncateText } from '../../encoding/truncateText';
 import { AppError } from '../../errors/AppError';
 import type { RemoteAiClient, RemoteAiOptions } from '../AiClient';
 import { findEndpointProblem, getEndpointHost, normalizeEndpoint } from './endpoints';

@@ -1,4 +1,4 @@
-import { truncateText } from '../../../encoding/cells';
+import { truncateText } from '../../../encoding/truncateText';
 import {
   type Activity,
   type ActivitySource,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { truncateText } from '../../../encoding/cells';
+import { truncateText } from '../../../encoding/truncateText';
 import { groupBy } from '../../../engines/sql/catalog/groupBy';
 import { formatEditScript } from '../../../engines/sql/edit/editTemplates';
 import { Button, type Action } from '../../../ui/Button';

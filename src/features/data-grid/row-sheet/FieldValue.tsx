@@ -3,15 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import type { Cell } from '../../../../modules/database-driver/src';
 import { getBase64ByteCount } from '../../../encoding/bytes';
-import {
-  getCellPreview,
-  getCellText,
-  isBytesCell,
-  replaceNulCharacters,
-  truncateText,
-  type BytesCell,
-} from '../../../encoding/cells';
+import { getCellPreview, getCellText, isBytesCell, type BytesCell } from '../../../encoding/cells';
 import { formatJson, isJsonContainer } from '../../../encoding/formatJson';
+import { replaceNulCharacters } from '../../../encoding/replaceNulCharacters';
+import { truncateText } from '../../../encoding/truncateText';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { CodeText } from '../../../ui/CodeText';
 import { Text } from '../../../ui/Text';

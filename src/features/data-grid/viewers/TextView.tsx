@@ -1,8 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { replaceNulCharacters } from '../../../encoding/cells';
 import { formatJson } from '../../../encoding/formatJson';
+import { replaceNulCharacters } from '../../../encoding/replaceNulCharacters';
 import { CodeText } from '../../../ui/CodeText';
 import { CARD_PADDING } from '../../../ui/theme/metrics';
 import { highlightJson } from './highlightJson';

@@ -1,5 +1,5 @@
 import type { Cell } from '../../../../modules/database-driver/src';
-import { truncateText } from '../../../encoding/cells';
+import { truncateText } from '../../../encoding/truncateText';
 import type { Table } from '../../../engines/sql/catalog/Catalog';
 import { getColumn } from '../../../engines/sql/catalog/catalogLookup';
 import { getImportColumn } from '../../../engines/sql/import/getImportColumn';

@@ -5,7 +5,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { truncateText } from '../../../encoding/cells';
+import { truncateText } from '../../../encoding/truncateText';
 import type { Collection } from '../../../engines/mongodb/catalog/listCollections';
 import type { DocumentCursor } from '../../../engines/mongodb/page/buildReadCommand';
 import { Chip } from '../../../ui/Chip';

@@ -1,5 +1,6 @@
 import type { Cell } from '../../../../modules/database-driver/src';
-import { getCellPreview, truncateText } from '../../../encoding/cells';
+import { getCellPreview } from '../../../encoding/cells';
+import { truncateText } from '../../../encoding/truncateText';
 import { type BsonType, getBsonType, isNumberType } from '../../../engines/mongodb/json/BsonType';
 import { formatReadableJson } from '../../../engines/mongodb/json/formatReadableJson';
 import { formatScalar } from '../../../engines/mongodb/json/formatScalar';

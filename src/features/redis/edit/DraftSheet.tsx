@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { truncateText } from '../../../encoding/cells';
+import { truncateText } from '../../../encoding/truncateText';
 import { ValueChangedError } from '../../../engines/redis/edit/ValueChangedError';
 import type { RedisDraft } from '../../../storage/createRedisDraftStore';
 import { CodeBlock } from '../../../ui/CodeBlock';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { truncateText } from '../../../encoding/cells';
+import { truncateText } from '../../../encoding/truncateText';
 import type { Member } from '../../../engines/redis/collections/Collection';
 import { highlightCommandLine } from '../../../engines/redis/command/highlightCommandLine';
 import type { CollectionType } from '../../../engines/redis/keys/KeyType';
