@@ -3,6 +3,7 @@ import { createServer, type IncomingHttpHeaders, type ServerResponse } from 'nod
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { registerCleanup } from '../setup/registerCleanup';
+import { LOOPBACK_HOST } from './TestServer';
 
 type Responder = (response: ServerResponse) => void;
 
@@ -23,12 +24,12 @@ export function createAnswerResponder(content: string | null): Responder {
 
 /** Serves HTTP on loopback until cleanup, and records each request. */
 export async function startAiServer(respond = createAnswerResponder('The answer')): Promise<AiServer> {
-  const httpServer = createServer().listen(0, '127.0.0.1');
+  const httpServer = createServer().listen(0, LOOPBACK_HOST);
   await once(httpServer, 'listening');
   registerCleanup(() => httpServer.close().closeAllConnections());
 
   const { port } = httpServer.address() as AddressInfo;
-  const server: AiServer = { endpoint: `http://127.0.0.1:${port}/v1`, requests: [], respond };
+  const server: AiServer = { endpoint: `http://${LOOPBACK_HOST}:${port}/v1`, requests: [], respond };
   httpServer.on('request', async (request, response) => {
     const { method, url: path, headers } = request;
     server.requests.push({ method, path, headers, body: await text(request) });

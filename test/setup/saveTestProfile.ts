@@ -1,20 +1,15 @@
 import { mkdir, symlink } from 'node:fs/promises';
 import { basename, dirname } from 'node:path';
-import { convertToSecrets } from '../../src/features/connections/form/profileFormValues';
 import { createSqlitePath } from '../../src/features/connections/sqlite/sqlitePaths';
 import type { Services } from '../../src/services/Services';
-import { saveProfileWithSecrets } from '../../src/sessions/storedSecrets';
+import { getSshRoute } from '../../src/sessions/getSshRoute';
 import { createStores, type Stores } from '../../src/storage/createStores';
 import { getEndpointId } from '../../src/storage/createTrustStores';
 import { formatAddress } from '../../src/storage/formatAddress';
 import type { NetworkProfile, SqliteProfile } from '../../src/storage/Profile';
 import type { DatabaseLogin, SshServerInfo } from '../servers/TestServer';
-import {
-  createTestFormValues,
-  createTestProfile,
-  type ProfileOfType,
-  type TestProfileFields,
-} from './sessions/createTestProfile';
+import { createTestProfile, type ProfileOfType, type TestProfileFields } from './sessions/createTestProfile';
+import { storeTestProfile } from './sessions/storeTestProfile';
 
 export type ProfileTarget = DatabaseLogin | SshServerInfo | { engine: 'sqlite'; path: string };
 
@@ -25,14 +20,10 @@ export interface TestProfileOptions extends TestProfileFields {
 
 type ProfileServices = Pick<Services, 'keyValueStore' | 'secretStore' | 'files' | 'createUuid'>;
 
-function getRoute(stores: Stores, tunnelProfileId: string | null): string[] {
-  const tunnel = tunnelProfileId === null ? undefined : stores.profiles.find(tunnelProfileId);
-  return tunnel?.kind === 'ssh' ? [...getRoute(stores, tunnel.tunnelProfileId), formatAddress(tunnel)] : [];
-}
-
 function trustHostKey(stores: Stores, profile: NetworkProfile, { hostKeys: [hostKey] }: SshServerInfo): void {
   if (!hostKey) throw new Error(`SSH server ${formatAddress(profile)} has no host key`);
-  const endpoint = { host: profile.host, port: profile.port, route: getRoute(stores, profile.tunnelProfileId) };
+  const route = getSshRoute(profile, stores.profiles.getState()).map(formatAddress);
+  const endpoint = { host: profile.host, port: profile.port, route };
   stores.knownHosts.save({
     ...endpoint,
     id: getEndpointId(endpoint),
@@ -66,8 +57,7 @@ async function createNetworkProfile(
       ? { privateKey: target.userKey.privateKey }
       : { database: target.database, authDatabase: 'admin', tlsMode: 'disable' };
   const fields = { host, port, username, password, ...engineFields, ...changedFields };
-  const secrets = convertToSecrets(createTestFormValues(engine, fields));
-  const profile = await saveProfileWithSecrets(stores, createTestProfile(engine, fields), secrets);
+  const profile = await storeTestProfile(stores, engine, fields);
   if (target.engine === 'ssh' && shouldTrustHostKey) trustHostKey(stores, profile, target);
   return profile;
 }

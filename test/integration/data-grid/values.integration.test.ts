@@ -4,7 +4,8 @@ import { runStatement } from '../../../src/engines/sql/SqlExecutor';
 import { createTestDatabase } from '../../servers/createTestDatabase';
 import { SQL_ENGINES } from '../../servers/engines';
 import { createTestTable } from '../../setup/data-grid/createTestTable';
-import { createFilter, getTexts, type TestTable } from '../../setup/data-grid/TestTable';
+import { createFilter, type TestTable } from '../../setup/data-grid/TestTable';
+import { getRowTexts } from '../../setup/getRowTexts';
 import { openTestSession } from '../../setup/sessions/openTestSession';
 import { queryRows } from '../../setup/sessions/queryRows';
 
@@ -183,7 +184,7 @@ describe.each(SQL_ENGINES)('%s', (engine) => {
     const result = await runStatement(session.editor, { sql: `SELECT 'left' AS code, 'right' AS code, 30 AS "1"` });
 
     expect(result.columns.map(({ name }) => name)).toEqual(['code', 'code', '1']);
-    expect(getTexts(result.rows)).toEqual([['left', 'right', '30']]);
+    expect(getRowTexts(result.rows)).toEqual([['left', 'right', '30']]);
   });
 
   test('result columns are classified by type', async () => {

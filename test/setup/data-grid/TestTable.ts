@@ -1,5 +1,4 @@
 import type { Cell } from '../../../modules/database-driver/src';
-import { getCellText } from '../../../src/encoding/cells';
 import { getSqlDialect } from '../../../src/engines/getSqlDialect';
 import type { Catalog, Table } from '../../../src/engines/sql/catalog/Catalog';
 import { findTable, getColumn } from '../../../src/engines/sql/catalog/catalogLookup';
@@ -12,16 +11,13 @@ import type { DatabaseScope } from '../../../src/features/data-grid/DatabaseScop
 import { adaptColumnToCell, resolveDraft } from '../../../src/features/data-grid/editors/ValueDraft';
 import { listEffectiveEdits } from '../../../src/features/data-grid/edits/editList';
 import { EditQueue } from '../../../src/features/data-grid/edits/EditQueue';
+import { getRowTexts } from '../getRowTexts';
 import type { TestSession } from '../sessions/openTestSession';
 
 export const FIRST_PAGE: PageRequest = { filter: EMPTY_FILTER, sort: null, pageSize: 50, cursor: FIRST_PAGE_CURSOR };
 
 export function createFilter(columnName: string, operator: FilterOperator, value = ''): Filter {
   return { conditions: [{ columnName, operator, value }], combinator: 'AND' };
-}
-
-export function getTexts(rows: Cell[][]): (string | null)[][] {
-  return rows.map((row) => row.map((cell) => (cell === null ? null : getCellText(cell))));
 }
 
 /** Does to one table what the Data tab does, through the same functions and without React. */
@@ -63,13 +59,13 @@ export class TestTable {
   }
 
   async readTexts(request?: Partial<PageRequest>): Promise<(string | null)[][]> {
-    return getTexts((await this.readPage(request)).rows);
+    return getRowTexts((await this.readPage(request)).rows);
   }
 
   /** Follows the cursors to the end, and returns the first column of each page. */
   async readIdPages(request: Partial<PageRequest> = {}): Promise<number[][]> {
     const { rows, nextCursor } = await this.readPage(request);
-    const ids = getTexts(rows).map(([id]) => Number(id));
+    const ids = getRowTexts(rows).map(([id]) => Number(id));
     return nextCursor ? [ids, ...(await this.readIdPages({ ...request, cursor: nextCursor }))] : [ids];
   }
 

@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createSqliteDatabase } from '../createSqliteDatabase';
-import { createTestServices } from '../createTestServices';
 import { renderApp, type RenderedApp, type User } from '../renderApp';
-import { saveTestProfile, type ProfileTarget, type TestProfileOptions } from '../saveTestProfile';
+import { renderWorkspace } from '../renderWorkspace';
+import type { TestProfileOptions } from '../saveTestProfile';
 import { pressButtons } from '../sessions/connectionScreens';
 
 export function getCell(rowIndex: number, columnName: string) {
@@ -13,9 +13,14 @@ export async function waitForCellText(rowIndex: number, columnName: string, text
   await waitFor(() => expect(getCell(rowIndex, columnName)).toHaveTextContent(text));
 }
 
-export async function openTable(user: User, profileName: string, tableName: string): Promise<void> {
-  await pressButtons(user, profileName, tableName);
+async function selectTable(user: User, tableName: string): Promise<void> {
+  await pressButtons(user, tableName);
   await screen.findByTestId('pager-range');
+}
+
+export async function openTable(user: User, profileName: string, tableName: string): Promise<void> {
+  await pressButtons(user, profileName);
+  await selectTable(user, tableName);
 }
 
 export async function renderSampleTable(tableName: string): Promise<RenderedApp> {
@@ -24,22 +29,12 @@ export async function renderSampleTable(tableName: string): Promise<RenderedApp>
   return app;
 }
 
-export async function renderTable(
-  target: ProfileTarget,
-  tableName: string,
-  profileOptions?: TestProfileOptions,
-): Promise<RenderedApp> {
-  const services = createTestServices();
-  await saveTestProfile(services, target, profileOptions);
-  const app = await renderApp(services);
-  await openTable(app.user, 'Test', tableName);
-  return app;
-}
-
 export async function renderSqliteTable(tableName: string, statements: string[], profileOptions?: TestProfileOptions) {
   const database = await createSqliteDatabase();
   await database.runSql(...statements);
-  return { ...(await renderTable(database, tableName, profileOptions)), database };
+  const app = await renderWorkspace(database, profileOptions);
+  await selectTable(app.user, tableName);
+  return { ...app, database };
 }
 
 export async function openCellEditor(user: User, rowIndex: number, columnName: string): Promise<void> {

@@ -1,4 +1,3 @@
-import { getCellText } from '../../../src/encoding/cells';
 import { QueryRunner } from '../../../src/features/query-editor/run/QueryRunner';
 import type { CompletedRun, RunPreparer } from '../../../src/features/query-editor/run/Run';
 import type { Risk } from '../../../src/features/query-editor/sql/findRisks';
@@ -6,6 +5,8 @@ import { prepareExplain } from '../../../src/features/query-editor/sql/prepareEx
 import { ScriptRunner } from '../../../src/features/query-editor/sql/ScriptRunner';
 import type { SqlOutput } from '../../../src/features/query-editor/sql/SqlOutput';
 import type { DatabaseSession } from '../../../src/sessions/DatabaseSession';
+import { getRowTexts } from '../getRowTexts';
+import { createRunSource } from './createRunSource';
 
 /** Null when the confirmation was declined. */
 export type TestRun = CompletedRun<SqlOutput> | null;
@@ -17,10 +18,7 @@ export function createTestEditor(session: DatabaseSession) {
   const shownRisks: Risk[] = [];
 
   function startRun(text: string, prepareRun: RunPreparer<SqlOutput>): Promise<TestRun> {
-    return runner.startRun(
-      { documentId: 'test', documentText: text, range: { start: 0, end: text.length } },
-      prepareRun,
-    );
+    return runner.startRun(createRunSource(text), prepareRun);
   }
 
   return {
@@ -50,9 +48,7 @@ export function getOutput(run: TestRun): SqlOutput {
 
 /** Returns the rows of each result as text. */
 export function getResultRows(run: TestRun): (string | null)[][][] {
-  return getOutput(run).results.map(({ rows }) =>
-    rows.map((row) => row.map((cell) => (cell === null ? null : getCellText(cell)))),
-  );
+  return getOutput(run).results.map(({ rows }) => getRowTexts(rows));
 }
 
 export function getMarkedText(run: TestRun): string | undefined {

@@ -1,26 +1,26 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createTestServices } from '../createTestServices';
-import { renderApp } from '../renderApp';
-import { type ProfileTarget, saveTestProfile } from '../saveTestProfile';
+import type { RenderedApp, User } from '../renderApp';
+import { renderWorkspace } from '../renderWorkspace';
+import type { ProfileTarget, TestProfileOptions } from '../saveTestProfile';
 import { pressButtons } from '../sessions/connectionScreens';
-
-type User = Parameters<typeof pressButtons>[0];
 
 export function getSqlEditor() {
   return screen.getByLabelText('SQL editor');
 }
 
-export async function openSqlTab(user: User, profileName = 'Test'): Promise<void> {
-  await pressButtons(user, profileName);
+async function selectSqlTab(user: User): Promise<void> {
   await user.press(await screen.findByRole('tab', { name: 'SQL' }));
   await screen.findByLabelText('SQL editor');
 }
 
-export async function renderSqlTab(target: ProfileTarget, fields?: Parameters<typeof saveTestProfile>[2]) {
-  const services = createTestServices();
-  await saveTestProfile(services, target, fields);
-  const app = await renderApp(services);
-  await openSqlTab(app.user);
+export async function openSqlTab(user: User, profileName = 'Test'): Promise<void> {
+  await pressButtons(user, profileName);
+  await selectSqlTab(user);
+}
+
+export async function renderSqlTab(target: ProfileTarget, options?: TestProfileOptions): Promise<RenderedApp> {
+  const app = await renderWorkspace(target, options);
+  await selectSqlTab(app.user);
   return app;
 }
 

@@ -3,6 +3,7 @@ import { prepareCommandRun } from '../../../src/features/mongodb/command/prepare
 import type { MongodbScope } from '../../../src/features/mongodb/MongodbScope';
 import { QueryRunner } from '../../../src/features/query-editor/run/QueryRunner';
 import type { RunOutcome } from '../../../src/features/query-editor/run/Run';
+import { createRunSource } from '../editor/createRunSource';
 
 /** Runs `text` as the Command tab does. A declined command has neither an output nor a failure. */
 export async function runCommandText(
@@ -11,6 +12,8 @@ export async function runCommandText(
   { isRiskAccepted = true } = {},
 ): Promise<RunOutcome<CommandResult>> {
   const context = { ...scope, confirmRisk: async () => isRiskAccepted, onDatabaseChanged: () => undefined };
-  const source = { documentId: 'test', documentText: text, range: { start: 0, end: text.length } };
-  return (await new QueryRunner<CommandResult>().startRun(source, () => prepareCommandRun(text, context))) ?? {};
+  return (
+    (await new QueryRunner<CommandResult>().startRun(createRunSource(text), () => prepareCommandRun(text, context))) ??
+    {}
+  );
 }

@@ -1,8 +1,8 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import type { SshServerInfo } from '../../servers/TestServer';
-import { createTestServices } from '../createTestServices';
-import { renderApp, type RenderedApp } from '../renderApp';
-import { saveTestProfile, type TestProfileOptions } from '../saveTestProfile';
+import type { RenderedApp } from '../renderApp';
+import { renderWorkspace } from '../renderWorkspace';
+import type { TestProfileOptions } from '../saveTestProfile';
 import { PROMPT } from './openTestTerminal';
 
 export function getTerminalInput() {
@@ -18,10 +18,7 @@ export async function waitForTerminalText(text: string): Promise<void> {
 }
 
 export async function renderTerminal(server: SshServerInfo, fields: TestProfileOptions = {}): Promise<RenderedApp> {
-  const services = createTestServices();
-  await saveTestProfile(services, server, { name: 'Bastion', ...fields });
-  const app = await renderApp(services);
-  await app.user.press(await screen.findByRole('button', { name: 'Bastion' }));
+  const app = await renderWorkspace(server, { name: 'Bastion', ...fields });
   await waitForTerminalText(PROMPT);
   return app;
 }
