@@ -7,11 +7,16 @@ import { dismissKeyboard } from '../../ui/dismissKeyboard';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { createStyles } from '../../ui/theme/createStyles';
+import { TOUCH_TARGET_SIZE } from '../../ui/theme/metrics';
 import { BAR_MAX_FONT_SCALE } from '../../ui/theme/typography';
 import { Touchable } from '../../ui/Touchable';
+import { useIsShortWindow } from '../../ui/useIsShortWindow';
 import { TAB_ICONS } from './tabs';
 import { useHandover } from './useHandover';
 import { useWorkspace } from './WorkspaceContext';
+
+/** How far the tabs of a short window reach into the bottom inset, which is taller than the home indicator. */
+const COMPACT_INSET_OVERLAP = 8;
 
 /** Carries out `openTab` in both layouts, and draws the bar where there is no sidebar. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
@@ -19,6 +24,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const styles = useStyles();
   const stackNavigation = useWorkspaceNavigation();
   const { hasSidebar, tabNames, requestedTab, openTab } = useWorkspace();
+  const isCompact = useIsShortWindow();
 
   useHandover(requestedTab, (tabName) => {
     dismissKeyboard();
@@ -27,11 +33,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   });
 
   if (hasSidebar) return null;
+  const paddingBottom = isCompact ? Math.max(0, insets.bottom - COMPACT_INSET_OVERLAP) : insets.bottom;
   return (
     <View
       role="tablist"
       aria-label={t('tabList')}
-      style={[styles.bar, { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }]}
+      style={[styles.bar, { paddingBottom, paddingLeft: insets.left, paddingRight: insets.right }]}
     >
       {tabNames.map((name) => {
         const isSelected = state.routeNames[state.index] === name;
@@ -42,17 +49,17 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             role="tab"
             label={t(`tabs.${name}`)}
             aria-selected={isSelected}
-            style={styles.tab}
+            style={isCompact ? styles.compactTab : styles.tab}
             onPress={() => openTab(name)}
           >
-            <Icon icon={TAB_ICONS[name]} size={23} color={color} />
+            <Icon icon={TAB_ICONS[name]} size={isCompact ? 19 : 23} color={color} />
             <Text
-              variant="badge"
+              variant={isCompact ? 'label' : 'badge'}
               color={color}
               numberOfLines={1}
               adjustsFontSizeToFit
               maxFontScale={BAR_MAX_FONT_SCALE}
-              style={!isSelected && styles.unselectedLabel}
+              style={[styles.label, !isSelected && styles.unselectedLabel]}
             >
               {t(`tabs.${name}`)}
             </Text>
@@ -66,5 +73,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 const useStyles = createStyles(({ colors }) => ({
   bar: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
   tab: { flex: 1, alignItems: 'center', gap: 3, paddingTop: 8, paddingBottom: 5 },
+  compactTab: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minHeight: TOUCH_TARGET_SIZE,
+  },
+  label: { flexShrink: 1 },
   unselectedLabel: { fontWeight: '500' },
 }));
