@@ -24,22 +24,22 @@ test('a count has the group separator of the locale', () => {
 });
 
 test.each([
-  [0, '0 B'],
-  [1023, '1,023 B'],
-  [96 * 1024, '96 KB'],
-  [1024 ** 2 - 1, '1 MB'],
-  [1.25 * 1024 ** 3, '1.3 GB'],
+  [0, '0\u00A0B'],
+  [1023, '1,023\u00A0B'],
+  [96 * 1024, '96\u00A0KB'],
+  [1024 ** 2 - 1, '1\u00A0MB'],
+  [1.25 * 1024 ** 3, '1.3\u00A0GB'],
 ])('%d bytes read as %s', (byteCount, expected) => {
   expect(getFormatters('en').formatByteCount(byteCount)).toBe(expected);
 });
 
 test.each([
-  [0.42, '0.4 ms'],
-  [412, '412 ms'],
-  [1234, '1.2 s'],
-  [59_900, '1 min'],
-  [14 * 60_000, '14 min'],
-  [48 * 3_600_000, '2 d'],
+  [0.42, '0.4\u00A0ms'],
+  [412, '412\u00A0ms'],
+  [1234, '1.2\u00A0s'],
+  [59_900, '1\u00A0min'],
+  [14 * 60_000, '14\u00A0min'],
+  [48 * 3_600_000, '2\u00A0d'],
 ])('a duration of %d ms reads as %s', (durationMs, expected) => {
   expect(getFormatters('en').formatDuration(durationMs)).toBe(expected);
 });

@@ -37,6 +37,8 @@ const COMPACT_SUFFIXES: Record<Language, UnitScale<string>> = {
   'zh-Hans': [[1, ''], [1e4, '万'], [1e8, '亿'], [1e12, '万亿']],
 };
 
+const NO_BREAK_SPACE = '\u00A0';
+
 const BYTE_UNITS = [
   [1, 'bytes'],
   [2 ** 10, 'kilobytes'],
@@ -92,7 +94,7 @@ export function createFormatters({ language, formatTag }: Locale, t: TFunction):
 
   function formatQuantity(value: number, scale: typeof BYTE_UNITS | typeof DURATION_UNITS): string {
     const { amount, unitName } = convertToLargestUnit<(typeof scale)[number][1]>(value, scale);
-    return t(`units.${unitName}`, { value: formatDecimal(amount) });
+    return t(`units.${unitName}`, { value: formatDecimal(amount) }).replace(' ', NO_BREAK_SPACE);
   }
 
   return {
