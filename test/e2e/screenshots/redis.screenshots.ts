@@ -32,6 +32,7 @@ test.describe('connected', () => {
     await page.getByText('9 keys').waitFor();
     await captureScreen('redis-databases');
     await page.getByRole('radio', { name: 'db1', exact: true }).click();
+    await getButton(page, 'Clear filter').click();
     await page.getByText('No keys').waitFor();
     await captureScreen('redis-empty');
   });
