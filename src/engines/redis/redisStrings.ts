@@ -16,7 +16,7 @@ export function createRedisString(bytes: Uint8Array): RedisString {
   return decodeUtf8(bytes) ?? { bytes: encodeBase64(bytes) };
 }
 
-export function hasInvisibleCharacters(text: string): boolean {
+function hasInvisibleCharacters(text: string): boolean {
   return text.search(INVISIBLE_CHARACTERS) >= 0;
 }
 

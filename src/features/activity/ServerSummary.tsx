@@ -10,7 +10,7 @@ import { Card } from '../../ui/Card';
 import { EngineTile } from '../../ui/EngineTile';
 import { ListRow } from '../../ui/ListRow';
 import { StatisticTile, StatisticTiles } from '../../ui/StatisticTile';
-import { PROFILE_TYPE_NAMES } from '../connections/profiles/profileLabels';
+import { formatServerName } from '../connections/profiles/profileLabels';
 import { useSessionState, useWorkspace } from '../workspace/WorkspaceContext';
 
 const NEARLY_FULL_FRACTION = 0.9;
@@ -43,8 +43,7 @@ export function ServerSummary({ activity, databaseByteCount, isLive }: ServerSum
   const { t } = useTranslation('activity');
   const { formatCount, formatByteCount, formatDuration } = useFormatters();
   const { engine } = useWorkspace().profile;
-  // The build details that follow the number are in the connection details.
-  const versionNumber = useSessionState().serverVersion?.match(/^[\w.]+/)?.[0] ?? '';
+  const { serverVersion } = useSessionState();
   const { uptimeMs, connections, memory, missingPrivileges } = activity;
 
   return (
@@ -52,7 +51,7 @@ export function ServerSummary({ activity, databaseByteCount, isLive }: ServerSum
       <Card>
         <ListRow
           leading={<EngineTile engine={engine} />}
-          title={`${PROFILE_TYPE_NAMES[engine]} ${versionNumber}`}
+          title={formatServerName(engine, serverVersion)}
           titleVariant="bodyStrong"
           subtitle={uptimeMs === null ? undefined : t('summary.uptime', { duration: formatDuration(uptimeMs) })}
           trailing={<Badge tone={isLive ? 'success' : 'neutral'} label={t(isLive ? 'live' : 'paused')} />}

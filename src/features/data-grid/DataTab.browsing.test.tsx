@@ -28,16 +28,39 @@ test('the next page is requested before it is opened', async () => {
   await waitFor(() => expect(JSON.stringify(services.driverTransport.sentRequests)).toContain('[{"integer":"100"}]'));
 });
 
-test('a filter returns to the first page, and the exact count is a tap away', async () => {
-  const { user } = await renderSqliteTable('events', EVENTS);
-  await pressButtons(user, 'Next page', 'Next page', 'Filter', '<');
-  fillInputs({ Value: '121' });
+describe('a filter that is applied on the third page', () => {
+  async function applyFilter() {
+    const { user } = await renderSqliteTable('events', EVENTS);
+    await pressButtons(user, 'Next page', 'Next page', 'Filter', '<');
+    fillInputs({ Value: '121' });
+    await pressButtons(user, 'Apply');
+    return { user };
+  }
 
-  await pressButtons(user, 'Apply');
-  await waitForCellText(0, 'id', '1');
-  await pressButtons(user, 'Count');
+  test('returns to the first page', async () => {
+    await applyFilter();
 
-  expect(await screen.findByText(/^1–100 of 120/)).toBeOnTheScreen();
+    await waitForCellText(0, 'id', '1');
+  });
+
+  test('also applies to the exact count', async () => {
+    const { user } = await applyFilter();
+    await waitForCellText(0, 'id', '1');
+
+    await pressButtons(user, 'Count');
+
+    expect(await screen.findByText(/^1–100 of 120/)).toBeOnTheScreen();
+  });
+});
+
+test('a page size that cannot be stored is reported', async () => {
+  const { user, services } = await renderSqliteTable('venues', EVENTS);
+  await pressButtons(user, 'More', 'Rows per page');
+  services.keyValueStore.setFailing(true);
+
+  await user.press(screen.getByRole('radio', { name: '500' }));
+
+  expect(screen.getByText(/^Something went wrong/)).toBeOnTheScreen();
 });
 
 test('a foreign key leads to its row, and Back returns to the same page', async () => {

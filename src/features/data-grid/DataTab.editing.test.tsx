@@ -66,10 +66,17 @@ test('Undo brings back discarded edits', async () => {
   expect(getCell(0, 'title')).toHaveTextContent('new');
 });
 
-test('Add row asks for required columns and leaves the others to their defaults', async () => {
-  const { user, database } = await renderSqliteTable('tasks', TASKS);
+test('Add row asks for required columns', async () => {
+  const { user } = await renderSqliteTable('tasks', TASKS);
+
   await pressButtons(user, 'Add row', 'Save');
+
   expect(screen.getByText('Check these fields: hours')).toBeOnTheScreen();
+});
+
+test('Add row leaves the untouched columns to their defaults', async () => {
+  const { user, database } = await renderSqliteTable('tasks', TASKS);
+  await pressButtons(user, 'Add row');
 
   fillInputs({ hours: '8' });
   await pressButtons(user, 'Save', 'Commit');

@@ -1,4 +1,4 @@
-import type { QueryClient, UseQueryOptions } from '@tanstack/react-query';
+import type { QueryClient, QueryKey, UseQueryOptions } from '@tanstack/react-query';
 import type { Table } from '../../engines/sql/catalog/Catalog';
 import { groupBy } from '../../engines/sql/catalog/groupBy';
 import type { TableEdit } from '../../engines/sql/edit/editTemplates';
@@ -36,11 +36,15 @@ export function getCountQuery(scope: DatabaseScope, requests: CountRequest[]): U
   };
 }
 
-export async function refreshRows(queryClient: QueryClient, scope: DatabaseScope): Promise<void> {
-  const queryKey = getQueryKey(scope, 'rows');
+/** Reloads the observed queries under `queryKey`, drops the others, and forgets the exact counts under `countKey`. */
+export function refreshPages(queryClient: QueryClient, queryKey: QueryKey, countKey: QueryKey): Promise<void> {
   queryClient.removeQueries({ queryKey, predicate: (query) => query.getObserversCount() === 0 });
-  void queryClient.resetQueries({ queryKey: getQueryKey(scope, 'count') });
-  await queryClient.invalidateQueries({ queryKey });
+  void queryClient.resetQueries({ queryKey: countKey });
+  return queryClient.invalidateQueries({ queryKey });
+}
+
+export function refreshRows(queryClient: QueryClient, scope: DatabaseScope): Promise<void> {
+  return refreshPages(queryClient, getQueryKey(scope, 'rows'), getQueryKey(scope, 'count'));
 }
 
 /** Keeps committed values on screen until the refreshed rows arrive. */

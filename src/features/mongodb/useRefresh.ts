@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { type PullToRefreshProps, useRefreshControl } from '../../ui/useRefreshControl';
+import { refreshPages } from '../data-grid/rowQueries';
 import { getScopeKey } from './MongodbScope';
 import { useMongodbScope } from './useMongodbScope';
 
@@ -8,11 +9,7 @@ export function useRefresh(): { refreshDatabase: () => Promise<void>; pullProps:
   const queryClient = useQueryClient();
   const queryKey = getScopeKey(useMongodbScope());
 
-  function refreshDatabase(): Promise<void> {
-    queryClient.removeQueries({ queryKey, predicate: (query) => query.getObserversCount() === 0 });
-    void queryClient.resetQueries({ queryKey: [...queryKey, 'count'] });
-    return queryClient.invalidateQueries({ queryKey });
-  }
+  const refreshDatabase = (): Promise<void> => refreshPages(queryClient, queryKey, [...queryKey, 'count']);
 
   return { refreshDatabase, pullProps: useRefreshControl(refreshDatabase) };
 }

@@ -1,11 +1,9 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Webhook from 'lucide-react-native/icons/webhook';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Catalog, Table } from '../../engines/sql/catalog/Catalog';
+import type { Catalog, Index, Table } from '../../engines/sql/catalog/Catalog';
 import { listIncomingForeignKeys, listOutgoingForeignKeys } from '../../engines/sql/catalog/catalogLookup';
 import type { Trigger } from '../../engines/sql/definition/DefinitionDialect';
-import { useErrorText } from '../../i18n/useErrorText';
 import { useFormatters } from '../../i18n/useFormatters';
 import { Badge } from '../../ui/Badge';
 import { type ListSection, SectionedList } from '../../ui/SectionedList';
@@ -15,12 +13,19 @@ import { useTriggers } from './definitionQuery';
 import { DefinitionSheet } from './DefinitionSheet';
 import { ForeignKeyRow } from './ForeignKeyRow';
 import { IndexRow } from './IndexRow';
+import { RetryRow } from './RetryRow';
 import { StructureRow } from './StructureRow';
 
+function listIndexDetails({ keys, predicate }: Index): (string | false)[] {
+  return [
+    keys.map((key) => (key.isDescending ? `${key.text} DESC` : key.text)).join(', '),
+    predicate !== null && `WHERE ${predicate}`,
+  ];
+}
+
 export function TableStructure({ catalog, table }: { catalog: Catalog; table: Table }): ReactNode {
-  const { t } = useTranslation(['structure', 'shared']);
+  const { t } = useTranslation('structure');
   const { formatCount } = useFormatters();
-  const getErrorText = useErrorText();
   const pullToRefresh = usePullToRefresh();
   const triggersQuery = useTriggers(table);
   const [openTrigger, setOpenTrigger] = useState<Trigger | null>(null);
@@ -35,7 +40,9 @@ export function TableStructure({ catalog, table }: { catalog: Catalog; table: Ta
       isForeignKey={foreignKeyColumnNames.has(column.name)}
     />
   ));
-  const indexRows = table.indexes.map((index) => <IndexRow key={index.name} index={index} />);
+  const indexRows = table.indexes.map((index) => (
+    <IndexRow key={index.name} index={index} details={listIndexDetails(index)} />
+  ));
   const outgoingRows = outgoingKeys.map((key, index) => (
     <ForeignKeyRow key={index} foreignKey={key} direction="outgoing" />
   ));
@@ -55,14 +62,7 @@ export function TableStructure({ catalog, table }: { catalog: Catalog; table: Ta
     />
   ));
   const triggerErrorRow = triggersQuery.isLoadingError && (
-    <StructureRow
-      icon={CircleAlert}
-      iconColor="danger"
-      title={t('shared:retry')}
-      titleColor="accent"
-      details={[getErrorText(triggersQuery.error)]}
-      onPress={triggersQuery.refetch}
-    />
+    <RetryRow error={triggersQuery.error} onRetry={triggersQuery.refetch} />
   );
 
   const createSection = (label: string, rows: ReactElement[]): ListSection => ({

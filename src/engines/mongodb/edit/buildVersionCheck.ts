@@ -1,8 +1,8 @@
-import { type BsonType, findFields, getBsonType } from '../json/BsonType';
+import { findFields, getBsonType, NUMBER_TYPES } from '../json/BsonType';
 import type { JsonInput } from '../json/formatExactJson';
 import type { JsonObject, JsonValue } from '../json/JsonValue';
 
-const NUMBER_TYPES: BsonType[] = ['Int32', 'Int64', 'Double', 'Decimal128'];
+/** In the order of `NUMBER_TYPES`. */
 const SERVER_NUMBER_TYPES = ['int', 'long', 'double', 'decimal'];
 
 /** Each level nests the expression four levels deeper, and the driver accepts 128. */

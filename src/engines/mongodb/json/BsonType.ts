@@ -77,8 +77,10 @@ export function getBsonType(value: JsonValue): BsonType {
   return isIntegerInRange(value.text, INT64_RANGE) ? 'Int64' : 'Double';
 }
 
+export const NUMBER_TYPES: BsonType[] = ['Int32', 'Int64', 'Double', 'Decimal128'];
+
 export function isNumberType(type: BsonType): boolean {
-  return type === 'Int32' || type === 'Int64' || type === 'Double' || type === 'Decimal128';
+  return NUMBER_TYPES.includes(type);
 }
 
 /** Returns `value` if it is a document, and undefined for any other value, a type wrapper included. */

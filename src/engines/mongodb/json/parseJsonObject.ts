@@ -1,11 +1,11 @@
 import { visit } from 'jsonc-parser';
 import { MAX_JSON_DEPTH } from '../../../encoding/formatJson';
+import { getLineAndColumn } from '../../../encoding/getLineAndColumn';
 import { AppError } from '../../../errors/AppError';
 import { JsonNumber, type JsonObject, type JsonValue } from './JsonValue';
 
 function createSyntaxError(text: string, offset: number): AppError {
-  const lines = text.slice(0, offset).split('\n');
-  const values = { offset, line: lines.length, column: (lines.at(-1)?.length ?? 0) + 1 };
+  const values = { offset, ...getLineAndColumn(text, offset) };
   return new AppError('jsonInvalid', `text is not valid JSON at offset ${offset}`, values);
 }
 

@@ -15,7 +15,7 @@ import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme/ThemeProvider';
 import { useAnnouncement } from '../../../ui/useAnnouncement';
 import { getTransportSecurity, type TransportSecurity } from '../../workspace/getTransportSecurity';
-import { PROFILE_TYPE_NAMES } from '../profiles/profileLabels';
+import { formatServerName } from '../profiles/profileLabels';
 
 const ICON_SIZE = 20;
 const GAP = 12;
@@ -28,15 +28,9 @@ function getProtection(step: TestStep): Exclude<TransportSecurity, 'localFile'> 
   return security === 'localFile' ? null : security;
 }
 
-/** `15.18 (Debian 15.18-0+deb12u1)` becomes `15.18`. */
-function removeBuildSuffix(serverVersion: string): string {
-  return serverVersion.replace(/[\s-].*/, '');
-}
-
 function getStepTitle(t: TFunction<'connections'>, step: TestStep): string {
   if (step.isHop) return t('test.tunnel', { name: step.profile.name });
-  const typeName = PROFILE_TYPE_NAMES[getProfileType(step.profile)];
-  const server = step.status === 'passed' ? `${typeName} ${removeBuildSuffix(step.serverVersion)}` : typeName;
+  const server = formatServerName(getProfileType(step.profile), step.status === 'passed' ? step.serverVersion : null);
   const protection = getProtection(step);
   return protection ? `${server} · ${t(`test.encryption.${protection}`)}` : server;
 }

@@ -22,3 +22,8 @@ export function formatProfileLogin(profile: NetworkProfile): string {
   const host = formatProfileHost(profile);
   return profile.username === '' ? host : `${profile.username}@${host}`;
 }
+
+/** Leaves out the build details: `15.18 (Debian 15.18-0+deb12u1)` gives `PostgreSQL 15.18`. */
+export function formatServerName(type: ProfileType, serverVersion: string | null): string {
+  return `${PROFILE_TYPE_NAMES[type]} ${serverVersion?.replace(/[\s-].*/, '') ?? ''}`.trim();
+}

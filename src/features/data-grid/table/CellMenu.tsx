@@ -8,6 +8,7 @@ import type { Table } from '../../../engines/sql/catalog/Catalog';
 import { MenuSheet } from '../../../ui/MenuSheet';
 import { isTooLargeToEdit } from '../editors/ValueDraft';
 import type { TableRow } from '../edits/applyEdits';
+import { narrowFilter } from '../filter/narrowFilter';
 import { useCopyMenuItems } from '../grid/useCopyMenuItems';
 import { createCellCondition } from './foreignKeyLinks';
 import type { RowEditing } from './useRowEditing';
@@ -32,12 +33,7 @@ export function CellMenu({ table, initialRow, columnIndex, view, editing, onClos
   const storedCell = row.storedCells?.[columnIndex];
 
   function filterByValue(): void {
-    // One more condition would widen an OR filter, so it is replaced.
-    const keptConditions = view.filter.combinator === 'AND' ? view.filter.conditions : [];
-    view.setFilter({
-      conditions: [...keptConditions, createCellCondition(columnName, storedCell ?? null)],
-      combinator: 'AND',
-    });
+    view.setFilter(narrowFilter(view.filter, createCellCondition(columnName, storedCell ?? null)));
   }
 
   return (

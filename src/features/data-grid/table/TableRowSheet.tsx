@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Catalog, Table } from '../../../engines/sql/catalog/Catalog';
@@ -39,7 +39,7 @@ export function TableRowSheet({ catalog, table, row, editing, ...sheetProps }: T
 
   const statusBanners = {
     inserted: <Banner tone="success" icon={Plus} title={t('edits.willBeInserted')} />,
-    deleted: <Banner tone="danger" icon={Trash2} title={t('edits.willBeDeleted')} />,
+    deleted: <Banner tone="danger" icon={Trash} title={t('edits.willBeDeleted')} />,
   };
 
   return (

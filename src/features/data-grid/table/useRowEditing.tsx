@@ -1,5 +1,5 @@
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -74,7 +74,7 @@ export function useRowEditing(table: Table, isEnabled: boolean): RowEditing {
       items.push({ label, icon: Undo2, onPress: () => changeEdits((queue) => queue.removeEdits([edit])) });
     } else if (storedCells) {
       const onPress = (): void => changeEdits((queue) => queue.deleteRow(table, storedCells));
-      items.push({ label: t('edits.deleteRow'), icon: Trash2, isDestructive: true, onPress });
+      items.push({ label: t('edits.deleteRow'), icon: Trash, isDestructive: true, onPress });
     }
     return items;
   }

@@ -3,6 +3,7 @@ import { formatExactJson } from '../../../engines/mongodb/json/formatExactJson';
 import { formatScalar } from '../../../engines/mongodb/json/formatScalar';
 import type { DocumentCursor } from '../../../engines/mongodb/page/buildReadCommand';
 import { EMPTY_FILTER, type Filter, type FilterCondition } from '../../../engines/sql/page/Filter';
+import { narrowFilter } from '../../data-grid/filter/narrowFilter';
 import type { TableView } from '../../data-grid/table/useTableView';
 import type { Field } from '../documents/listFieldLines';
 
@@ -32,8 +33,7 @@ export function useCollectionView(tableView: TableView<DocumentCursor>): Collect
       value: formatScalar(value),
       cell: formatExactJson(value),
     };
-    const keptConditions = filter.combinator === 'AND' ? filter.conditions : [];
-    setFilter({ combinator: 'AND', conditions: [...keptConditions, condition] });
+    setFilter(narrowFilter(filter, condition));
   }
 
   return {

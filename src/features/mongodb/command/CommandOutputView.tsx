@@ -6,8 +6,7 @@ import { useFormatters } from '../../../i18n/useFormatters';
 import { EmptyState } from '../../../ui/EmptyState';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import type { RowLayout } from '../../data-grid/filter/FilterBar';
-import { ExportSheet } from '../../export/ExportSheet';
-import type { ExportSources } from '../../export/ExportSource';
+import { useExportSheet } from '../../export/useExportSheet';
 import type { OutputViewProps } from '../../query-editor/EditorFamily';
 import { ResultBar } from '../../query-editor/run/ResultBar';
 import { createDocumentSource } from '../documents/createDocumentSource';
@@ -20,17 +19,17 @@ export function CommandOutputView({ output, run }: OutputViewProps<CommandResult
   const { t } = useTranslation(['mongodb', 'dataGrid', 'editor', 'errors']);
   const { formatDuration } = useFormatters();
   const [layout, setLayout] = useState<RowLayout>('cards');
-  const [exportSources, setExportSources] = useState<ExportSources | null>(null);
+  const { openExport, exportSheet } = useExportSheet('result');
   const hasDocuments = documents.length > 0;
   const effect = isCursor ? t('command.documentCount', { count: documents.length }) : t('editor:result.done');
-  const openExport = (): void => setExportSources({ result: createDocumentSource(documents, { isTruncated }) });
+  const exportDocuments = (): void => openExport({ result: createDocumentSource(documents, { isTruncated }) });
 
   return (
     <>
       <ResultBar
         summary={`${effect} · ${formatDuration(run.durationMs)}`}
         isTruncated={isTruncated}
-        onExport={hasDocuments ? openExport : undefined}
+        onExport={hasDocuments ? exportDocuments : undefined}
       >
         {isCursor && hasDocuments && (
           <SegmentedControl
@@ -55,9 +54,7 @@ export function CommandOutputView({ output, run }: OutputViewProps<CommandResult
           message={t(isTruncated ? 'errors:rowTooLarge' : 'command.emptyMessage')}
         />
       )}
-      {exportSources && (
-        <ExportSheet name="result" sources={exportSources} dialect={null} onClose={() => setExportSources(null)} />
-      )}
+      {exportSheet}
     </>
   );
 }

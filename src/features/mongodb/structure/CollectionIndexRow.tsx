@@ -1,18 +1,15 @@
-import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CollectionIndex } from '../../../engines/mongodb/catalog/listIndexes';
 import { formatReadableJson } from '../../../engines/mongodb/json/formatReadableJson';
-import { Badge } from '../../../ui/Badge';
-import { StructureRow } from '../../structure/StructureRow';
+import { IndexRow } from '../../structure/IndexRow';
 
 export function CollectionIndexRow({ index }: { index: CollectionIndex }): ReactNode {
-  const { t } = useTranslation(['mongodb', 'structure']);
+  const { t } = useTranslation('mongodb');
   const { expireAfterSeconds, partialFilter } = index;
   return (
-    <StructureRow
-      icon={Zap}
-      title={index.name}
+    <IndexRow
+      index={index}
       details={[
         index.keys.join(', '),
         index.isSparse && t('structure.sparse'),
@@ -20,8 +17,6 @@ export function CollectionIndexRow({ index }: { index: CollectionIndex }): React
         expireAfterSeconds !== undefined && t('structure.expiresAfter', { count: expireAfterSeconds }),
         partialFilter !== undefined && formatReadableJson(partialFilter),
       ]}
-      accessibilityDetail={index.isUnique ? t('structure:unique') : undefined}
-      trailing={index.isUnique && <Badge label={t('structure:unique')} tone="accent" />}
     />
   );
 }

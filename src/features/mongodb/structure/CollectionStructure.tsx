@@ -1,11 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Collection } from '../../../engines/mongodb/catalog/listCollections';
-import { useErrorText } from '../../../i18n/useErrorText';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { ErrorState } from '../../../ui/ErrorState';
 import { ListRow } from '../../../ui/ListRow';
@@ -13,7 +11,7 @@ import { type ListSection, SectionedList } from '../../../ui/SectionedList';
 import { SkeletonList } from '../../../ui/Skeleton';
 import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
 import { RefreshFailure } from '../../data-grid/RefreshFailure';
-import { StructureRow } from '../../structure/StructureRow';
+import { RetryRow } from '../../structure/RetryRow';
 import { getFieldSampleQuery, getIndexesQuery } from '../catalogQueries';
 import { useMongodbScope } from '../useMongodbScope';
 import { useRefresh } from '../useRefresh';
@@ -21,9 +19,8 @@ import { CollectionIndexRow } from './CollectionIndexRow';
 import { FieldSummaryRow } from './FieldSummaryRow';
 
 export function CollectionStructure({ collection }: { collection: Collection }): ReactNode {
-  const { t } = useTranslation(['mongodb', 'structure', 'shared']);
+  const { t } = useTranslation(['mongodb', 'structure']);
   const { formatCount } = useFormatters();
-  const getErrorText = useErrorText();
   const scope = useMongodbScope();
   const { refreshDatabase, pullProps } = useRefresh();
   // The tab stays mounted behind the others, where sampling would only delay their requests.
@@ -38,17 +35,7 @@ export function CollectionStructure({ collection }: { collection: Collection }):
     if (!indexesQuery.isLoadingError) {
       return (indexesQuery.data ?? []).map((index) => <CollectionIndexRow key={index.name} index={index} />);
     }
-    return [
-      <StructureRow
-        key="error"
-        icon={CircleAlert}
-        iconColor="danger"
-        title={t('shared:retry')}
-        titleColor="accent"
-        details={[getErrorText(indexesQuery.error)]}
-        onPress={indexesQuery.refetch}
-      />,
-    ];
+    return [<RetryRow key="error" error={indexesQuery.error} onRetry={indexesQuery.refetch} />];
   }
 
   const fieldRows = sample.fields.map((field) => (

@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import History from 'lucide-react-native/icons/history';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -42,7 +42,7 @@ export function HistorySheet({ highlightText, onOpenText, onClose }: HistoryShee
       message: t('history.clearMessage'),
       confirmLabel: t('history.clear'),
     };
-    if (await confirm({ ...texts, icon: Trash2, isDestructive: true })) history.removeWhere(belongsToProfile);
+    if (await confirm({ ...texts, icon: Trash, isDestructive: true })) history.removeWhere(belongsToProfile);
   }
 
   function renderEntry({ text, isExcerpt, ranAt, durationMs, rowCount, error }: HistoryEntry): ReactNode {

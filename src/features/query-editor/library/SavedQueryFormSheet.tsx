@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -49,7 +49,7 @@ export function SavedQueryFormSheet({ query, maskSecrets, onClose }: SavedQueryF
 
   async function deleteQuery(queryId: string): Promise<void> {
     const texts = { title: t('saved.deleteTitle', { title: query.title }), confirmLabel: t('shared:delete') };
-    if (!(await confirm({ ...texts, message: t('saved.deleteMessage'), icon: Trash2, isDestructive: true }))) return;
+    if (!(await confirm({ ...texts, message: t('saved.deleteMessage'), icon: Trash, isDestructive: true }))) return;
     savedQueries.remove(queryId);
     onClose();
   }
@@ -62,7 +62,7 @@ export function SavedQueryFormSheet({ query, maskSecrets, onClose }: SavedQueryF
       onClose={onClose}
       actions={
         id !== undefined && (
-          <IconButton icon={Trash2} color="danger" label={t('saved.delete')} onPress={() => void deleteQuery(id)} />
+          <IconButton icon={Trash} color="danger" label={t('saved.delete')} onPress={() => void deleteQuery(id)} />
         )
       }
       footer={<Button label={t('shared:save')} onPress={() => void saveQuery().catch(toast.showError)} />}

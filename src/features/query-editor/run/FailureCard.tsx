@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DriverError } from '../../../../modules/database-driver/src';
+import { getLineAndColumn } from '../../../encoding/getLineAndColumn';
 import { hasErrorCode } from '../../../errors/hasErrorCode';
 import { getErrorDetail } from '../../../i18n/getErrorText';
 import { useErrorText } from '../../../i18n/useErrorText';
@@ -24,11 +25,6 @@ interface FailureCardProps {
   maskSecrets(text: string): string;
   /** Undefined once the text has changed, because the error's position no longer applies. */
   onGoToIndex: ((index: number) => void) | undefined;
-}
-
-function getLineAndColumn(text: string, index: number): { line: number; column: number } {
-  const lines = text.slice(0, index).split('\n');
-  return { line: lines.length, column: Array.from(lines.at(-1) ?? '').length + 1 };
 }
 
 export function FailureCard({ failure, source, maskSecrets, onGoToIndex }: FailureCardProps): ReactNode {

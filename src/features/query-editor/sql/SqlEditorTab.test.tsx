@@ -133,7 +133,7 @@ describe('history', () => {
     expect(getSqlEditor()).toHaveDisplayValue('SELECT id FROM ledger');
   });
 
-  test('and the draft store no password, not even from the error that quotes it', async () => {
+  test('a password is stored nowhere, not even from the error that quotes it', async () => {
     const { user, services } = await renderLedger();
 
     await runEditorText(user, "SELECT 1 password 'hunter2'");

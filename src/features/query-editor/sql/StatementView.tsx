@@ -4,7 +4,7 @@ import type { SqlDialect } from '../../../engines/sql/SqlDialect';
 import type { ClassifiedStatement } from '../../../engines/sql/syntax/classifyStatement';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
-import { ExportSheet } from '../../export/ExportSheet';
+import { useExportSheet } from '../../export/useExportSheet';
 import { PlanView } from '../plan/PlanView';
 import { ResultBar } from '../run/ResultBar';
 import { canAnalyze, canExplain, type ExplainMode } from './explainStatement';
@@ -29,7 +29,7 @@ export function StatementView({ statement, result, plan, dialect, onLoadPlan }: 
   const { formatDecimal, formatDuration } = useFormatters();
   const summarizeResult = useResultSummary();
   const [viewName, setViewName] = useState<ViewName>(plan ? 'plan' : 'rows');
-  const [isExporting, setIsExporting] = useState(false);
+  const { openExport, exportSheet } = useExportSheet('result', dialect);
   const visibleResult = viewName === 'plan' ? undefined : result;
 
   function summarizePlan(): string {
@@ -42,7 +42,7 @@ export function StatementView({ statement, result, plan, dialect, onLoadPlan }: 
       <ResultBar
         summary={visibleResult ? summarizeResult(visibleResult) : summarizePlan()}
         isTruncated={visibleResult?.isTruncated}
-        onExport={visibleResult && (() => setIsExporting(true))}
+        onExport={visibleResult && (() => openExport({ result }))}
       >
         <SegmentedControl<ViewName>
           shouldFitContent
@@ -64,9 +64,7 @@ export function StatementView({ statement, result, plan, dialect, onLoadPlan }: 
           onAnalyze={canAnalyze(statement, dialect) ? () => onLoadPlan('analyze') : undefined}
         />
       )}
-      {result && isExporting && (
-        <ExportSheet name="result" sources={{ result }} dialect={dialect} onClose={() => setIsExporting(false)} />
-      )}
+      {exportSheet}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -32,7 +32,7 @@ export function QueryTabBar({ tabs, onTabClosed, children }: QueryTabBarProps): 
 
   async function closeTab(draft: QueryDraft, title: string): Promise<void> {
     const confirmation = {
-      icon: Trash2,
+      icon: Trash,
       title: t('tabs.closeTitle', { title }),
       message: t('tabs.closeMessage'),
       confirmLabel: t('tabs.close'),

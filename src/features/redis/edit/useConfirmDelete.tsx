@@ -1,4 +1,4 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import type { RedisString } from '../../../../modules/database-driver/src';
 import { CodeBlock } from '../../../ui/CodeBlock';
@@ -20,7 +20,7 @@ export function useConfirmDelete(): (deletion: Deletion) => Promise<boolean> {
   return ({ name, ...texts }) =>
     confirm({
       ...texts,
-      icon: Trash2,
+      icon: Trash,
       confirmLabel: t('delete'),
       isDestructive: true,
       content: (

@@ -4,7 +4,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import Timer from 'lucide-react-native/icons/timer';
 import TimerOff from 'lucide-react-native/icons/timer-off';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deleteKey, removeTtl } from '../../../engines/redis/edit/keyEdits';
@@ -63,7 +63,7 @@ export function KeySheets({ sheet: { name, details }, setSheet }: KeySheetsProps
     { label: t('shared:rename'), icon: TextCursorInput, onPress: () => setSheet({ name: 'rename', details }) },
     {
       label: t('key.delete'),
-      icon: Trash2,
+      icon: Trash,
       isDestructive: true,
       onPress: () => void confirmAndDeleteKey().catch(showError),
     },

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -31,7 +31,7 @@ export function SnippetFormSheet({ snippet, onClose }: { snippet: Snippet; onClo
 
   async function deleteSnippet(): Promise<void> {
     const title = t('snippets.deleteTitle', { name: snippet.name });
-    if (!(await confirm({ icon: Trash2, title, confirmLabel: t('shared:delete'), isDestructive: true }))) return;
+    if (!(await confirm({ icon: Trash, title, confirmLabel: t('shared:delete'), isDestructive: true }))) return;
     snippets.remove(snippet.id);
     onClose();
   }
@@ -44,7 +44,7 @@ export function SnippetFormSheet({ snippet, onClose }: { snippet: Snippet; onClo
       actions={
         !isNew && (
           <IconButton
-            icon={Trash2}
+            icon={Trash}
             color="danger"
             label={t('snippets.delete')}
             onPress={() => void deleteSnippet().catch(showError)}
