@@ -1,5 +1,6 @@
 import { Children, createContext, Fragment, isValidElement, type ReactNode, use } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { LabelColumnProvider } from './LabelColumnProvider';
 import { Separator, SEPARATOR_INSET } from './Separator';
 import type { ColorName } from './theme/colors';
 import { CARD_PADDING, RADIUS } from './theme/metrics';
@@ -29,12 +30,14 @@ export function Card({
   const backgroundColor = useCardColor();
   return (
     <View style={[styles.top, styles.bottom, isPadded && styles.padded, { backgroundColor }, style]}>
-      {Children.toArray(children).map((child, index) => (
-        <Fragment key={isValidElement(child) ? child.key : index}>
-          {index > 0 && !isPadded && <Separator inset={separatorInset} />}
-          {child}
-        </Fragment>
-      ))}
+      <LabelColumnProvider>
+        {Children.toArray(children).map((child, index) => (
+          <Fragment key={isValidElement(child) ? child.key : index}>
+            {index > 0 && !isPadded && <Separator inset={separatorInset} />}
+            {child}
+          </Fragment>
+        ))}
+      </LabelColumnProvider>
     </View>
   );
 }
