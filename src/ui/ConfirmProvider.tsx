@@ -1,6 +1,7 @@
 import { type ReactNode, useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
+import { ButtonGroup } from './ButtonGroup';
 import { Message } from './Message';
 import { Sheet } from './Sheet';
 import { type Confirm, type Confirmation, ConfirmContext } from './useConfirm';
@@ -19,10 +20,10 @@ function ConfirmSheet({ confirmation, onAnswer }: ConfirmSheetProps): ReactNode 
       hasHeader={false}
       onClose={() => onAnswer(false)}
       footer={
-        <>
+        <ButtonGroup>
           <Button label={confirmLabel} variant={isDestructive ? 'danger' : 'primary'} onPress={() => onAnswer(true)} />
           <Button label={cancelLabel} variant="secondary" onPress={() => onAnswer(false)} />
-        </>
+        </ButtonGroup>
       }
     >
       <Message tone={isDestructive ? 'danger' : 'accent'} {...messageProps} />

@@ -4,6 +4,7 @@ import type { IconComponent } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import type { Tone } from './theme/colors';
+import { useIsShortWindow } from './useIsShortWindow';
 
 export interface MessageProps {
   title: string;
@@ -16,7 +17,8 @@ export interface MessageProps {
 
 /** The centered icon, title and explanation that open an empty state, a report or a prompt. */
 export function Message({ title, message, icon, tone, illustration }: MessageProps): ReactNode {
-  const picture = illustration ?? (icon && <IconTile icon={icon} tone={tone} />);
+  const hasRoomForIcon = !useIsShortWindow();
+  const picture = illustration ?? (hasRoomForIcon && icon && <IconTile icon={icon} tone={tone} />);
   return (
     <View style={styles.message}>
       {picture ? <View style={styles.picture}>{picture}</View> : null}

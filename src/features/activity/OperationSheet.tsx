@@ -6,6 +6,7 @@ import type { StopAction } from '../../engines/activity/Activity';
 import { useFormatters } from '../../i18n/useFormatters';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
+import { ButtonGroup } from '../../ui/ButtonGroup';
 import { Card } from '../../ui/Card';
 import { CodeBlock } from '../../ui/CodeBlock';
 import { IconButton } from '../../ui/IconButton';
@@ -106,7 +107,7 @@ export function OperationSheet({ operation, operations, onSelect, onEnded, onClo
       title={t('operation', { id })}
       closeButton="close"
       actions={text ? <IconButton icon={Copy} label={t('shared:copy')} onPress={() => copyToClipboard(text)} /> : null}
-      footer={stopButtons.length > 0 ? stopButtons : undefined}
+      footer={stopButtons.length > 0 ? <ButtonGroup>{stopButtons}</ButtonGroup> : undefined}
       onClose={onClose}
     >
       {operation.isTooRecent && !session.isReadOnly && <Banner tone="neutral" icon={Timer} title={t('tooRecent')} />}

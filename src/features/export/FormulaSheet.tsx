@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getCellPreview } from '../../encoding/cells';
 import { Button } from '../../ui/Button';
+import { ButtonGroup } from '../../ui/ButtonGroup';
 import { CodeBlock } from '../../ui/CodeBlock';
 import { MessageSheet } from '../../ui/MessageSheet';
 import type { FormulaHandling } from './runExport';
@@ -23,11 +24,11 @@ export function FormulaSheet({ cellText, onAnswer, onClose }: FormulaSheetProps)
       message={t('formulas.message')}
       onClose={onClose}
       footer={
-        <>
+        <ButtonGroup>
           <Button label={t('formulas.protect')} onPress={() => onAnswer('protect')} />
           <Button label={t('formulas.keep')} variant="secondary" onPress={() => onAnswer('keep')} />
           <Button label={t('shared:cancel')} variant="plain" onPress={onClose} />
-        </>
+        </ButtonGroup>
       }
     >
       <CodeBlock code={getCellPreview(cellText)} />

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Button } from '../../ui/Button';
+import { ButtonGroup } from '../../ui/ButtonGroup';
 import { CodeBlock } from '../../ui/CodeBlock';
 import { Message } from '../../ui/Message';
 import { Section } from '../../ui/Section';
@@ -31,10 +32,10 @@ export function UnreadableRecordsSheet({ onClose }: { onClose: () => void }): Re
       hasHeader={false}
       onClose={onClose}
       footer={
-        <>
+        <ButtonGroup>
           <Button label={t('unreadableRecords.share')} icon={Share} variant="soft" onPress={shareRecords} />
           <Button label={t('shared:close')} variant="secondary" onPress={onClose} />
-        </>
+        </ButtonGroup>
       }
     >
       <Message icon={FileWarning} tone="warning" title={title} message={t('unreadableRecords.message')} />

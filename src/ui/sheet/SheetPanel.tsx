@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CardColorContext } from '../Card';
@@ -72,8 +72,9 @@ export function SheetPanel({
   const { isWideWindow } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   // In a short window, a pinned footer and the keyboard would leave no room for the focused input.
-  const isFooterInBody = useIsShortWindow() && layout === 'scroll';
+  const isFooterInBody = useIsShortWindow() && isKeyboardVisible && layout === 'scroll';
   const hasPinnedFooter = Boolean(footer) && !isFooterInBody;
   const confirmDiscard = useConfirmDiscard();
 

@@ -7,6 +7,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getEndpointHost } from '../../../services/ai/endpoints';
 import { Button } from '../../../ui/Button';
+import { ButtonGroup } from '../../../ui/ButtonGroup';
 import { Card } from '../../../ui/Card';
 import { ListRow } from '../../../ui/ListRow';
 import { MessageSheet } from '../../../ui/MessageSheet';
@@ -40,10 +41,10 @@ export function ConsentSheet({ provider, prompt, onAnswer }: ConsentRequest): Re
 
       onClose={() => onAnswer(false)}
       footer={
-        <>
+        <ButtonGroup>
           <Button label={t('consent.allow')} onPress={() => onAnswer(true)} />
           <Button label={t('shared:cancel')} variant="secondary" onPress={() => onAnswer(false)} />
-        </>
+        </ButtonGroup>
       }
     >
       <Card separatorInset={SEPARATOR_INSET.icon}>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { PublicKeyDetails } from '../../../../modules/database-driver/src';
 import { useServices } from '../../../services/ServicesContext';
 import { Button } from '../../../ui/Button';
+import { ButtonGroup } from '../../../ui/ButtonGroup';
 import { Card } from '../../../ui/Card';
 import { Section } from '../../../ui/Section';
 import { Sheet } from '../../../ui/Sheet';
@@ -24,7 +25,7 @@ export function PublicKeySheet({ details, onClose }: { details: PublicKeyDetails
       closeButton="done"
       onClose={onClose}
       footer={
-        <>
+        <ButtonGroup>
           <Button label={t('shared:copy')} icon={Copy} onPress={() => copyToClipboard(details.publicKey)} />
           <Button
             label={t('shared:share')}
@@ -32,7 +33,7 @@ export function PublicKeySheet({ details, onClose }: { details: PublicKeyDetails
             variant="secondary"
             onPress={() => shareSheet.shareText(details.publicKey).catch(showError)}
           />
-        </>
+        </ButtonGroup>
       }
     >
       <Section footer={t('keys.publicKeyNote')}>

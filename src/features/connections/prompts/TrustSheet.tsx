@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useServices } from '../../../services/ServicesContext';
 import { Button } from '../../../ui/Button';
+import { ButtonGroup } from '../../../ui/ButtonGroup';
 import { Card } from '../../../ui/Card';
 import { MessageSheet } from '../../../ui/MessageSheet';
 import { DetailRow } from '../DetailRow';
@@ -45,11 +46,11 @@ export function TrustSheet({ title, message, presented, trusted, onAnswer, child
 
       onClose={refuseServer}
       footer={
-        <>
+        <ButtonGroup>
           {!hasChanged && <Button label={t('trust.trust')} onPress={acceptServer} />}
           <Button label={t('shared:cancel')} variant={hasChanged ? 'primary' : 'secondary'} onPress={refuseServer} />
           {hasChanged && <Button label={t('trust.replace')} variant="danger" onPress={acceptServer} />}
-        </>
+        </ButtonGroup>
       }
     >
       {trusted ? (

@@ -4,6 +4,7 @@ import { truncateText } from '../../../encoding/truncateText';
 import { groupBy } from '../../../engines/sql/catalog/groupBy';
 import { formatEditScript } from '../../../engines/sql/edit/editTemplates';
 import { Button, type Action } from '../../../ui/Button';
+import { ButtonGroup } from '../../../ui/ButtonGroup';
 import { Card } from '../../../ui/Card';
 import { Section } from '../../../ui/Section';
 import { Sheet } from '../../../ui/Sheet';
@@ -51,10 +52,10 @@ export function ReviewSheet({ commit, secondaryAction }: ReviewSheetProps): Reac
       closeButton="close"
       footer={
         edits.length > 0 && (
-          <>
+          <ButtonGroup>
             <Button {...primaryAction} />
             <Button variant="dangerPlain" {...secondaryAction} />
-          </>
+          </ButtonGroup>
         )
       }
       onClose={commit.closeReview}
