@@ -58,19 +58,27 @@ export function Header({
         {onBack && <IconButton icon={ChevronLeft} iconSize={26} label={t('back')} onPress={onBack} />}
         {leading}
       </View>
-      <View style={[styles.spacer, { width: Math.max(0, widthDifference) }]} />
-      <View style={isCentered ? styles.center : [styles.start, !onBack && styles.indented]}>
-        {title !== undefined && onTitlePress ? (
-          <Touchable label={title} aria-expanded={false} hitSlop={12} style={styles.titleButton} onPress={onTitlePress}>
-            {heading}
-            <Icon icon={ChevronDown} size={16} color="textMuted" />
-          </Touchable>
-        ) : (
-          heading
-        )}
-        {subtitle ? <View style={styles.subtitle}>{subtitle}</View> : null}
+      <View style={styles.titleArea}>
+        <View style={[styles.spacer, { width: Math.max(0, widthDifference) }]} />
+        <View style={isCentered ? styles.center : [styles.start, !onBack && styles.indented]}>
+          {title !== undefined && onTitlePress ? (
+            <Touchable
+              label={title}
+              aria-expanded={false}
+              hitSlop={12}
+              style={styles.titleButton}
+              onPress={onTitlePress}
+            >
+              {heading}
+              <Icon icon={ChevronDown} size={16} color="textMuted" />
+            </Touchable>
+          ) : (
+            heading
+          )}
+          {subtitle ? <View style={styles.subtitle}>{subtitle}</View> : null}
+        </View>
+        <View style={[styles.spacer, { width: Math.max(0, -widthDifference) }]} />
       </View>
-      <View style={[styles.spacer, { width: Math.max(0, -widthDifference) }]} />
       {centerControl}
       <View
         style={[styles.side, centerControl ? styles.end : null]}
@@ -85,8 +93,9 @@ export function Header({
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', minHeight: 52, paddingHorizontal: 6, paddingVertical: 4 },
   side: { flexDirection: 'row', alignItems: 'center' },
-  spacer: { flexShrink: 10000 },
-  center: { flexGrow: 1, flexShrink: 1, alignItems: 'center', paddingHorizontal: 4 },
+  titleArea: { flex: 1, flexDirection: 'row' },
+  spacer: { flexShrink: 1 },
+  center: { flexGrow: 1, maxWidth: '100%', alignItems: 'center', paddingHorizontal: 4 },
   start: { flex: 1, paddingRight: 8 },
   indented: { paddingLeft: 10 },
   end: { flex: 1, justifyContent: 'flex-end' },
