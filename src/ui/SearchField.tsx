@@ -8,6 +8,7 @@ import { IconButton } from './IconButton';
 import { TextInput, type TextInputProps } from './TextInput';
 import { createStyles } from './theme/createStyles';
 import { RADIUS, TOUCH_TARGET_SIZE } from './theme/metrics';
+import { useTheme } from './theme/ThemeProvider';
 
 interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -16,10 +17,12 @@ interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
 export function SearchField({ style, ...inputProps }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  // A placeholder cannot wrap, so large text would cut a longer one off.
+  const placeholder = useTheme().isLargeText ? t('search') : inputProps.label;
   return (
     <View style={[styles.field, style]}>
       <Icon icon={Search} size={18} color="textMuted" />
-      <TextInput placeholder={inputProps.label} returnKeyType="search" style={styles.input} {...inputProps} />
+      <TextInput placeholder={placeholder} returnKeyType="search" style={styles.input} {...inputProps} />
       {inputProps.value !== '' && (
         <IconButton
           icon={CircleX}

@@ -12,6 +12,7 @@ import { EnvironmentBadge } from '../../../ui/EnvironmentBadge';
 import { Icon } from '../../../ui/Icon';
 import { IconButton } from '../../../ui/IconButton';
 import { ListRow } from '../../../ui/ListRow';
+import { useTheme } from '../../../ui/theme/ThemeProvider';
 import { useStores } from '../../StoresContext';
 import { useShellBadges } from '../../terminal/useShellBadges';
 import { formatProfileHost, formatProfileLogin } from '../profiles/profileLabels';
@@ -24,8 +25,14 @@ interface ProfileRowProps {
   onShowMenu(): void;
 }
 
+/** Lets an address wrap after its punctuation instead of inside a word. */
+function addLineBreakOpportunities(address: string): string {
+  return address.replace(/[.@:]/g, '$&\u200B');
+}
+
 export function ProfileRow({ profile, onOpen, onShowMenu }: ProfileRowProps): ReactNode {
   const { t } = useTranslation(['connections', 'shared']);
+  const { isLargeText } = useTheme();
   const profiles = useStore(useStores().profiles);
   const name = useProfileName()(profile);
   const isReadOnly = isProfileReadOnly(profile, profiles);
@@ -50,7 +57,7 @@ export function ProfileRow({ profile, onOpen, onShowMenu }: ProfileRowProps): Re
       titleVariant="bodyStrong"
       titleAccessory={
         <>
-          {profile.id === SAMPLE_PROFILE_ID && <Icon icon={Pin} size={14} color="textMuted" />}
+          {profile.id === SAMPLE_PROFILE_ID && !isLargeText && <Icon icon={Pin} size={14} color="textMuted" />}
           <EnvironmentBadge environment={profile.environment} />
           {isReadOnly && <Badge icon={Lock} label={t('shared:readOnly')} />}
           {shellBadges.map((badge) => (
@@ -58,7 +65,7 @@ export function ProfileRow({ profile, onOpen, onShowMenu }: ProfileRowProps): Re
           ))}
         </>
       }
-      subtitle={getSubtitle()}
+      subtitle={isLargeText ? addLineBreakOpportunities(getSubtitle()) : getSubtitle()}
       accessibilityDetail={badgeLabels.filter(Boolean).join(', ')}
       control={
         <IconButton

@@ -3,15 +3,19 @@ import Rows3 from 'lucide-react-native/icons/rows-3';
 import Table2 from 'lucide-react-native/icons/table-2';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getCellPreview } from '../../../encoding/cells';
 import { isNullOperator, type Filter, type FilterCondition } from '../../../engines/sql/page/Filter';
 import { Chip } from '../../../ui/Chip';
+import { IconButton } from '../../../ui/IconButton';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { Text } from '../../../ui/Text';
 import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
+import { useTheme } from '../../../ui/theme/ThemeProvider';
 
 const MAX_CHIP_VALUE_LENGTH = 24;
+/** In a narrower window the label of the Filter button would push the first condition out of view. */
+const MIN_LABELED_WIDTH = 360;
 
 export type RowLayout = 'grid' | 'cards';
 
@@ -39,6 +43,8 @@ export function FilterBar({
   onLayoutChange,
 }: FilterBarProps): ReactNode {
   const { t } = useTranslation('dataGrid');
+  const hasRoomForLabel = useWindowDimensions().width >= MIN_LABELED_WIDTH * useTheme().fontScale;
+  const filterAction = { label: t('filter.title'), icon: ListFilter, onPress: onEditFilter };
 
   function removeCondition(conditionIndex: number): void {
     onFilterChange({
@@ -55,7 +61,11 @@ export function FilterBar({
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.chips}
       >
-        <Chip label={t('filter.title')} icon={ListFilter} onPress={onEditFilter} />
+        {hasRoomForLabel || filter.conditions.length === 0 ? (
+          <Chip {...filterAction} />
+        ) : (
+          <IconButton {...filterAction} style={styles.iconButton} />
+        )}
         {filter.conditions.map((condition, index) => (
           <Fragment key={index}>
             {index > 0 && (
@@ -91,4 +101,5 @@ export function FilterBar({
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingRight: SCREEN_MARGIN, paddingBottom: 4 },
   chips: { alignItems: 'center', gap: 8, paddingLeft: SCREEN_MARGIN, paddingVertical: 6 },
+  iconButton: { marginVertical: -6, marginHorizontal: -8 },
 });
