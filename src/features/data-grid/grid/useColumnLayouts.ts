@@ -7,6 +7,8 @@ import type { GridRow } from './GridRow';
 /** Shares of the viewport that the frozen column may take, so that the other columns stay reachable. */
 const MAX_FITTED_FROZEN_SHARE = 0.45;
 const MAX_RESIZED_FROZEN_SHARE = 0.75;
+/** Columns that leave part of the viewport empty grow by at most this factor, so that a row stays easy to follow. */
+const MAX_STRETCH_FACTOR = 1.6;
 
 /** Widths in points, by column index. */
 export type ColumnWidths = Record<number, number>;
@@ -50,13 +52,19 @@ export function useColumnLayouts(
   }, []);
 
   return useMemo(() => {
-    const layouts = columns
+    const fittedLayouts = columns
       .map((column, columnIndex) => {
         const fittedWidth = Math.ceil((contentWidths[columnIndex] ?? 0) * fontScale) + 2 * CELL_PADDING + 2;
-        const width = Math.max(resizedWidths[columnIndex] ?? fittedWidth, MIN_COLUMN_WIDTH);
-        return { column, columnIndex, left: 0, width };
+        return { column, columnIndex, left: 0, width: Math.max(fittedWidth, MIN_COLUMN_WIDTH) };
       })
       .filter(({ columnIndex }) => !hiddenColumnIndexes?.includes(columnIndex));
+
+    const totalFittedWidth = fittedLayouts.reduce((total, { width }) => total + width, 0);
+    const stretchFactor = Math.min(Math.max(viewportWidth / totalFittedWidth, 1), MAX_STRETCH_FACTOR);
+    const layouts = fittedLayouts.map((layout) => {
+      const width = resizedWidths[layout.columnIndex] ?? Math.floor(layout.width * stretchFactor);
+      return { ...layout, width: Math.max(width, MIN_COLUMN_WIDTH) };
+    });
 
     const frozenLayouts = layouts.slice(0, 1).map((layout) => {
       const maxShare = layout.columnIndex in resizedWidths ? MAX_RESIZED_FROZEN_SHARE : MAX_FITTED_FROZEN_SHARE;
