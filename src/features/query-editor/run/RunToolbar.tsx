@@ -7,7 +7,7 @@ import type { EditorDocument } from '../../../services/CodeEditor';
 import { type Action, Button } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
 import { createStyles } from '../../../ui/theme/createStyles';
-import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
+import { SCREEN_MARGIN, TOUCH_TARGET_SIZE } from '../../../ui/theme/metrics';
 import type { RunScope } from './useRunActions';
 
 /** A cheap test that runs on each keystroke. A semicolon in a string only shows a button that is not needed. */
@@ -39,7 +39,7 @@ export function RunToolbar(props: RunToolbarProps): ReactNode {
 
   return (
     <View style={styles.toolbar}>
-      {leading}
+      <View style={styles.leading}>{leading}</View>
       <View style={styles.actions}>
         {secondaryAction && (
           <Button
@@ -87,8 +87,9 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  leading: { flex: 1, alignItems: 'flex-start', minWidth: TOUCH_TARGET_SIZE },
   actions: {
-    flexGrow: 1,
+    marginLeft: 'auto',
     maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -3,7 +3,7 @@ import GitCommitHorizontal from 'lucide-react-native/icons/git-commit-horizontal
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Chip } from '../../../ui/Chip';
 import { IconButton } from '../../../ui/IconButton';
@@ -12,8 +12,8 @@ import { useTheme } from '../../../ui/theme/ThemeProvider';
 import { useWorkspace } from '../../workspace/WorkspaceContext';
 import type { TransactionActions } from './useTransactionActions';
 
-/** In a narrower window the label would push Run onto a second row. */
-const MIN_LABELED_WIDTH = 350;
+/** With less room beside the toolbar's buttons, the label would be truncated. */
+const MIN_LABELED_WIDTH = 130;
 
 /** Begins a transaction, or offers the two ways to end the open one. */
 export function TransactionChip({
@@ -26,7 +26,8 @@ export function TransactionChip({
   const { t } = useTranslation('editor');
   const isOpen = useStore(useWorkspace().session.editor.transaction, ({ status }) => status !== 'idle');
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const hasRoomForLabel = useWindowDimensions().width >= MIN_LABELED_WIDTH * useTheme().fontScale;
+  const [availableWidth, setAvailableWidth] = useState(Infinity);
+  const hasRoomForLabel = availableWidth >= MIN_LABELED_WIDTH * useTheme().fontScale;
   const actionLabel = t(isOpen ? 'transaction.end' : 'transaction.begin');
   const controlProps = {
     icon: GitCommitHorizontal,
@@ -35,7 +36,7 @@ export function TransactionChip({
   };
 
   return (
-    <>
+    <View style={styles.area} onLayout={(event) => setAvailableWidth(event.nativeEvent.layout.width)}>
       {hasRoomForLabel ? (
         <Chip
           {...controlProps}
@@ -60,10 +61,11 @@ export function TransactionChip({
         ]}
         onClose={() => setIsMenuOpen(false)}
       />
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  area: { alignSelf: 'stretch', alignItems: 'flex-start' },
   iconButton: { marginVertical: -4, marginLeft: -10 },
 });

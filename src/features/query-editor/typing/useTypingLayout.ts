@@ -25,11 +25,12 @@ interface TypingLayout {
 /** Decides which parts of the editor screen are shown. Not all of them fit above a keyboard. */
 export function useTypingLayout(editorRef: RefObject<CodeEditorHandle | null>): TypingLayout {
   const [isTyping, setIsTyping] = useState(false);
-  const [isResultExpanded, setIsResultExpanded] = useState(false);
+  const [resultSize, setResultSize] = useState<'automatic' | 'expanded' | 'collapsed'>('collapsed');
   const [height, setHeight] = useState(Infinity);
   const hasKeyboard = useKeyboardState((state) => state.isVisible && state.height >= MIN_SOFTWARE_KEYBOARD_HEIGHT);
   // A short window has no room for a result under the editor.
   const isShortWindow = useIsShortWindow();
+  const isResultExpanded = resultSize === 'automatic' ? isShortWindow : resultSize === 'expanded';
   const availableHeight = isTyping && hasKeyboard ? height : Infinity;
 
   const stopTyping = useCallback(() => {
@@ -51,16 +52,16 @@ export function useTypingLayout(editorRef: RefObject<CodeEditorHandle | null>): 
     isResultExpanded,
     toggleResultExpansion() {
       stopTyping();
-      setIsResultExpanded(!isResultExpanded);
+      setResultSize(isResultExpanded ? 'collapsed' : 'expanded');
     },
     startTyping() {
       setIsTyping(true);
-      setIsResultExpanded(false);
+      setResultSize('collapsed');
     },
     stopTyping,
     makeRoomForResult() {
       stopTyping();
-      setIsResultExpanded(isShortWindow);
+      setResultSize('automatic');
     },
   };
 }

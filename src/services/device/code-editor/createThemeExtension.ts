@@ -28,11 +28,16 @@ export function createThemeExtension({ colors, isDark, fontSize }: EditorOptions
         overscrollBehavior: 'contain',
       },
       '& .cm-content': { padding: '12px 0', caretColor: colors.accent },
-      // When typing replaces a selection, Chromium copies the color of its first token onto the whole line.
-      '.cm-line': { padding: '0 8px 0 0', color: 'inherit !important' },
+      '.cm-line': {
+        // A hanging indent tells the rest of a wrapped line from a new line.
+        padding: '0 8px 0 3ch',
+        textIndent: '-3ch',
+        // When typing replaces a selection, Chromium copies the color of its first token onto the whole line.
+        color: 'inherit !important',
+      },
       '& .cm-gutters': { backgroundColor: 'transparent', color: colors.textMuted, border: 'none' },
       '.cm-lineNumbers .cm-gutterElement': { minWidth: '38px', padding: '0 11px 0 8px' },
-      '.cm-placeholder': { color: colors.textMuted },
+      '.cm-placeholder': { color: colors.textMuted, textIndent: '0' },
       '& .cm-specialChar': { color: colors.textMuted },
       '&.cm-focused .cm-matchingBracket': { backgroundColor: colors.accentSoft },
       '&.cm-focused .cm-nonmatchingBracket': { backgroundColor: 'transparent' },
