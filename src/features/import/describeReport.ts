@@ -18,7 +18,7 @@ function describeCommit(t: TFunction<'import'>, report: ImportReport, tableName:
     report.failedRowCount > 0 && t('report.skippedMessage', { count: report.failedRowCount }),
     divertedRowCount > 0 && t('report.divertedMessage', { count: divertedRowCount }),
   ];
-  return sentences.filter(Boolean).join('\n') || t('report.committedMessage', { tableName });
+  return sentences.filter(Boolean).join(' ') || t('report.committedMessage', { tableName });
 }
 
 export function describeReport(
@@ -47,7 +47,7 @@ export function describeReport(
       const isCancelled = hasErrorCode(report.error, 'cancelled');
       return {
         title: t(isCancelled ? 'report.cancelledTitle' : 'report.rolledBackTitle'),
-        message: sentences.filter(Boolean).join('\n'),
+        message: sentences.filter(Boolean).join(' '),
       };
     }
   }

@@ -50,7 +50,7 @@ export function ConflictNotice({ conflict }: { conflict: SaveOutcome }): ReactNo
                 titleVariant="code"
                 subtitle={value === undefined ? t('editor.removedValue') : getValuePreview(value)}
                 subtitleVariant="mono"
-                trailing={<Badge label={effect} tone={isOverwritten ? 'warning' : 'neutral'} />}
+                titleAccessory={<Badge label={effect} tone={isOverwritten ? 'warning' : 'neutral'} />}
                 accessibilityDetail={effect}
               />
             );
