@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { openTable, waitForCellText } from '../setup/data-grid/dataGridScreens';
+import { pressButtons } from '../setup/pressButtons';
 import { renderApp } from '../setup/renderApp';
-import { pressButtons } from '../setup/sessions/connectionScreens';
 
 test('a fresh install lists the sample, and opening it shows its tables', async () => {
   const { user } = await renderApp();

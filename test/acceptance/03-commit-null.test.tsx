@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createStores } from '../../src/storage/createStores';
 import { editCell, getCell, openTable, renderSampleTable } from '../setup/data-grid/dataGridScreens';
-import { pressButtons } from '../setup/sessions/connectionScreens';
+import { pressButtons } from '../setup/pressButtons';
 
 async function commitNullCountry() {
   const app = await renderSampleTable('customers');

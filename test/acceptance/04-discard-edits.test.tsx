@@ -1,5 +1,5 @@
 import { editCell, getCell, renderSampleTable } from '../setup/data-grid/dataGridScreens';
-import { pressButtons } from '../setup/sessions/connectionScreens';
+import { pressButtons } from '../setup/pressButtons';
 
 test('Discard reverts the pending edits and writes nothing', async () => {
   const { user, services } = await renderSampleTable('customers');

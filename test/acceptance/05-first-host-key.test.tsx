@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createStores } from '../../src/storage/createStores';
 import { createTestServices } from '../setup/createTestServices';
+import { pressButtons } from '../setup/pressButtons';
 import { renderApp, type User } from '../setup/renderApp';
-import { openProfileEditor, pressButtons } from '../setup/sessions/connectionScreens';
+import { openProfileEditor } from '../setup/sessions/openProfileEditor';
 import { startLoopbackSshServer } from '../setup/sessions/startLoopbackSshServer';
 import { storeTestProfile } from '../setup/sessions/storeTestProfile';
 

@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createStores } from '../../src/storage/createStores';
+import { pressButtons } from '../setup/pressButtons';
 import { renderApp } from '../setup/renderApp';
-import { openProfileEditor, pressButtons } from '../setup/sessions/connectionScreens';
 import { createTestSessions } from '../setup/sessions/createTestSessions';
+import { openProfileEditor } from '../setup/sessions/openProfileEditor';
 import { startLoopbackSshServer } from '../setup/sessions/startLoopbackSshServer';
 import { storeTestProfile } from '../setup/sessions/storeTestProfile';
 

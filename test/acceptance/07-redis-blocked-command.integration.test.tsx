@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createTestDatabase } from '../servers/createTestDatabase';
+import { pressButtons } from '../setup/pressButtons';
 import { renderWorkspace } from '../setup/renderWorkspace';
-import { pressButtons } from '../setup/sessions/connectionScreens';
 
 test('BLPOP shows "Command not supported" and makes no request', async () => {
   const { user, services } = await renderWorkspace(await createTestDatabase('redis'));

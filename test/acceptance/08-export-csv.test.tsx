@@ -1,7 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 import { openSqlTab, runEditorText } from '../setup/editor/editorScreen';
+import { pressButtons } from '../setup/pressButtons';
 import { renderApp } from '../setup/renderApp';
-import { pressButtons } from '../setup/sessions/connectionScreens';
 
 test('a result exported as CSV reaches the share sheet with quoted commas and empty fields for NULL', async () => {
   const { user, services } = await renderApp();

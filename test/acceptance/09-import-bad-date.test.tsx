@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { renderSqliteTable } from '../setup/data-grid/dataGridScreens';
-import { pressButtons } from '../setup/sessions/connectionScreens';
+import { pressButtons } from '../setup/pressButtons';
 import { openImportPreview } from '../setup/transfer/importScreens';
 
 test('a 3-row CSV with one bad date reports 1 failed and leaves the table unchanged', async () => {

@@ -1,6 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 import { renderAiTab, sendQuestion, toggleSchema } from '../setup/ai/aiScreens';
-import { pressButtons } from '../setup/sessions/connectionScreens';
+import { pressButtons } from '../setup/pressButtons';
 
 async function askFirstQuestionWithSchema() {
   const app = await renderAiTab();

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { createTestServices } from '../setup/createTestServices';
 import { openSqlTab, runEditorText } from '../setup/editor/editorScreen';
+import { fillInputs } from '../setup/fillInputs';
+import { pressButtons } from '../setup/pressButtons';
 import { renderApp } from '../setup/renderApp';
-import { fillInputs, pressButtons } from '../setup/sessions/connectionScreens';
 
 const AI_MENTION = /\bAI\b|On-device|Own server/;
 

@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createStores } from '../../src/storage/createStores';
 import { createTestServices } from '../setup/createTestServices';
+import { fillInputs } from '../setup/fillInputs';
+import { pressButtons } from '../setup/pressButtons';
 import { renderApp } from '../setup/renderApp';
-import { fillInputs, pressButtons } from '../setup/sessions/connectionScreens';
 import { startLoopbackSshServer } from '../setup/sessions/startLoopbackSshServer';
 import { storeTestProfile } from '../setup/sessions/storeTestProfile';
 

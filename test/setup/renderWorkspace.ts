@@ -1,7 +1,7 @@
 import { createTestServices } from './createTestServices';
+import { pressButtons } from './pressButtons';
 import { renderApp, type RenderedApp } from './renderApp';
 import { type ProfileTarget, saveTestProfile, type TestProfileOptions } from './saveTestProfile';
-import { pressButtons } from './sessions/connectionScreens';
 
 /** Launches the app with a profile for `target` and taps it. */
 export async function renderWorkspace(target: ProfileTarget, options?: TestProfileOptions): Promise<RenderedApp> {

@@ -4,8 +4,9 @@ import { createAnswerResponder, createResponder, startAiServer } from '../../../
 import { openAiTab, renderAiTab, renderAppWithProvider, sendQuestion } from '../../../test/setup/ai/aiScreens';
 import { createTestServices } from '../../../test/setup/createTestServices';
 import { openSqlTab } from '../../../test/setup/editor/editorScreen';
+import { fillInputs } from '../../../test/setup/fillInputs';
+import { pressButtons } from '../../../test/setup/pressButtons';
 import { renderApp } from '../../../test/setup/renderApp';
-import { fillInputs, pressButtons } from '../../../test/setup/sessions/connectionScreens';
 
 describe('chat', () => {
   async function askOwnServer(respond?: Parameters<typeof startAiServer>[0]) {

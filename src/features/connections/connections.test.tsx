@@ -1,8 +1,10 @@
 import { inspect } from 'node:util';
 import { screen, waitFor } from '@testing-library/react-native';
 import { createTestServices } from '../../../test/setup/createTestServices';
+import { fillInputs } from '../../../test/setup/fillInputs';
+import { pressButtons } from '../../../test/setup/pressButtons';
 import { renderApp } from '../../../test/setup/renderApp';
-import { fillInputs, openProfileEditor, pressButtons } from '../../../test/setup/sessions/connectionScreens';
+import { openProfileEditor } from '../../../test/setup/sessions/openProfileEditor';
 import { startLoopbackSshServer } from '../../../test/setup/sessions/startLoopbackSshServer';
 import { storeTestProfile } from '../../../test/setup/sessions/storeTestProfile';
 import { createStores } from '../../storage/createStores';

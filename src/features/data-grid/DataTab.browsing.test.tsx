@@ -4,7 +4,8 @@ import { createSqliteDatabase } from '../../../test/setup/createSqliteDatabase';
 import { getCell, openTable, renderSqliteTable, waitForCellText } from '../../../test/setup/data-grid/dataGridScreens';
 import { type GridMeasurement, measureLargeGrid } from '../../../test/setup/data-grid/measureLargeGrid';
 import { renderSqlTab, runEditorText } from '../../../test/setup/editor/editorScreen';
-import { fillInputs, pressButtons } from '../../../test/setup/sessions/connectionScreens';
+import { fillInputs } from '../../../test/setup/fillInputs';
+import { pressButtons } from '../../../test/setup/pressButtons';
 
 const EVENTS = [
   'CREATE TABLE venues(id INTEGER PRIMARY KEY, city TEXT)',

@@ -6,7 +6,8 @@ import {
   openTable,
   renderSqliteTable,
 } from '../../../test/setup/data-grid/dataGridScreens';
-import { fillInputs, pressButtons } from '../../../test/setup/sessions/connectionScreens';
+import { fillInputs } from '../../../test/setup/fillInputs';
+import { pressButtons } from '../../../test/setup/pressButtons';
 
 const TASKS = [
   "CREATE TABLE tasks(id INTEGER PRIMARY KEY, title TEXT DEFAULT 'untitled', hours INTEGER NOT NULL, due_at DATETIME)",

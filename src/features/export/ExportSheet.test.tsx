@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { renderSampleTable } from '../../../test/setup/data-grid/dataGridScreens';
+import { pressButtons } from '../../../test/setup/pressButtons';
 import { renderWithUi } from '../../../test/setup/renderWithUi';
-import { pressButtons } from '../../../test/setup/sessions/connectionScreens';
 import { mysqlDialect } from '../../engines/mysql/mysqlDialect';
 import type { SqlDialect } from '../../engines/sql/SqlDialect';
 import { ExportSheet } from './ExportSheet';

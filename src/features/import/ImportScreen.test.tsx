@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { renderSqliteTable, waitForCellText } from '../../../test/setup/data-grid/dataGridScreens';
-import { pressButtons } from '../../../test/setup/sessions/connectionScreens';
+import { pressButtons } from '../../../test/setup/pressButtons';
 import { openImportPreview } from '../../../test/setup/transfer/importScreens';
 
 const ONE_BAD_ROW = 'id,day\n1,2024-01-05\n2,2024-02-30';

@@ -4,10 +4,10 @@ import { createSqliteDatabase } from '../../../test/setup/createSqliteDatabase';
 import { waitForCellText } from '../../../test/setup/data-grid/dataGridScreens';
 import { runEditorText } from '../../../test/setup/editor/editorScreen';
 import { pressAndroidBack } from '../../../test/setup/pressAndroidBack';
+import { pressButtons } from '../../../test/setup/pressButtons';
 import { renderWorkspace } from '../../../test/setup/renderWorkspace';
 import type { TestProfileOptions } from '../../../test/setup/saveTestProfile';
 import { listStructureTexts, openDiagram, openStructure } from '../../../test/setup/schema/schemaScreens';
-import { pressButtons } from '../../../test/setup/sessions/connectionScreens';
 import { setWindowSize } from '../../../test/setup/setWindowSize';
 import { WINDOW_SIZES } from '../../../test/setup/windowSizes';
 

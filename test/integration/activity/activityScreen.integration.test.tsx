@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { createTestDatabase } from '../../servers/createTestDatabase';
 import { startProxy } from '../../servers/startProxy';
 import { startLockWait } from '../../setup/activity/startLockWait';
+import { pressButtons } from '../../setup/pressButtons';
 import { renderWorkspace } from '../../setup/renderWorkspace';
-import { pressButtons } from '../../setup/sessions/connectionScreens';
 
 test('declining the confirmation terminates nothing', async () => {
   const database = await createTestDatabase('postgresql');

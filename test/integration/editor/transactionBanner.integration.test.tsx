@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createTestDatabase } from '../../servers/createTestDatabase';
 import { startProxy } from '../../servers/startProxy';
 import { renderSqlTab, runEditorText } from '../../setup/editor/editorScreen';
-import { pressButtons } from '../../setup/sessions/connectionScreens';
+import { pressButtons } from '../../setup/pressButtons';
 
 async function insertInTypedTransaction() {
   const database = await createTestDatabase('postgresql');

@@ -2,10 +2,10 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Long } from 'mongodb';
 import { createStores } from '../../../src/storage/createStores';
 import { createTestDatabase, type TestDatabase } from '../../servers/createTestDatabase';
+import { pressButtons } from '../../setup/pressButtons';
 import type { RenderedApp } from '../../setup/renderApp';
 import { renderWorkspace } from '../../setup/renderWorkspace';
 import type { TestProfileOptions } from '../../setup/saveTestProfile';
-import { pressButtons } from '../../setup/sessions/connectionScreens';
 
 const COUNT_LABEL = 'count: 5, Int64';
 

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createTestDatabase } from '../../servers/createTestDatabase';
+import { pressButtons } from '../../setup/pressButtons';
 import { createCacheDatabase } from '../../setup/redis/createCacheDatabase';
 import { createModuleTypeDatabase } from '../../setup/redis/createModuleTypeDatabase';
 import { renderWorkspace } from '../../setup/renderWorkspace';
-import { pressButtons } from '../../setup/sessions/connectionScreens';
 import { setWindowSize } from '../../setup/setWindowSize';
 import { WINDOW_SIZES } from '../../setup/windowSizes';
 

@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { createTestDatabase } from '../../servers/createTestDatabase';
 import { getSharedServers } from '../../servers/getSharedServers';
 import { startProxy } from '../../servers/startProxy';
+import { pressButtons } from '../../setup/pressButtons';
 import { renderWorkspace } from '../../setup/renderWorkspace';
 import { listStructureTexts, openDiagram, openStructure } from '../../setup/schema/schemaScreens';
-import { pressButtons } from '../../setup/sessions/connectionScreens';
 
 describe('connection', () => {
   test('an unencrypted connection is marked', async () => {

@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 import type { ProviderInput } from '../../../src/features/ai/providers/providerRecords';
 import { createStores } from '../../../src/storage/createStores';
 import { createTestServices } from '../createTestServices';
+import { fillInputs } from '../fillInputs';
+import { pressButtons } from '../pressButtons';
 import { renderApp, type RenderedApp, type User } from '../renderApp';
-import { fillInputs, pressButtons } from '../sessions/connectionScreens';
 import { saveFakeProvider } from '../../../dev/ai/saveFakeProvider';
 
 export async function renderAppWithProvider(changes?: Partial<ProviderInput>): Promise<RenderedApp> {

@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createSqliteDatabase } from '../createSqliteDatabase';
+import { pressButtons } from '../pressButtons';
 import { renderApp, type RenderedApp, type User } from '../renderApp';
 import { renderWorkspace } from '../renderWorkspace';
 import type { TestProfileOptions } from '../saveTestProfile';
-import { pressButtons } from '../sessions/connectionScreens';
 
 export function getCell(rowIndex: number, columnName: string) {
   return screen.getByTestId(`cell-${rowIndex}-${columnName}`);

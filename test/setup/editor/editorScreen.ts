@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButtons } from '../pressButtons';
 import type { RenderedApp, User } from '../renderApp';
 import { renderWorkspace } from '../renderWorkspace';
 import type { ProfileTarget, TestProfileOptions } from '../saveTestProfile';
-import { pressButtons } from '../sessions/connectionScreens';
 
 export function getSqlEditor() {
   return screen.getByLabelText('SQL editor');

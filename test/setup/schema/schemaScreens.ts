@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButtons } from '../pressButtons';
 import type { User } from '../renderApp';
-import { pressButtons } from '../sessions/connectionScreens';
 
 export async function openStructure(user: User, tableName: string): Promise<void> {
   await user.press(await screen.findByRole('tab', { name: 'Structure' }));

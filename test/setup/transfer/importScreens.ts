@@ -1,5 +1,5 @@
+import { pressButtons } from '../pressButtons';
 import type { RenderedApp } from '../renderApp';
-import { pressButtons } from '../sessions/connectionScreens';
 
 /** Goes from an open table to the import's preview of `content`. */
 export async function openImportPreview(

@@ -2,8 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createSqliteDatabase } from '../../../../test/setup/createSqliteDatabase';
 import { createTestServices } from '../../../../test/setup/createTestServices';
 import { getSqlEditor, openSqlTab, renderSqlTab, runEditorText } from '../../../../test/setup/editor/editorScreen';
+import { fillInputs } from '../../../../test/setup/fillInputs';
+import { pressButtons } from '../../../../test/setup/pressButtons';
 import { renderApp } from '../../../../test/setup/renderApp';
-import { fillInputs, pressButtons } from '../../../../test/setup/sessions/connectionScreens';
 import type { SavedQuery } from '../../../storage/createSavedQueryStore';
 import { createStores } from '../../../storage/createStores';
 
