@@ -41,7 +41,6 @@ export interface ButtonProps extends Action {
   /** Replaces `label` for screen readers where several buttons show the same text. */
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
-  onLongPress?: () => void;
 }
 
 export function Button({
@@ -56,7 +55,6 @@ export function Button({
   accessibilityLabel = label,
   style,
   onPress,
-  onLongPress,
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
   const { background } = VARIANT_COLORS[variant];
@@ -69,7 +67,6 @@ export function Button({
       hitSlop={isSmall ? getHitSlop(SMALL_HEIGHT) : 0}
       style={[styles.button, styles[size], background && { backgroundColor: colors[background] }, style]}
       onPress={onPress}
-      onLongPress={onLongPress}
     >
       {isLoading && <ActivityIndicator aria-hidden size="small" color={colors[color]} />}
       {icon && !isLoading && <Icon icon={icon} size={isSmall ? 16 : 19} color={color} isFilled={isIconFilled} />}

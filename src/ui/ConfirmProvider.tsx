@@ -2,8 +2,7 @@ import { type ReactNode, useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
 import { ButtonGroup } from './ButtonGroup';
-import { Message } from './Message';
-import { Sheet } from './Sheet';
+import { MessageSheet } from './MessageSheet';
 import { type Confirm, type Confirmation, ConfirmContext } from './useConfirm';
 
 interface ConfirmSheetProps {
@@ -15,9 +14,9 @@ function ConfirmSheet({ confirmation, onAnswer }: ConfirmSheetProps): ReactNode 
   const { t } = useTranslation();
   const { confirmLabel, cancelLabel = t('cancel'), isDestructive, content, ...messageProps } = confirmation;
   return (
-    <Sheet
-      title={confirmation.title}
-      hasHeader={false}
+    <MessageSheet
+      tone={isDestructive ? 'danger' : 'accent'}
+      {...messageProps}
       onClose={() => onAnswer(false)}
       footer={
         <ButtonGroup>
@@ -26,9 +25,8 @@ function ConfirmSheet({ confirmation, onAnswer }: ConfirmSheetProps): ReactNode 
         </ButtonGroup>
       }
     >
-      <Message tone={isDestructive ? 'danger' : 'accent'} {...messageProps} />
       {content}
-    </Sheet>
+    </MessageSheet>
   );
 }
 

@@ -10,7 +10,6 @@ interface IconButtonProps {
   icon: IconComponent;
   label: string;
   onPress: () => void;
-  onLongPress?: () => void;
   variant?: 'plain' | 'primary';
   color?: ColorName;
   iconSize?: number;

@@ -1,6 +1,6 @@
 import { createContext, type ReactNode, type RefObject, useCallback, useRef } from 'react';
 import { ScrollView, type ScrollViewProps, StyleSheet, type TextInput, View } from 'react-native';
-import { READABLE_WIDTH, SCREEN_MARGIN } from './theme/metrics';
+import { READABLE_COLUMN, SCREEN_MARGIN } from './theme/metrics';
 
 /** Leaves room under the focused input for its error text. */
 const FOCUS_MARGIN = 32;
@@ -59,9 +59,7 @@ export function ScrollArea({
 
 const styles = StyleSheet.create({
   content: {
-    width: '100%',
-    maxWidth: READABLE_WIDTH,
-    alignSelf: 'center',
+    ...READABLE_COLUMN,
     gap: 16,
     paddingHorizontal: SCREEN_MARGIN,
     paddingTop: 4,

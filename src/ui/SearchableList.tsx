@@ -1,9 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState } from './EmptyState';
+import { NoMatches } from './NoMatches';
 import { SearchField } from './SearchField';
 import { SCREEN_MARGIN } from './theme/metrics';
 
@@ -35,11 +34,7 @@ export function SearchableList<Item>({
         <SearchField label={t('search')} value={searchText} onChangeText={setSearchText} />
       </View>
       {matches.length === 0 ? (
-        <EmptyState
-          icon={SearchX}
-          title={t('noMatches.title')}
-          message={t('noMatches.message', { query: searchText })}
-        />
+        <NoMatches query={searchText} />
       ) : (
         <FlashList
           data={matches}

@@ -14,6 +14,9 @@ export interface ListSection {
 interface SectionedListProps {
   /** Scrolls with the list. */
   header?: ReactElement;
+  footer?: ReactElement;
+  /** Is shown when no section has rows. */
+  emptyState?: ReactElement;
   /** A section without rows is left out. */
   sections: ListSection[];
   separatorInset?: number;
@@ -24,6 +27,8 @@ interface SectionedListProps {
 /** A virtualized list of labeled cards that pulls to refresh. */
 export function SectionedList({
   header,
+  footer,
+  emptyState,
   sections,
   separatorInset,
   isRefreshing,
@@ -35,6 +40,10 @@ export function SectionedList({
     <FlashList
       data={items}
       ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      ListEmptyComponent={emptyState}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       refreshing={isRefreshing}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.list}

@@ -32,7 +32,7 @@ function getLastAnnouncement(): string | undefined {
 }
 
 describe('Sheet', () => {
-  test('its content follows the context of the place where it is rendered', async () => {
+  test('its content follows the context of the component that renders it', async () => {
     const TableContext = createContext('none');
     const TableName = () => <Text>{use(TableContext)}</Text>;
     const sheet = (

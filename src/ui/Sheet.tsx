@@ -31,8 +31,8 @@ function SheetPortal(props: SheetProps): null {
 }
 
 /**
- * A bottom sheet, or a centered dialog in a wide window. Its content sees the React context of the place where the
- * sheet is rendered. It animates out both when `isOpen` turns false and when it is unmounted.
+ * A bottom sheet, or a centered dialog in a wide window. Its content sees the React context of the component that
+ * renders the sheet. It animates out both when `isOpen` turns false and when it is unmounted.
  */
 export function Sheet({ isOpen = true, ...props }: SheetProps & { isOpen?: boolean }): ReactNode {
   return isOpen ? <SheetPortal {...props} /> : null;

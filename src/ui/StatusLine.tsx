@@ -5,6 +5,13 @@ import { type Tone, TONE_COLORS } from './theme/colors';
 import { useTheme } from './theme/ThemeProvider';
 import { BAR_MAX_FONT_SCALE } from './theme/typography';
 
+export const CONNECTION_STATUS_TONES = {
+  connecting: 'warning',
+  connected: 'success',
+  reconnecting: 'warning',
+  offline: 'danger',
+} satisfies Record<string, Tone>;
+
 interface StatusLineProps {
   tone: Tone;
   status: string;

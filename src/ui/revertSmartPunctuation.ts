@@ -3,8 +3,12 @@ const SMART_SINGLE_QUOTES = /[‘’‚‹›]/g;
 const SMART_DOUBLE_QUOTES = /[“”„]|«[\u00A0\u202F]?|[\u00A0\u202F]?»/g;
 const LEADING_SMART_DASH = /^[–—]/;
 
+export function straightenQuotes(text: string): string {
+  return text.replace(SMART_SINGLE_QUOTES, "'").replace(SMART_DOUBLE_QUOTES, '"');
+}
+
 function getTypedText(removedText: string, insertedText: string): string {
-  const text = insertedText.replace(SMART_SINGLE_QUOTES, "'").replace(SMART_DOUBLE_QUOTES, '"');
+  const text = straightenQuotes(insertedText);
   return removedText.startsWith('-') ? text.replace(LEADING_SMART_DASH, '--') : text;
 }
 

@@ -9,7 +9,7 @@ import { ErrorState } from '../../ui/ErrorState';
 import { Header } from '../../ui/Header';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
-import { READABLE_WIDTH } from '../../ui/theme/metrics';
+import { READABLE_COLUMN } from '../../ui/theme/metrics';
 import { RefreshFailure } from '../data-grid/RefreshFailure';
 import { ConnectionBanner } from '../workspace/ConnectionBanner';
 import { useStatusHeaderProps } from '../workspace/useStatusHeaderProps';
@@ -55,5 +55,5 @@ export function ActivityScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: READABLE_WIDTH },
+  column: { flex: 1, ...READABLE_COLUMN },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../ui/IconButton';
 import { SegmentedControl } from '../../ui/SegmentedControl';
-import { READABLE_WIDTH, SCREEN_MARGIN } from '../../ui/theme/metrics';
+import { READABLE_COLUMN, SCREEN_MARGIN } from '../../ui/theme/metrics';
 import { useConfirm } from '../../ui/useConfirm';
 import { WorkspaceScreenFrame } from '../workspace/WorkspaceScreenFrame';
 import { Composer } from './chat/Composer';
@@ -78,9 +78,7 @@ export function AiTab(): ReactNode {
 
 const styles = StyleSheet.create({
   column: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: READABLE_WIDTH,
+    ...READABLE_COLUMN,
     paddingHorizontal: SCREEN_MARGIN,
     paddingTop: 4,
     paddingBottom: 8,

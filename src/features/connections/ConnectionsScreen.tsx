@@ -19,7 +19,7 @@ import { SearchField } from '../../ui/SearchField';
 import { SectionHeader } from '../../ui/Section';
 import { SEPARATOR_INSET } from '../../ui/Separator';
 import { Text } from '../../ui/Text';
-import { READABLE_WIDTH, SCREEN_MARGIN } from '../../ui/theme/metrics';
+import { READABLE_COLUMN, SCREEN_MARGIN } from '../../ui/theme/metrics';
 import { useToast } from '../../ui/useToast';
 import { useStores } from '../StoresContext';
 import { buildProfileListItems, type ProfileListItem } from './list/buildProfileListItems';
@@ -150,7 +150,7 @@ export function ConnectionsScreen({ navigation }: RootScreenProps<'Connections'>
 }
 
 const styles = StyleSheet.create({
-  column: { alignSelf: 'center', width: '100%', maxWidth: READABLE_WIDTH, paddingHorizontal: SCREEN_MARGIN },
+  column: { ...READABLE_COLUMN, paddingHorizontal: SCREEN_MARGIN },
   top: { gap: 10, paddingBottom: 14 },
   groupEnd: { paddingBottom: 16 },
   noMatches: { paddingTop: 48 },

@@ -1,20 +1,18 @@
-import { FlashList } from '@shopify/flash-list';
 import Database from 'lucide-react-native/icons/database';
 import Download from 'lucide-react-native/icons/download';
-import SearchX from 'lucide-react-native/icons/search-x';
 import Table2 from 'lucide-react-native/icons/table-2';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Catalog, Table } from '../../engines/sql/catalog/Catalog';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useWorkspaceNavigation } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
-import { CardItem } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { ErrorState } from '../../ui/ErrorState';
+import { NoMatches } from '../../ui/NoMatches';
 import { SearchField } from '../../ui/SearchField';
-import { SectionHeader } from '../../ui/Section';
+import { type ListSection, SectionedList } from '../../ui/SectionedList';
 import { SEPARATOR_INSET } from '../../ui/Separator';
 import { SkeletonList } from '../../ui/Skeleton';
 import { SCREEN_MARGIN } from '../../ui/theme/metrics';
@@ -26,32 +24,6 @@ import { ObjectRow } from './ObjectRow';
 import { RefreshFailure } from './RefreshFailure';
 import { usePullToRefresh } from './usePullToRefresh';
 
-type SectionName = 'tables' | 'views';
-
-type ListItem =
-  | { type: 'header'; sectionName: SectionName; tableCount: number }
-  | { type: 'table'; table: Table; isFirst: boolean; isLast: boolean };
-
-function listSectionItems(sectionName: SectionName, tables: Table[]): ListItem[] {
-  if (tables.length === 0) return [];
-  return [
-    { type: 'header', sectionName, tableCount: tables.length },
-    ...tables.map((table, index): ListItem => ({
-      type: 'table',
-      table,
-      isFirst: index === 0,
-      isLast: index === tables.length - 1,
-    })),
-  ];
-}
-
-function listItems(catalog: Catalog, query: string): ListItem[] {
-  const matches = catalog.tables.filter((table) => table.name.toLowerCase().includes(query.toLowerCase()));
-  const tables = matches.filter((table) => table.kind === 'table');
-  const views = matches.filter((table) => table.kind !== 'table');
-  return [...listSectionItems('tables', tables), ...listSectionItems('views', views)];
-}
-
 interface CatalogListProps {
   catalog: Catalog;
   query: string;
@@ -59,16 +31,10 @@ interface CatalogListProps {
 }
 
 function EmptyCatalogList({ catalog: { schemaName }, query }: Omit<CatalogListProps, 'onSelect'>): ReactNode {
-  const { t } = useTranslation(['dataGrid', 'shared']);
+  const { t } = useTranslation('dataGrid');
   const { openTab } = useWorkspace();
   if (query !== '') {
-    return (
-      <EmptyState
-        icon={SearchX}
-        title={t('shared:noMatches.title')}
-        message={t('shared:noMatches.message', { query })}
-      />
-    );
+    return <NoMatches query={query} />;
   }
   if (schemaName === '') {
     return <EmptyState icon={Database} title={t('objects.noDatabaseTitle')} message={t('objects.noDatabaseMessage')} />;
@@ -102,40 +68,25 @@ function CatalogList({ catalog, query, onSelect }: CatalogListProps): ReactNode 
   const { t } = useTranslation('dataGrid');
   const { formatCount } = useFormatters();
   const { session } = useWorkspace();
-  const { isRefreshing, onRefresh } = usePullToRefresh();
-  const items = useMemo(() => listItems(catalog, query), [catalog, query]);
+  const pullToRefresh = usePullToRefresh();
+  const matches = catalog.tables.filter((table) => table.name.toLowerCase().includes(query.toLowerCase()));
+  const tables = matches.filter((table) => table.kind === 'table');
+  const views = matches.filter((table) => table.kind !== 'table');
+  const canImport = !session.isReadOnly && query === '' && catalog.schemaName !== '';
 
-  function renderItem({ item, index }: { item: ListItem; index: number }): ReactElement {
-    if (item.type === 'header') {
-      return (
-        <SectionHeader
-          label={t(`objects.${item.sectionName}`)}
-          detail={formatCount(item.tableCount)}
-          style={index > 0 && styles.laterHeader}
-        />
-      );
-    }
-    return (
-      <CardItem isFirst={item.isFirst} isLast={item.isLast} separatorInset={SEPARATOR_INSET.icon}>
-        <ObjectRow table={item.table} onPress={() => onSelect(item.table)} />
-      </CardItem>
-    );
+  const renderRow = (table: Table): ReactElement => <ObjectRow table={table} onPress={() => onSelect(table)} />;
+
+  function createSection(label: string, members: Table[]): ListSection {
+    return { label, detail: formatCount(members.length), rows: members.map(renderRow) };
   }
 
   return (
-    <FlashList
-      data={items}
-      getItemType={(item) => item.type}
-      keyExtractor={(item) => (item.type === 'header' ? item.sectionName : `table/${item.table.name}`)}
-      renderItem={renderItem}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      refreshing={isRefreshing}
-      contentContainerStyle={styles.content}
-      ListEmptyComponent={<EmptyCatalogList catalog={catalog} query={query} />}
-      ListFooterComponent={session.isReadOnly || query !== '' || catalog.schemaName === '' ? null : ImportButton}
-      onRefresh={onRefresh}
+    <SectionedList
+      sections={[createSection(t('objects.tables'), tables), createSection(t('objects.views'), views)]}
+      separatorInset={SEPARATOR_INSET.icon}
+      emptyState={<EmptyCatalogList catalog={catalog} query={query} />}
+      footer={canImport ? <ImportButton /> : undefined}
+      {...pullToRefresh}
     />
   );
 }
@@ -152,7 +103,7 @@ export function ObjectList({ onSelect }: { onSelect?: (table: Table) => void }):
         <SearchField label={t('objects.search')} value={searchText} style={styles.fill} onChangeText={setSearchText} />
         <SchemaChip />
       </View>
-      {isPending && <SkeletonList style={styles.content} />}
+      {isPending && <SkeletonList style={styles.skeleton} />}
       {isLoadingError && <ErrorState title={t('objects.loadFailed')} error={error} onRetry={refetch} />}
       {catalog && error && <RefreshFailure error={error} onRetry={refetch} />}
       {catalog && (
@@ -169,8 +120,7 @@ export function ObjectList({ onSelect }: { onSelect?: (table: Table) => void }):
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  searchBar: { flexDirection: 'row', gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: 14 },
-  content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN },
-  laterHeader: { marginTop: 16 },
-  importButton: { alignSelf: 'center', marginTop: 12 },
+  searchBar: { flexDirection: 'row', gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: 10 },
+  skeleton: { paddingHorizontal: SCREEN_MARGIN },
+  importButton: { alignSelf: 'center', marginBottom: SCREEN_MARGIN },
 });

@@ -10,7 +10,7 @@ import { ErrorState } from '../../ui/ErrorState';
 import { SectionHeader } from '../../ui/Section';
 import { SkeletonList } from '../../ui/Skeleton';
 import { createStyles } from '../../ui/theme/createStyles';
-import { RADIUS, READABLE_WIDTH, SCREEN_MARGIN } from '../../ui/theme/metrics';
+import { RADIUS, READABLE_COLUMN, SCREEN_MARGIN } from '../../ui/theme/metrics';
 import { useTheme } from '../../ui/theme/ThemeProvider';
 import { ResultGrid } from '../data-grid/grid/ResultGrid';
 import { RowProgress } from '../export/RowProgress';
@@ -21,9 +21,7 @@ import { WizardFrame } from './WizardFrame';
 /** In a window shorter than this at the default text size, the file card and wrapped chips would crowd out the rows. */
 const COMPACT_WINDOW_HEIGHT = 600;
 const CENTERED_COLUMN = {
-  alignSelf: 'center',
-  width: '100%',
-  maxWidth: READABLE_WIDTH,
+  ...READABLE_COLUMN,
   paddingHorizontal: SCREEN_MARGIN,
 } as const;
 

@@ -8,7 +8,7 @@ import { HeaderButton } from '../../ui/HeaderButton';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { createStyles } from '../../ui/theme/createStyles';
-import { READABLE_WIDTH, SCREEN_MARGIN } from '../../ui/theme/metrics';
+import { READABLE_COLUMN, SCREEN_MARGIN } from '../../ui/theme/metrics';
 import { BAR_MAX_FONT_SCALE } from '../../ui/theme/typography';
 import { ConnectionBanner } from '../workspace/ConnectionBanner';
 
@@ -87,9 +87,7 @@ export function WizardFrame({
 const useStyles = createStyles(({ colors }) => ({
   steps: {
     flexDirection: 'row',
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: READABLE_WIDTH,
+    ...READABLE_COLUMN,
     gap: 6,
     paddingHorizontal: SCREEN_MARGIN,
     paddingTop: 6,

@@ -6,9 +6,8 @@ import { useStore } from 'zustand';
 import { Button } from '../../ui/Button';
 import { ButtonGroup } from '../../ui/ButtonGroup';
 import { CodeBlock } from '../../ui/CodeBlock';
-import { Message } from '../../ui/Message';
+import { MessageSheet } from '../../ui/MessageSheet';
 import { Section } from '../../ui/Section';
-import { Sheet } from '../../ui/Sheet';
 import { useShareTextFile } from '../../ui/useShareTextFile';
 import { useStores } from '../StoresContext';
 
@@ -27,9 +26,11 @@ export function UnreadableRecordsSheet({ onClose }: { onClose: () => void }): Re
   }
 
   return (
-    <Sheet
+    <MessageSheet
+      icon={FileWarning}
+      tone="warning"
       title={title}
-      hasHeader={false}
+      message={t('unreadableRecords.message')}
       onClose={onClose}
       footer={
         <ButtonGroup>
@@ -38,10 +39,9 @@ export function UnreadableRecordsSheet({ onClose }: { onClose: () => void }): Re
         </ButtonGroup>
       }
     >
-      <Message icon={FileWarning} tone="warning" title={title} message={t('unreadableRecords.message')} />
       <Section footer={t('unreadableRecords.shareNote')}>
         <CodeBlock code={records.map((record) => record.key).join('\n')} numberOfLines={8} />
       </Section>
-    </Sheet>
+    </MessageSheet>
   );
 }

@@ -9,7 +9,7 @@ import { Button } from '../../ui/Button';
 import { ErrorState } from '../../ui/ErrorState';
 import { Text } from '../../ui/Text';
 import { createStyles } from '../../ui/theme/createStyles';
-import { READABLE_WIDTH, SCREEN_MARGIN } from '../../ui/theme/metrics';
+import { READABLE_COLUMN, SCREEN_MARGIN } from '../../ui/theme/metrics';
 import { useTheme } from '../../ui/theme/ThemeProvider';
 import { useShellProfile } from './useShellProfile';
 
@@ -51,5 +51,5 @@ export function ShellOpening({ shell }: { shell: ShellSession }): ReactNode {
 const useStyles = createStyles(({ colors }) => ({
   cover: { position: 'absolute', inset: 0, backgroundColor: colors.background },
   progress: { alignItems: 'center', justifyContent: 'center', gap: 16, padding: 24, paddingBottom: 72 },
-  actions: { alignSelf: 'center', width: '100%', maxWidth: READABLE_WIDTH, gap: 10, padding: SCREEN_MARGIN },
+  actions: { ...READABLE_COLUMN, gap: 10, padding: SCREEN_MARGIN },
 }));

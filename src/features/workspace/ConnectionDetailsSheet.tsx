@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatAddress } from '../../storage/formatAddress';
 import { Card } from '../../ui/Card';
 import { EngineTile } from '../../ui/EngineTile';
 import { EnvironmentBadge } from '../../ui/EnvironmentBadge';
@@ -30,7 +31,7 @@ export function ConnectionDetailsSheet({ onClose }: { onClose: () => void }): Re
           titleAccessory={<EnvironmentBadge environment={profile.environment} />}
           subtitle={t(`shared:status.${status}`)}
         />
-        {server && <ListRow title={t('details.server')} value={`${server.host}:${server.port}`} />}
+        {server && <ListRow title={t('details.server')} value={formatAddress(server)} />}
         {tunnel && <ListRow title={t('details.tunnel')} value={tunnel.name} />}
         {serverVersion !== null && <ListRow title={t('details.version')} value={serverVersion} />}
         {security && (

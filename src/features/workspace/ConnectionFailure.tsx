@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppError } from '../../errors/AppError';
+import { hasErrorCode } from '../../errors/hasErrorCode';
 import type { RootScreenProps } from '../../navigation/routes';
 import { ActionBar } from '../../ui/ActionBar';
 import { Button } from '../../ui/Button';
@@ -20,7 +20,7 @@ export function ConnectionFailure(): ReactNode {
   const { session, profile } = useWorkspace();
   const { error } = useSessionState();
   const title = useDatabaseTitle();
-  const isCancelled = error instanceof AppError && error.code === 'connectionCancelled';
+  const isCancelled = hasErrorCode(error, 'connectionCancelled');
 
   useEffect(() => {
     if (isCancelled) navigation.goBack();

@@ -1,15 +1,20 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Platform, ScrollView } from 'react-native';
 import { createSqliteDatabase } from '../../../test/setup/createSqliteDatabase';
+import { createTestServices } from '../../../test/setup/createTestServices';
 import { waitForCellText } from '../../../test/setup/data-grid/dataGridScreens';
 import { runEditorText } from '../../../test/setup/editor/editorScreen';
 import { pressAndroidBack } from '../../../test/setup/pressAndroidBack';
 import { pressButtons } from '../../../test/setup/pressButtons';
+import { renderApp } from '../../../test/setup/renderApp';
 import { renderWorkspace } from '../../../test/setup/renderWorkspace';
 import type { TestProfileOptions } from '../../../test/setup/saveTestProfile';
 import { listStructureTexts, openDiagram, openStructure } from '../../../test/setup/schema/schemaScreens';
+import { storeTestProfile } from '../../../test/setup/sessions/storeTestProfile';
 import { setWindowSize } from '../../../test/setup/setWindowSize';
 import { WINDOW_SIZES } from '../../../test/setup/windowSizes';
+import { createStores } from '../../storage/createStores';
+import { SectionedList } from '../../ui/SectionedList';
 
 const GROUPS = "user's-group";
 const GROUPS_DDL = [
@@ -45,6 +50,26 @@ describe('frame', () => {
     expect(screen.getByText('Connected')).toBeOnTheScreen();
     expect(screen.getByText('Production')).toBeOnTheScreen();
     expect(screen.getByRole('img', { name: 'Read-only' })).toBeOnTheScreen();
+  });
+
+  test('the connection details put an IPv6 host in brackets', async () => {
+    const services = createTestServices();
+    await storeTestProfile(createStores(services), 'postgresql', { host: '::1', password: 's3cret' });
+    // The session waits for its password, so it opens no socket.
+    jest.spyOn(services.secretStore, 'getSecret').mockReturnValue(new Promise(() => {}));
+    const { user } = await renderApp(services);
+
+    await pressButtons(user, 'Test', 'Connection details');
+
+    expect(screen.getByText('[::1]:5432')).toBeOnTheScreen();
+  });
+
+  test('the object list takes a tap while the keyboard is open', async () => {
+    await openWorkspace();
+
+    expect(screen.UNSAFE_getByType(SectionedList).findByType(ScrollView).props.keyboardShouldPersistTaps).toBe(
+      'handled',
+    );
   });
 
   test('going back from a table shows the object list', async () => {

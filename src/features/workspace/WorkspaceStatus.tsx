@@ -5,17 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EnvironmentBadge } from '../../ui/EnvironmentBadge';
 import { Icon } from '../../ui/Icon';
-import { StatusLine } from '../../ui/StatusLine';
+import { CONNECTION_STATUS_TONES, StatusLine } from '../../ui/StatusLine';
 import { useProfileName } from '../connections/useProfileName';
 import { getTransportSecurity } from './getTransportSecurity';
 import { useSessionState, useWorkspace } from './WorkspaceContext';
-
-const STATUS_TONES = {
-  connecting: 'warning',
-  connected: 'success',
-  reconnecting: 'warning',
-  offline: 'danger',
-} as const;
 
 /** The status chip, with the environment and the marks for a read-only or unencrypted connection. */
 export function WorkspaceStatus(): ReactNode {
@@ -25,7 +18,11 @@ export function WorkspaceStatus(): ReactNode {
   const getProfileName = useProfileName();
   return (
     <View style={styles.lines}>
-      <StatusLine tone={STATUS_TONES[status]} name={getProfileName(profile)} status={t(`status.${status}`)} />
+      <StatusLine
+        tone={CONNECTION_STATUS_TONES[status]}
+        name={getProfileName(profile)}
+        status={t(`status.${status}`)}
+      />
       <View style={styles.marks}>
         <EnvironmentBadge environment={profile.environment} isCompact />
         {session.isReadOnly && (

@@ -6,6 +6,8 @@ export const SIDEBAR_WIDTH = 320;
 
 /** The widest that a form or a paragraph gets. */
 export const READABLE_WIDTH = 640;
+/** Centers content at `READABLE_WIDTH`. */
+export const READABLE_COLUMN = { alignSelf: 'center', width: '100%', maxWidth: READABLE_WIDTH } as const;
 
 export const RADIUS = { badge: 6, control: 12, button: 14, card: 16, sheet: 24 } as const;
 

@@ -7,7 +7,7 @@ import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
 import { PROVIDER_ICONS } from '../providerIcons';
 
-/** Takes the composer's place while the selected provider is not ready. It fills the panel if there is no thread. */
+/** Replaces the composer while the selected provider is not ready. It fills the panel if there is no thread. */
 export function ProviderSetup({ type, hasThread }: { type: RemoteProviderType; hasThread: boolean }): ReactNode {
   const { t } = useTranslation('ai');
   const navigation = useWorkspaceNavigation();

@@ -6,7 +6,7 @@ import { Pulse } from '../../../ui/Pulse';
 import { Skeleton } from '../../../ui/Skeleton';
 import { Text } from '../../../ui/Text';
 import { createStyles } from '../../../ui/theme/createStyles';
-import { READABLE_WIDTH, SCREEN_MARGIN } from '../../../ui/theme/metrics';
+import { READABLE_COLUMN, SCREEN_MARGIN } from '../../../ui/theme/metrics';
 import { Answer } from '../answer/Answer';
 
 const MESSAGE_GAP = 14;
@@ -96,9 +96,7 @@ export const Thread = memo(function Thread({ messages, pendingQuestion }: Thread
 
 const useStyles = createStyles(({ colors }) => ({
   thread: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: READABLE_WIDTH,
+    ...READABLE_COLUMN,
     gap: MESSAGE_GAP,
     paddingHorizontal: SCREEN_MARGIN,
     paddingVertical: MESSAGE_GAP,

@@ -2,13 +2,13 @@ import { useQuery } from '@tanstack/react-query';
 import Braces from 'lucide-react-native/icons/braces';
 import Database from 'lucide-react-native/icons/database';
 import Plus from 'lucide-react-native/icons/plus';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../../ui/EmptyState';
 import { ErrorState } from '../../../ui/ErrorState';
 import { IconButton } from '../../../ui/IconButton';
+import { NoMatches } from '../../../ui/NoMatches';
 import { SearchField } from '../../../ui/SearchField';
 import { SkeletonList } from '../../../ui/Skeleton';
 import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
@@ -62,13 +62,7 @@ export function CollectionList({ onSelect }: { onSelect?: (name: string) => void
     }
     const matches = collections.filter(({ name }) => name.toLowerCase().includes(query.toLowerCase()));
     if (matches.length > 0) return <CollectionSections collections={matches} onSelect={onSelect ?? openCollection} />;
-    return (
-      <EmptyState
-        icon={SearchX}
-        title={t('shared:noMatches.title')}
-        message={t('shared:noMatches.message', { query })}
-      />
-    );
+    return <NoMatches query={query} />;
   }
 
   if (scope.databaseName === '') return <NoDatabaseSelected />;

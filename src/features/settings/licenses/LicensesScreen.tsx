@@ -10,7 +10,7 @@ import { SearchableList } from '../../../ui/SearchableList';
 import { Section } from '../../../ui/Section';
 import { Sheet } from '../../../ui/Sheet';
 import { Text } from '../../../ui/Text';
-import { READABLE_WIDTH } from '../../../ui/theme/metrics';
+import { READABLE_COLUMN } from '../../../ui/theme/metrics';
 import { useIsAiAvailable } from '../../ai/useIsAiAvailable';
 import LICENSES from './generated/licenses.json';
 
@@ -65,5 +65,5 @@ export function LicensesScreen({ navigation }: RootScreenProps<'Licenses'>): Rea
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: READABLE_WIDTH },
+  column: { flex: 1, ...READABLE_COLUMN },
 });

@@ -1,4 +1,5 @@
 import type { FieldEdit } from '../../../services/KeyboardCapture';
+import { straightenQuotes } from '../../../ui/revertSmartPunctuation';
 
 /**
  * The field starts with spaces that no keyboard types, so Backspace always changes its text. Each reset switches to
@@ -14,10 +15,7 @@ const CONVERTIBLE_CHARACTER = /[\u1100-\u11ff\u3040-\u31ff\u3400-\u9fff\uac00-\u
 
 /** On iOS the field refuses a paste, so each of these characters comes from Smart Punctuation. */
 function straightenPunctuation(text: string): string {
-  return text
-    .replace(/[‘’‚‹›]/g, "'")
-    .replace(/[“”„]|«[\u00a0\u202f]?|[\u00a0\u202f]?»/g, '"')
-    .replace(/[–—]/g, '--');
+  return straightenQuotes(text).replace(/[–—]/g, '--');
 }
 
 function countSharedCharacters(first: string[], second: string[]): number {
