@@ -1,6 +1,7 @@
 import { resolve } from 'node:path';
 import { test as base, expect } from '@playwright/test';
 import { openCleanupScope, registerCleanup } from '../../setup/registerCleanup';
+import { addStylesheets } from './addStylesheets';
 import { applyDisplay, DEFAULT_DISPLAY, type Display } from './applyDisplay';
 import { auditScreen, findLayoutFaults } from './auditScreen';
 import { PreviewApp } from './PreviewApp';
@@ -61,6 +62,7 @@ export const test = base.extend<Fixtures>({
     });
     // Without Metro's sockets, a source file that changes during the test does not reload the page.
     await page.routeWebSocket(/\/(hot|message)$/, () => undefined);
+    await addStylesheets(page);
     await setDisplay({});
 
     const app = new PreviewApp(page);
