@@ -42,7 +42,8 @@ test('lost connection', async ({ app, page, captureScreen }) => {
   const proxy = await saveProxiedProfile(app);
   await app.openProfile('Orders');
   await expect(page.getByRole('button', { name: 'customers' })).toBeVisible();
-  proxy.resetConnections();
+  // Otherwise the tablet's sidebar would reconnect with its first query.
+  await proxy.stopListening();
   await expect(page.getByRole('button', { name: 'Reconnect' })).toBeVisible();
   await captureScreen('workspace-offline', { isMainScreen: true });
 });
