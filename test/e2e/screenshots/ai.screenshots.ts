@@ -77,7 +77,7 @@ test('on-device model', async ({ app, page, captureScreen }) => {
   await expect(page.getByText(/not a GGUF model/)).toBeVisible();
   await captureScreen('ai-model-error');
   await startModelDownload(page);
-  await expect(page.getByText(/of 640 MB/).last()).toBeVisible();
+  await expect(page.getByText('of 640 MB').last()).toBeVisible();
   await clickButtons(page, 'Pause download');
   await captureScreen('ai-model-paused');
   await clickButtons(page, 'Back');
