@@ -13,6 +13,7 @@ interface IconButtonProps {
   variant?: 'plain' | 'primary';
   color?: ColorName;
   iconSize?: number;
+  isIconFilled?: boolean;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -22,13 +23,14 @@ export function IconButton({
   variant = 'plain',
   color = variant === 'primary' ? 'onAccent' : 'accent',
   iconSize = 22,
+  isIconFilled,
   style,
   ...touchableProps
 }: IconButtonProps): ReactNode {
   const styles = useStyles();
   return (
     <Touchable style={[styles.button, variant === 'primary' && styles.primary, style]} {...touchableProps}>
-      <Icon icon={icon} size={iconSize} color={color} />
+      <Icon icon={icon} size={iconSize} color={color} isFilled={isIconFilled} />
     </Touchable>
   );
 }

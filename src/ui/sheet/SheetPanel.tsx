@@ -24,7 +24,7 @@ import { ENTER_DURATION_MS, useSheetMotion } from './useSheetMotion';
 
 const DIALOG_WIDTH = 520;
 const DIALOG_MAX_HEIGHT = 760;
-const WINDOW_GAP = 12;
+const WINDOW_GAP = 8;
 const FOOTER_GAP = 8;
 
 interface ScrollingBodyProps {

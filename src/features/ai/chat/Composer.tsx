@@ -59,6 +59,7 @@ export function Composer({ chat, layout, sendDraft, previewPrompt }: ComposerPro
               variant="primary"
               icon={Square}
               iconSize={16}
+              isIconFilled
               label={t('shared:stop')}
               onPress={chat.stopQuestion}
             />

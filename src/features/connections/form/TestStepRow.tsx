@@ -13,6 +13,7 @@ import { getProfileType } from '../../../storage/Profile';
 import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme/ThemeProvider';
+import { BAR_MAX_FONT_SCALE } from '../../../ui/theme/typography';
 import { useAnnouncement } from '../../../ui/useAnnouncement';
 import { getTransportSecurity, type TransportSecurity } from '../../workspace/getTransportSecurity';
 import { formatServerName } from '../profiles/profileLabels';
@@ -56,7 +57,9 @@ export function TestStepRow({ step }: { step: TestStep }): ReactNode {
     <View accessible aria-busy={step.status === 'running'} style={styles.row}>
       <StepIcon step={step} />
       <View style={styles.texts}>
-        <Text variant="callout">{title}</Text>
+        <Text variant="callout" maxFontScale={BAR_MAX_FONT_SCALE}>
+          {title}
+        </Text>
         {errorText !== null && (
           <Text variant="caption" color="danger">
             {errorText}
@@ -69,7 +72,7 @@ export function TestStepRow({ step }: { step: TestStep }): ReactNode {
         )}
       </View>
       {step.status === 'passed' && (
-        <Text variant="mono" color="textMuted">
+        <Text variant="mono" color="textMuted" maxFontScale={BAR_MAX_FONT_SCALE}>
           {formatDuration(step.latencyMs)}
         </Text>
       )}

@@ -99,7 +99,7 @@ export function LineChart({ points, width, formatValue }: ChartProps): ReactNode
 }
 
 const styles = StyleSheet.create({
-  chart: { gap: 4 },
+  chart: { gap: 8 },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 16 },
   label: { flexShrink: 1 },
   plot: { pointerEvents: 'none' },
