@@ -47,6 +47,12 @@ describe.each(SQL_ENGINES)('%s Explain', (engine) => {
     expect(findStep(plan, 'orders')).toMatchObject({ isFullScan: false });
   });
 
+  test('of a query without LIMIT has no Limit step', async () => {
+    const plan = await explainSql(editor, 'SELECT * FROM orders ORDER BY total');
+
+    expect(listPlanSteps(plan).map((step) => step.operation)).not.toContain('Limit');
+  });
+
   test('of a DELETE shows how it finds its rows', async () => {
     const plan = await explainSql(editor, 'DELETE FROM order_items WHERE quantity = 1');
 
