@@ -11,7 +11,7 @@ export default defineConfig({
   globalSetup: './test/e2e/setup/globalSetup.ts',
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
-  workers: 1,
+  workers: 2,
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 20_000 },
