@@ -8,6 +8,16 @@ const MAX_HOP_COUNT = 16;
  * A broken link throws, so a profile that names a tunnel never connects without it.
  */
 export function getSshRoute(profile: Profile, profiles: readonly Profile[]): SshProfile[] {
+  return resolveSshRoute(profile, (hopId) => profiles.find(({ id }) => id === hopId));
+}
+
+/** Throws for a missing tunnel, a cycle or too many hops among `profiles`. */
+export function assertValidSshRoutes(profiles: readonly Profile[]): void {
+  const profilesById = new Map(profiles.map((profile) => [profile.id, profile]));
+  for (const profile of profiles) resolveSshRoute(profile, (hopId) => profilesById.get(hopId));
+}
+
+function resolveSshRoute(profile: Profile, findProfile: (id: string) => Profile | undefined): SshProfile[] {
   const route: SshProfile[] = [];
   const visitedIds = new Set([profile.id]);
   let nextId = profile.engine === 'sqlite' ? null : profile.tunnelProfileId;
@@ -20,7 +30,7 @@ export function getSshRoute(profile: Profile, profiles: readonly Profile[]): Ssh
     if (route.length === MAX_HOP_COUNT) {
       throw new AppError('tooManyHops', `the route has more than ${MAX_HOP_COUNT} hops`, { limit: MAX_HOP_COUNT });
     }
-    const hop = profiles.find(({ id }) => id === hopId);
+    const hop = findProfile(hopId);
     if (hop?.kind !== 'ssh') {
       throw new AppError('tunnelMissing', `tunnelProfileId ${hopId} is not an SSH profile`, { name: profile.name });
     }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { AppError } from '../../../errors/AppError';
-import { getSshRoute } from '../../../sessions/getSshRoute';
+import { assertValidSshRoutes } from '../../../sessions/getSshRoute';
 import {
   mongodbProfileSchema,
   type Profile,
@@ -80,7 +80,6 @@ export function parseProfileFile(text: string, createUuid: () => string): Profil
     const tunnelProfileId = entry.tunnelProfileId === null ? null : getNewId(entry.tunnelProfileId);
     return { ...entry, ...metadata, secretRef: null, tunnelProfileId };
   });
-  // Throws for a missing tunnel or a cycle.
-  for (const profile of profiles) getSshRoute(profile, profiles);
+  assertValidSshRoutes(profiles);
   return profiles;
 }
