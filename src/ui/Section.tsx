@@ -62,6 +62,7 @@ const styles = StyleSheet.create({
     paddingTop: 2,
     paddingBottom: 6,
   },
-  label: { flexGrow: 1, maxWidth: '100%' },
+  // A text shrinks by default in the preview, but not on a phone.
+  label: { flexGrow: 1, flexShrink: 0, maxWidth: '100%' },
   footer: { paddingHorizontal: 4, paddingTop: 8 },
 });
