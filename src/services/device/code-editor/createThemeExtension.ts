@@ -30,8 +30,8 @@ export function createThemeExtension({ colors, isDark, fontSize }: EditorOptions
       '& .cm-content': { padding: '12px 0', caretColor: colors.accent },
       '.cm-line': {
         // A hanging indent tells the rest of a wrapped line from a new line.
-        padding: '0 8px 0 3ch',
-        textIndent: '-3ch',
+        padding: '0 8px 0 2ch',
+        textIndent: '-2ch',
         // When typing replaces a selection, Chromium copies the color of its first token onto the whole line.
         color: 'inherit !important',
       },
