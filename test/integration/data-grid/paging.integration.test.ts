@@ -144,11 +144,11 @@ describe.each(SQL_ENGINES)('%s', (engine) => {
 });
 
 test('postgresql sorts and filters every type', async () => {
-  const { table } = await createTestTable('postgresql', 'things', [
+  const { table } = await createTestTable('postgresql', 'typed_rows', [
     "CREATE TYPE mood AS ENUM ('calm'); CREATE TYPE pair AS (a int, b json); CREATE DOMAIN feeling AS mood",
-    `CREATE TABLE things(id int PRIMARY KEY, a json, b point, c mood, d pair, e feeling, f json[], g int[], h cidr,
+    `CREATE TABLE typed_rows(id int PRIMARY KEY, a json, b point, c mood, d pair, e feeling, f json[], g int[], h cidr,
       i int4range, j boolean, k char(4), l tsvector, m regclass, n bit(2), o money, p varchar[], q inet)`,
-    `INSERT INTO things VALUES (1, '{}', '(1,2)', 'calm', '(,)', 'calm', '{"1"}', '{1}', '10.0.0.0/8',
+    `INSERT INTO typed_rows VALUES (1, '{}', '(1,2)', 'calm', '(,)', 'calm', '{"1"}', '{1}', '10.0.0.0/8',
       '[1,2)', true, 'ab', 'a b', 'pg_class', '10', 1.5, '{a}', '10.0.0.1')`,
   ]);
   const [texts = []] = await table.readTexts();

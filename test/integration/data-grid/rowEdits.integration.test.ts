@@ -95,10 +95,10 @@ describe('postgresql', () => {
   });
 
   test('a duplicate has the complete values of every type and a new key', async () => {
-    const { table } = await createTestTable('postgresql', 'things', [
+    const { table } = await createTestTable('postgresql', 'typed_rows', [
       "CREATE TYPE mood AS ENUM ('calm'); CREATE TYPE pair AS (a int, b text)",
-      'CREATE TABLE things(id serial PRIMARY KEY, a text, b bytea, c json, d point, e mood, f pair, g int[], h float4)',
-      `INSERT INTO things VALUES (DEFAULT, repeat('x', 300000), '\\x00ff', '{"b":1, "a":2}', '(1,2)', 'calm', '(1,"a b")', '{1,NULL}', 0.1)`,
+      'CREATE TABLE typed_rows(id serial PRIMARY KEY, a text, b bytea, c json, d point, e mood, f pair, g int[], h float4)',
+      `INSERT INTO typed_rows VALUES (DEFAULT, repeat('x', 300000), '\\x00ff', '{"b":1, "a":2}', '(1,2)', 'calm', '(1,"a b")', '{1,NULL}', 0.1)`,
     ]);
 
     table.queue.saveNewRow(table.definition, getDuplicateValues(table.definition, await table.readRow(0)));
