@@ -33,13 +33,14 @@ interface ScrollingBodyProps {
   children: ReactNode;
 }
 
-/** Content that fits drags the sheet. Content that overflows scrolls instead. */
+/** Content that fits drags the sheet. Content that overflows scrolls instead, and a line separates it from the footer. */
 function ScrollingBody({ createGesture, hasFooter, children }: ScrollingBodyProps): ReactNode {
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const styles = useStyles();
+  const isOverflowing = contentHeight > viewportHeight + 1;
   return (
-    <GestureDetector gesture={createGesture(contentHeight <= viewportHeight + 1)}>
+    <GestureDetector gesture={createGesture(!isOverflowing)}>
       <View collapsable={false} style={styles.shrink}>
         <ScrollArea
           alwaysBounceVertical={false}
@@ -49,6 +50,7 @@ function ScrollingBody({ createGesture, hasFooter, children }: ScrollingBodyProp
         >
           {children}
         </ScrollArea>
+        {hasFooter && isOverflowing && <View style={styles.footerSeparator} />}
       </View>
     </GestureDetector>
   );
@@ -174,6 +176,7 @@ const useStyles = createStyles(({ colors, isWideWindow }) => ({
       : { width: '100%', borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet }),
   },
   contentAboveFooter: { paddingBottom: FOOTER_GAP },
+  footerSeparator: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 1, backgroundColor: colors.border },
   topWithoutHeader: { paddingBottom: 16 },
   grabber: {
     alignSelf: 'center',
