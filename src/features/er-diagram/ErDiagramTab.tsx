@@ -122,13 +122,15 @@ export function ErDiagramTab(): ReactNode {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, isDark }) => ({
   area: { flex: 1, overflow: 'hidden' },
   focusChip: {
     position: 'absolute',
     left: SCREEN_MARGIN,
     top: 8,
     maxWidth: '80%',
+    borderWidth: 1,
+    borderColor: isDark ? colors.borderStrong : colors.border,
     boxShadow: '0 2px 10px rgba(0, 0, 0, 0.18)',
   },
   // The default fill is also that of the table headers that pass under the chip.

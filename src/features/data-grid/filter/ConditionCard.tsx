@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { FILTER_OPERATORS, isNullOperator, type FilterCondition } from '../../../engines/sql/page/Filter';
 import { Card } from '../../../ui/Card';
 import { Chip } from '../../../ui/Chip';
 import { FormRow } from '../../../ui/FormRow';
 import { PickerRow } from '../../../ui/PickerRow';
+import { createStyles } from '../../../ui/theme/createStyles';
 import { CARD_PADDING } from '../../../ui/theme/metrics';
 import type { GridColumn } from '../grid/GridColumn';
 
@@ -27,6 +28,7 @@ export function ConditionCard({
   onSubmit,
 }: ConditionCardProps): ReactNode {
   const { t } = useTranslation('dataGrid');
+  const styles = useStyles();
   const { columnName, operator, value } = condition;
   return (
     <Card>
@@ -68,7 +70,7 @@ export function ConditionCard({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ isLargeText }) => ({
   operators: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, paddingHorizontal: CARD_PADDING, paddingVertical: 12 },
-  value: { textAlign: 'right' },
-});
+  value: { textAlign: isLargeText ? 'left' : 'right' },
+}));

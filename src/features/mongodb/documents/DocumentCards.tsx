@@ -103,9 +103,10 @@ export function DocumentCards(props: DocumentCardsProps): ReactNode {
 const styles = StyleSheet.create({
   list: { paddingHorizontal: SCREEN_MARGIN },
   card: { marginBottom: 10 },
-  header: { flexDirection: 'row' },
+  header: { flexDirection: 'row', alignItems: 'center' },
   title: {
     flex: 1,
+    alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,

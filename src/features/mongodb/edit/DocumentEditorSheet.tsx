@@ -44,7 +44,11 @@ export function DocumentEditorSheet({ initialDraft, onClose }: DocumentEditorShe
   if (type === undefined) {
     return (
       <DraftSheetFrame title={title} layout="fill" controls={editor}>
-        {notices && <ScrollArea style={styles.notices}>{notices}</ScrollArea>}
+        {notices && (
+          <ScrollArea style={styles.notices} contentContainerStyle={styles.noticesContent}>
+            {notices}
+          </ScrollArea>
+        )}
         <JsonDraftInput editor={editor} label={label} />
       </DraftSheetFrame>
     );
@@ -77,5 +81,6 @@ export function DocumentEditorSheet({ initialDraft, onClose }: DocumentEditorShe
 }
 
 const styles = StyleSheet.create({
-  notices: { flexGrow: 0 },
+  notices: { flexGrow: 0, marginBottom: 8 },
+  noticesContent: { paddingBottom: 8 },
 });

@@ -83,6 +83,6 @@ export function QueryTabBar({ tabs, onTabClosed, children }: QueryTabBarProps): 
 const useStyles = createStyles(({ fontScale }) => ({
   bar: { flexDirection: 'row', alignItems: 'center', paddingRight: 6 },
   tabs: { alignItems: 'center', gap: 6, paddingLeft: SCREEN_MARGIN },
-  tab: { maxWidth: 170 * fontScale },
+  tab: { maxWidth: 170 * fontScale, marginVertical: 6 },
   addButton: { marginLeft: -6 },
 }));

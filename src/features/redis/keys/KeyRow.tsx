@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { KeySummary } from '../../../engines/redis/keys/KeySummary';
 import { isKeyType } from '../../../engines/redis/keys/KeyType';
 import { ListRow } from '../../../ui/ListRow';
@@ -13,15 +13,19 @@ import { useOpenKey } from '../useOpenKey';
 import { TypeBadge } from './TypeBadge';
 import { useTtlText } from './useTtlText';
 
+/** In a narrower window a TTL beside the name would make most names wrap. */
+const INLINE_TTL_MIN_WINDOW_WIDTH = 360;
+
 export function KeyRow({ summary: { id, key, type, expiresAt } }: { summary: KeySummary }): ReactNode {
   const { t } = useTranslation('redis');
   const styles = useStyles();
   const { isLargeText } = useTheme();
+  const isNarrowWindow = useWindowDimensions().width < INLINE_TTL_MIN_WINDOW_WIDTH;
   const { hasSidebar, objectName } = useWorkspace();
   const openKey = useOpenKey();
   const { shortText, fullText } = useTtlText(expiresAt);
   const ttlText = expiresAt === null ? undefined : fullText;
-  const isTtlBelowName = hasSidebar || isLargeText;
+  const isTtlBelowName = hasSidebar || isLargeText || isNarrowWindow;
   const typeText = isKeyType(type) ? t(`types.${type}`) : (type ?? t('keys.noAccess'));
   const badge = <TypeBadge type={type} />;
   return (

@@ -23,8 +23,8 @@ export function KeyLayout({ summary, children }: { summary: ReactNode; children:
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  columns: { flexDirection: 'row' },
+  columns: { flexDirection: 'row', paddingTop: 4 },
   sideColumn: { width: '42%' },
   summary: { maxWidth: '100%', gap: 12, paddingBottom: 12 },
-  sideSummary: { paddingRight: 0 },
+  sideSummary: { paddingTop: 0, paddingRight: 0 },
 });
