@@ -3,6 +3,7 @@ import {
   type ConnectionInfo,
   type DatabaseDriver,
   DriverError,
+  type QueryOutcome,
   type TransactionStatus,
 } from '../../modules/database-driver/src';
 import { getTransactionStatus } from '../engines/redis/command/getTransactionStatus';
@@ -41,7 +42,7 @@ interface SessionConnectionOptions {
 }
 
 /** A queue of requests for one server connection. It never sends a request twice. */
-export class SessionConnection implements CommandExecutor {
+export class SessionConnection implements Omit<CommandExecutor, 'explain'> {
   private readonly transactionStore = createStore<TransactionState>(() => ({ status: 'idle', isLost: false }));
   readonly transaction: ReadableStore<TransactionState> = this.transactionStore;
   private readonly queue = new TaskQueue();
@@ -155,12 +156,14 @@ export class SessionConnection implements CommandExecutor {
       if (isCurrent()) this.transactionStore.setState({ status });
       else if (this.options.keepsTransactions) this.transactionStore.setState({ isLost: status !== 'idle' });
     };
+    const sendSqlRequest = async (request: () => Promise<QueryOutcome>): Promise<QueryOutcome> => {
+      const outcome = await sendRequest(request);
+      recordStatus(outcome.transactionStatus);
+      return outcome;
+    };
     return {
-      query: async (statements, options) => {
-        const outcome = await sendRequest(() => driver.query(connectionId, statements, options));
-        recordStatus(outcome.transactionStatus);
-        return outcome;
-      },
+      query: (statements, options) => sendSqlRequest(() => driver.query(connectionId, statements, options)),
+      explain: (statements, options) => sendSqlRequest(() => driver.explain(connectionId, statements, options)),
       runRedisCommands: async (commands, options) => {
         const { status } = this.transaction.getState();
         const replies = await sendRequest(() => driver.runRedisCommands(connectionId, commands, options));

@@ -30,7 +30,11 @@ function getHiddenStatements(dialect: SessionDialect, isReadOnly: boolean, isSet
 export function createGuardedExecutor(executor: CommandExecutor, policy: AccessPolicy): CommandExecutor {
   let isSetUp = false;
 
-  async function query(statements: Statement[], options?: QueryOptions): Promise<QueryOutcome> {
+  async function runBatch(
+    method: 'query' | 'explain',
+    statements: Statement[],
+    options?: QueryOptions,
+  ): Promise<QueryOutcome> {
     assertStatementsAllowed(policy, statements);
     const dialect = getSqlDialect(policy.engine).session;
     const hiddenStatements = getHiddenStatements(dialect, policy.isReadOnly, isSetUp);
@@ -38,7 +42,7 @@ export function createGuardedExecutor(executor: CommandExecutor, policy: AccessP
     const overrides = dialect.joinsBatches && statements.length === 1 ? { shouldContinueOnError: true } : {};
 
     async function sendBatch(batch: Statement[], batchOptions?: QueryOptions): Promise<QueryOutcome> {
-      const batchOutcome = await executor.query(batch, { ...batchOptions, ...overrides });
+      const batchOutcome = await executor[method](batch, { ...batchOptions, ...overrides });
       isSetUp = batchOutcome.errors.every((error) => error.statementIndex >= hiddenStatements.setupSql.length);
       return batchOutcome;
     }
@@ -51,7 +55,8 @@ export function createGuardedExecutor(executor: CommandExecutor, policy: AccessP
   }
 
   return {
-    query,
+    query: (statements, options) => runBatch('query', statements, options),
+    explain: (statements, options) => runBatch('explain', statements, options),
     async runRedisCommands(commands, options) {
       commands.forEach(assertSupportedRedisCommand);
       if (policy.isReadOnly) commands.forEach(assertReadOnlyRedisCommand);
