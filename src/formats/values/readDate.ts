@@ -1,4 +1,4 @@
-import { isCalendarDate } from '../../engines/sql/values/findValueProblem';
+import { isCalendarDate } from '../../engines/sql/values/isCalendarDate';
 import type { Readings } from './Readings';
 
 interface DateNotation {

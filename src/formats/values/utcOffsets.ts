@@ -1,3 +1,5 @@
+import { isCalendarDate } from '../../engines/sql/values/isCalendarDate';
+
 /** Splits a canonical timestamp into its date and time, its fraction, and its UTC offset. */
 const TIMESTAMP_WITH_OFFSET = /^(\d{4}-\d\d-\d\d)[ T](\d\d:\d\d:\d\d)(\.\d+)?(Z|[+-]\d\d:\d\d)$/;
 
@@ -15,10 +17,11 @@ export function isUtcTimestamp(timestamp: string): boolean {
 
 /** Without `handling` only a zero offset is removed, where both handlings agree. */
 export function removeUtcOffset(timestamp: string, handling: OffsetHandling | null): string {
-  const [, date, time, fraction = '', offset] = TIMESTAMP_WITH_OFFSET.exec(timestamp) ?? [];
+  const [, date = '', time, fraction = '', offset] = TIMESTAMP_WITH_OFFSET.exec(timestamp) ?? [];
   if (!offset) return timestamp;
   if (handling === 'keepLocalTime' || isUtcTimestamp(timestamp)) return `${date} ${time}${fraction}`;
   const instant = new Date(`${date}T${time}${offset}`);
-  if (handling === null || Number.isNaN(instant.getTime())) return timestamp;
+  // Date would turn February 30 into March 1.
+  if (handling === null || !isCalendarDate(date) || Number.isNaN(instant.getTime())) return timestamp;
   return instant.toISOString().replace('T', ' ').replace('.000Z', fraction);
 }

@@ -1,9 +1,9 @@
 import type { Statement } from '../../../../modules/database-driver/src';
-import { quoteTableName } from '../../../engines/sql/buildStatement';
 import type { Catalog } from '../../../engines/sql/catalog/Catalog';
 import { findTable, getColumn, listOutgoingForeignKeys } from '../../../engines/sql/catalog/catalogLookup';
 import type { ImportTarget, RowInserter } from '../../../engines/sql/import/ImportDialect';
 import { buildCreateTable } from '../../../engines/sql/import/NewTable';
+import { quoteTableName } from '../../../engines/sql/quoteTableName';
 import { runStatements, type SqlExecutor } from '../../../engines/sql/SqlExecutor';
 import { AppError } from '../../../errors/AppError';
 import { isReplyLost } from '../../../errors/isReplyLost';
