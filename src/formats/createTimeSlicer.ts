@@ -1,13 +1,9 @@
-import { DriverError } from '../../modules/database-driver/src';
 import { yieldToEventLoop } from '../engines/yieldToEventLoop';
+import { throwIfAborted } from '../errors/throwIfAborted';
 
 const SLICE_DURATION_MS = 16;
 
-export function throwIfAborted(signal: AbortSignal | undefined): void {
-  if (signal?.aborted) {
-    throw new DriverError({ code: 'cancelled', message: 'signal was aborted' });
-  }
-}
+export { throwIfAborted };
 
 /**
  * Returns a function to await between small steps of a long job. It lets the event loop run once per time slice,

@@ -2,14 +2,14 @@ import type { Cell } from '../../../modules/database-driver/src';
 import { isBytesCell } from '../../encoding/cells';
 import { truncateText } from '../../encoding/truncateText';
 import { EXPORT_FORMATS, type ExportFormat, joinRows } from '../../formats/export/exportFormats';
-import type { ExportLayout } from '../../formats/export/RowWriter';
+import type { ExportLayout, ExportRow } from '../../formats/export/RowWriter';
 
 export const PREVIEW_LINE_COUNT = 4;
 const MAX_HEADER_LINE_COUNT = 2;
 /** A multiple of 4, so that it cuts base64 between groups. */
 const MAX_LINE_LENGTH = 400;
 
-export interface PreviewLine {
+interface PreviewLine {
   text: string;
   isHeader: boolean;
 }
@@ -20,22 +20,19 @@ function shortenCell(cell: Cell): Cell {
   return typeof cell === 'string' && !/^[[{]/.test(cell) ? cell.slice(0, MAX_LINE_LENGTH + 1) : cell;
 }
 
+function splitLines(text: string, isHeader: boolean): PreviewLine[] {
+  return (text.match(/[^\r\n]+/g) ?? []).map((line) => ({ text: truncateText(line, MAX_LINE_LENGTH), isHeader }));
+}
+
 /** Returns the lines of the file where its header ends and its rows begin. */
 export function getExportPreview(
   format: ExportFormat,
   layout: ExportLayout,
-  rows: readonly (readonly Cell[])[],
+  rows: readonly ExportRow[],
 ): PreviewLine[] {
   const writer = EXPORT_FORMATS[format].createWriter(layout);
-  const body =
-    joinRows(
-      writer,
-      rows.slice(0, PREVIEW_LINE_COUNT).map((row) => row.map(shortenCell)),
-    ) + (writer.footer ?? '');
-  const splitLines = (text: string, isHeader: boolean): PreviewLine[] =>
-    (text.match(/[^\r\n]+/g) ?? []).map((line) => ({ text: truncateText(line, MAX_LINE_LENGTH), isHeader }));
-  return [...splitLines(writer.header, true).slice(-MAX_HEADER_LINE_COUNT), ...splitLines(body, false)].slice(
-    0,
-    PREVIEW_LINE_COUNT,
-  );
+  const previewRows = rows.slice(0, PREVIEW_LINE_COUNT).map((row) => row.map(shortenCell));
+  const headerLines = splitLines(writer.header, true).slice(-MAX_HEADER_LINE_COUNT);
+  const bodyLines = splitLines(joinRows(writer, previewRows) + (writer.footer ?? ''), false);
+  return [...headerLines, ...bodyLines].slice(0, PREVIEW_LINE_COUNT);
 }

@@ -1,5 +1,6 @@
 import type { SqlDialect } from '../../engines/sql/SqlDialect';
-import { createTimeSlicer, throwIfAborted } from '../../formats/createTimeSlicer';
+import { throwIfAborted } from '../../errors/throwIfAborted';
+import { createTimeSlicer } from '../../formats/createTimeSlicer';
 import { EXPORT_FORMATS, type ExportFormat, joinRows } from '../../formats/export/exportFormats';
 import { findFormula, protectFormula } from '../../formats/export/formulas';
 import type { ExportColumn } from '../../formats/export/RowWriter';

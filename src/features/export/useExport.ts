@@ -4,7 +4,7 @@ import { useServices } from '../../services/ServicesContext';
 import { type ExportRequest, FormulaFoundError, runExport } from './runExport';
 import { useRowTask } from './useRowTask';
 
-export interface ExportState {
+interface ExportState {
   /** The rows written so far, or null when no export is running. */
   rowCount: number | null;
   error: unknown;

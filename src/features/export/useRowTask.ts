@@ -1,27 +1,17 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
+import { throttleProgress } from './throttleProgress';
 
-const PROGRESS_INTERVAL_MS = 100;
-
-export interface RowTaskControls {
+interface RowTaskControls {
   signal: AbortSignal;
   onProgress: (rowCount: number) => void;
 }
 
-export interface RowTask {
+interface RowTask {
   /** The rows processed so far, or null when no task is running. */
   rowCount: number | null;
   /** Ignores the call while a task is running, so a double tap starts one. */
   runTask: (task: (controls: RowTaskControls) => Promise<void>) => Promise<void>;
   cancelTask: () => void;
-}
-
-export function throttleProgress(onProgress: (rowCount: number) => void): (rowCount: number) => void {
-  let lastReportTime = 0;
-  return (rowCount) => {
-    if (Date.now() - lastReportTime < PROGRESS_INTERVAL_MS) return;
-    lastReportTime = Date.now();
-    onProgress(rowCount);
-  };
 }
 
 /** Runs one export or import at a time, with its progress, and cancels it when the component unmounts. */

@@ -11,7 +11,7 @@ import { SEPARATOR_INSET } from '../../ui/Separator';
 import type { ExportSource } from '../export/ExportSource';
 import { PREVIEW_LINE_COUNT } from '../export/getExportPreview';
 import { useExportSheet } from '../export/useExportSheet';
-import { describeFailure } from './describeReport';
+import { describeFailure } from './describeFailure';
 import type { ImportReport, RowFailure } from './job/ImportReport';
 
 const MAX_SHOWN_FAILURES = 100;

@@ -6,7 +6,7 @@ import { Card } from '../../ui/Card';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
 import { DELIMITER_KEYS } from './csvOptionLabels';
-import type { ImportFile } from './importFile';
+import type { ImportFile } from './pickImportFile';
 import type { CsvAnalysis } from './useCsvAnalysis';
 
 export function FileCard({

@@ -13,7 +13,7 @@ import { Message } from '../../ui/Message';
 import { PickerRow } from '../../ui/PickerRow';
 import { ScrollArea } from '../../ui/ScrollArea';
 import { Section } from '../../ui/Section';
-import { MAX_IMPORT_BYTE_COUNT } from './importFile';
+import { MAX_IMPORT_BYTE_COUNT } from './pickImportFile';
 import type { ImportFileState } from './useImportFile';
 import { WizardFrame } from './WizardFrame';
 

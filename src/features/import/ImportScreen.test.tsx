@@ -4,6 +4,7 @@ import { pressButtons } from '../../../test/setup/pressButtons';
 import { openImportPreview } from '../../../test/setup/transfer/importScreens';
 
 const ONE_BAD_ROW = 'id,day\n1,2024-01-05\n2,2024-02-30';
+const AMBIGUOUS_DATE = 'id,day\n1,03/04/2024';
 
 async function renderPreview(content: string | Uint8Array, byteCount?: number) {
   const app = await renderSqliteTable('visits', [
@@ -34,10 +35,17 @@ test('the failed rows export with their line, column and reason', async () => {
   );
 });
 
-test('an ambiguous date is imported only once the user has said what it means', async () => {
-  const { user, database } = await renderPreview('id,day\n1,03/04/2024');
+test('an ambiguous date disables the import', async () => {
+  const { user } = await renderPreview(AMBIGUOUS_DATE);
+
   await pressButtons(user, 'Continue');
+
   expect(screen.getByRole('button', { name: 'Answer 1 question to import' })).toBeDisabled();
+});
+
+test('an ambiguous date is imported as the user answered', async () => {
+  const { user, database } = await renderPreview(AMBIGUOUS_DATE);
+  await pressButtons(user, 'Continue');
 
   await user.press(screen.getByRole('radio', { name: 'Mar 4, 2024' }));
   await pressButtons(user, 'Import 1 row', 'Done');
@@ -56,7 +64,7 @@ test('a file column can be sent to a table column of another name', async () => 
 });
 
 test('Cancel asks before it discards a column choice', async () => {
-  const { user } = await renderPreview('id,day\n1,03/04/2024');
+  const { user } = await renderPreview(AMBIGUOUS_DATE);
   await pressButtons(user, 'Continue');
   await user.press(screen.getByRole('radio', { name: 'Mar 4, 2024' }));
 

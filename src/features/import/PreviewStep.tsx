@@ -3,7 +3,7 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { hasErrorCode } from '../../errors/hasErrorCode';
-import type { CsvPreview } from '../../formats/csv/summarizeCsv';
+import type { CsvPreview } from '../../formats/csv/readCsvPreview';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { ErrorState } from '../../ui/ErrorState';

@@ -1,16 +1,6 @@
 import type { TFunction } from 'i18next';
-import { getCellPreview } from '../../encoding/cells';
 import { hasErrorCode } from '../../errors/hasErrorCode';
-import type { ImportReport, RowFailure } from './job/ImportReport';
-
-const MAX_QUOTED_VALUE_LENGTH = 40;
-
-export function describeFailure(t: TFunction<'import'>, { problem, value }: RowFailure): string {
-  if (problem.code === 'rejected') return problem.message;
-  return t(`problems.${problem.code}`, {
-    replace: { ...problem, value: getCellPreview(value ?? '', MAX_QUOTED_VALUE_LENGTH) },
-  });
-}
+import type { ImportReport } from './job/ImportReport';
 
 function describeCommit(t: TFunction<'import'>, report: ImportReport, tableName: string): string {
   const divertedRowCount = report.validRowCount - report.insertedRowCount;

@@ -1,12 +1,13 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { CsvOptions } from '../../formats/csv/CsvOptions';
+import { type CsvPreview, readCsvPreview } from '../../formats/csv/readCsvPreview';
 import type { OpenByteReader } from '../../formats/csv/readCsvRecords';
 import { suggestCsvOptions } from '../../formats/csv/suggestCsvOptions';
-import { type CsvPreview, type CsvSummary, readCsvPreview, summarizeCsv } from '../../formats/csv/summarizeCsv';
+import { type CsvSummary, summarizeCsv } from '../../formats/csv/summarizeCsv';
 import { useServices } from '../../services/ServicesContext';
-import { throttleProgress } from '../export/useRowTask';
-import type { ImportFile } from './importFile';
+import { throttleProgress } from '../export/throttleProgress';
+import type { ImportFile } from './pickImportFile';
 
 const DEFAULT_OPTIONS: CsvOptions = {
   encoding: 'UTF-8',

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useServices } from '../../services/ServicesContext';
-import { IMPORT_DIRECTORY, type ImportFile, pickImportFile } from './importFile';
+import { IMPORT_DIRECTORY, type ImportFile, pickImportFile } from './pickImportFile';
 
 export interface ImportFileState {
   file: ImportFile | null;

@@ -3,9 +3,10 @@ import type { Table } from '../../engines/sql/catalog/Catalog';
 import type { SqlDialect } from '../../engines/sql/SqlDialect';
 import type { CsvSummary } from '../../formats/csv/summarizeCsv';
 import { DEFAULT_ROW_RULES, type RowRules } from './job/ImportRequest';
+import { applyColumnChoice } from './plan/applyColumnChoice';
 import type { ColumnChoice, ColumnChoices, ColumnPlan } from './plan/ColumnPlan';
 import { suggestIdentifier } from './plan/identifiers';
-import { applyColumnChoice, planColumns } from './plan/planColumns';
+import { planColumns } from './plan/planColumns';
 
 export interface ImportPlan {
   columns: ColumnPlan[];

@@ -15,7 +15,7 @@ export interface NotationOptions {
   options: NotationOption[];
 }
 
-export interface NotationDetector {
+interface NotationDetector {
   addValue(text: string, readings: Readings): void;
   getOptions(): NotationOptions;
 }

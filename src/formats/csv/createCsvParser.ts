@@ -3,7 +3,7 @@ import { AppError } from '../../errors/AppError';
 import type { CsvSyntax } from './CsvOptions';
 import type { CsvField, CsvRecord } from './CsvRecord';
 
-export interface CsvParser {
+interface CsvParser {
   /** Returns the records that `text` completes, and keeps the incomplete one for the next call. */
   parseChunk(text: string): CsvRecord[];
   parseLastChunk(text: string): CsvRecord[];

@@ -3,9 +3,9 @@ import { type CsvOptions, MAX_COLUMN_COUNT } from './CsvOptions';
 import { type CsvRecord, isEmptyRecord } from './CsvRecord';
 import { type OpenByteReader, readCsvRecords } from './readCsvRecords';
 
-export interface CsvTableChunk {
-  /** The header, or the first data record of a file without one. It sets the number of columns. */
-  firstRecord: CsvRecord;
+interface CsvTableChunk {
+  /** One for each field of the first record, and null for a column without a header. */
+  headers: (string | null)[];
   /** Data records, empty ones included. */
   records: CsvRecord[];
 }
@@ -23,20 +23,21 @@ export async function* readCsvTable(
   options: CsvOptions,
   signal?: AbortSignal,
 ): AsyncGenerator<CsvTableChunk> {
-  let firstRecord: CsvRecord | undefined;
+  let headers: CsvTableChunk['headers'] | undefined;
   let remainingTitleCount = options.titleRowCount;
 
   for await (const records of readCsvRecords(openReader, options, signal)) {
-    if (firstRecord) {
-      yield { firstRecord, records };
+    if (headers) {
+      yield { headers, records };
       continue;
     }
     const filledRecords = records.filter((record) => !isEmptyRecord(record));
-    firstRecord = filledRecords[remainingTitleCount];
+    const firstRecord = filledRecords[remainingTitleCount];
     remainingTitleCount -= filledRecords.length;
     if (firstRecord) {
       assertColumnCount(firstRecord);
-      yield { firstRecord, records: records.slice(records.indexOf(firstRecord) + (options.hasHeader ? 1 : 0)) };
+      headers = firstRecord.fields.map((field) => (options.hasHeader && field?.trim()) || null);
+      yield { headers, records: records.slice(records.indexOf(firstRecord) + (options.hasHeader ? 1 : 0)) };
     }
   }
 }

@@ -1,7 +1,7 @@
 import { openMemoryReader } from '../../../test/setup/transfer/openMemoryReader';
 import type { CsvEncoding } from './CsvOptions';
+import { readCsvPreview } from './readCsvPreview';
 import { suggestCsvOptions } from './suggestCsvOptions';
-import { readCsvPreview } from './summarizeCsv';
 
 async function readWithSuggestions(content: string | Uint8Array, encoding: CsvEncoding = 'UTF-8') {
   const openReader = () => openMemoryReader(content);

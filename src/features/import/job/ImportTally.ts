@@ -1,6 +1,6 @@
 import type { ImportOutcome, ImportReport, RowFailure } from './ImportReport';
 
-export const MAX_LISTED_FAILURES = 10_000;
+const MAX_LISTED_FAILURES = 10_000;
 
 /** The counts of one pass over the file. */
 export class ImportTally {

@@ -59,8 +59,8 @@ export async function* readImportRows(
 ): AsyncGenerator<ImportRow[], void> {
   const convertRecord = createRecordConverter(request, table);
 
-  for await (const { firstRecord, records } of readCsvTable(request.openReader, request.csvOptions, request.signal)) {
-    const columnCount = firstRecord.fields.length;
+  for await (const { headers, records } of readCsvTable(request.openReader, request.csvOptions, request.signal)) {
+    const columnCount = headers.length;
     const rows: ImportRow[] = [];
     for (const record of records) {
       if (isEmptyRecord(record) && (request.shouldSkipEmptyRows || record.fields.length !== columnCount)) continue;

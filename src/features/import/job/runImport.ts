@@ -7,17 +7,18 @@ import { quoteTableName } from '../../../engines/sql/quoteTableName';
 import { runStatements, type SqlExecutor } from '../../../engines/sql/SqlExecutor';
 import { AppError } from '../../../errors/AppError';
 import { isReplyLost } from '../../../errors/isReplyLost';
-import { throwIfAborted } from '../../../formats/createTimeSlicer';
+import { throwIfAborted } from '../../../errors/throwIfAborted';
 import { runWithAbortListener } from '../../../sessions/abortSignals';
 import { commitTransaction } from '../../../sessions/commitTransaction';
 import type { SessionConnection } from '../../../sessions/SessionConnection';
 import { BatchWriter, CREATE_SAVEPOINT, TransactionEndedError } from './BatchWriter';
-import { buildBatches, sendBatches } from './buildBatches';
+import { buildBatches } from './buildBatches';
 import { createBatchRowReader } from './createBatchRowReader';
 import type { ImportOutcome, ImportReport, RowFailure } from './ImportReport';
 import type { ImportRequest } from './ImportRequest';
 import { ImportTally } from './ImportTally';
 import { readImportRows } from './readImportRows';
+import { sendBatches } from './sendBatches';
 
 async function runAnyStatements(executor: SqlExecutor, statements: Statement[] = []): Promise<void> {
   if (statements.length > 0) await runStatements(executor, statements);

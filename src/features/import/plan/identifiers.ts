@@ -1,12 +1,12 @@
 import { encodeUtf8 } from '../../../encoding/bytes';
-import { splitNameWords } from '../../../formats/columns/matchColumns';
+import { splitNameWords } from '../../../formats/columns/splitNameWords';
 
 /** PostgreSQL cuts a longer name without an error, and MySQL refuses one over 64 characters. */
 const MAX_NAME_BYTE_COUNT = 63;
 /** Room for the number that makes a repeated name unique. */
 const SUFFIX_BYTE_COUNT = 5;
 
-export type NameProblem = 'missing' | 'tooLong' | 'taken';
+type NameProblem = 'missing' | 'tooLong' | 'taken';
 
 /** Turns a header or a file name into a lowercase name with underscores. It is empty when no letter is left. */
 export function suggestIdentifier(text: string): string {

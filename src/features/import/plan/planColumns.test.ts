@@ -2,8 +2,9 @@ import { openMemoryReader } from '../../../../test/setup/transfer/openMemoryRead
 import { getSqlDialect } from '../../../engines/getSqlDialect';
 import type { CsvOptions } from '../../../formats/csv/CsvOptions';
 import { summarizeCsv } from '../../../formats/csv/summarizeCsv';
+import { applyColumnChoice } from './applyColumnChoice';
 import { type ColumnChoices, countOpenQuestions } from './ColumnPlan';
-import { applyColumnChoice, planColumns } from './planColumns';
+import { planColumns } from './planColumns';
 
 const OPTIONS: CsvOptions = {
   encoding: 'UTF-8',

@@ -48,15 +48,15 @@ function planExistingColumns(
   choices: ColumnChoices,
 ): ColumnPlan[] {
   const suggestedNames = suggestTargets(fileColumns, table);
+  const columnsByName = new Map<string | null, Column>(table.columns.map((column) => [column.name, column]));
   return fileColumns.map(({ fieldIndex, header, profile }, index) => {
     const choice = choices[fieldIndex] ?? {};
-    const column = table.columns.find(({ name }) => name === getColumnName(choice, suggestedNames[index]));
-    const columnName = column?.name ?? null;
+    const column = columnsByName.get(getColumnName(choice, suggestedNames[index]));
     return {
       fieldIndex,
       header,
       example: profile.example,
-      columnName,
+      columnName: column?.name ?? null,
       newType: null,
       ...planNotation(profile, column && getImportColumn(dialect, column), choice),
     };
@@ -95,21 +95,4 @@ export function planColumns(
   return table
     ? planExistingColumns(fileColumns, table, dialect, choices)
     : planNewColumns(fileColumns, dialect, choices);
-}
-
-/** Records a choice. A table column takes one file column, so the one that had it before is skipped. */
-export function applyColumnChoice(
-  choices: ColumnChoices,
-  plans: ColumnPlan[],
-  fieldIndex: number,
-  choice: ColumnChoice,
-): ColumnChoices {
-  const displacedIndex = plans.find(
-    (plan) => plan.columnName !== null && plan.columnName === choice.columnName,
-  )?.fieldIndex;
-  return {
-    ...choices,
-    ...(displacedIndex !== undefined && { [displacedIndex]: { ...choices[displacedIndex], columnName: null } }),
-    [fieldIndex]: { ...choices[fieldIndex], ...choice },
-  };
 }

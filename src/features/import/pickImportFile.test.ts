@@ -1,5 +1,5 @@
 import { createTestServices } from '../../../test/setup/createTestServices';
-import { MAX_IMPORT_BYTE_COUNT, pickImportFile } from './importFile';
+import { MAX_IMPORT_BYTE_COUNT, pickImportFile } from './pickImportFile';
 
 test('a file over 50 MB is refused before it is read', async () => {
   const copyTo = jest.fn();
