@@ -26,6 +26,13 @@ test('a statement that was cut off is not a command', () => {
   expect(parseSqlAnswer('```sql\nDELETE FROM t')).toEqual([{ type: 'code', text: 'DELETE FROM t', isTruncated: true }]);
 });
 
+test.each(['````sql\nDELETE FROM t\n```', '```sql\nDELETE FROM t\n~~~'])(
+  'a fence that another kind of fence follows is not closed: %j',
+  (markdown) => {
+    expect(parseSqlAnswer(markdown)).toMatchObject([{ type: 'code', isTruncated: true }]);
+  },
+);
+
 test('nested emphasis combines its styles', () => {
   expect(parseSqlAnswer('***a < b***')).toEqual([
     { type: 'paragraph', spans: [{ text: 'a < b', styles: ['em', 'strong'] }] },
@@ -34,6 +41,8 @@ test('nested emphasis combines its styles', () => {
 
 test.each([
   ['count(*) or count(*)', ['count(', '*) or count(*', ')']],
+  ['2*3*4', ['2', '*3*', '4']],
+  ['sum(price)*rate*(1+tax)', ['sum(price)', '*rate*', '(1+tax)']],
   ['![chart](https://example.com/a.png)', ['chart']],
   ['[manual](https://example.com/a)', ['manual', ' (https://example.com/a)']],
   ['<img src="https://example.com/a.png">', ['<img src="https://example.com/a.png">']],
@@ -45,6 +54,10 @@ test.each([
 
 test('thousands of nested quotes keep their text', () => {
   expect(JSON.stringify(parseSqlAnswer(`${'>'.repeat(10_000)} deep`))).toContain('> deep');
+});
+
+test('a fence with half a million blank lines is a command', () => {
+  expect(parseSqlAnswer(`~~~sql\nSELECT${'\n'.repeat(500_000)}1\n~~~`)).toMatchObject([{ type: 'command' }]);
 });
 
 test('any fenced text becomes the command unchanged', () => {

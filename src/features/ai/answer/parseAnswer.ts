@@ -29,14 +29,19 @@ function narrowTokens(tokens: Token[]): MarkedToken[] {
   return tokens as MarkedToken[];
 }
 
+/** True for asterisks that are SQL or arithmetic, as in `count(*) and count(*)` or `2*3*4`. */
+function isLiteralEmphasis(tokens: Token[], index: number): boolean {
+  const getSource = (offset: number): string => tokens[index + offset]?.raw ?? '';
+  return getSource(0).startsWith('*)') || (/[\w)]$/.test(getSource(-1)) && /^[\w(]/.test(getSource(1)));
+}
+
 function convertSpans(tokens: Token[], styles: SpanStyle[] = []): TextSpan[] {
-  return narrowTokens(tokens).flatMap((token): TextSpan | TextSpan[] => {
+  return narrowTokens(tokens).flatMap((token, index): TextSpan | TextSpan[] => {
     switch (token.type) {
       case 'strong':
       case 'em':
       case 'del':
-        // In prose such as "count(*) and count(*)" the asterisks are SQL.
-        if (token.raw.startsWith('*)')) return { text: token.raw, styles };
+        if (isLiteralEmphasis(tokens, index)) return { text: token.raw, styles };
         return convertSpans(token.tokens, [...styles, token.type]);
       case 'codespan':
         return { text: token.text, styles: [...styles, token.type] };
@@ -53,10 +58,17 @@ function convertSpans(tokens: Token[], styles: SpanStyle[] = []): TextSpan[] {
   });
 }
 
+function hasClosingFence(source: string): boolean {
+  const [firstLine = '', ...otherLines] = source.trim().split('\n');
+  const [openingFence = ''] = /^(?:`+|~+)/.exec(firstLine) ?? [];
+  const lastLine = otherLines.at(-1)?.trim() ?? '';
+  return lastLine.startsWith(openingFence) && /^[`~]+$/.test(lastLine);
+}
+
 /** A fence that never closes is not a command: a DELETE that was cut off may have lost its WHERE. */
 function convertCode({ text, raw, lang = '', codeBlockStyle }: Tokens.Code, commandLanguages: string[]): AnswerBlock {
   const isFenced = codeBlockStyle !== 'indented';
-  const isTruncated = isFenced && !/\n\s*(`{3,}|~{3,})$/.test(raw.trimEnd());
+  const isTruncated = isFenced && !hasClosingFence(raw);
   const hasCommandLanguage = lang === '' || commandLanguages.includes(lang.toLowerCase());
   const isCommand = isFenced && !isTruncated && hasCommandLanguage && text.trim() !== '';
   return isCommand ? { type: 'command', text: text.trim() } : { type: 'code', text, isTruncated };
