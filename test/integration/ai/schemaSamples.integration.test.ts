@@ -31,3 +31,12 @@ test('Redis schema text has only the first segments that many keys share', async
 
   expect(formatSchemaLines(await sampleKeyPatterns(session.browse), '', 1000)).toEqual(['user:*(hash)']);
 });
+
+test('Redis schema text leaves out the keys that the account may not read', async () => {
+  const database = await createTestDatabase('redis');
+  for (let index = 0; index < 10; index++) await database.runCommand('MSET', `cache:${index}`, 1, `admin:${index}`, 1);
+  await database.runCommand('ACL', 'SETUSER', database.username, 'resetkeys', '~cache:*');
+  const { session } = await openTestSession(database, { isReadOnly: true });
+
+  expect(formatSchemaLines(await sampleKeyPatterns(session.browse), '', 1000)).toEqual(['cache:*(string)']);
+});

@@ -1,9 +1,10 @@
+import { scanKeys } from '../../../engines/redis/keys/scanKeys';
 import type { RedisExecutor } from '../../../engines/redis/RedisExecutor';
-import { FIRST_SCAN_CURSOR, readScanReply, readText } from '../../../engines/redis/replies';
+import { FIRST_SCAN_CURSOR } from '../../../engines/redis/replies';
 import { groupBy } from '../../../engines/sql/catalog/groupBy';
 import type { SchemaObject } from '../schema/SchemaObject';
 
-const SAMPLED_KEY_COUNT = 1000;
+const SAMPLE_CURSOR = { serverCursor: FIRST_SCAN_CURSOR, scannedKeyCount: 0, stepKeyCount: 1000 };
 
 /** A key name is data. Only a first segment that is a plain word and that many keys share counts as schema. */
 const PREFIX_PATTERN = /^[A-Za-z_-]{1,24}:/;
@@ -11,20 +12,14 @@ const MIN_KEYS_PER_PREFIX = 10;
 
 /** Returns patterns such as `session:*`, each with the types of its keys as its fields. */
 export async function sampleKeyPatterns(executor: RedisExecutor): Promise<SchemaObject[]> {
-  const [scanReply] = await executor.runRedisCommands([
-    ['SCAN', FIRST_SCAN_CURSOR, 'COUNT', String(SAMPLED_KEY_COUNT)],
-  ]);
-  const keys = readScanReply(scanReply).elements.filter((key) => typeof key === 'string');
-  if (keys.length === 0) return [];
-
-  const typeReplies = await executor.runRedisCommands(keys.map((key) => ['TYPE', key]));
-  const samples = keys.map((key, index) => ({
-    prefix: PREFIX_PATTERN.exec(key)?.[0],
-    type: readText(typeReplies[index]),
-  }));
+  const { items } = await scanKeys(executor, { pattern: null, type: null }, SAMPLE_CURSOR);
+  const samples = items.flatMap(({ key, type }) => {
+    const prefix = typeof key === 'string' && PREFIX_PATTERN.exec(key)?.[0];
+    return prefix && type ? { prefix, type } : [];
+  });
 
   return [...groupBy(samples, ({ prefix }) => prefix)]
-    .filter(([prefix, group]) => prefix !== undefined && group.length >= MIN_KEYS_PER_PREFIX)
+    .filter(([, group]) => group.length >= MIN_KEYS_PER_PREFIX)
     .map(([prefix, group]) => ({
       name: `${prefix}*`,
       fields: [...new Set(group.map(({ type }) => type))].sort().map((name) => ({ name, definition: '' })),
