@@ -1,11 +1,12 @@
 import type { Catalog, Column, Table, TableName } from '../../../engines/sql/catalog/Catalog';
 import { groupBy } from '../../../engines/sql/catalog/groupBy';
 import { formatName, formatTableName } from '../../../engines/sql/completion/formatName';
+import { quoteText } from '../../../engines/sql/quoteText';
 import type { SqlDialect } from '../../../engines/sql/SqlDialect';
 import type { SchemaObject } from '../schema/SchemaObject';
 
 function formatType({ typeName, enumValues }: Column): string {
-  return enumValues ? `enum(${enumValues.map((value) => `'${value}'`).join(',')})` : typeName;
+  return enumValues ? `enum(${enumValues.map((value) => quoteText(value, "'")).join(',')})` : typeName;
 }
 
 /** Leaves out defaults, checks, index conditions and view definitions, because they can hold literal values. */
