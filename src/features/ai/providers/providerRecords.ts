@@ -1,4 +1,5 @@
 import type { RemoteProviderType } from '../../../services/AiClient';
+import { switchSecretRef } from '../../../sessions/switchSecretRef';
 import type { AiProvider } from '../../../storage/createAiStores';
 import type { Stores } from '../../../storage/createStores';
 
@@ -12,17 +13,11 @@ export async function readApiKey({ profileSecrets }: Stores, provider: AiProvide
 /** The key goes under a new keychain entry, so a failure never leaves an endpoint paired with the key of another. */
 export async function saveProvider(stores: Stores, { apiKey, ...fields }: ProviderInput): Promise<AiProvider> {
   const { aiProviders, aiConsents, profileSecrets } = stores;
-  const previousSecretRef = aiProviders.find(fields.type)?.secretRef ?? null;
   const secretRef = apiKey === '' ? null : await profileSecrets.add({ password: apiKey });
+  const previousSecretRef = aiProviders.find(fields.type)?.secretRef ?? null;
   const provider = { ...fields, id: fields.type, secretRef };
-  try {
-    aiProviders.save(provider);
-  } catch (error) {
-    await profileSecrets.remove(secretRef);
-    throw error;
-  }
+  await switchSecretRef(profileSecrets, { previousSecretRef, secretRef }, () => aiProviders.save(provider));
   aiConsents.removeWhere((consent) => consent.providerId === provider.id && consent.endpoint !== provider.endpoint);
-  await profileSecrets.remove(previousSecretRef);
   return provider;
 }
 
