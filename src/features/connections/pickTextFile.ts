@@ -1,5 +1,6 @@
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { AppError } from '../../errors/AppError';
+import { copyPickedDocument } from '../../services/copyPickedDocument';
 import type { Services } from '../../services/Services';
 import { getTemporaryLocation } from '../../services/temporaryFiles';
 
@@ -10,10 +11,10 @@ export interface TextFile {
   text: string;
 }
 
-export type PickerServices = Pick<Services, 'documentPicker' | 'files'>;
+type PickerServices = Pick<Services, 'documentPicker' | 'files'>;
 
-export function assertByteCount(byteCount: number | null, maxByteCount: number): void {
-  if (byteCount !== null && byteCount > maxByteCount) {
+export function assertByteCount(byteCount: number, maxByteCount: number): void {
+  if (byteCount > maxByteCount) {
     throw new AppError('fileTooLarge', `byteCount must be at most ${maxByteCount}, received ${byteCount}`);
   }
 }
@@ -32,13 +33,10 @@ export async function pickTextFile(services: PickerServices, maxByteCount: numbe
   const { documentPicker, files } = services;
   const document = await documentPicker.pickDocument();
   if (!document) return null;
+  await copyPickedDocument(files, document, COPY_LOCATION, (byteCount) => assertByteCount(byteCount, maxByteCount));
   try {
-    assertByteCount(document.byteCount, maxByteCount);
-    await document.copyTo(COPY_LOCATION);
-    assertByteCount(await files.getSize(COPY_LOCATION), maxByteCount);
     return { fileName: document.name, text: decodeText(await files.readBytes(COPY_LOCATION)) };
   } finally {
     await files.delete(COPY_LOCATION);
-    document.release();
   }
 }

@@ -1,6 +1,7 @@
 import { readRecords } from '../../../engines/sql/catalog/queryRecords';
-import { runStatement, runStatements, type SqlExecutor } from '../../../engines/sql/SqlExecutor';
+import { runStatement, type SqlExecutor } from '../../../engines/sql/SqlExecutor';
 import { AppError } from '../../../errors/AppError';
+import { copyPickedDocument } from '../../../services/copyPickedDocument';
 import { createSharedFile } from '../../../services/createSharedFile';
 import type { FileLocation } from '../../../services/FileStore';
 import { sanitizeFileName } from '../../../services/sanitizeFileName';
@@ -54,9 +55,9 @@ export async function stagePickedSqliteFile(context: ProfileContext): Promise<st
   const document = await context.documentPicker.pickDocument();
   if (!document) return null;
   return stageFile(context, document.name, async (sqlitePath) => {
-    await document.copyTo(getSqliteLocation(sqlitePath)).finally(document.release);
+    await copyPickedDocument(context.files, document, getSqliteLocation(sqlitePath));
     await runOnDatabase(context, sqlitePath, (executor) =>
-      runStatements(executor, [{ sql: 'SELECT count(*) FROM sqlite_schema' }]),
+      runStatement(executor, { sql: 'SELECT count(*) FROM sqlite_schema' }),
     );
   });
 }
@@ -66,9 +67,7 @@ export function stageNewSqliteFile(context: ProfileContext, name: string): Promi
   return stageFile(context, fileName, async (sqlitePath) => {
     await context.files.writeText(getSqliteLocation(sqlitePath), '');
     // Writes the header, by which other apps recognize the file.
-    await runOnDatabase(context, sqlitePath, (executor) =>
-      runStatements(executor, [{ sql: 'PRAGMA user_version = 0' }]),
-    );
+    await runOnDatabase(context, sqlitePath, (executor) => runStatement(executor, { sql: 'PRAGMA user_version = 0' }));
   });
 }
 
