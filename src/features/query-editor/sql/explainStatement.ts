@@ -38,18 +38,23 @@ export function canAnalyze(statement: ClassifiedStatement, dialect: SqlDialect):
 }
 
 /**
- * Returns an executor that undoes what it runs. A function called by an analyzed read can write, and on PostgreSQL a
+ * Runs `sql` in a scope that is rolled back. A function called by an analyzed read can write, and on PostgreSQL a
  * typing error would otherwise abort the user's transaction.
  */
-function createRollbackExecutor({ editor, isReadOnly }: DatabaseSession): SqlExecutor {
-  if (isReadOnly) return editor;
-  return {
-    query(statements, options) {
-      const { status } = editor.transaction.getState();
-      const scope = status === 'idle' ? TRANSACTION_SCOPE : SAVEPOINT_SCOPE;
-      return queryInScope(editor, statements, { ...scope, outerStatus: status }, options);
-    },
-  };
+function runExplain(
+  { editor, isReadOnly }: DatabaseSession,
+  sql: string,
+  signal?: AbortSignal,
+): Promise<StatementResult> {
+  return editor.runExclusive((connection) => {
+    const executor: SqlExecutor = { query: connection.explain };
+    // The read-only guard has a scope of its own.
+    if (isReadOnly) return runStatement(executor, { sql });
+
+    const { status } = editor.transaction.getState();
+    const scope = { ...(status === 'idle' ? TRANSACTION_SCOPE : SAVEPOINT_SCOPE), outerStatus: status };
+    return runStatement({ query: (statements) => queryInScope(executor, statements, scope) }, { sql });
+  }, signal);
 }
 
 export async function explainStatement(
@@ -69,7 +74,7 @@ export async function explainStatement(
   async function loadPlan({ prefix, parsePlan }: PlanFormat): Promise<ExplainOutcome> {
     let result: StatementResult;
     try {
-      result = await runStatement(createRollbackExecutor(session), { sql: `${prefix} ${statement.sql}` }, { signal });
+      result = await runExplain(session, `${prefix} ${statement.sql}`, signal);
     } catch (error) {
       return { failure: createStatementFailure(statement, error, `${prefix} `) };
     }
