@@ -55,10 +55,9 @@ test.each(SERVER_ENGINES)('no corrupted byte from %s makes the driver panic or h
     const port = await startCorruptingProxy(server.port, corruption);
 
     const errorCode = await openTestConnection(server, { port }, driver)
-      .then(REQUESTS[engine])
+      .then((connection) => REQUESTS[engine](connection).finally(() => driver.close(connection.connectionId)))
       .catch((error: DriverError) => error.code);
 
-    await driver.reset();
     expect(errorCode).not.toBe('internal');
   });
   await fc.assert(property, { seed: 1, numRuns: 25 });
