@@ -5,7 +5,7 @@ import { truncateText } from './truncateText';
 export type NonNullCell = Exclude<Cell, null>;
 export type BytesCell = Extract<Cell, { bytes: string }>;
 /** A SQLite value of the storage class INTEGER or REAL. */
-export type NumberCell = Extract<Cell, { integer: string } | { real: string }>;
+type NumberCell = Extract<Cell, { integer: string } | { real: string }>;
 
 export function isBytesCell(cell: Cell): cell is BytesCell {
   return cell !== null && typeof cell === 'object' && 'bytes' in cell;

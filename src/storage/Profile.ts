@@ -1,4 +1,5 @@
-import { z } from 'zod';
+import * as v from 'valibot';
+import { nonEmptyTextSchema, positiveIntegerSchema, timestampSchema } from './scalarSchemas';
 
 const DATABASE_ENGINES = ['postgresql', 'mysql', 'mariadb', 'sqlite', 'mongodb', 'redis'] as const;
 export const PROFILE_TYPES = [...DATABASE_ENGINES, 'ssh'] as const;
@@ -6,84 +7,84 @@ export const ENVIRONMENTS = ['production', 'staging', 'development'] as const;
 export const TLS_MODES = ['require', 'prefer', 'disable'] as const;
 export const SSH_AUTH_METHODS = ['password', 'privateKey', 'keyAndPassword', 'keyboardInteractive'] as const;
 
-export const portSchema = z.int().min(1).max(65535);
-export const hostSchema = z.string().regex(/^[^\s/@]+$/);
-const addressSchema = z.object({ host: hostSchema, port: portSchema });
+export const portSchema = v.pipe(positiveIntegerSchema, v.maxValue(65535));
+export const hostSchema = v.pipe(v.string(), v.regex(/^[^\s/@]+$/));
+const addressSchema = v.object({ host: hostSchema, port: portSchema });
 
 /** Holds certificates only. The key of a client certificate is a secret and lives in the keychain. */
-const certificateFileSchema = z.object({
-  fileName: z.string(),
-  pem: z.string().refine((pem) => !pem.includes('PRIVATE KEY'), 'pem must not contain a private key'),
+export const certificateFileSchema = v.object({
+  fileName: v.string(),
+  pem: v.pipe(
+    v.string(),
+    v.check((pem) => !pem.includes('PRIVATE KEY'), 'pem must not contain a private key'),
+  ),
 });
 
 const sharedFields = {
-  id: z.string().min(1),
-  name: z.string().min(1),
-  environment: z.enum(ENVIRONMENTS).nullable(),
-  isReadOnly: z.boolean(),
-  createdAt: z.iso.datetime(),
-  updatedAt: z.iso.datetime(),
+  id: nonEmptyTextSchema,
+  name: nonEmptyTextSchema,
+  environment: v.nullable(v.picklist(ENVIRONMENTS)),
+  isReadOnly: v.boolean(),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
 };
 
 const networkFields = {
   ...sharedFields,
-  ...addressSchema.shape,
-  username: z.string(),
+  ...addressSchema.entries,
+  username: v.string(),
   /** The keychain key. Null when nothing is stored, in which case opening the profile asks for credentials. */
-  secretRef: z.string().nullable(),
+  secretRef: v.nullable(v.string()),
   /** The SSH profile that the connection goes through: a database's tunnel, or an SSH profile's jump host. */
-  tunnelProfileId: z.string().nullable(),
+  tunnelProfileId: v.nullable(v.string()),
 };
 
 const serverFields = {
   ...networkFields,
-  kind: z.literal('database'),
+  kind: v.literal('database'),
   /** Empty selects the server's default. For Redis it is the database index. */
-  database: z.string(),
-  tlsMode: z.enum(TLS_MODES),
-  caCertificate: certificateFileSchema.nullable(),
-  clientCertificate: certificateFileSchema.nullable(),
+  database: v.string(),
+  tlsMode: v.picklist(TLS_MODES),
+  caCertificate: v.nullable(certificateFileSchema),
+  clientCertificate: v.nullable(certificateFileSchema),
 };
 
-export const singleHostProfileSchema = z.object({
+export const singleHostProfileSchema = v.object({
   ...serverFields,
-  engine: z.enum(['postgresql', 'mysql', 'mariadb', 'redis']),
+  engine: v.picklist(['postgresql', 'mysql', 'mariadb', 'redis']),
 });
 
-export const mongodbProfileSchema = z.object({
+export const mongodbProfileSchema = v.object({
   ...serverFields,
-  engine: z.literal('mongodb'),
+  engine: v.literal('mongodb'),
   /** Empty tries `admin`, then `database`. */
-  authDatabase: z.string(),
+  authDatabase: v.string(),
   /** Empty when the profile names no replica set. */
-  replicaSet: z.string(),
-  additionalHosts: z.array(addressSchema),
+  replicaSet: v.string(),
+  additionalHosts: v.array(addressSchema),
   /** True when `host` is a `mongodb+srv://` name, whose DNS records list the hosts and ports. */
-  isSrv: z.boolean(),
+  isSrv: v.boolean(),
 });
 
-export const sqliteProfileSchema = z.object({
+export const sqliteProfileSchema = v.object({
   ...sharedFields,
-  kind: z.literal('database'),
-  engine: z.literal('sqlite'),
+  kind: v.literal('database'),
+  engine: v.literal('sqlite'),
   /** Relative to the documents directory. Null for an imported profile until its file is picked. */
-  sqlitePath: z.string().min(1).nullable(),
-  isSample: z.boolean(),
+  sqlitePath: v.nullable(nonEmptyTextSchema),
+  isSample: v.boolean(),
 });
 
-export const sshProfileSchema = z.object({
+export const sshProfileSchema = v.object({
   ...networkFields,
-  kind: z.literal('ssh'),
-  engine: z.null(),
-  authMethod: z.enum(SSH_AUTH_METHODS),
+  kind: v.literal('ssh'),
+  engine: v.null(),
+  authMethod: v.picklist(SSH_AUTH_METHODS),
   /** The tmux session that a shell attaches to, or null for a plain shell. */
-  tmuxSessionName: z
-    .string()
-    .regex(/^[\w-]+$/)
-    .nullable(),
+  tmuxSessionName: v.nullable(v.pipe(v.string(), v.regex(/^[\w-]+$/))),
 });
 
-export const profileSchema = z.discriminatedUnion('engine', [
+export const profileSchema = v.variant('engine', [
   singleHostProfileSchema,
   mongodbProfileSchema,
   sqliteProfileSchema,
@@ -93,20 +94,24 @@ export const profileSchema = z.discriminatedUnion('engine', [
 export type DatabaseEngine = (typeof DATABASE_ENGINES)[number];
 export type Environment = (typeof ENVIRONMENTS)[number];
 export type TlsMode = (typeof TLS_MODES)[number];
-export type SshAuthMethod = (typeof SSH_AUTH_METHODS)[number];
-export type Address = z.infer<typeof addressSchema>;
-export type CertificateFile = z.infer<typeof certificateFileSchema>;
+type SshAuthMethod = (typeof SSH_AUTH_METHODS)[number];
+export type Address = v.InferOutput<typeof addressSchema>;
+export type CertificateFile = v.InferOutput<typeof certificateFileSchema>;
 
-export type MongodbProfile = z.infer<typeof mongodbProfileSchema>;
-export type SqliteProfile = z.infer<typeof sqliteProfileSchema>;
-export type SshProfile = z.infer<typeof sshProfileSchema>;
-export type ServerProfile = z.infer<typeof singleHostProfileSchema> | MongodbProfile;
+export type MongodbProfile = v.InferOutput<typeof mongodbProfileSchema>;
+export type SqliteProfile = v.InferOutput<typeof sqliteProfileSchema>;
+export type SshProfile = v.InferOutput<typeof sshProfileSchema>;
+export type ServerProfile = v.InferOutput<typeof singleHostProfileSchema> | MongodbProfile;
 export type DatabaseProfile = ServerProfile | SqliteProfile;
 export type NetworkProfile = ServerProfile | SshProfile;
 export type Profile = DatabaseProfile | SshProfile;
 
 /** What a profile connects to. */
 export type ProfileType = (typeof PROFILE_TYPES)[number];
+
+export function usesPassword(authMethod: SshAuthMethod): boolean {
+  return authMethod !== 'privateKey';
+}
 
 export function usesPrivateKey(authMethod: SshAuthMethod): boolean {
   return authMethod === 'privateKey' || authMethod === 'keyAndPassword';

@@ -1,11 +1,11 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
 import type { KeyValueStore } from '../services/Services';
 
 const FORMAT_VERSION = 1;
 const UNREADABLE_PREFIX = 'unreadable/';
 
-const envelopeSchema = z.object({ version: z.literal(FORMAT_VERSION), data: z.unknown() });
+const envelopeSchema = v.object({ version: v.literal(FORMAT_VERSION), data: v.unknown() });
 
 export interface UnreadableRecord {
   key: string;
@@ -29,11 +29,11 @@ export class RecordStorage {
     return this.keyValueStore.getAllKeys().filter((key) => key.startsWith(prefix));
   }
 
-  read<Data>(key: string, schema: z.ZodType<Data>): Data | undefined {
+  read<Data>(key: string, schema: v.GenericSchema<unknown, Data>): Data | undefined {
     const text = this.keyValueStore.getString(key);
     if (text === undefined) return undefined;
     try {
-      return schema.parse(envelopeSchema.parse(JSON.parse(text)).data);
+      return v.parse(schema, v.parse(envelopeSchema, JSON.parse(text)).data);
     } catch {
       this.moveToUnreadable({ key, text });
       return undefined;

@@ -1,65 +1,69 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { parseUrl } from '../services/ai/findUrlProblem';
 import { type CollectionStore, createCollectionStore } from './createCollectionStore';
 import { createValueStore, type ValueStore } from './createValueStore';
 import type { RecordStorage } from './RecordStorage';
+import { finiteNumberSchema, positiveIntegerSchema, timestampSchema } from './scalarSchemas';
 
 /** In display order, from the most private to the least. */
 export const AI_PROVIDER_TYPES = ['ondevice', 'server', 'cloud'] as const;
 
-const endpointSchema = z.string().refine((text) => parseUrl(text) !== null);
+const endpointSchema = v.pipe(
+  v.string(),
+  v.check((text) => parseUrl(text) !== null),
+);
 
 /** There is at most one provider of each type. The on-device model needs no record. */
-const providerSchema = z.object({
-  id: z.string(),
-  type: z.enum(['server', 'cloud']),
+const providerSchema = v.object({
+  id: v.string(),
+  type: v.picklist(['server', 'cloud']),
   endpoint: endpointSchema,
-  model: z.string(),
-  contextTokenCount: z.int().positive(),
-  secretRef: z.string().nullable(),
-  isEnabled: z.boolean(),
+  model: v.string(),
+  contextTokenCount: positiveIntegerSchema,
+  secretRef: v.nullable(v.string()),
+  isEnabled: v.boolean(),
 });
 
-const consentSchema = z.object({
-  id: z.string(),
-  profileId: z.string(),
-  providerId: z.string(),
+const consentSchema = v.object({
+  id: v.string(),
+  profileId: v.string(),
+  providerId: v.string(),
   endpoint: endpointSchema,
-  includesSchema: z.boolean(),
-  grantedAt: z.iso.datetime(),
+  includesSchema: v.boolean(),
+  grantedAt: timestampSchema,
 });
 
-const messageSchema = z.object({
-  id: z.string(),
-  profileId: z.string(),
-  role: z.enum(['user', 'assistant']),
-  text: z.string(),
+const messageSchema = v.object({
+  id: v.string(),
+  profileId: v.string(),
+  role: v.picklist(['user', 'assistant']),
+  text: v.string(),
   /** The endpoint that received or wrote the message. Null for the on-device model. */
-  endpoint: endpointSchema.nullable(),
-  createdAt: z.iso.datetime(),
+  endpoint: v.nullable(endpointSchema),
+  createdAt: timestampSchema,
 });
 
-const chatSchema = z.object({
+const chatSchema = v.object({
   /** The id of the profile. */
-  id: z.string(),
-  draft: z.string(),
+  id: v.string(),
+  draft: v.string(),
   /** Null until the user picks a provider or sends a question. */
-  providerType: z.enum(AI_PROVIDER_TYPES).nullable(),
-  includesSchema: z.boolean(),
+  providerType: v.nullable(v.picklist(AI_PROVIDER_TYPES)),
+  includesSchema: v.boolean(),
 });
 
-const modelSourceSchema = z.object({
-  url: z.string(),
+const modelSourceSchema = v.object({
+  url: v.string(),
   /** The total size of the download in progress, once it is known. */
-  expectedByteCount: z.number().nullable(),
+  expectedByteCount: v.nullable(finiteNumberSchema),
 });
 
 export type AiProviderType = (typeof AI_PROVIDER_TYPES)[number];
-export type AiProvider = z.infer<typeof providerSchema>;
-export type AiConsent = z.infer<typeof consentSchema>;
-export type AiMessage = z.infer<typeof messageSchema>;
-export type AiChat = z.infer<typeof chatSchema>;
-export type AiModelSource = z.infer<typeof modelSourceSchema>;
+export type AiProvider = v.InferOutput<typeof providerSchema>;
+export type AiConsent = v.InferOutput<typeof consentSchema>;
+export type AiMessage = v.InferOutput<typeof messageSchema>;
+export type AiChat = v.InferOutput<typeof chatSchema>;
+export type AiModelSource = v.InferOutput<typeof modelSourceSchema>;
 
 export interface AiStores {
   aiProviders: CollectionStore<AiProvider>;

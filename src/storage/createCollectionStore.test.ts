@@ -1,9 +1,9 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { createTestServices } from '../../test/setup/createTestServices';
 import { createCollectionStore } from './createCollectionStore';
 import { RecordStorage } from './RecordStorage';
 
-const noteSchema = z.object({ id: z.string(), title: z.string() });
+const noteSchema = v.object({ id: v.string(), title: v.string() });
 
 function openNotes(keyValueStore) {
   const storage = new RecordStorage(keyValueStore);

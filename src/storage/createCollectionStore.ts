@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
 import type { ReadableStore } from './ReadableStore';
 import type { RecordStorage } from './RecordStorage';
@@ -21,9 +21,9 @@ export interface CollectionStore<Item> extends ReadableStore<Item[]> {
 export function createCollectionStore<Item extends { id: string }>(
   storage: RecordStorage,
   name: string,
-  schema: z.ZodType<Item>,
+  schema: v.GenericSchema<unknown, Item>,
 ): CollectionStore<Item> {
-  const entrySchema = z.object({ sequence: z.number(), item: schema });
+  const entrySchema = v.object({ sequence: v.number(), item: schema });
   const storedEntries = storage
     .listKeys(`${name}/`)
     .flatMap((key) => storage.read(key, entrySchema) ?? [])
@@ -37,7 +37,7 @@ export function createCollectionStore<Item extends { id: string }>(
   function saveAll(items: Item[]): void {
     try {
       for (const item of items) {
-        const entry = { sequence: entries.get(item.id)?.sequence ?? ++lastSequence, item: schema.parse(item) };
+        const entry = { sequence: entries.get(item.id)?.sequence ?? ++lastSequence, item: v.parse(schema, item) };
         storage.write(`${name}/${item.id}`, entry);
         entries.set(item.id, entry);
       }

@@ -1,16 +1,17 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { type CollectionStore, createCollectionStore } from './createCollectionStore';
 import type { RecordStorage } from './RecordStorage';
+import { finiteNumberSchema } from './scalarSchemas';
 
-const columnPreferenceSchema = z.object({
+const columnPreferenceSchema = v.object({
   /** Identifies one table of one profile. */
-  id: z.string(),
-  profileId: z.string(),
-  hiddenColumnNames: z.array(z.string()),
-  resizedColumns: z.array(z.object({ name: z.string(), width: z.number() })),
+  id: v.string(),
+  profileId: v.string(),
+  hiddenColumnNames: v.array(v.string()),
+  resizedColumns: v.array(v.object({ name: v.string(), width: finiteNumberSchema })),
 });
 
-export type ColumnPreference = z.infer<typeof columnPreferenceSchema>;
+export type ColumnPreference = v.InferOutput<typeof columnPreferenceSchema>;
 export type ColumnPreferenceStore = CollectionStore<ColumnPreference>;
 
 export function createColumnPreferenceStore(storage: RecordStorage): ColumnPreferenceStore {

@@ -1,13 +1,13 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { createValueStore, type ValueStore } from './createValueStore';
 import type { RecordStorage } from './RecordStorage';
 
-const firstLaunchSchema = z.object({
+const firstLaunchSchema = v.object({
   /** Stays true after the sample is deleted, so that the next launch does not install it again. */
-  hasInstalledSample: z.boolean(),
+  hasInstalledSample: v.boolean(),
 });
 
-export type FirstLaunch = z.infer<typeof firstLaunchSchema>;
+export type FirstLaunch = v.InferOutput<typeof firstLaunchSchema>;
 
 export function createFirstLaunchStore(storage: RecordStorage): ValueStore<FirstLaunch> {
   return createValueStore(storage, 'firstLaunch', firstLaunchSchema, { hasInstalledSample: false });

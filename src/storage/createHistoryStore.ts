@@ -1,25 +1,26 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { type CollectionStore, createCollectionStore } from './createCollectionStore';
 import type { Settings } from './createSettingsStore';
 import type { ReadableStore } from './ReadableStore';
 import type { RecordStorage } from './RecordStorage';
+import { countSchema, timestampSchema } from './scalarSchemas';
 
 /** The whole history is read at launch, so an entry for a longer script keeps only an excerpt. */
 const MAX_TEXT_LENGTH = 50_000;
 const EXCERPT_LENGTH = 1_000;
 
-const historyEntrySchema = z.object({
-  id: z.string(),
-  profileId: z.string(),
-  text: z.string(),
-  isExcerpt: z.boolean(),
-  ranAt: z.iso.datetime(),
-  durationMs: z.int().nonnegative(),
-  rowCount: z.int().nonnegative().nullable(),
-  error: z.string().nullable(),
+const historyEntrySchema = v.object({
+  id: v.string(),
+  profileId: v.string(),
+  text: v.string(),
+  isExcerpt: v.boolean(),
+  ranAt: timestampSchema,
+  durationMs: countSchema,
+  rowCount: v.nullable(countSchema),
+  error: v.nullable(v.string()),
 });
 
-export type HistoryEntry = z.infer<typeof historyEntrySchema>;
+export type HistoryEntry = v.InferOutput<typeof historyEntrySchema>;
 type NewHistoryEntry = Omit<HistoryEntry, 'id' | 'ranAt' | 'isExcerpt'>;
 
 /** The state lists the oldest entry first. */

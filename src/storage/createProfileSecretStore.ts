@@ -1,17 +1,17 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { AppError } from '../errors/AppError';
 import type { Services } from '../services/Services';
 
-const entrySchema = z.object({
-  password: z.string().optional(),
+const entrySchema = v.object({
+  password: v.optional(v.string()),
   /** The key of an SSH profile, or of a database profile's client certificate. */
-  privateKey: z.string().optional(),
-  passphrase: z.string().optional(),
+  privateKey: v.optional(v.string()),
+  passphrase: v.optional(v.string()),
   /** The server that a profile's password was saved for. `readProfileSecrets` checks it. */
-  serverId: z.string().optional(),
+  serverId: v.optional(v.string()),
 });
 
-type KeychainEntry = z.infer<typeof entrySchema>;
+type KeychainEntry = v.InferOutput<typeof entrySchema>;
 export type ProfileSecrets = Omit<KeychainEntry, 'serverId'>;
 
 /** Each method rejects with `keychainFailed` when the keychain does. */
@@ -38,7 +38,7 @@ export function createProfileSecretStore(services: Pick<Services, 'secretStore' 
     read: (secretRef) =>
       accessKeychain('read', async () => {
         const text = secretRef === null ? null : await secretStore.getSecret(secretRef);
-        return text === null ? null : entrySchema.parse(JSON.parse(text));
+        return text === null ? null : v.parse(entrySchema, JSON.parse(text));
       }),
     add: (secrets) =>
       accessKeychain('write', async () => {

@@ -1,21 +1,22 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import type { SecretStore } from '../services/Services';
 import { createQueryTextStore, type QueryTextStore } from './createQueryTextStore';
 import type { RecordStorage } from './RecordStorage';
+import { integerSchema, positiveIntegerSchema } from './scalarSchemas';
 
-const queryDraftSchema = z.object({
-  id: z.string(),
-  profileId: z.string(),
+const queryDraftSchema = v.object({
+  id: v.string(),
+  profileId: v.string(),
   /** The number in the default title of the tab, as in "Query 2". */
-  number: z.int().positive(),
+  number: positiveIntegerSchema,
   /** The title of the saved query that the tab was opened from. */
-  title: z.string().nullable(),
-  text: z.string(),
+  title: v.nullable(v.string()),
+  text: v.string(),
   /** The draft with the highest value is the active tab of its profile. */
-  activationOrder: z.int(),
+  activationOrder: integerSchema,
 });
 
-export type QueryDraft = z.infer<typeof queryDraftSchema>;
+export type QueryDraft = v.InferOutput<typeof queryDraftSchema>;
 export type QueryDraftStore = QueryTextStore<QueryDraft>;
 
 export function createQueryDraftStore(storage: RecordStorage, secretStore: SecretStore): QueryDraftStore {

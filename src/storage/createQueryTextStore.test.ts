@@ -1,5 +1,5 @@
 import { setImmediate as waitForKeychain } from 'node:timers/promises';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { createTestKeyValueStore } from '../../test/setup/services/createTestKeyValueStore';
 import { createTestSecretStore } from '../../test/setup/services/createTestSecretStore';
 import { createQueryTextStore } from './createQueryTextStore';
@@ -8,7 +8,7 @@ import { RecordStorage } from './RecordStorage';
 async function saveTextWithPassword() {
   const keyValueStore = createTestKeyValueStore();
   const secretStore = createTestSecretStore();
-  const schema = z.object({ id: z.string(), text: z.string() });
+  const schema = v.object({ id: v.string(), text: v.string() });
   const openStore = () => createQueryTextStore(new RecordStorage(keyValueStore), secretStore, 'queries', schema);
   const store = openStore();
   store.save({ id: 'a', text: 'AUTH hunter2' }, 'AUTH ***');

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
 import type { SecretStore } from '../services/Services';
 import { type CollectionStore, createCollectionStore } from './createCollectionStore';
@@ -19,9 +19,10 @@ export function createQueryTextStore<Item extends { id: string; text: string }>(
   storage: RecordStorage,
   secretStore: SecretStore,
   name: string,
-  schema: z.ZodType<Item>,
+  schema: v.GenericSchema<unknown, Item>,
 ): QueryTextStore<Item> {
-  const records = createCollectionStore(storage, name, schema.and(z.object({ isMasked: z.boolean().optional() })));
+  const recordSchema = v.intersect([schema, v.object({ isMasked: v.optional(v.boolean()) })]);
+  const records = createCollectionStore(storage, name, recordSchema);
   const fullTexts = new Map<string, string>();
   const listItems = (): Item[] =>
     records.getState().map((record) => ({ ...record, text: fullTexts.get(record.id) ?? record.text }));

@@ -1,29 +1,32 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { KEY_TYPES } from '../engines/redis/keys/KeyType';
 import { type CollectionStore, createCollectionStore } from './createCollectionStore';
 import type { RecordStorage } from './RecordStorage';
+import { integerSchema } from './scalarSchemas';
 
-const redisStringSchema = z.union([z.string(), z.object({ bytes: z.string() })]);
+const redisStringSchema = v.union([v.string(), v.object({ bytes: v.string() })]);
 
-const redisDraftSchema = z.object({
-  id: z.string(),
-  profileId: z.string(),
-  databaseIndex: z.int(),
-  type: z.enum(KEY_TYPES),
-  isNewKey: z.boolean(),
+const redisDraftSchema = v.object({
+  id: v.string(),
+  profileId: v.string(),
+  databaseIndex: integerSchema,
+  type: v.picklist(KEY_TYPES),
+  isNewKey: v.boolean(),
   /** The string or the member as it was read. Null for a new key or a new member. */
-  original: z.object({ label: redisStringSchema, value: redisStringSchema }).nullable(),
-  keyText: z.string(),
+  original: v.nullable(v.object({ label: redisStringSchema, value: redisStringSchema })),
+  keyText: v.string(),
   /** A hash's field or a sorted set's score. */
-  labelText: z.string(),
-  valueText: z.string(),
+  labelText: v.string(),
+  valueText: v.string(),
   /** `valueText` is written with backslash escapes. */
-  isEscaped: z.boolean(),
-  ttlText: z.string(),
+  isEscaped: v.boolean(),
+  ttlText: v.string(),
+  /** True from just before the write is sent until its reply arrives. If it stays true, the edit may be written. */
+  isOutcomeUnknown: v.optional(v.boolean()),
 });
 
 /** A Redis edit that has been typed and not saved. */
-export type RedisDraft = z.infer<typeof redisDraftSchema>;
+export type RedisDraft = v.InferOutput<typeof redisDraftSchema>;
 export type RedisDraftStore = CollectionStore<RedisDraft>;
 
 export function createRedisDraftStore(storage: RecordStorage): RedisDraftStore {

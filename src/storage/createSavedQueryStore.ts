@@ -1,18 +1,19 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import type { SecretStore } from '../services/Services';
 import { createQueryTextStore, type QueryTextStore } from './createQueryTextStore';
 import type { RecordStorage } from './RecordStorage';
+import { nonBlankTextSchema, timestampSchema, trimmedTextSchema } from './scalarSchemas';
 
-export const savedQuerySchema = z.object({
-  id: z.string(),
+export const savedQuerySchema = v.object({
+  id: v.string(),
   /** Null when every profile lists the query. */
-  profileId: z.string().nullable(),
-  title: z.string().trim().min(1),
-  text: z.string().regex(/\S/),
-  updatedAt: z.iso.datetime(),
+  profileId: v.nullable(v.string()),
+  title: v.pipe(trimmedTextSchema, v.nonEmpty()),
+  text: nonBlankTextSchema,
+  updatedAt: timestampSchema,
 });
 
-export type SavedQuery = z.infer<typeof savedQuerySchema>;
+export type SavedQuery = v.InferOutput<typeof savedQuerySchema>;
 export type SavedQueryStore = QueryTextStore<SavedQuery>;
 
 export function createSavedQueryStore(storage: RecordStorage, secretStore: SecretStore): SavedQueryStore {

@@ -1,22 +1,25 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { createValueStore, type ValueStore } from './createValueStore';
 import type { RecordStorage } from './RecordStorage';
+import { finiteNumberSchema, positiveIntegerSchema } from './scalarSchemas';
 
 export const LANGUAGES = ['en', 'es', 'fr', 'de', 'ja', 'zh-Hans', 'ru'] as const;
 export const PAGE_SIZES = [50, 100, 500] as const;
 
-const settingsSchema = z.object({
-  theme: z.enum(['system', 'light', 'dark']),
-  language: z.enum(['system', ...LANGUAGES]),
-  pageSize: z.literal(PAGE_SIZES),
-  historyLimit: z.int().positive(),
-  editorFontSize: z.number().positive(),
-  terminalFontSize: z.number().positive(),
-  isAppLockEnabled: z.boolean(),
+const fontSizeSchema = v.pipe(finiteNumberSchema, v.gtValue(0));
+
+const settingsSchema = v.object({
+  theme: v.picklist(['system', 'light', 'dark']),
+  language: v.picklist(['system', ...LANGUAGES]),
+  pageSize: v.picklist(PAGE_SIZES),
+  historyLimit: positiveIntegerSchema,
+  editorFontSize: fontSizeSchema,
+  terminalFontSize: fontSizeSchema,
+  isAppLockEnabled: v.boolean(),
 });
 
 export type Language = (typeof LANGUAGES)[number];
-export type Settings = z.infer<typeof settingsSchema>;
+export type Settings = v.InferOutput<typeof settingsSchema>;
 
 const DEFAULT_SETTINGS: Settings = {
   theme: 'system',

@@ -1,15 +1,16 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { type CollectionStore, createCollectionStore } from './createCollectionStore';
 import type { RecordStorage } from './RecordStorage';
+import { nonBlankTextSchema, trimmedTextSchema } from './scalarSchemas';
 
-export const snippetSchema = z.object({
-  id: z.string(),
-  name: z.string().trim().min(1),
-  command: z.string().regex(/\S/),
+export const snippetSchema = v.object({
+  id: v.string(),
+  name: v.pipe(trimmedTextSchema, v.nonEmpty()),
+  command: nonBlankTextSchema,
 });
 
 /** A saved shell command, offered in every terminal. */
-export type Snippet = z.infer<typeof snippetSchema>;
+export type Snippet = v.InferOutput<typeof snippetSchema>;
 export type SnippetStore = CollectionStore<Snippet>;
 
 export function createSnippetStore(storage: RecordStorage): SnippetStore {

@@ -1,35 +1,36 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { type CollectionStore, createCollectionStore } from './createCollectionStore';
 import { formatAddress } from './formatAddress';
 import { hostSchema, portSchema } from './Profile';
 import type { RecordStorage } from './RecordStorage';
+import { nonEmptyTextSchema, timestampSchema } from './scalarSchemas';
 
-const endpointSchema = z.object({
+const endpointSchema = v.object({
   host: hostSchema,
   port: portSchema,
   /** The SSH hosts in between as `host:port`, first hop first: `localhost` is another server behind each tunnel. */
-  route: z.array(z.string()),
+  route: v.array(v.string()),
 });
 
 const trustFields = {
-  ...endpointSchema.shape,
+  ...endpointSchema.entries,
   /** The value of `getEndpointId`, so an endpoint has one record. */
-  id: z.string(),
-  fingerprintSha256: z.string().min(1),
-  trustedAt: z.iso.datetime(),
+  id: v.string(),
+  fingerprintSha256: nonEmptyTextSchema,
+  trustedAt: timestampSchema,
 };
 
-const knownHostSchema = z.object({ ...trustFields, algorithm: z.string() });
-const pinnedCertificateSchema = z.object({
+const knownHostSchema = v.object({ ...trustFields, algorithm: v.string() });
+const pinnedCertificateSchema = v.object({
   ...trustFields,
-  subject: z.string(),
-  issuer: z.string(),
-  expiresAt: z.iso.datetime().nullable(),
+  subject: v.string(),
+  issuer: v.string(),
+  expiresAt: v.nullable(timestampSchema),
 });
 
-export type Endpoint = z.infer<typeof endpointSchema>;
-export type KnownHost = z.infer<typeof knownHostSchema>;
-export type PinnedCertificate = z.infer<typeof pinnedCertificateSchema>;
+type Endpoint = v.InferOutput<typeof endpointSchema>;
+export type KnownHost = v.InferOutput<typeof knownHostSchema>;
+export type PinnedCertificate = v.InferOutput<typeof pinnedCertificateSchema>;
 
 export interface TrustStores {
   knownHosts: CollectionStore<KnownHost>;

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
 import type { ReadableStore } from './ReadableStore';
 import type { RecordStorage } from './RecordStorage';
@@ -11,14 +11,14 @@ export interface ValueStore<Value> extends ReadableStore<Value> {
 export function createValueStore<Value extends object>(
   storage: RecordStorage,
   key: string,
-  schema: z.ZodType<Value>,
+  schema: v.GenericSchema<unknown, Value>,
   defaultValue: Value,
 ): ValueStore<Value> {
   const { setState, ...store } = createStore<Value>(() => storage.read(key, schema) ?? defaultValue);
   return {
     ...store,
     update(changes) {
-      const value = schema.parse({ ...store.getState(), ...changes });
+      const value = v.parse(schema, { ...store.getState(), ...changes });
       storage.write(key, value);
       setState(value, true);
     },

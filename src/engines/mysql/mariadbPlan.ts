@@ -1,7 +1,7 @@
 import { findNodeAtLocation, type Node, parseTree } from 'jsonc-parser';
-import { z } from 'zod';
 import type { StatementResult } from '../../../modules/database-driver/src';
 import type { Plan, PlanDialect, PlanNode } from '../sql/plan/Plan';
+import { readPlanText } from '../sql/plan/readPlanText';
 import { describeTableAccess } from './describeTableAccess';
 
 /** The JSON keys that are steps of the plan. Any other key only groups its children. */
@@ -66,7 +66,7 @@ function convertValue(value: Node): PlanNode[] {
 
 /** Reads a syntax tree, because before 10.8 a join repeats the key `table`, of which `JSON.parse` keeps only the last. */
 function parsePlan(result: StatementResult): Plan {
-  const rawText = z.string().parse(result.rows[0]?.[0]);
+  const rawText = readPlanText(result);
   const root = parseTree(rawText);
   return {
     roots: root ? convertValue(root) : [],

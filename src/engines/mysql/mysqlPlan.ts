@@ -1,7 +1,7 @@
-import { z } from 'zod';
 import type { StatementResult } from '../../../modules/database-driver/src';
 import { readRecords } from '../sql/catalog/queryRecords';
 import type { Plan, PlanDialect, PlanNode } from '../sql/plan/Plan';
+import { readPlanText } from '../sql/plan/readPlanText';
 import { subtractChildTotals } from '../sql/plan/subtractChildTotals';
 import { describeTableAccess } from './describeTableAccess';
 
@@ -36,7 +36,7 @@ function parseTreeLine(line: string): PlanNode {
 }
 
 function parseTree(result: StatementResult): Plan {
-  const rawText = z.string().parse(result.rows[0]?.[0]);
+  const rawText = readPlanText(result);
   const roots: PlanNode[] = [];
   let ancestors: { indentation: string; node: PlanNode }[] = [];
 

@@ -1,24 +1,27 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import type { StatementResult } from '../../../modules/database-driver/src';
 import type { Plan, PlanDialect, PlanNode } from '../sql/plan/Plan';
+import { readPlanText } from '../sql/plan/readPlanText';
 import { subtractChildTotals } from '../sql/plan/subtractChildTotals';
 
-const nodeSchema = z.looseObject({
-  'Node Type': z.string(),
-  'Total Cost': z.number(),
-  'Plan Rows': z.number(),
-  'Actual Total Time': z.number().optional(),
-  'Actual Rows': z.number().optional(),
-  'Actual Loops': z.number().default(1),
-  'Workers Launched': z.number().default(0),
-  'Subplan Name': z.string().optional(),
-  get Plans() {
-    return z.array(nodeSchema).optional();
-  },
+const stepSchema = v.looseObject({
+  'Node Type': v.string(),
+  'Total Cost': v.number(),
+  'Plan Rows': v.number(),
+  'Actual Total Time': v.optional(v.number()),
+  'Actual Rows': v.optional(v.number()),
+  'Actual Loops': v.optional(v.number(), 1),
+  'Workers Launched': v.optional(v.number(), 0),
+  'Subplan Name': v.optional(v.string()),
 });
-const planSchema = z.array(z.object({ Plan: nodeSchema, 'Execution Time': z.number().optional() }));
 
-type RawNode = z.infer<typeof nodeSchema>;
+type RawNode = v.InferOutput<typeof stepSchema> & { Plans?: RawNode[] };
+
+const nodeSchema: v.GenericSchema<unknown, RawNode> = v.looseObject({
+  ...stepSchema.entries,
+  Plans: v.optional(v.array(v.lazy(() => nodeSchema))),
+});
+const planSchema = v.array(v.object({ Plan: nodeSchema, 'Execution Time': v.optional(v.number()) }));
 
 const STRATEGY_PREFIXES: Record<string, string> = { Hashed: 'Hash', Sorted: 'Group', Mixed: 'Mixed' };
 const TARGET_KEYS = ['Relation Name', 'CTE Name', 'Function Name', 'Index Name'];
@@ -81,8 +84,8 @@ function moveCommonTablesUnderScans(root: RawNode): void {
 }
 
 function parsePlan(result: StatementResult): Plan {
-  const rawText = z.string().parse(result.rows[0]?.[0]);
-  const plans = planSchema.parse(JSON.parse(rawText));
+  const rawText = readPlanText(result);
+  const plans = v.parse(planSchema, JSON.parse(rawText));
   const totalTimeMs = plans[0]?.['Execution Time'];
   if (totalTimeMs !== undefined) plans.forEach((plan) => moveCommonTablesUnderScans(plan.Plan));
   const roots = plans.map((plan) => subtractChildTotals(convertNode(plan.Plan, 1)));

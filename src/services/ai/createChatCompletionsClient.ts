@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { truncateText } from '../../encoding/truncateText';
 import { AppError } from '../../errors/AppError';
 import type { RemoteAiClient, RemoteAiOptions } from '../AiClient';
@@ -20,17 +20,23 @@ export interface FetchOptions {
 
 export type Fetch = (url: string, options: FetchOptions) => Promise<Pick<Response, 'status' | 'text'>>;
 
-const completionSchema = z.object({
-  choices: z.array(z.object({ message: z.object({ content: z.string().nullish() }) })),
+const completionSchema = v.object({
+  choices: v.array(v.object({ message: v.object({ content: v.nullish(v.string()) }) })),
 });
-const modelListSchema = z.object({ data: z.array(z.object({ id: z.string() })) });
-const failureSchema = z.object({
-  error: z.union([z.string(), z.object({ message: z.string() }).transform(({ message }) => message)]),
+const modelListSchema = v.object({ data: v.array(v.object({ id: v.string() })) });
+const failureSchema = v.object({
+  error: v.union([
+    v.string(),
+    v.pipe(
+      v.object({ message: v.string() }),
+      v.transform(({ message }) => message),
+    ),
+  ]),
 });
 
-function parseBody<Body>(text: string, schema: z.ZodType<Body>): Body | null {
+function parseBody<Body>(text: string, schema: v.GenericSchema<unknown, Body>): Body | null {
   try {
-    return schema.parse(JSON.parse(text));
+    return v.parse(schema, JSON.parse(text));
   } catch {
     return null;
   }
@@ -106,7 +112,7 @@ export function createChatCompletionsClient(fetch: Fetch, options: RemoteAiOptio
 
   async function requestJson<Reply>(
     { path, body }: { path: string; body?: object },
-    replySchema: z.ZodType<Reply>,
+    replySchema: v.GenericSchema<unknown, Reply>,
     signal: AbortSignal | undefined,
   ): Promise<Reply> {
     const problem = findEndpointProblem(endpoint, type);

@@ -1,31 +1,31 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
-const cellSchema = z.union([
-  z.null(),
-  z.string(),
-  z.object({ bytes: z.string() }),
-  z.object({ integer: z.string() }),
-  z.object({ real: z.string() }),
+const cellSchema = v.union([
+  v.null(),
+  v.string(),
+  v.object({ bytes: v.string() }),
+  v.object({ integer: v.string() }),
+  v.object({ real: v.string() }),
 ]);
 
-const columnValueSchema = z.object({ columnName: z.string(), value: cellSchema });
+const columnValueSchema = v.object({ columnName: v.string(), value: cellSchema });
 
-export const rowEditSchema = z.object({
-  id: z.string(),
-  operation: z.enum(['insert', 'update', 'delete']),
-  table: z.object({ schemaName: z.string(), name: z.string() }),
+export const rowEditSchema = v.object({
+  id: v.string(),
+  operation: v.picklist(['insert', 'update', 'delete']),
+  table: v.object({ schemaName: v.string(), name: v.string() }),
   /** The primary key as it was read, also when `newValues` changes it. Empty for an insert. */
-  key: z.array(columnValueSchema),
+  key: v.array(columnValueSchema),
   /** The values as they were read: those of the edited columns, or the whole row of a delete. */
-  oldValues: z.array(columnValueSchema),
+  oldValues: v.array(columnValueSchema),
   /** An insert omits the columns that take their default. */
-  newValues: z.array(columnValueSchema),
+  newValues: v.array(columnValueSchema),
 });
 
-export type ColumnValue = z.infer<typeof columnValueSchema>;
+export type ColumnValue = v.InferOutput<typeof columnValueSchema>;
 
 /** All changes to one row, which are written by one statement. */
-export type RowEdit = z.infer<typeof rowEditSchema>;
+export type RowEdit = v.InferOutput<typeof rowEditSchema>;
 
 export function findColumnValue(values: ColumnValue[], columnName: string): ColumnValue | undefined {
   return values.find((columnValue) => columnValue.columnName === columnName);

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import Trash from 'lucide-react-native/icons/trash';
@@ -32,7 +32,7 @@ export function ProviderForm({ type, savedValues }: ProviderFormProps): ReactNod
   const confirm = useConfirm();
   const form = useForm<ProviderInput>({
     defaultValues: savedValues ?? createEmptyProvider(type),
-    resolver: zodResolver(providerFormSchema),
+    resolver: valibotResolver(providerFormSchema),
   });
   const write = useMutation({ mutationFn: (writeRecords: () => Promise<unknown>) => writeRecords(), gcTime: 0 });
 

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useEffect } from 'react';
@@ -38,7 +38,7 @@ export function ProfileForm({ profileId, isNew, initialValues }: ProfileFormProp
   const context = useProfileContext();
   const { files } = context;
   const { showError } = useToast();
-  const form = useForm({ defaultValues: initialValues, resolver: zodResolver(profileFormSchema) });
+  const form = useForm({ defaultValues: initialValues, resolver: valibotResolver(profileFormSchema) });
   const [type, tlsMode] = useWatch({ control: form.control, name: ['type', 'tlsMode'] });
 
   function buildProfile(values: ProfileFormValues): Profile {

@@ -1,12 +1,13 @@
+import * as v from 'valibot';
 import { type Address, hostSchema, portSchema } from '../../../storage/Profile';
 
 const ADDRESS_PATTERN = /^(?:\[([^\]]+)\]|([^:[\]]+))(?::(\d*))?$/;
 
 function parseAddress(text: string, defaultPort: number): Address | null {
   const [, bracketedHost, plainHost, portText] = ADDRESS_PATTERN.exec(text) ?? [];
-  const host = hostSchema.safeParse(bracketedHost ?? plainHost);
-  const port = portSchema.safeParse(portText ? Number(portText) : defaultPort);
-  return host.success && port.success ? { host: host.data, port: port.data } : null;
+  const host = v.safeParse(hostSchema, bracketedHost ?? plainHost);
+  const port = v.safeParse(portSchema, portText ? Number(portText) : defaultPort);
+  return host.success && port.success ? { host: host.output, port: port.output } : null;
 }
 
 /** Parses `host[:port]` entries that commas or spaces separate. Returns null when any entry is invalid. */

@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { createTestFormValues } from '../../../../test/setup/sessions/createTestProfile';
 import type { ProfileType } from '../../../storage/Profile';
 import { profileFormSchema, type ProfileFormValues } from './profileFormSchema';
@@ -7,7 +8,7 @@ const METADATA = { id: 'id', createdAt: '2026-01-01T00:00:00.000Z', updatedAt: '
 const CERTIFICATE = { fileName: 'client.pem', pem: 'certificate' };
 
 function validateForm(type: ProfileType, fields: Partial<ProfileFormValues>) {
-  return profileFormSchema.safeParse({ ...createTestFormValues(type, { username: 'app' }), ...fields });
+  return v.safeParse(profileFormSchema, { ...createTestFormValues(type, { username: 'app' }), ...fields });
 }
 
 test.each<[ProfileType, Partial<ProfileFormValues>, string]>([
@@ -27,7 +28,7 @@ test.each<[ProfileType, Partial<ProfileFormValues>, string]>([
   ['mongodb', { additionalHosts: 'a:1, b:port' }, 'hostListInvalid'],
   ['sqlite', {}, 'fileRequired'],
 ])('a %s form with %j reports %s', (type, fields, expected) => {
-  expect(validateForm(type, fields).error?.issues.map((issue) => issue.message)).toEqual([expected]);
+  expect(validateForm(type, fields).issues?.map((issue) => issue.message)).toEqual([expected]);
 });
 
 test.each([
@@ -35,11 +36,11 @@ test.each([
   ['[::1]', '::1'],
   ['2001:db8::1', '2001:db8::1'],
 ])('host %j is stored as %s', (host, expected) => {
-  expect(validateForm('postgresql', { host }).data?.host).toBe(expected);
+  expect(validateForm('postgresql', { host }).output.host).toBe(expected);
 });
 
 test('a password keeps its leading and trailing spaces', () => {
-  expect(validateForm('ssh', { password: ' two words ' }).data?.password).toBe(' two words ');
+  expect(validateForm('ssh', { password: ' two words ' }).output.password).toBe(' two words ');
 });
 
 test('an empty name and port take the host and the default port', () => {

@@ -1,6 +1,6 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import {
-  type CertificateFile,
+  certificateFileSchema,
   ENVIRONMENTS,
   hostSchema,
   portSchema,
@@ -10,42 +10,44 @@ import {
   TLS_MODES,
   usesPrivateKey,
 } from '../../../storage/Profile';
+import { trimmedTextSchema } from '../../../storage/scalarSchemas';
+import { createFieldCheck, type FieldErrors } from '../../createFieldCheck';
 import { DEFAULT_PORTS } from '../profiles/defaultPorts';
 import { parseAddressList } from './parseAddressList';
 
 /** Holds the fields of every profile type, so that changing the type keeps what was typed. */
-const fieldsSchema = z.object({
-  type: z.enum(PROFILE_TYPES),
-  name: z.string().trim(),
-  environment: z.enum(ENVIRONMENTS).nullable(),
-  isReadOnly: z.boolean(),
-  host: z
-    .string()
-    .trim()
-    .overwrite((host) => host.replace(/^\[(.*)\]$/, '$1')),
-  port: z.string().trim(),
-  database: z.string().trim(),
-  username: z.string().trim(),
-  password: z.string(),
+const fieldsSchema = v.object({
+  type: v.picklist(PROFILE_TYPES),
+  name: trimmedTextSchema,
+  environment: v.nullable(v.picklist(ENVIRONMENTS)),
+  isReadOnly: v.boolean(),
+  host: v.pipe(
+    trimmedTextSchema,
+    v.transform((host) => host.replace(/^\[(.*)\]$/, '$1')),
+  ),
+  port: trimmedTextSchema,
+  database: trimmedTextSchema,
+  username: trimmedTextSchema,
+  password: v.string(),
   /** The keychain's password and the `getServerKey` of the saved profile. It is never placed in an input. */
-  savedPassword: z.object({ text: z.string(), serverKey: z.string() }).nullable(),
-  privateKey: z.string(),
-  passphrase: z.string(),
-  tlsMode: z.enum(TLS_MODES),
-  caCertificate: z.custom<CertificateFile | null>(),
-  clientCertificate: z.custom<CertificateFile | null>(),
-  tunnelProfileId: z.string().nullable(),
-  authDatabase: z.string().trim(),
-  replicaSet: z.string().trim(),
-  additionalHosts: z.string().trim(),
-  isSrv: z.boolean(),
-  authMethod: z.enum(SSH_AUTH_METHODS),
-  isTmuxEnabled: z.boolean(),
-  tmuxSessionName: z.string().trim(),
-  sqlitePath: z.string().nullable(),
+  savedPassword: v.nullable(v.object({ text: v.string(), serverKey: v.string() })),
+  privateKey: v.string(),
+  passphrase: v.string(),
+  tlsMode: v.picklist(TLS_MODES),
+  caCertificate: v.nullable(certificateFileSchema),
+  clientCertificate: v.nullable(certificateFileSchema),
+  tunnelProfileId: v.nullable(v.string()),
+  authDatabase: trimmedTextSchema,
+  replicaSet: trimmedTextSchema,
+  additionalHosts: trimmedTextSchema,
+  isSrv: v.boolean(),
+  authMethod: v.picklist(SSH_AUTH_METHODS),
+  isTmuxEnabled: v.boolean(),
+  tmuxSessionName: trimmedTextSchema,
+  sqlitePath: v.nullable(v.string()),
 });
 
-export type ProfileFormValues = z.infer<typeof fieldsSchema>;
+export type ProfileFormValues = v.InferOutput<typeof fieldsSchema>;
 
 /** The message of a field error, and its key under `fieldErrors` in the `connections` namespace. */
 export type FieldErrorCode =
@@ -60,29 +62,28 @@ export type FieldErrorCode =
   | 'tmuxNameInvalid'
   | 'fileRequired';
 
-/** The error of each checked field, or false where the field is valid. */
-type FieldErrors = Partial<Record<keyof ProfileFormValues, FieldErrorCode | false>>;
+type ProfileErrors = FieldErrors<ProfileFormValues, FieldErrorCode>;
 
 export function isUsernameRequired(type: ProfileFormValues['type']): boolean {
   return type !== 'redis' && type !== 'mongodb';
 }
 
-function checkAddress({ host, port }: ProfileFormValues): FieldErrors {
+function checkAddress({ host, port }: ProfileFormValues): ProfileErrors {
   const hasPortSuffix = /^[^:]*:[^:]*$|\]/.test(host);
-  const isHostValid = hostSchema.safeParse(host).success && !hasPortSuffix;
-  const isPortValid = port === '' || (/^\d+$/.test(port) && portSchema.safeParse(Number(port)).success);
+  const isHostValid = v.safeParse(hostSchema, host).success && !hasPortSuffix;
+  const isPortValid = port === '' || (/^\d+$/.test(port) && v.safeParse(portSchema, Number(port)).success);
   return { host: host === '' ? 'hostRequired' : !isHostValid && 'hostInvalid', port: !isPortValid && 'portInvalid' };
 }
 
-function checkSshFields(values: ProfileFormValues): FieldErrors {
-  const isTmuxNameValid = sshProfileSchema.shape.tmuxSessionName.safeParse(values.tmuxSessionName).success;
+function checkSshFields(values: ProfileFormValues): ProfileErrors {
+  const isTmuxNameValid = v.safeParse(sshProfileSchema.entries.tmuxSessionName, values.tmuxSessionName).success;
   return {
     privateKey: usesPrivateKey(values.authMethod) && values.privateKey === '' && 'privateKeyRequired',
     tmuxSessionName: values.isTmuxEnabled && !isTmuxNameValid && 'tmuxNameInvalid',
   };
 }
 
-function checkServerFields(values: ProfileFormValues): FieldErrors {
+function checkServerFields(values: ProfileFormValues): ProfileErrors {
   const isHostListValid = parseAddressList(values.additionalHosts, DEFAULT_PORTS.mongodb) !== null;
   return {
     database: values.type === 'redis' && !/^\d{0,9}$/.test(values.database) && 'databaseIndexInvalid',
@@ -95,7 +96,7 @@ function checkServerFields(values: ProfileFormValues): FieldErrors {
   };
 }
 
-function checkFields(values: ProfileFormValues): FieldErrors {
+function checkFields(values: ProfileFormValues): ProfileErrors {
   if (values.type === 'sqlite') return { sqlitePath: values.sqlitePath === null && 'fileRequired' };
   return {
     ...checkAddress(values),
@@ -104,8 +105,4 @@ function checkFields(values: ProfileFormValues): FieldErrors {
   };
 }
 
-export const profileFormSchema = fieldsSchema.superRefine((values, context) => {
-  for (const [fieldName, errorCode] of Object.entries(checkFields(values))) {
-    if (errorCode) context.addIssue({ code: 'custom', path: [fieldName], message: errorCode });
-  }
-});
+export const profileFormSchema = v.pipe(fieldsSchema, createFieldCheck(checkFields));

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { AppError } from '../../../errors/AppError';
 import { assertValidSshRoutes } from '../../../sessions/getSshRoute';
 import {
@@ -8,33 +8,34 @@ import {
   sqliteProfileSchema,
   sshProfileSchema,
 } from '../../../storage/Profile';
+import { positiveIntegerSchema } from '../../../storage/scalarSchemas';
 
 const FILE_FORMAT = 'database-ssh-workbench-profiles';
 const FILE_VERSION = 1;
 const MAX_PROFILE_COUNT = 2000;
 
-const TIMESTAMPS = { createdAt: true, updatedAt: true } as const;
+const TIMESTAMPS = ['createdAt', 'updatedAt'] as const;
 
 /** Parsing drops every field that refers to this device, on export and on import alike. */
-const entrySchema = z.discriminatedUnion('engine', [
-  singleHostProfileSchema.omit({ ...TIMESTAMPS, secretRef: true }),
-  mongodbProfileSchema.omit({ ...TIMESTAMPS, secretRef: true }),
-  sshProfileSchema.omit({ ...TIMESTAMPS, secretRef: true }),
-  sqliteProfileSchema.omit({ ...TIMESTAMPS, sqlitePath: true, isSample: true }),
+const entrySchema = v.variant('engine', [
+  v.omit(singleHostProfileSchema, [...TIMESTAMPS, 'secretRef']),
+  v.omit(mongodbProfileSchema, [...TIMESTAMPS, 'secretRef']),
+  v.omit(sshProfileSchema, [...TIMESTAMPS, 'secretRef']),
+  v.omit(sqliteProfileSchema, [...TIMESTAMPS, 'sqlitePath', 'isSample']),
 ]);
 
-const headerSchema = z.looseObject({ format: z.literal(FILE_FORMAT), version: z.int().positive() });
+const headerSchema = v.looseObject({ format: v.literal(FILE_FORMAT), version: positiveIntegerSchema });
 
-type ProfileEntry = z.infer<typeof entrySchema>;
+type ProfileEntry = v.InferOutput<typeof entrySchema>;
 
 export function serializeProfileFile(profiles: readonly Profile[]): string {
-  const entries = profiles.map((profile) => entrySchema.parse(profile));
+  const entries = profiles.map((profile) => v.parse(entrySchema, profile));
   return `${JSON.stringify({ format: FILE_FORMAT, version: FILE_VERSION, profiles: entries }, null, 2)}\n`;
 }
 
-function parseHeader(text: string): z.infer<typeof headerSchema> {
+function parseHeader(text: string): v.InferOutput<typeof headerSchema> {
   try {
-    return headerSchema.parse(JSON.parse(text));
+    return v.parse(headerSchema, JSON.parse(text));
   } catch {
     throw new AppError('invalidProfileFile', `text must be a JSON object with format ${FILE_FORMAT} and a version`);
   }
@@ -54,9 +55,9 @@ function parseEntries(text: string): ProfileEntry[] {
     throw new AppError('tooManyProfiles', `profiles has ${profiles.length} entries`, { limit: MAX_PROFILE_COUNT });
   }
   return profiles.map((entry, index) => {
-    const { data, error } = entrySchema.safeParse(entry);
-    if (error) throw createEntryError(index, error.issues[0]?.path.join('.') || 'engine');
-    return data;
+    const result = v.safeParse(entrySchema, entry);
+    if (!result.success) throw createEntryError(index, v.getDotPath(result.issues[0]) ?? 'engine');
+    return result.output;
   });
 }
 

@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { z } from 'zod';
+import * as v from 'valibot';
 import { useServices } from '../../../services/ServicesContext';
 import { savedQuerySchema } from '../../../storage/createSavedQueryStore';
 import { Button } from '../../../ui/Button';
@@ -18,10 +18,10 @@ import { useStores } from '../../StoresContext';
 import { useWorkspace } from '../../workspace/WorkspaceContext';
 import type { EditorTextSupport } from '../EditorFamily';
 
-const formSchema = savedQuerySchema.pick({ title: true, text: true, profileId: true });
+const formSchema = v.pick(savedQuerySchema, ['title', 'text', 'profileId']);
 
 /** A query that has no id yet is new. */
-export type EditedQuery = z.infer<typeof formSchema> & { id?: string };
+export type EditedQuery = v.InferOutput<typeof formSchema> & { id?: string };
 
 interface SavedQueryFormSheetProps extends Pick<EditorTextSupport, 'maskSecrets'> {
   query: EditedQuery;
@@ -36,7 +36,7 @@ export function SavedQueryFormSheet({ query, maskSecrets, onClose }: SavedQueryF
   const confirm = useConfirm();
   const toast = useToast();
   const { id } = query;
-  const { control, formState, handleSubmit } = useForm({ resolver: zodResolver(formSchema), defaultValues: query });
+  const { control, formState, handleSubmit } = useForm({ resolver: valibotResolver(formSchema), defaultValues: query });
   const profileField = useController({ control, name: 'profileId' }).field;
 
   const saveQuery = handleSubmit((values) => {

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -19,7 +19,7 @@ export function SnippetFormSheet({ snippet, onClose }: { snippet: Snippet; onClo
   const confirm = useConfirm();
   const { showError } = useToast();
   const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(snippetSchema),
+    resolver: valibotResolver(snippetSchema),
     defaultValues: snippet,
   });
   const isNew = snippet.name === '';
