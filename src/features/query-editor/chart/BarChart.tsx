@@ -1,4 +1,3 @@
-import { scaleLinear } from 'd3-scale';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import { useTheme } from '../../../ui/theme/ThemeProvider';
 import { getFontStyle, MONO_CHARACTER_WIDTH_RATIO } from '../../../ui/theme/typography';
 import { getValueDomain } from './chartData';
 import type { ChartProps } from './ChartProps';
+import { createLinearScale } from './createLinearScale';
 
 const MAX_BAR_COUNT = 50;
 const BAR_HEIGHT = 22;
@@ -22,7 +22,8 @@ export function BarChart({ points, width, formatValue }: ChartProps): ReactNode 
   const characterWidth = getFontStyle('monoSmall', fontScale).fontSize * MONO_CHARACTER_WIDTH_RATIO;
   const valueWidth = Math.max(...bars.map(({ value }) => formatValue(value).length + 1)) * characterWidth;
   const [min, max] = getValueDomain(bars);
-  const scale = scaleLinear([min, min === max ? 1 : max], [0, Math.max(0, width - labelWidth - valueWidth - 2 * GAP)]);
+  const plotWidth = Math.max(0, width - labelWidth - valueWidth - 2 * GAP);
+  const scale = createLinearScale([min, min === max ? 1 : max], [0, plotWidth]);
 
   return (
     <View style={styles.bars}>

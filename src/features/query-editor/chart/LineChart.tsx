@@ -1,4 +1,4 @@
-import { scaleLinear } from 'd3-scale';
+import { ticks as listTickValues, nice as roundDomain } from 'd3-array';
 import { area, line } from 'd3-shape';
 import { type ReactNode, useMemo, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -8,6 +8,7 @@ import { useTheme } from '../../../ui/theme/ThemeProvider';
 import { getFontStyle, MONO_CHARACTER_WIDTH_RATIO } from '../../../ui/theme/typography';
 import { getValueDomain, positionPoints } from './chartData';
 import type { ChartProps } from './ChartProps';
+import { createLinearScale } from './createLinearScale';
 
 const HEIGHT = 190;
 const INSET = 8;
@@ -19,15 +20,20 @@ export function LineChart({ points, width, formatValue }: ChartProps): ReactNode
   const { colors } = useTheme();
   const [pressX, setPressX] = useState<number | null>(null);
 
-  const yScale = useMemo(() => scaleLinear(getValueDomain(points), [HEIGHT - INSET, INSET]).nice(TICK_COUNT), [points]);
-  const ticks = yScale.ticks(TICK_COUNT).map((value) => ({ value, text: formatValue(value), y: yScale(value) }));
+  const valueDomain = useMemo(() => roundDomain(...getValueDomain(points), TICK_COUNT), [points]);
+  const yScale = useMemo(() => createLinearScale(valueDomain, [HEIGHT - INSET, INSET]), [valueDomain]);
+  const ticks = listTickValues(...valueDomain, TICK_COUNT).map((value) => ({
+    value,
+    text: formatValue(value),
+    y: yScale(value),
+  }));
   const axisWidth =
     Math.max(...ticks.map((tick) => tick.text.length + 1)) * TICK_FONT.fontSize * MONO_CHARACTER_WIDTH_RATIO;
 
   const { vertices, linePath, areaPath } = useMemo(() => {
     const series = positionPoints(points);
-    const positionDomain = [series[0]?.position ?? 0, series.at(-1)?.position ?? 0];
-    const xScale = scaleLinear(positionDomain, [axisWidth, width - INSET]);
+    const positionDomain = [series[0]?.position ?? 0, series.at(-1)?.position ?? 0] as const;
+    const xScale = createLinearScale(positionDomain, [axisWidth, width - INSET]);
     const scaledPoints = series.map((point) => ({ ...point, x: xScale(point.position), y: yScale(point.value) }));
     const coordinates = scaledPoints.map(({ x, y }): [number, number] => [x, y]);
     return {
