@@ -1,0 +1,9 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// Without `module`, Metro takes jsonc-parser's UMD build, whose imports it cannot follow, and the app fails at launch.
+// It would also bundle React Hook Form twice.
+config.resolver.resolverMainFields = ['react-native', 'browser', 'module', 'main'];
+
+module.exports = config;
