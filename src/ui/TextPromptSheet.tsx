@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorText } from '../i18n/useErrorText';
 import { Button } from './Button';
@@ -8,7 +8,7 @@ import { TextField, type TextFieldProps } from './TextField';
 
 interface TextPromptSheetProps extends Pick<
   TextFieldProps,
-  'label' | 'placeholder' | 'variant' | 'keyboardType' | 'secureTextEntry' | 'multiline' | 'isProse'
+  'label' | 'placeholder' | 'variant' | 'keyboardType' | 'secureTextEntry' | 'multiline'
 > {
   title: string;
   message?: string;
@@ -41,16 +41,20 @@ export function TextPromptSheet({
   const [text, setText] = useState(initialValue);
   const [errorText, setErrorText] = useState<string>();
   const [isSubmitting, setIsSubmitting] = useState(false);
+  // A second tap can arrive before `isSubmitting` disables the button.
+  const hasSubmitted = useRef(false);
 
   async function submitText(): Promise<void> {
     const validationError = !isEmptyAllowed && text.trim() === '' ? t('valueRequired') : validate?.(text);
     setErrorText(validationError);
-    if (validationError !== undefined || isSubmitting) return;
+    if (validationError !== undefined || hasSubmitted.current) return;
+    hasSubmitted.current = true;
     setIsSubmitting(true);
     try {
       await onSubmit(text);
       onClose();
     } catch (error) {
+      hasSubmitted.current = false;
       setErrorText(getErrorText(error));
     }
     setIsSubmitting(false);

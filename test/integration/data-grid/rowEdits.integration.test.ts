@@ -1,5 +1,4 @@
 import { isWritableColumn } from '../../../src/engines/sql/catalog/catalogLookup';
-import { getDuplicateValues } from '../../../src/features/data-grid/edits/getDuplicateValues';
 import { SQL_ENGINES } from '../../servers/engines';
 import { createTestTable } from '../../setup/data-grid/createTestTable';
 
@@ -101,7 +100,7 @@ describe('postgresql', () => {
       `INSERT INTO typed_rows VALUES (DEFAULT, repeat('x', 300000), '\\x00ff', '{"b":1, "a":2}', '(1,2)', 'calm', '(1,"a b")', '{1,NULL}', 0.1)`,
     ]);
 
-    table.queue.saveNewRow(table.definition, getDuplicateValues(table.definition, await table.readRow(0)));
+    await table.duplicateRow(0);
     await table.commitEdits();
 
     expect(await table.readRow(1)).toEqual(['2', ...(await table.readRow(0)).slice(1)]);

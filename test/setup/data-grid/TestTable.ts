@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Cell } from '../../../modules/database-driver/src';
 import { getSqlDialect } from '../../../src/engines/getSqlDialect';
 import type { Catalog, Table } from '../../../src/engines/sql/catalog/Catalog';
@@ -11,6 +12,7 @@ import type { DatabaseScope } from '../../../src/features/data-grid/DatabaseScop
 import { adaptColumnToCell, resolveDraft } from '../../../src/features/data-grid/editors/ValueDraft';
 import { listEffectiveEdits } from '../../../src/features/data-grid/edits/editList';
 import { EditQueue } from '../../../src/features/data-grid/edits/EditQueue';
+import { getDuplicateValues } from '../../../src/features/data-grid/edits/getDuplicateValues';
 import { getRowTexts } from '../getRowTexts';
 import type { TestSession } from '../sessions/openTestSession';
 
@@ -92,7 +94,12 @@ export class TestTable {
       columnName,
       value: this.parseText(columnName, text),
     }));
-    this.queue.saveNewRow(this.definition, values);
+    this.queue.saveNewRow(this.definition, randomUUID(), values);
+  }
+
+  async duplicateRow(rowIndex: number): Promise<void> {
+    const values = getDuplicateValues(this.definition, await this.readRow(rowIndex));
+    this.queue.saveNewRow(this.definition, randomUUID(), values);
   }
 
   async deleteRow(rowIndex: number): Promise<void> {

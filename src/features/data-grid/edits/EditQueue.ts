@@ -49,10 +49,10 @@ export class EditQueue {
     else this.store.save({ ...edit, newValues, oldValues: omitColumn(edit.oldValues, columnName) });
   }
 
-  /** Adds a new row, or replaces the values of the new row `editId`. */
-  saveNewRow(table: Table, newValues: ColumnValue[], editId?: string): void {
-    const edit = editId === undefined ? undefined : this.store.find(editId);
-    this.store.save({ ...(edit ?? this.createEdit('insert', table, [])), newValues });
+  /** Adds the new row `editId`, or replaces its values. The caller creates the id, so a repeated call adds no row. */
+  saveNewRow(table: Table, editId: string, newValues: ColumnValue[]): void {
+    const edit = this.store.find(editId) ?? this.createEdit('insert', table, []);
+    this.store.save({ ...edit, id: editId, newValues });
   }
 
   deleteRow(table: Table, storedCells: Cell[]): void {

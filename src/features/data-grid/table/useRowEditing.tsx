@@ -7,6 +7,7 @@ import type { Cell } from '../../../../modules/database-driver/src';
 import type { Column, Table } from '../../../engines/sql/catalog/Catalog';
 import { isWritableColumn } from '../../../engines/sql/catalog/catalogLookup';
 import type { ColumnValue } from '../../../engines/sql/edit/RowEdit';
+import { useServices } from '../../../services/ServicesContext';
 import type { MenuItem } from '../../../ui/MenuSheet';
 import { CellEditorSheet } from '../editors/CellEditorSheet';
 import { NewRowSheet } from '../editors/NewRowSheet';
@@ -18,7 +19,7 @@ import { useDatabaseScope } from '../useDatabaseScope';
 /** Holds the row's values and not its index, because a refresh can move the row while its editor is open. */
 type OpenEditor =
   | { kind: 'cell'; table: Table; column: Column; storedCells: Cell[]; cell: Cell }
-  | { kind: 'newRow'; initialValues: ColumnValue[]; editId?: string };
+  | { kind: 'newRow'; initialValues: ColumnValue[]; editId: string };
 
 interface CellActions {
   onEdit?: () => void;
@@ -36,9 +37,14 @@ export interface RowEditing {
 export function useRowEditing(table: Table, isEnabled: boolean): RowEditing {
   const { t } = useTranslation('dataGrid');
   const { values } = useDatabaseScope().dialect;
+  const { createUuid } = useServices();
   const changeEdits = useChangeEdits();
   const [editor, setEditor] = useState<OpenEditor | null>(null);
   const closeEditor = (): void => setEditor(null);
+
+  function openRowEditor(initialValues: ColumnValue[], editId = createUuid()): void {
+    setEditor({ kind: 'newRow', initialValues, editId });
+  }
 
   function getCellActions(
     { cells, replacedCells, storedCells, status, edit }: TableRow,
@@ -46,8 +52,7 @@ export function useRowEditing(table: Table, isEnabled: boolean): RowEditing {
   ): CellActions {
     const column = table.columns[columnIndex];
     if (!isEnabled || !column || !isWritableColumn(column) || status === 'deleted') return {};
-    if (!storedCells)
-      return { onEdit: () => setEditor({ kind: 'newRow', initialValues: edit?.newValues ?? [], editId: edit?.id }) };
+    if (!storedCells) return { onEdit: () => openRowEditor(edit?.newValues ?? [], edit?.id) };
     const cell = cells[columnIndex] ?? null;
     const isEdited = edit !== null && replacedCells?.[columnIndex] !== undefined;
     const canSetNull = column.isNullable && cell !== null;
@@ -66,7 +71,7 @@ export function useRowEditing(table: Table, isEnabled: boolean): RowEditing {
       {
         label: t('edits.duplicateRow'),
         icon: CopyPlus,
-        onPress: () => setEditor({ kind: 'newRow', initialValues: getDuplicateValues(table, cells) }),
+        onPress: () => openRowEditor(getDuplicateValues(table, cells)),
       },
     ];
     if (status && edit) {
@@ -87,7 +92,7 @@ export function useRowEditing(table: Table, isEnabled: boolean): RowEditing {
           table={table}
           initialValues={openEditor.initialValues}
           onSave={(newValues) =>
-            changeEdits((queue) => queue.saveNewRow(table, newValues, openEditor.editId), closeEditor)
+            changeEdits((queue) => queue.saveNewRow(table, openEditor.editId, newValues), closeEditor)
           }
           onClose={closeEditor}
         />
@@ -108,7 +113,7 @@ export function useRowEditing(table: Table, isEnabled: boolean): RowEditing {
   }
 
   return {
-    onAddRow: isEnabled ? () => setEditor({ kind: 'newRow', initialValues: [] }) : undefined,
+    onAddRow: isEnabled ? () => openRowEditor([]) : undefined,
     getCellActions,
     listRowItems,
     editorSheet: editor && renderEditor(editor),
