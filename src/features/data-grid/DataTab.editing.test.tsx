@@ -8,6 +8,7 @@ import {
 } from '../../../test/setup/data-grid/dataGridScreens';
 import { fillInputs } from '../../../test/setup/fillInputs';
 import { pressButtons } from '../../../test/setup/pressButtons';
+import { pressTwice } from '../../../test/setup/pressTwice';
 
 const TASKS = [
   "CREATE TABLE tasks(id INTEGER PRIMARY KEY, title TEXT DEFAULT 'untitled', hours INTEGER NOT NULL, due_at DATETIME)",
@@ -86,17 +87,64 @@ test('Add row leaves the untouched columns to their defaults', async () => {
   expect(await database.runSql('SELECT * FROM tasks WHERE id = 3')).toEqual([['3', 'untitled', '8', null]]);
 });
 
-test("a conflict shows the server's value, and Keep mine overwrites it", async () => {
-  const { user, database } = await renderSqliteTable('tasks', TASKS);
-  await editCell(user, 0, 'title', 'mine');
-  await database.runSql("UPDATE tasks SET title = 'theirs'");
+test('a double tap on Save adds one row', async () => {
+  const { user } = await renderSqliteTable('tasks', TASKS);
+  await pressButtons(user, 'Add row');
+  fillInputs({ hours: '8' });
+
+  await pressTwice('Save');
+
+  expect(screen.getByRole('button', { name: '1 change' })).toBeOnTheScreen();
+});
+
+test('the copy of a new row omits the columns that take their default', async () => {
+  const { user, services } = await renderSqliteTable('tasks', TASKS);
+  await pressButtons(user, 'Add row');
+  fillInputs({ hours: '8' });
+  await pressButtons(user, 'Save');
+
+  fireEvent(getCell(0, 'title'), 'longPress');
+  await pressButtons(user, 'Copy row as JSON');
+
+  expect(await services.clipboard.getText()).not.toContain('title');
+});
+
+test('a commit is reported as written although its history entry cannot be stored', async () => {
+  const { user, services } = await renderSqliteTable('tasks', TASKS);
+  await editCell(user, 0, 'title', 'new');
+  jest.spyOn(services.keyValueStore, 'set').mockImplementation((key, value) => {
+    if (key.startsWith('history/')) throw new Error('disk is full');
+    services.keyValueStore.values.set(key, value);
+  });
 
   await pressButtons(user, 'Commit');
-  expect(await screen.findByText('theirs')).toBeOnTheScreen();
-  await pressButtons(user, 'Keep mine', 'Commit 1 change');
-  await screen.findByText('1 change committed');
 
-  expect(await database.runSql(SELECT_TITLE)).toEqual([['mine']]);
+  expect(await screen.findByText('1 change committed')).toBeOnTheScreen();
+});
+
+describe('a conflict', () => {
+  async function commitConflictingEdit() {
+    const { user, database } = await renderSqliteTable('tasks', TASKS);
+    await editCell(user, 0, 'title', 'mine');
+    await database.runSql("UPDATE tasks SET title = 'theirs'");
+    await pressButtons(user, 'Commit');
+    return { user, database };
+  }
+
+  test("shows the server's value", async () => {
+    await commitConflictingEdit();
+
+    expect(await screen.findByText('theirs')).toBeOnTheScreen();
+  });
+
+  test('is overwritten after Keep mine', async () => {
+    const { user, database } = await commitConflictingEdit();
+
+    await pressButtons(user, 'Keep mine', 'Commit 1 change');
+    await screen.findByText('1 change committed');
+
+    expect(await database.runSql(SELECT_TITLE)).toEqual([['mine']]);
+  });
 });
 
 test('on a production profile Commit opens the review and writes nothing yet', async () => {

@@ -14,7 +14,7 @@ export interface CommitReport extends CommitResult {
   writtenEdits: TableEdit[];
 }
 
-export interface CommitContext {
+interface CommitContext {
   scope: DatabaseScope;
   queue: EditQueue;
   history: HistoryStore;
@@ -41,11 +41,22 @@ async function writeAndCommit(
   }
 }
 
+function recordHistory(
+  { scope: { session, dialect }, history }: CommitContext,
+  writtenEdits: TableEdit[],
+  durationMs: number,
+): void {
+  const text = maskPasswords(formatEditScript(dialect, writtenEdits), dialect.syntax);
+  try {
+    history.record({ profileId: session.profile.id, text, durationMs, rowCount: writtenEdits.length, error: null });
+  } catch {
+    // A storage error would replace the report, and the user would repeat edits that are already written.
+  }
+}
+
 /** Writes `tableEdits` in one transaction, removes the written ones from the queue and adds a history entry. */
-export async function commitEdits(
-  { scope: { session, dialect }, queue, history, signal }: CommitContext,
-  tableEdits: TableEdit[],
-): Promise<CommitReport> {
+export async function commitEdits(context: CommitContext, tableEdits: TableEdit[]): Promise<CommitReport> {
+  const { scope, queue, signal } = context;
   const startTime = Date.now();
   // An edit that an earlier attempt may have written keeps its mark when this attempt fails.
   const unmarkedEdits = queue.listEdits().filter((edit) => !edit.isOutcomeUnknown);
@@ -57,9 +68,9 @@ export async function commitEdits(
     mayHaveWritten = true;
   }
 
-  const report = await session.browse
+  const report = await scope.session.browse
     .runExclusive(
-      (connection) => writeAndCommit(connection, dialect, tableEdits, { signal, onBeforeDurableWrite }),
+      (connection) => writeAndCommit(connection, scope.dialect, tableEdits, { signal, onBeforeDurableWrite }),
       signal,
     )
     .catch((error: unknown): CommitReport => ({
@@ -71,14 +82,6 @@ export async function commitEdits(
 
   queue.removeWrittenEdits(report.writtenEdits.map(({ edit }) => edit));
   if (mayHaveWritten && report.outcome !== 'unknown') queue.setOutcomeUnknown(unmarkedEdits, false);
-  if (report.writtenEdits.length > 0) {
-    history.record({
-      profileId: session.profile.id,
-      text: maskPasswords(formatEditScript(dialect, report.writtenEdits), dialect.syntax),
-      durationMs: Date.now() - startTime,
-      rowCount: report.writtenEdits.length,
-      error: null,
-    });
-  }
+  if (report.writtenEdits.length > 0) recordHistory(context, report.writtenEdits, Date.now() - startTime);
   return report;
 }

@@ -15,20 +15,22 @@ interface CopyMenuItems {
   listCopyRowItems(row: GridRow): MenuItem[];
 }
 
-/** The copied text always has the complete values. */
+/** The copied text has the complete values. A cell that takes its column's default has no value to copy yet. */
 export function useCopyMenuItems(columns: readonly GridColumn[]): CopyMenuItems {
   const { t } = useTranslation('dataGrid');
   const copyToClipboard = useCopyToClipboard();
 
   function copyRow(row: GridRow, format: 'json' | 'csv'): void {
-    const rows = [row.cells.map((cell) => cell ?? null)];
-    copyToClipboard(formatRows(format, getExportLayout('row', { columns, rows }, null), rows));
+    const copiedColumns = columns.filter((_column, index) => row.cells[index] !== undefined);
+    const rows = [row.cells.filter((cell) => cell !== undefined)];
+    copyToClipboard(formatRows(format, getExportLayout('row', { columns: copiedColumns, rows }, null), rows));
   }
 
   return {
     getCopyCellItem: (row, columnIndex) => ({
       label: t('copy.cell'),
       icon: Copy,
+      isDisabled: row.cells[columnIndex] === undefined,
       onPress: () => copyToClipboard(getCellText(row.cells[columnIndex] ?? 'NULL')),
     }),
     listCopyRowItems: (row) => [
