@@ -1,11 +1,10 @@
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../../ui/IconButton';
 import { Text } from '../../../ui/Text';
 import { CARD_PADDING } from '../../../ui/theme/metrics';
+import { RemoveButton } from '../RemoveButton';
 import type { ProfileFormValues } from './profileFormSchema';
 import { ProfileInputRow } from './ProfileInputRow';
 import { findSavedPassword } from './savedPassword';
@@ -13,7 +12,7 @@ import { useProfileField } from './useProfileField';
 
 /** The input holds typed text only. While it is empty, its placeholder says whether the saved password is used. */
 export function PasswordRow(): ReactNode {
-  const { t } = useTranslation(['connections', 'shared']);
+  const { t } = useTranslation('connections');
   const savedPassword = useProfileField('savedPassword');
   const isEmpty = useProfileField('password').value === '';
   const isSaved = useWatch({ compute: (values: ProfileFormValues) => findSavedPassword(values) !== null });
@@ -23,17 +22,7 @@ export function PasswordRow(): ReactNode {
       <ProfileInputRow
         name="password"
         placeholder={isSaved ? t('editor.passwordSaved') : t('editor.askWhenNeeded')}
-        control={
-          isSaved && (
-            <IconButton
-              icon={X}
-              iconSize={18}
-              color="textMuted"
-              label={t('shared:removeItem', { name: t('fields.password') })}
-              onPress={() => savedPassword.setValue(null)}
-            />
-          )
-        }
+        control={isSaved && <RemoveButton name={t('fields.password')} onPress={() => savedPassword.setValue(null)} />}
       />
       {savedPassword.value !== null && !isSaved && isEmpty && (
         <Text variant="footnote" color="textMuted" aria-live="polite" style={styles.note}>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { readClientKeyFile } from './keyFiles';
+import { readClientKeyFile } from './pemFiles';
 import { PemFileRow } from './PemFileRow';
 
 interface ClientKeyRowProps {

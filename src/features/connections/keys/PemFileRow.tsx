@@ -1,13 +1,12 @@
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../services/ServicesContext';
-import { IconButton } from '../../../ui/IconButton';
 import { ListRow } from '../../../ui/ListRow';
 import { RowError } from '../../../ui/RowError';
 import { pickTextFile, type TextFile } from '../pickTextFile';
+import { RemoveButton } from '../RemoveButton';
 import { useTask } from '../useTask';
-import { MAX_CERTIFICATE_BYTE_COUNT } from './keyFiles';
+import { MAX_PEM_BYTE_COUNT } from './pemFiles';
 
 interface PemFileRowProps {
   label: string;
@@ -25,7 +24,7 @@ export function PemFileRow({ label, value, error, onPick, onRemove }: PemFileRow
   const { runTask, errorText } = useTask();
 
   async function pickFile(): Promise<void> {
-    const file = await pickTextFile(services, MAX_CERTIFICATE_BYTE_COUNT);
+    const file = await pickTextFile(services, MAX_PEM_BYTE_COUNT);
     if (file) onPick(file);
   }
 
@@ -35,17 +34,7 @@ export function PemFileRow({ label, value, error, onPick, onRemove }: PemFileRow
         title={label}
         value={value ?? t('none')}
         hasChevron={value === null}
-        control={
-          value !== null && (
-            <IconButton
-              icon={X}
-              iconSize={18}
-              color="textMuted"
-              label={t('removeItem', { name: label })}
-              onPress={onRemove}
-            />
-          )
-        }
+        control={value !== null && <RemoveButton name={label} onPress={onRemove} />}
         onPress={() => runTask(pickFile)}
       />
       <RowError message={errorText ?? error} />

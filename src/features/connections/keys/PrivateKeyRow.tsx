@@ -13,7 +13,7 @@ import { RowError } from '../../../ui/RowError';
 import { useSessions } from '../../SessionsContext';
 import { pickTextFile } from '../pickTextFile';
 import { useTask } from '../useTask';
-import { inspectSshKey, MAX_KEY_BYTE_COUNT } from './keyFiles';
+import { inspectSshKey, MAX_KEY_BYTE_COUNT } from './inspectSshKey';
 import { PublicKeySheet } from './PublicKeySheet';
 
 const GENERATED_KEY_COMMENT = 'database-ssh-workbench';

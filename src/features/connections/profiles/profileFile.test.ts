@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import fc from 'fast-check';
 import { createTestProfile } from '../../../../test/setup/sessions/createTestProfile';
+import { ENVIRONMENTS, PROFILE_TYPES, SSH_AUTH_METHODS, TLS_MODES } from '../../../storage/Profile';
 import { parseProfileFile, serializeProfileFile } from './profileFile';
 
 const bastion = createTestProfile('ssh', { id: 'bastion', name: 'Bastion' });
@@ -15,6 +17,31 @@ test('import gives new ids and keeps the tunnel link', () => {
   const profiles = parseProfileFile(serializeProfileFile([orders, bastion]), () => newIds.shift() ?? '');
 
   expect(profiles).toMatchObject([{ id: 'new-orders', tunnelProfileId: 'new-bastion' }, { id: 'new-bastion' }]);
+});
+
+test('any profile survives export and import', () => {
+  const texts = fc.string({ unit: 'binary', minLength: 1 });
+  const profileFields = fc.record({
+    name: texts,
+    username: texts,
+    database: texts,
+    replicaSet: texts,
+    host: fc.oneof(fc.domain(), fc.ipV6()),
+    port: fc.integer({ min: 1, max: 65535 }),
+    isReadOnly: fc.boolean(),
+    environment: fc.constantFrom(null, ...ENVIRONMENTS),
+    tlsMode: fc.constantFrom(...TLS_MODES),
+    authMethod: fc.constantFrom(...SSH_AUTH_METHODS),
+  });
+  const property = fc.property(fc.constantFrom(...PROFILE_TYPES), profileFields, (type, fields) => {
+    const profile = createTestProfile(type, fields);
+
+    const importedProfiles = parseProfileFile(serializeProfileFile([profile]), () => profile.id);
+
+    expect(importedProfiles).toEqual([{ ...profile, createdAt: expect.any(String), updatedAt: expect.any(String) }]);
+  });
+
+  fc.assert(property, { seed: 1 });
 });
 
 test('export leaves out the keychain key', () => {

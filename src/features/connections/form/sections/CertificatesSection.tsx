@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../../../ui/Card';
 import { Section } from '../../../../ui/Section';
 import { ClientKeyRow } from '../../keys/ClientKeyRow';
-import { findClientKey, readCertificateFile } from '../../keys/keyFiles';
+import { findClientKey, readCertificateFile } from '../../keys/pemFiles';
 import { PemFileRow } from '../../keys/PemFileRow';
 import type { TextFile } from '../../pickTextFile';
 import { useProfileField } from '../useProfileField';

@@ -1,26 +1,12 @@
-import type { DatabaseDriver, PublicKeyDetails } from '../../../../modules/database-driver/src';
 import { AppError } from '../../../errors/AppError';
-import { hasErrorCode } from '../../../errors/hasErrorCode';
 import type { CertificateFile } from '../../../storage/Profile';
-import { assertByteCount, type TextFile } from '../pickTextFile';
+import type { TextFile } from '../pickTextFile';
 
-export const MAX_KEY_BYTE_COUNT = 64 * 1024;
-export const MAX_CERTIFICATE_BYTE_COUNT = 1024 ** 2;
+export const MAX_PEM_BYTE_COUNT = 1024 ** 2;
 
 const CERTIFICATE_PATTERN = /-----BEGIN CERTIFICATE-----[\w+/=\s]+-----END CERTIFICATE-----/g;
 /** An encrypted key has another label or header lines, and does not match. */
 const PLAIN_KEY_PATTERN = /-----BEGIN ((?:RSA |EC )?PRIVATE KEY)-----[\w+/=\s]+-----END \1-----/;
-
-/** Returns the public part of an SSH key, or null when only its passphrase can reveal that. Throws for other text. */
-export async function inspectSshKey(driver: DatabaseDriver, text: string): Promise<PublicKeyDetails | null> {
-  assertByteCount(text.length, MAX_KEY_BYTE_COUNT);
-  try {
-    return await driver.inspectPrivateKey(text);
-  } catch (error) {
-    if (hasErrorCode(error, 'passphraseRequired')) return null;
-    throw error;
-  }
-}
 
 /** Keeps only the certificates, so that a key in the same file never reaches the profile. */
 export function readCertificateFile({ fileName, text }: TextFile): CertificateFile {

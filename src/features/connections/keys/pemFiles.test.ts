@@ -1,5 +1,5 @@
-import { createTestDriver } from '../../../../test/setup/createTestDriver';
-import { inspectSshKey, readCertificateFile, readClientKeyFile } from './keyFiles';
+import fc from 'fast-check';
+import { readCertificateFile, readClientKeyFile } from './pemFiles';
 
 function createBlock(label: string, body = 'QUJD'): string {
   return `-----BEGIN ${label}-----\n${body}\n-----END ${label}-----`;
@@ -30,8 +30,18 @@ test.each([createBlock('ENCRYPTED PRIVATE KEY'), createBlock('RSA PRIVATE KEY', 
   },
 );
 
-test('an SSH key of more than 64 KB is refused', async () => {
-  const text = createBlock('OPENSSH PRIVATE KEY', 'A'.repeat(64 * 1024));
+test('any mix of blocks and comments gives exactly its certificates, in order', () => {
+  const labels = fc.constantFrom('CERTIFICATE', 'CERTIFICATE REQUEST', 'PRIVATE KEY', 'EC PRIVATE KEY');
+  const blocks = fc.record({ label: labels, body: fc.base64String({ minLength: 4 }), comment: fc.string() });
+  const property = fc.property(fc.array(blocks), (fileBlocks) => {
+    const certificates = fileBlocks.filter(({ label }) => label === 'CERTIFICATE');
+    fc.pre(certificates.length > 0);
+    const text = fileBlocks.flatMap(({ label, body, comment }) => [comment, createBlock(label, body)]).join('\n');
 
-  await expect(inspectSshKey(createTestDriver(), text)).rejects.toMatchObject({ code: 'fileTooLarge' });
+    const { pem } = readCertificateFile({ fileName: 'chain.pem', text });
+
+    expect(pem).toBe(certificates.map(({ label, body }) => `${createBlock(label, body)}\n`).join(''));
+  });
+
+  fc.assert(property, { seed: 1 });
 });
