@@ -23,15 +23,21 @@ describe.each([
     expect(screen.queryByText(AI_MENTION)).toBeNull();
   });
 
-  test('Settings and its licenses do not mention AI or the model runtime', async () => {
+  test('Settings does not mention AI', async () => {
     const { user } = await launchApp();
 
     await pressButtons(user, 'Settings');
     await screen.findByText('History limit');
-    expect(screen.queryByText(AI_MENTION)).toBeNull();
 
-    await pressButtons(user, 'Open-source licenses');
+    expect(screen.queryByText(AI_MENTION)).toBeNull();
+  });
+
+  test('the licenses do not list the model runtime', async () => {
+    const { user } = await launchApp();
+    await pressButtons(user, 'Settings', 'Open-source licenses');
+
     fillInputs({ Search: 'llama' });
+
     expect(await screen.findByText('No matches')).toBeOnTheScreen();
   });
 });

@@ -27,17 +27,27 @@ test('the exported file names the profiles and holds no password', async () => {
   expect(fileText).not.toContain('s3cret');
 });
 
-test('a reimported profile asks for credentials, although the same host has a stored password', async () => {
+async function openReimportedProfile() {
   const { server, services, user, fileText } = await exportProfiles();
   services.documentPicker.queueFile({ name: 'profiles.json', content: fileText });
   await pressButtons(user, 'More', 'Import profiles');
   await screen.findByText('Imported 2 profiles');
-
   await user.press(screen.getAllByRole('button', { name: 'Orders' })[1]!);
-
   await screen.findByRole('heading', { name: 'Enter credentials' });
+  return { server, user };
+}
+
+test('a reimported profile asks for credentials, although the same host has a stored password', async () => {
+  await openReimportedProfile();
+
   expect(screen.getByLabelText('Password')).toHaveDisplayValue('');
+});
+
+test('a reimported profile logs in with the entered password', async () => {
+  const { server, user } = await openReimportedProfile();
   fillInputs({ Password: 'ssh-s3cret' });
+
   await pressButtons(user, 'Connect', 'Trust');
+
   await waitFor(() => expect(server.getLoginCount()).toBe(1));
 });

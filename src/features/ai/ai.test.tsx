@@ -62,15 +62,24 @@ describe('chat', () => {
     expect(screen.getByText('The answer')).toBeOnTheScreen();
   });
 
-  test('a statement from an answer reaches the driver only when it is run in the editor', async () => {
+  async function insertDeleteIntoEditor() {
     const { services, user } = await askOwnServer(
       createAnswerResponder('```sql\nDELETE FROM reviews WHERE id = 424242\n```'),
     );
-    const getDriverTraffic = () => JSON.stringify(services.driverTransport.sentRequests);
     await screen.findByText('May write');
     await pressButtons(user, 'Insert into editor');
     await screen.findByDisplayValue('DELETE FROM reviews WHERE id = 424242');
+    return { user, getDriverTraffic: () => JSON.stringify(services.driverTransport.sentRequests) };
+  }
+
+  test('Insert into editor does not run the statement', async () => {
+    const { getDriverTraffic } = await insertDeleteIntoEditor();
+
     expect(getDriverTraffic()).not.toContain('DELETE FROM reviews');
+  });
+
+  test('Run sends an inserted statement to the driver', async () => {
+    const { user, getDriverTraffic } = await insertDeleteIntoEditor();
 
     await pressButtons(user, 'Run');
     await screen.findByRole('button', { name: 'Run', disabled: false });

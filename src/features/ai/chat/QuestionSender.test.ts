@@ -65,13 +65,32 @@ test('the schema is no longer sent once it is turned off', async () => {
   expect(JSON.stringify(getSentMessages())).not.toContain('salaries');
 });
 
-test('consent is asked for the first question, and again when the schema is first added', async () => {
+test('consent is asked once for questions without the schema', async () => {
   const { consentRequests, sendQuestion } = await setUpSender();
+  await sendQuestion();
 
-  for (const schemaLoader of [null, null, loadSchema, null, loadSchema])
-    await sendQuestion({ loadSchema: schemaLoader });
+  await sendQuestion();
+
+  expect(consentRequests).toHaveLength(1);
+});
+
+test('consent is asked again when the schema is first added', async () => {
+  const { consentRequests, sendQuestion } = await setUpSender();
+  await sendQuestion();
+
+  await sendQuestion({ loadSchema });
 
   expect(consentRequests.map(({ prompt }) => prompt.schemaObjectCount)).toEqual([null, 1]);
+});
+
+test('consent to the schema outlasts a question without it', async () => {
+  const { consentRequests, sendQuestion } = await setUpSender();
+  await sendQuestion({ loadSchema });
+  await sendQuestion();
+
+  await sendQuestion({ loadSchema });
+
+  expect(consentRequests).toHaveLength(1);
 });
 
 test('consent is asked again for another connection', async () => {

@@ -81,13 +81,22 @@ test('a failed download reports its cause', async () => {
   });
 });
 
-test('a paused download resumes from its progress after a restart', async () => {
+async function restartWithPausedDownload() {
   const { services, manager, downloader } = await startDownload();
   await manager.setPaused(true);
-  const restartedManager = await launchManager(services);
-  expect(restartedManager.state.getState()).toMatchObject({ isPaused: true, receivedByteCount: 8 });
+  return { manager: await launchManager(services), downloader };
+}
 
-  await restartedManager.setPaused(false);
+test('a paused download keeps its progress after a restart', async () => {
+  const { manager } = await restartWithPausedDownload();
+
+  expect(manager.state.getState()).toMatchObject({ isPaused: true, receivedByteCount: 8 });
+});
+
+test('a paused download resumes after a restart', async () => {
+  const { manager, downloader } = await restartWithPausedDownload();
+
+  await manager.setPaused(false);
 
   expect(downloader.getTask().status).toBe('running');
 });
