@@ -22,7 +22,7 @@ interface CertificateOptions {
   hostNames?: string[];
 }
 
-export interface CertificatePaths {
+interface CertificatePaths {
   certificatePath: string;
   keyPath: string;
   caPath: string;

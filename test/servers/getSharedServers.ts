@@ -7,7 +7,7 @@ import type { DatabaseServerInfo, SshServerInfo } from './TestServer';
  * The servers that a whole run shares. Each `database` holds the shop of `seedShop`, which tests only read.
  * A test that stops or reconfigures a server starts its own instead.
  */
-export type SharedServers = { [Engine in ServerEngine]: DatabaseServerInfo<Engine> } & {
+type SharedServers = { [Engine in ServerEngine]: DatabaseServerInfo<Engine> } & {
   openssh: SshServerInfo;
   /** Signed `certificate`. The servers also accept client certificates that it signs. */
   authority: TestCertificate;

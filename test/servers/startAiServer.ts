@@ -7,7 +7,7 @@ import { LOOPBACK_HOST } from './TestServer';
 
 type Responder = (response: ServerResponse) => void;
 
-export interface AiServer {
+interface AiServer {
   endpoint: string;
   requests: { method?: string; path?: string; headers: IncomingHttpHeaders; body: string }[];
   /** Can be replaced between requests. */

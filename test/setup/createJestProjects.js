@@ -18,7 +18,7 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 const SHARED_OPTIONS = {
-  roots: ['<rootDir>/src', '<rootDir>/modules', '<rootDir>/test', '<rootDir>/dev', '<rootDir>/plugins'],
+  roots: ['<rootDir>/src', '<rootDir>/modules', '<rootDir>/test', '<rootDir>/dev'],
   modulePathIgnorePatterns: ['/rust/target/', '<rootDir>/dev/.data/'],
   transformIgnorePatterns: [
     `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,

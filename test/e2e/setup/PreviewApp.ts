@@ -3,7 +3,6 @@ import { readFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Locator, Page } from '@playwright/test';
 import { DATA_DIRECTORY, openInstall } from '../../../dev/server/openInstall';
-import { SAMPLE_PROFILE_NAME } from '../../../src/features/connections/sample/sampleDatabase';
 import { createStores, type Stores } from '../../../src/storage/createStores';
 import { type ProfileTarget, saveTestProfile, type TestProfileOptions } from '../../setup/saveTestProfile';
 import type { ProfileOfType } from '../../setup/sessions/createTestProfile';
@@ -50,7 +49,7 @@ export class PreviewApp {
   }
 
   openSample(): Promise<void> {
-    return this.openProfile(SAMPLE_PROFILE_NAME);
+    return this.openProfile('Sample database');
   }
 
   /** Taps `trigger` and answers the document picker that it opens. */

@@ -21,7 +21,7 @@ export interface ServerDefinition<Options> {
   completeStart?(context: ServerContext, options: Options, isFirstStart: boolean): Promise<void>;
 }
 
-export type RunningServer<Options> = Address & ServerContext & ServerControls<Options> & { logPath: string };
+type RunningServer<Options> = Address & ServerContext & ServerControls<Options> & { logPath: string };
 
 /** Starts a server on a free loopback port in a temporary directory. Both are released at cleanup. */
 export async function startServer<Options>(

@@ -6,7 +6,7 @@ import { Section } from '../../../ui/Section';
 import { Separator } from '../../../ui/Separator';
 import { Text } from '../../../ui/Text';
 import { createStyles } from '../../../ui/theme/createStyles';
-import { useAiFamily } from '../families/aiFamilies';
+import { useAiFamily } from '../families/useAiFamily';
 import { AnswerTable } from './AnswerTable';
 import { CommandCard } from './CommandCard';
 import { type AnswerBlock, parseAnswer } from './parseAnswer';

@@ -9,7 +9,7 @@ import { CodeText } from '../../../ui/CodeText';
 import { Text } from '../../../ui/Text';
 import { createStyles } from '../../../ui/theme/createStyles';
 import { useWorkspace } from '../../workspace/WorkspaceContext';
-import { useAiFamily } from '../families/aiFamilies';
+import { useAiFamily } from '../families/useAiFamily';
 
 export function CommandCard({ command }: { command: string }): ReactNode {
   const { t } = useTranslation('ai');

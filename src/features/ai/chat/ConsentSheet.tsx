@@ -14,7 +14,7 @@ import { MessageSheet } from '../../../ui/MessageSheet';
 import { SEPARATOR_INSET } from '../../../ui/Separator';
 import { useProfileName } from '../../connections/useProfileName';
 import { useWorkspace } from '../../workspace/WorkspaceContext';
-import { useAiFamily } from '../families/aiFamilies';
+import { useAiFamily } from '../families/useAiFamily';
 import { CleartextWarning } from '../providers/CleartextWarning';
 import { PromptSheet } from './PromptSheet';
 import type { ConsentRequest } from './QuestionSender';
@@ -38,7 +38,6 @@ export function ConsentSheet({ provider, prompt, onAnswer }: ConsentRequest): Re
       tone="accent"
       title={title}
       message={t('consent.message', { name: getProfileName(profile) })}
-
       onClose={() => onAnswer(false)}
       footer={
         <ButtonGroup>

@@ -11,7 +11,7 @@ import { TOUCH_TARGET_SIZE } from '../../../ui/theme/metrics';
 import { BAR_MAX_FONT_SCALE } from '../../../ui/theme/typography';
 import { Touchable } from '../../../ui/Touchable';
 import { useToast } from '../../../ui/useToast';
-import { useAiFamily } from '../families/aiFamilies';
+import { useAiFamily } from '../families/useAiFamily';
 import { useSchemaQuery } from '../schema/useSchemaQuery';
 import type { Prompt } from './buildPrompt';
 import { PromptSheet } from './PromptSheet';

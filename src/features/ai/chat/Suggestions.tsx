@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../../ui/Card';
 import { EmptyState } from '../../../ui/EmptyState';
 import { ListRow } from '../../../ui/ListRow';
-import { useAiFamily } from '../families/aiFamilies';
+import { useAiFamily } from '../families/useAiFamily';
 
 const SUGGESTION_NAMES = ['overview', 'query', 'performance'] as const;
 

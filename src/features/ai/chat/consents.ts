@@ -1,6 +1,6 @@
 import type { AiProvider, AiStores } from '../../../storage/createAiStores';
 
-export interface ConsentScope {
+interface ConsentScope {
   profileId: string;
   provider: AiProvider;
   includesSchema: boolean;

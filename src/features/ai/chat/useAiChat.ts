@@ -11,7 +11,7 @@ import { useToast } from '../../../ui/useToast';
 import { useStores } from '../../StoresContext';
 import { useHandover } from '../../workspace/useHandover';
 import { useWorkspace } from '../../workspace/WorkspaceContext';
-import { useAiFamily } from '../families/aiFamilies';
+import { useAiFamily } from '../families/useAiFamily';
 import { useSchemaQuery } from '../schema/useSchemaQuery';
 import type { Prompt } from './buildPrompt';
 import { type Question, QuestionSender, type SendState } from './QuestionSender';

@@ -1,6 +1,6 @@
 import type { FetchQueryOptions } from '@tanstack/react-query';
 import { useSessionState, useWorkspace } from '../../workspace/WorkspaceContext';
-import { useAiFamily } from '../families/aiFamilies';
+import { useAiFamily } from '../families/useAiFamily';
 import type { SchemaObject } from './SchemaObject';
 
 /** It is always stale, because each family caches what it reads from the server and knows when that changes. */

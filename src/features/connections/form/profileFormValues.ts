@@ -8,7 +8,7 @@ import { parseAddressList } from './parseAddressList';
 import type { ProfileFormValues } from './profileFormSchema';
 import { findSavedPassword, getServerKey } from './savedPassword';
 
-export type ProfileMetadata = Pick<Profile, 'id' | 'createdAt' | 'updatedAt'>;
+type ProfileMetadata = Pick<Profile, 'id' | 'createdAt' | 'updatedAt'>;
 
 export function createFormValues(type: ProfileType): ProfileFormValues {
   return {

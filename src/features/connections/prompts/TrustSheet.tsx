@@ -43,7 +43,6 @@ export function TrustSheet({ title, message, presented, trusted, onAnswer, child
       tone={hasChanged ? 'danger' : 'accent'}
       title={title}
       message={message}
-
       onClose={refuseServer}
       footer={
         <ButtonGroup>

@@ -2,10 +2,9 @@ import type { FileStore } from '../../../services/FileStore';
 import type { Stores } from '../../../storage/createStores';
 import type { SqliteProfile } from '../../../storage/Profile';
 import { deleteProfile } from '../profiles/deleteProfile';
-import { createSqlitePath } from '../sqlite/sqlitePaths';
+import { createSqlitePath, getSqliteLocation } from '../sqlite/sqlitePaths';
 
 export const SAMPLE_PROFILE_ID = 'sample';
-export const SAMPLE_PROFILE_NAME = 'Sample database';
 const SAMPLE_PATH = createSqlitePath('sample', 'shop.db');
 
 interface SampleContext {
@@ -18,14 +17,14 @@ export async function restoreSampleDatabase({ files, stores }: SampleContext): P
   const stagedCopy = { directory: 'cache', path: SAMPLE_PATH } as const;
   await files.copySampleDatabase(stagedCopy);
   await deleteProfile({ files, stores }, SAMPLE_PROFILE_ID);
-  await files.move(stagedCopy, { directory: 'documents', path: SAMPLE_PATH });
+  await files.move(stagedCopy, getSqliteLocation(SAMPLE_PATH));
 
   const now = new Date().toISOString();
   const profile: SqliteProfile = {
     id: SAMPLE_PROFILE_ID,
     kind: 'database',
     engine: 'sqlite',
-    name: SAMPLE_PROFILE_NAME,
+    name: 'Sample database',
     environment: null,
     isReadOnly: false,
     sqlitePath: SAMPLE_PATH,

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { AppLock, AppStatus } from '../../../services/Services';
 
-export type AuthenticationOutcome = 'accepted' | 'rejected' | 'unavailable';
+type AuthenticationOutcome = 'accepted' | 'rejected' | 'unavailable';
 
 /** Decides when the app is locked: at launch and after each time in the background. */
 export class AppLockController {
