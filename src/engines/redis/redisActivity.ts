@@ -5,7 +5,6 @@ import { formatArgument } from './redisStrings';
 import { isErrorReply, readArray, readNumber, readString, readText, type Reply } from './replies';
 
 const SLOW_LOG_ENTRY_COUNT = 25;
-const CLIENT_LIST_COMMAND = ['CLIENT', 'LIST', 'TYPE', 'normal'];
 
 type Fields = Partial<Record<string, string>>;
 
@@ -33,10 +32,13 @@ function isSameCommand(first: Fields, second: Fields): boolean {
   );
 }
 
-/** Scripts may not call CLIENT, so the check takes a round trip of its own. */
+/**
+ * `command` names the client's id, which the server never reuses, so it cannot reach another client. The check of the
+ * client's command takes a round trip of its own: CLIENT has no such condition, and scripts may not call it.
+ */
 function createStop(client: Fields, command: RedisCommand): StopOperation {
   return async (executor) => {
-    const [clientList] = await executor.runRedisCommands([CLIENT_LIST_COMMAND]);
+    const [clientList] = await executor.runRedisCommands([['CLIENT', 'LIST', 'ID', client.id ?? '']]);
     if (!parseClients(clientList).some((current) => isSameCommand(client, current))) return false;
     const [stoppedCount] = await executor.runRedisCommands([command]);
     return readNumber(stoppedCount) > 0;
@@ -92,7 +94,7 @@ function readUsage(used: string | undefined, limit: string | undefined): Usage |
 async function loadActivity(executor: RedisExecutor): Promise<Activity> {
   const [infoReply, clientList, slowLog] = await executor.runRedisCommands([
     ['INFO'],
-    CLIENT_LIST_COMMAND,
+    ['CLIENT', 'LIST', 'TYPE', 'normal'],
     ['SLOWLOG', 'GET', String(SLOW_LOG_ENTRY_COUNT)],
   ]);
   const info = isDenied(infoReply) ? {} : parseFields(readText(infoReply), /^(\w+):(.*)$/gm);

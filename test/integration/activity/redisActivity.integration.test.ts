@@ -1,8 +1,10 @@
+import fc from 'fast-check';
 import type { Operation } from '../../../src/engines/activity/Activity';
+import type { RedisExecutor } from '../../../src/engines/redis/RedisExecutor';
 import { loadActivity } from '../../../src/features/activity/activityRequests';
 import { connectRedisAdmin } from '../../servers/admin/connectRedisAdmin';
 import { createTestDatabase } from '../../servers/createTestDatabase';
-import { prepareStop, waitForOperation } from '../../setup/activity/waitForOperation';
+import { prepareStop, waitForOperation, waitForStopAction } from '../../setup/activity/waitForOperation';
 import { openTestSession } from '../../setup/sessions/openTestSession';
 
 const isBlockingPop = ({ text }: Operation): boolean => text === 'BLPOP';
@@ -61,6 +63,37 @@ test('Terminate closes the client’s connection', async () => {
   await terminate();
 
   expect(await database.runCommand('CLIENT', 'LIST', 'ID', workerId)).toBe('');
+});
+
+test.each(['cancel', 'terminate'] as const)('%s spares a client that connects after the check', async (action) => {
+  const { database, session, workerId } = await startBlockingPop();
+  const stop = await waitForStopAction(session, action, isBlockingPop);
+  const runRedisCommands: RedisExecutor['runRedisCommands'] = async (commands) => {
+    if (commands[0]?.[1] !== 'LIST') {
+      await database.runCommand('CLIENT', 'KILL', 'ID', workerId);
+      void Promise.allSettled([connectRedisAdmin(database).runCommand('BLPOP', 'jobs', 0)]);
+      await waitForOperation(session, isBlockingPop);
+    }
+    return session.editor.runRedisCommands(commands);
+  };
+
+  expect(await stop({ ...session.editor, runRedisCommands })).toBe(false);
+});
+
+test('any client name is read back, also one that looks like another field', async () => {
+  const database = await createTestDatabase('redis');
+  const { session } = await openTestSession(database);
+  const names = fc.string({ unit: fc.constantFrom('db=9', 'flags=b', '=', '-', '"', '\\', 'a'), minLength: 1 });
+
+  const property = fc.asyncProperty(names, async (name) => {
+    await session.editor.runRedisCommands([['DISCARD'], ['CLIENT', 'SETNAME', name], ['MULTI']]);
+
+    expect((await loadActivity(session)).operations).toContainEqual(
+      expect.objectContaining({ application: name, database: 'db0', state: 'idleInTransaction' }),
+    );
+  });
+
+  await fc.assert(property, { seed: 1 });
 });
 
 test('an account without the dangerous commands is told what is hidden', async () => {

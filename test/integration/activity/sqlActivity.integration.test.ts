@@ -1,8 +1,10 @@
+import type { SqlExecutor } from '../../../src/engines/sql/SqlExecutor';
 import { loadActivity, loadDatabaseSize } from '../../../src/features/activity/activityRequests';
 import { createTestDatabase, type TestDatabase } from '../../servers/createTestDatabase';
 import { SQL_SERVER_ENGINES, type SqlServerEngine } from '../../servers/engines';
+import { startProxy } from '../../servers/startProxy';
 import { connectSqlClient, startLockWait, WAITING_SQL } from '../../setup/activity/startLockWait';
-import { prepareStop, waitForOperation } from '../../setup/activity/waitForOperation';
+import { prepareStop, waitForOperation, waitForStopAction } from '../../setup/activity/waitForOperation';
 import { registerCleanup } from '../../setup/registerCleanup';
 import { openTestSession, type TestSessionOptions } from '../../setup/sessions/openTestSession';
 
@@ -14,6 +16,15 @@ async function openBlockedDatabase(engine: SqlServerEngine, options?: TestSessio
     waitForOperation(session, ({ id, blockerIds }) => id === waiterId && blockerIds.length > 0);
   const waitingOperation = await waitUntilBlocked(lockWait.waiter.id);
   return { ...lockWait, database, session, waitingOperation, waitUntilBlocked };
+}
+
+/** Cancels the blocked update, and then starts it again on the same connection. */
+async function cancelAndRepeatUpdate(engine: SqlServerEngine) {
+  const { session, waiter, waitingUpdate, waitUntilBlocked } = await openBlockedDatabase(engine);
+  const cancel = await prepareStop(session, 'cancel', ({ id }) => id === waiter.id);
+  await Promise.all([cancel(), waitingUpdate]);
+  void waiter.trySql(WAITING_SQL);
+  return { cancel, waitingUpdate, nextOperation: await waitUntilBlocked(waiter.id) };
 }
 
 /** Creates an account named after the database, and opens a session with it after `grantSqlList` has run. */
@@ -56,25 +67,24 @@ describe.each(SQL_SERVER_ENGINES)('%s', (engine) => {
     expect(await waitingUpdate).toBe('succeeded');
   });
 
-  test('Cancel fails the statement and keeps its connection', async () => {
-    const { session, waiter, waitingUpdate, waitUntilBlocked } = await openBlockedDatabase(engine);
-    const cancel = await prepareStop(session, 'cancel', ({ id }) => id === waiter.id);
+  describe('after Cancel', () => {
+    let cancelled: Awaited<ReturnType<typeof cancelAndRepeatUpdate>>;
 
-    await cancel();
+    beforeAll(async () => {
+      cancelled = await cancelAndRepeatUpdate(engine);
+    });
 
-    expect(await waitingUpdate).toBe('failed');
-    void waiter.trySql(WAITING_SQL);
-    expect(await waitUntilBlocked(waiter.id)).toMatchObject({ text: WAITING_SQL });
-  });
+    test('the statement has failed', async () => {
+      expect(await cancelled.waitingUpdate).toBe('failed');
+    });
 
-  test('Cancel spares a later statement with the same text on the same connection', async () => {
-    const { session, waiter, waitingUpdate, waitUntilBlocked } = await openBlockedDatabase(engine);
-    const cancel = await prepareStop(session, 'cancel', ({ id }) => id === waiter.id);
-    await Promise.all([cancel(), waitingUpdate]);
-    void waiter.trySql(WAITING_SQL);
-    await waitUntilBlocked(waiter.id);
+    test('the connection runs its next statement', () => {
+      expect(cancelled.nextOperation).toMatchObject({ text: WAITING_SQL });
+    });
 
-    expect(await cancel()).toBe(false);
+    test('a second Cancel spares that statement, although it has the same text', async () => {
+      expect(await cancelled.cancel()).toBe(false);
+    });
   });
 
   test('Terminate spares a connection that has begun another transaction', async () => {
@@ -96,6 +106,35 @@ describe.each(SQL_SERVER_ENGINES)('%s', (engine) => {
 
     expect((await loadActivity(session)).missingPrivileges).toMatchObject([{ part: 'otherUsers' }]);
   });
+});
+
+// MySQL shares this code with MariaDB, and offers its actions only after three seconds.
+describe.each(['postgresql', 'mariadb'] as const)('%s', (engine) => {
+  test.each(['cancel', 'terminate'] as const)('%s checks and stops in one round trip', async (action) => {
+    const database = await createTestDatabase(engine);
+    const { waiter } = await startLockWait(database);
+    const proxy = await startProxy(database, { roundTripMs: 50 });
+    const { session } = await openTestSession(database, { port: proxy.port });
+    const stop = await prepareStop(session, action, ({ id, state }) => id === waiter.id && state === 'waiting');
+    proxy.clearStatistics();
+
+    expect(await stop()).toBe(true);
+    expect(proxy.getStatistics().roundTripCount).toBe(1);
+  });
+});
+
+test('on MariaDB, Cancel spares a statement that begins between the check and the KILL', async () => {
+  const { database, session, waiter, waitingUpdate, waitUntilBlocked } = await openBlockedDatabase('mariadb');
+  const cancel = await waitForStopAction(session, 'cancel', ({ id }) => id === waiter.id);
+  const query: SqlExecutor['query'] = async (statements) => {
+    await session.editor.query(statements.slice(0, -1));
+    await Promise.all([database.runSql(`KILL QUERY ${waiter.id}`), waitingUpdate]);
+    void waiter.trySql(WAITING_SQL);
+    await waitUntilBlocked(waiter.id);
+    return session.editor.query(statements.slice(-1));
+  };
+
+  expect(await cancel({ ...session.editor, query })).toBe(false);
 });
 
 test.each(['postgresql', 'mariadb'] as const)('a read-only %s profile cannot terminate', async (engine) => {

@@ -5,7 +5,7 @@ import type { SqlServerEngine } from '../../servers/engines';
 import type { DatabaseLogin } from '../../servers/TestServer';
 import { registerCleanup } from '../registerCleanup';
 
-export interface SqlClient extends SqlAdmin {
+interface SqlClient extends SqlAdmin {
   id: string;
   /** Never rejects, so that the statement can run unattended. */
   trySql(sql: string): Promise<'succeeded' | 'failed'>;

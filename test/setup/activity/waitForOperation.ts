@@ -1,5 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
-import type { Operation, StopAction } from '../../../src/engines/activity/Activity';
+import type { Operation, StopAction, StopOperation } from '../../../src/engines/activity/Activity';
 import { loadActivity, stopOperation } from '../../../src/features/activity/activityRequests';
 import type { DatabaseSession } from '../../../src/sessions/DatabaseSession';
 
@@ -19,14 +19,24 @@ export async function waitForOperation(
   throw new Error(`no operation matched in ${MAX_ATTEMPT_COUNT} attempts: ${isMatch}`);
 }
 
-/** Waits until a matching operation offers `action`, and returns the call that confirming it makes. */
+/** Waits until a matching operation offers `action`. */
+export async function waitForStopAction(
+  session: DatabaseSession,
+  action: StopAction,
+  isMatch: (operation: Operation) => unknown,
+): Promise<StopOperation> {
+  const { actions } = await waitForOperation(session, (operation) => isMatch(operation) && operation.actions[action]);
+  const stop = actions[action];
+  if (!stop) throw new Error(`the operation has no action ${action}`);
+  return stop;
+}
+
+/** Returns the call that confirming `action` on a matching operation makes. */
 export async function prepareStop(
   session: DatabaseSession,
   action: StopAction,
   isMatch: (operation: Operation) => unknown,
 ): Promise<() => Promise<boolean>> {
-  const { actions } = await waitForOperation(session, (operation) => isMatch(operation) && operation.actions[action]);
-  const stop = actions[action];
-  if (!stop) throw new Error(`the operation has no action ${action}`);
+  const stop = await waitForStopAction(session, action, isMatch);
   return () => stopOperation(session, stop);
 }

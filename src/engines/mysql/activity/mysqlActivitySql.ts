@@ -4,8 +4,8 @@ import { MAX_OPERATION_TEXT_LENGTH } from '../../activity/Activity';
 export interface ActivityVariant {
   /** Together with its start time, identifies the statement in a row of the process list. */
   statementKeySql: string;
-  /** True where the key differs for each statement, even for the same text. */
-  hasStatementId: boolean;
+  /** The number that `KILL QUERY ID` takes, or NULL where statements have none. */
+  statementIdSql: string;
   durationMsSql: string;
   /** Returns `waiter_id` and `blocker_id`. */
   lockWaitsSql: string;
@@ -28,11 +28,11 @@ export const TRANSACTIONS_SQL = `
     TIMESTAMPDIFF(SECOND, trx_started, CONVERT_TZ(UTC_TIMESTAMP(), '+00:00', 'SYSTEM')) * 1000 AS duration_ms
   FROM information_schema.INNODB_TRX`;
 
-export function buildProcessesSql({ statementKeySql, durationMsSql }: ActivityVariant): string {
+export function buildProcessesSql({ statementKeySql, statementIdSql, durationMsSql }: ActivityVariant): string {
   return `
     SELECT ID AS id, USER AS username, HOST AS client, DB AS database_name, COMMAND AS command, STATE AS state,
       LEFT(INFO, ${MAX_OPERATION_TEXT_LENGTH + 1}) AS statement_text, ${durationMsSql} AS duration_ms,
-      ${statementKeySql} AS statement_key, ${START_TIME_SQL} AS start_time
+      ${statementKeySql} AS statement_key, ${statementIdSql} AS statement_id, ${START_TIME_SQL} AS start_time
     FROM information_schema.PROCESSLIST
     WHERE ID <> CONNECTION_ID() AND COMMAND NOT IN ('Daemon', 'Binlog Dump', 'Binlog Dump GTID')
       AND (USER <> 'system user' OR INFO IS NOT NULL)`;
@@ -92,14 +92,14 @@ const MARIADB_LOCK_WAITS_SQL = `
 
 export const MYSQL_VARIANT: ActivityVariant = {
   statementKeySql: `SHA2(CONCAT_WS(' ', HOST, COMMAND, INFO), 224)`,
-  hasStatementId: false,
+  statementIdSql: 'NULL',
   durationMsSql: 'TIME * 1000',
   lockWaitsSql: MYSQL_LOCK_WAITS_SQL,
 };
 
 export const MARIADB_VARIANT: ActivityVariant = {
   statementKeySql: `CONCAT_WS(' ', HOST, COMMAND, QUERY_ID)`,
-  hasStatementId: true,
+  statementIdSql: 'QUERY_ID',
   durationMsSql: 'TIME_MS',
   lockWaitsSql: MARIADB_LOCK_WAITS_SQL,
 };
