@@ -12,8 +12,8 @@ import { Text } from '../../ui/Text';
 import type { Tone } from '../../ui/theme/colors';
 import { CARD_PADDING } from '../../ui/theme/metrics';
 import { Touchable } from '../../ui/Touchable';
+import { getOperationLanguage } from './getOperationLanguage';
 import type { ListedOperation } from './groupOperations';
-import { highlightOperation } from './highlightOperation';
 import { useDurationText } from './useDurationText';
 
 const PREVIEW_LENGTH = 300;
@@ -30,11 +30,13 @@ export function OperationRow({ engine, operation, onPress }: OperationRowProps):
   const { t } = useTranslation('activity');
   const { formatDateTime } = useFormatters();
   const getDurationText = useDurationText();
-  const { id, state, text, durationMs, finishedAt, blockerIds, waiterIds } = operation;
+  const { id, state, text, durationMs, finishedAt, blockerIds } = operation;
+  const { maskSecrets, highlightText } = getOperationLanguage(engine);
+  const waiterCount = operation.listWaiterIds().length;
   const stateLabel = blockerIds[0] ? t('waitsFor', { id: blockerIds[0] }) : t(`states.${state}`);
-  const blockingLabel = waiterIds.length > 0 && t('blocks', { count: waiterIds.length });
+  const blockingLabel = waiterCount > 0 && t('blocks', { count: waiterCount });
   const duration = getDurationText(durationMs);
-  const spans = text ? highlightOperation(engine, truncateText(text.trim(), PREVIEW_LENGTH)) : [];
+  const spans = text ? highlightText(truncateText(maskSecrets(text).trim(), PREVIEW_LENGTH)) : [];
   const preview = spans.map((span) => ({ ...span, text: span.text.replace(/\s+/g, ' ') }));
   const origin = [
     finishedAt === undefined ? `#${id}` : formatDateTime(finishedAt),

@@ -15,8 +15,8 @@ import { Section } from '../../ui/Section';
 import { Sheet } from '../../ui/Sheet';
 import { useCopyToClipboard } from '../../ui/useCopyToClipboard';
 import { useSessionState, useWorkspace } from '../workspace/WorkspaceContext';
+import { getOperationLanguage } from './getOperationLanguage';
 import type { ListedOperation } from './groupOperations';
-import { highlightOperation } from './highlightOperation';
 import { OperationRow } from './OperationRow';
 import { useDurationText } from './useDurationText';
 import { STOP_ICONS, useStopOperation } from './useStopOperation';
@@ -64,7 +64,9 @@ export function OperationSheet({ operation, operations, onSelect, onEnded, onClo
   const isConnected = useSessionState().status === 'connected';
   const copyToClipboard = useCopyToClipboard();
   const { requestStop, pendingAction } = useStopOperation(operation, onEnded);
-  const { id, state, text } = operation;
+  const { maskSecrets, highlightText } = getOperationLanguage(profile.engine);
+  const { id, state } = operation;
+  const text = operation.text && maskSecrets(operation.text);
   const isIdle = state === 'idle' || state === 'idleInTransaction';
 
   const stopButtons = STOP_ACTIONS.flatMap((action) => {
@@ -84,7 +86,8 @@ export function OperationSheet({ operation, operations, onSelect, onEnded, onClo
   });
 
   function renderRelatedSection(label: string, ids: string[]): ReactNode {
-    const relatedOperations = operations.filter((candidate) => ids.includes(candidate.id));
+    const relatedIds = new Set(ids);
+    const relatedOperations = operations.filter((candidate) => relatedIds.has(candidate.id));
     if (relatedOperations.length === 0) return null;
     return (
       <Section label={label} detail={formatCount(relatedOperations.length)}>
@@ -113,12 +116,12 @@ export function OperationSheet({ operation, operations, onSelect, onEnded, onClo
       {operation.isTooRecent && !session.isReadOnly && <Banner tone="neutral" icon={Timer} title={t('tooRecent')} />}
       {text ? (
         <Section label={isIdle ? t('lastStatement') : undefined}>
-          <CodeBlock code={highlightOperation(profile.engine, text.trim())} />
+          <CodeBlock code={highlightText(text.trim())} />
         </Section>
       ) : null}
       {renderRelatedSection(t('blockers'), operation.blockerIds)}
       <OperationFields operation={operation} />
-      {renderRelatedSection(t('waiters'), operation.waiterIds)}
+      {renderRelatedSection(t('waiters'), operation.listWaiterIds())}
     </Sheet>
   );
 }

@@ -22,7 +22,7 @@ test('only the head of a lock chain is listed as blocking', () => {
 });
 
 test('a blocker counts the operations that wait for it through others', () => {
-  expect(groupOperations(LOCK_CHAIN)[0]?.operations[0]?.waiterIds).toEqual(['2', '3']);
+  expect(groupOperations(LOCK_CHAIN)[0]?.operations[0]?.listWaiterIds()).toEqual(['2', '3']);
 });
 
 test('both sides of a deadlock are listed', () => {

@@ -2,13 +2,13 @@ import type { Operation } from '../../engines/activity/Activity';
 import { groupBy } from '../../engines/sql/catalog/groupBy';
 
 export interface ListedOperation extends Operation {
-  /** The operations that wait for this one, directly or through others. */
-  waiterIds: string[];
+  /** Lists the direct and indirect waiters. Only rendered rows call it, because each call can visit every wait. */
+  listWaiterIds: () => string[];
 }
 
 const GROUP_NAMES = ['blocking', 'running', 'idle', 'listening', 'finished'] as const;
 
-export interface OperationGroup {
+interface OperationGroup {
   name: (typeof GROUP_NAMES)[number];
   operations: ListedOperation[];
 }
@@ -30,8 +30,8 @@ function listWaiterIds(blockerId: string, waitsByBlockerId: Map<string, { waiter
   return [...ids].slice(1);
 }
 
-function getGroupName({ state, waiterIds, blockerIds }: ListedOperation): OperationGroup['name'] {
-  return waiterIds.length > 0 && blockerIds.length === 0 ? 'blocking' : STATE_GROUPS[state];
+function getGroupName({ state, blockerIds }: Operation, hasWaiters: boolean): OperationGroup['name'] {
+  return hasWaiters && blockerIds.length === 0 ? 'blocking' : STATE_GROUPS[state];
 }
 
 /** Puts the heads of the lock chains first. Each group starts with its longest operation. */
@@ -41,9 +41,11 @@ export function groupOperations(operations: Operation[]): OperationGroup[] {
   );
   const waitsByBlockerId = groupBy(waits, (wait) => wait.blockerId);
   const listedOperations = operations
-    .map((operation) => ({ ...operation, waiterIds: listWaiterIds(operation.id, waitsByBlockerId) }))
+    .map((operation) => ({ ...operation, listWaiterIds: () => listWaiterIds(operation.id, waitsByBlockerId) }))
     .sort((first, second) => (second.durationMs ?? 0) - (first.durationMs ?? 0));
-  const operationsByGroup = groupBy(listedOperations, getGroupName);
+  const operationsByGroup = groupBy(listedOperations, (operation) =>
+    getGroupName(operation, waitsByBlockerId.has(operation.id)),
+  );
   return GROUP_NAMES.flatMap((name) => {
     const members = operationsByGroup.get(name);
     return members ? [{ name, operations: members }] : [];

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createTestDatabase } from '../../servers/createTestDatabase';
 import { startProxy } from '../../servers/startProxy';
-import { startLockWait } from '../../setup/activity/startLockWait';
+import { connectSqlClient, startLockWait } from '../../setup/activity/startLockWait';
 import { pressButtons } from '../../setup/pressButtons';
 import { renderWorkspace } from '../../setup/renderWorkspace';
 
@@ -27,4 +27,15 @@ test('the list is live again after Reconnect', async () => {
   await pressButtons(user, 'Reconnect');
 
   expect(await screen.findByText('Live')).toBeOnTheScreen();
+});
+
+test('a copied statement has its password masked', async () => {
+  const database = await createTestDatabase('postgresql');
+  const client = await connectSqlClient(database);
+  await client.runSql('BEGIN', "CREATE USER uncommitted PASSWORD 'hunter2'");
+  const { user, services } = await renderWorkspace(database);
+
+  await pressButtons(user, 'Activity', `Operation #${client.id}`, 'Copy');
+
+  expect(await services.clipboard.getText()).toBe("CREATE USER uncommitted PASSWORD '********'");
 });
