@@ -4,9 +4,8 @@ import Unplug from 'lucide-react-native/icons/unplug';
 import { useTranslation } from 'react-i18next';
 import type { StopAction, StopOperation } from '../../engines/activity/Activity';
 import { Card } from '../../ui/Card';
-import { useConfirm } from '../../ui/useConfirm';
 import { useToast } from '../../ui/useToast';
-import { ProductionBanner } from '../data-grid/commit/ProductionBanner';
+import { useConfirmWrite } from '../workspace/useConfirmWrite';
 import { useWorkspace } from '../workspace/WorkspaceContext';
 import { stopOperation } from './activityRequests';
 import type { ListedOperation } from './groupOperations';
@@ -28,7 +27,7 @@ interface StopControls {
 export function useStopOperation(operation: ListedOperation, onEnded: () => void): StopControls {
   const { t } = useTranslation('activity');
   const { session, profile } = useWorkspace();
-  const confirm = useConfirm();
+  const confirmWrite = useConfirmWrite();
   const toast = useToast();
   const mutation = useMutation({
     mutationFn: ({ stop }: StopRequest) => stopOperation(session, stop),
@@ -41,20 +40,16 @@ export function useStopOperation(operation: ListedOperation, onEnded: () => void
   });
 
   async function requestStop({ action, stop }: StopRequest): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmWrite({
       icon: STOP_ICONS[action],
       title: t(`${action}.title`),
       message: t(`${action}.message`),
       confirmLabel: t(`${action}.action`),
       cancelLabel: t('keep'),
-      isDestructive: true,
       content: (
-        <>
-          <Card>
-            <OperationRow engine={profile.engine} operation={operation} />
-          </Card>
-          <ProductionBanner profile={profile} />
-        </>
+        <Card>
+          <OperationRow engine={profile.engine} operation={operation} />
+        </Card>
       ),
     });
     if (isConfirmed) mutation.mutate({ action, stop });

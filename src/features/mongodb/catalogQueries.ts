@@ -1,6 +1,7 @@
 import type { UseQueryOptions } from '@tanstack/react-query';
 import { estimateDocumentCounts } from '../../engines/mongodb/catalog/estimateDocumentCounts';
-import { type Collection, listCollections, listDatabaseNames } from '../../engines/mongodb/catalog/listCollections';
+import { type Collection, listCollections } from '../../engines/mongodb/catalog/listCollections';
+import { listDatabaseNames } from '../../engines/mongodb/catalog/listDatabaseNames';
 import { type CollectionIndex, listIndexes } from '../../engines/mongodb/catalog/listIndexes';
 import { type FieldSample, sampleFields } from '../../engines/mongodb/catalog/sampleFields';
 import { getBrowseDatabase, getScopeKey, type MongodbScope } from './MongodbScope';
@@ -8,7 +9,7 @@ import { getBrowseDatabase, getScopeKey, type MongodbScope } from './MongodbScop
 export function getDatabaseNamesQuery(scope: MongodbScope): UseQueryOptions<string[]> {
   return {
     queryKey: [...getScopeKey(scope), 'databases'],
-    queryFn: () => listDatabaseNames({ executor: scope.session.browse }),
+    queryFn: () => listDatabaseNames(scope.session.browse),
     staleTime: 0,
   };
 }

@@ -1,19 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { listDatabases } from '../../engines/redis/keys/listDatabases';
 import { DatabasePicker } from '../workspace/DatabasePicker';
-import { getDatabaseQueryKey } from './redisQueries';
+import { getDatabasesQuery } from './redisQueries';
 import { useRedisScope } from './useRedisScope';
 
 export function RedisDatabaseSwitcher({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation('redis');
   const scope = useRedisScope();
-  const query = useQuery({
-    queryKey: [...getDatabaseQueryKey(scope), 'databases'],
-    queryFn: ({ signal }) => listDatabases(scope.session.browse, signal),
-    gcTime: 0,
-  });
+  const query = useQuery(getDatabasesQuery(scope));
   const keyCounts = new Map(query.data?.map(({ index, keyCount }) => [String(index), keyCount]));
 
   function describeDatabase(name: string): { label: string; subtitle?: string } {

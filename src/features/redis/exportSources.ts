@@ -7,7 +7,8 @@ import type { KeySummary } from '../../engines/redis/keys/KeySummary';
 import type { KeyCursor } from '../../engines/redis/keys/scanKeys';
 import type { RedisExecutor } from '../../engines/redis/RedisExecutor';
 import { readString } from '../../engines/redis/replies';
-import { type PageFetcher, streamItems } from '../../engines/redis/ScanPage';
+import type { PageFetcher } from '../../engines/redis/ScanPage';
+import { streamItems } from '../../engines/redis/streamItems';
 import type { ExportRow } from '../../formats/export/RowWriter';
 import type { ExportSource, ExportSourceColumn } from '../export/ExportSource';
 

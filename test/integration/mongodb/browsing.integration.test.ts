@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { Decimal128, Long, MaxKey, ObjectId, UUID } from 'mongodb';
 import { estimateDocumentCounts } from '../../../src/engines/mongodb/catalog/estimateDocumentCounts';
 import { type Collection, listCollections } from '../../../src/engines/mongodb/catalog/listCollections';
@@ -8,6 +9,7 @@ import type { JsonObject } from '../../../src/engines/mongodb/json/JsonValue';
 import { countDocuments } from '../../../src/engines/mongodb/page/countDocuments';
 import { fetchDocumentPage } from '../../../src/engines/mongodb/page/fetchDocumentPage';
 import type { Filter, FilterOperator } from '../../../src/engines/sql/page/Filter';
+import { createTestDatabase } from '../../servers/createTestDatabase';
 import {
   createNumberedDocuments,
   FIRST_PAGE_REQUEST,
@@ -19,6 +21,10 @@ import {
 
 function listNumbers(documents: JsonObject[], fieldName = '_id'): (number | undefined)[] {
   return documents.map((document) => findNumber(document, fieldName));
+}
+
+function createFilter(operator: FilterOperator, value: string): Filter {
+  return { combinator: 'AND', conditions: [{ columnName: 'nested.value', operator, value }] };
 }
 
 describe('paging', () => {
@@ -89,10 +95,6 @@ describe('the filter builder', () => {
     samples = await openTestCollection(values.map((value, _id) => ({ _id, nested: { value } })));
   });
 
-  function createFilter(operator: FilterOperator, value: string): Filter {
-    return { combinator: 'AND', conditions: [{ columnName: 'nested.value', operator, value }] };
-  }
-
   test.each<[FilterOperator, string, number[]]>([
     ['=', 'paid', [0]],
     ['=', '42', [1, 2]],
@@ -125,6 +127,33 @@ describe('the filter builder', () => {
 
     expect(await countDocuments(samples.database, SAMPLES, selection)).toBe(1);
   });
+});
+
+test('any LIKE pattern matches the same texts as in PostgreSQL', async () => {
+  const literals = ['a', 'A', '.', '*', '$', '[', '\n', '😀'];
+  const texts = fc.sample(fc.string({ unit: fc.constantFrom(...literals, '%', '_', '\\'), maxLength: 3 }), {
+    seed: 1,
+    numRuns: 500,
+  });
+  const patterns = fc.string({
+    unit: fc.constantFrom(...literals, '%', '_', '\\%', '\\_', '\\\\', '\\a'),
+    maxLength: 3,
+  });
+  const { database } = await openTestCollection(texts.map((value, index) => ({ _id: index + 1, nested: { value } })));
+  const postgresql = await createTestDatabase('postgresql');
+
+  const property = fc.asyncProperty(patterns, async (pattern) => {
+    const expectedRows = await postgresql.runSql(
+      `SELECT id FROM json_array_elements_text('${JSON.stringify(texts)}') WITH ORDINALITY AS texts(value, id)
+      WHERE value LIKE '${pattern}' ORDER BY id`,
+    );
+
+    const documents = await readAllPages(database, { filter: createFilter('LIKE', pattern) });
+
+    expect(listNumbers(documents)).toEqual(expectedRows.flat().map(Number));
+  });
+
+  await fc.assert(property, { seed: 1 });
 });
 
 describe('the catalog', () => {

@@ -1,5 +1,6 @@
 import { Decimal128, Long } from 'mongodb';
-import { listCollections, listDatabaseNames } from '../../../src/engines/mongodb/catalog/listCollections';
+import { listCollections } from '../../../src/engines/mongodb/catalog/listCollections';
+import { listDatabaseNames } from '../../../src/engines/mongodb/catalog/listDatabaseNames';
 import { saveDocument } from '../../../src/engines/mongodb/edit/writeDocument';
 import { formatScalar } from '../../../src/engines/mongodb/json/formatScalar';
 import { findNumber } from '../../../src/engines/mongodb/json/BsonType';
@@ -80,11 +81,11 @@ describe.each(ROUTES)('%s', (_route, getRouteOptions) => {
 
   test.each(['admin', 'its own database'])(
     'a reader defined in %s logs in with a password of reserved characters',
-    async (home) => {
+    async (authSource) => {
       const login = await createTestDatabase('mongodb');
       const { database } = login;
       const credentials = { username: `reader_${database}`, password: 'p@ss:/%1' };
-      const userDatabase = home === 'admin' ? connectMongodbAdmin({ ...login, database: 'admin' }) : login.admin;
+      const userDatabase = authSource === 'admin' ? connectMongodbAdmin({ ...login, database: 'admin' }) : login.admin;
       const roles = [{ role: 'read', db: database }];
       await userDatabase.command({ createUser: credentials.username, pwd: credentials.password, roles });
       registerCleanup(() => userDatabase.command({ dropUser: credentials.username }));
@@ -93,7 +94,7 @@ describe.each(ROUTES)('%s', (_route, getRouteOptions) => {
       const { session } = await openTestSession({ ...login, ...credentials }, { ...getOptions(), authDatabase: '' });
 
       expect(await listCollections({ executor: session.browse, name: database })).toEqual([SAMPLES]);
-      expect(await listDatabaseNames({ executor: session.browse })).toEqual([database]);
+      expect(await listDatabaseNames(session.browse)).toEqual([database]);
     },
   );
 });

@@ -61,8 +61,11 @@ test('the databases have their key counts', async () => {
   expect((await listDatabases(redis.session.browse)).slice(0, 3).map(({ keyCount }) => keyCount)).toEqual([1, 0, 1]);
 });
 
-test('a missing key is not an empty string', async () => {
+test('a missing key has no details', async () => {
   expect(await describeKey(redis.session.browse, 'key')).toBeNull();
+});
+
+test('a missing key is not an empty string', async () => {
   await expect(fetchStringPage(redis.session.browse, 'key', 0)).rejects.toMatchObject({ code: 'redisKeyMissing' });
 });
 

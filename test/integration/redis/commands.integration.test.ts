@@ -104,9 +104,13 @@ test.each(['flushall', 'FLUSHDB ASYNC', '"SHUTDOWN" NOSAVE'])('%s sends nothing 
   expect(proxy.getStatistics().sentByteCount).toBe(0);
 });
 
-test('commands after MULTI run only at EXEC', async () => {
+test('a command after MULTI is only queued', async () => {
   expect(await runLines('MULTI', 'INCR n')).toEqual([{ status: 'OK' }, { status: 'QUEUED' }]);
   expect([redis.session.editor.transaction.getState().status, await redis.listKeys()]).toEqual(['open', []]);
+});
+
+test('EXEC runs the queued commands', async () => {
+  await runLines('MULTI', 'INCR n');
 
   expect(await runLines('EXEC')).toEqual([[{ integer: '1' }]]);
   expect(redis.session.editor.transaction.getState().status).toBe('idle');
@@ -136,6 +140,21 @@ test('a write whose reply is lost has an unknown outcome', async () => {
   expect((await redis.runLine('INCR n'))?.failure?.consequence).toBe('outcomeUnknown');
 });
 
+test.each([
+  ['INCR n', undefined, true],
+  ['EXEC', 'outcomeUnknown', false],
+])('after MULTI, a lost reply to %s has the consequence %s', async (line, consequence, isLost) => {
+  await runLines('MULTI');
+  proxy.setRequestTrigger({ pattern: /INCR|EXEC/, shouldDeliver: true, action: proxy.resetConnections });
+
+  const outcome = await redis.runLine(line);
+
+  expect([outcome?.failure?.consequence, redis.session.editor.transaction.getState().isLost]).toEqual([
+    consequence,
+    isLost,
+  ]);
+});
+
 test('SELECT moves the editor and the key list, also across a reconnect', async () => {
   await runLines('SELECT 3');
   await loseConnectionAndReconnect();
@@ -155,14 +174,24 @@ test('SELECT is not queued', async () => {
   expect((await runLines('MULTI', 'SELECT 3')).at(-1)).toMatchObject({ code: 'redisSelectInTransaction' });
 });
 
-test('a cluster redirect names the node', async () => {
-  const [emptyNode, owner] = [await startClusterNode(), await startClusterNode()];
-  await owner.runCommand('CLUSTER', 'ADDSLOTSRANGE', 0, 16_383);
-  await emptyNode.runCommand('CLUSTER', 'MEET', owner.host, owner.port, owner.busPort);
-  await waitUntil(async () => String(await emptyNode.runCommand('CLUSTER', 'INFO')).includes('cluster_state:ok'));
-  const { session, runLine } = await openRedisSession(emptyNode);
-  const expected = { code: 'redisRedirected', values: { node: `${owner.host}:${owner.port}` } };
+describe('a cluster redirect names the node', () => {
+  let client: RedisTestSession;
+  let expectedError: object;
 
-  expect((await runLine('GET n'))?.failure?.error).toMatchObject(expected);
-  await expect(describeKey(session.browse, 'n')).rejects.toMatchObject(expected);
+  beforeAll(async () => {
+    const [emptyNode, owner] = [await startClusterNode(), await startClusterNode()];
+    await owner.runCommand('CLUSTER', 'ADDSLOTSRANGE', 0, 16_383);
+    await emptyNode.runCommand('CLUSTER', 'MEET', owner.host, owner.port, owner.busPort);
+    await waitUntil(async () => String(await emptyNode.runCommand('CLUSTER', 'INFO')).includes('cluster_state:ok'));
+    client = await openRedisSession(emptyNode);
+    expectedError = { code: 'redisRedirected', values: { node: `${owner.host}:${owner.port}` } };
+  });
+
+  test('for a typed command', async () => {
+    expect((await client.runLine('GET n'))?.failure?.error).toMatchObject(expectedError);
+  });
+
+  test('for an opened key', async () => {
+    await expect(describeKey(client.session.browse, 'n')).rejects.toMatchObject(expectedError);
+  });
 });

@@ -52,11 +52,14 @@ describe.each(ROUTES)('%s', (_route, getOptions) => {
     expect((await fetchStringPage(admin.session.browse, parseName(name), 0)).value).toBe(expected);
   });
 
-  test('a large string has its full size and a bounded page', async () => {
-    const { browse } = admin.session;
+  test('a large string has its full size', async () => {
+    expect(await describeKey(admin.session.browse, 'report:raw')).toMatchObject({ length: 20_000_000 });
+  });
 
-    expect(await describeKey(browse, 'report:raw')).toMatchObject({ length: 20_000_000 });
-    expect(await fetchStringPage(browse, 'report:raw', 0)).toMatchObject({ byteCount: 262_144, hasNextPage: true });
+  test('a large string opens with a bounded page', async () => {
+    const page = await fetchStringPage(admin.session.browse, 'report:raw', 0);
+
+    expect(page).toMatchObject({ byteCount: 262_144, hasNextPage: true });
   });
 
   test('a large hash opens with one HSCAN', async () => {
@@ -88,9 +91,15 @@ describe.each(ROUTES)('%s', (_route, getOptions) => {
     expect(step).toMatchObject({ status: 'passed' });
   });
 
-  test('a restricted user lists and opens a key', async () => {
+  test('a restricted user lists a key', async () => {
     expect(await viewer.listKeys()).toContainEqual(expect.objectContaining({ id: 'greeting', type: 'string' }));
+  });
+
+  test('a restricted user sees the size of a key', async () => {
     expect(await describeKey(viewer.session.browse, 'greeting')).toMatchObject({ length: 5 });
+  });
+
+  test('a restricted user reads a value', async () => {
     expect((await fetchStringPage(viewer.session.browse, 'greeting', 0)).value).toBe('hello');
   });
 
@@ -127,7 +136,11 @@ describe.each(ROUTES)('%s', (_route, getOptions) => {
   });
 
   test('BLPOP inside a value is not refused', async () => {
-    expect((await admin.runLine(`SET payload '{"op": "BLPOP q"}'`))?.output).toEqual({ reply: { status: 'OK' } });
+    await database.runCommand('DEL', 'payload');
+
+    const outcome = await admin.runLine(`SET payload '{"op": "BLPOP q"}'`);
+
+    expect(outcome?.output).toEqual({ reply: { status: 'OK' } });
     expect((await admin.runLine('GET payload'))?.output).toEqual({ reply: '{"op": "BLPOP q"}' });
   });
 });

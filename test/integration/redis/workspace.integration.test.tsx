@@ -19,24 +19,43 @@ test('the pattern and the type filter stay when the key list moves into the side
   expect(await screen.findByText('No matching keys')).toBeOnTheScreen();
 });
 
-test('the key list follows an added, renamed and deleted key', async () => {
-  const database = await createTestDatabase('redis');
-  await database.runCommand('SET', 'user:1042', 'active');
-  const { user } = await renderWorkspace(database);
-  async function submitKeyName(name: string, buttonName: string): Promise<void> {
-    fireEvent.changeText(await screen.findByLabelText('Key name'), name);
-    await pressButtons(user, buttonName, 'Back', name, 'More');
+describe('the key list', () => {
+  async function renderKeyList() {
+    const database = await createTestDatabase('redis');
+    await database.runCommand('MSET', 'user:1042', 'active', 'draft', '');
+    return { database, user: (await renderWorkspace(database)).user };
   }
 
-  await pressButtons(user, 'Add key');
-  await submitKeyName('draft', 'Save');
-  await pressButtons(user, 'Rename');
-  await submitKeyName('final', 'Rename');
-  await pressButtons(user, 'Delete key', 'Delete');
+  test('shows an added key', async () => {
+    const { user } = await renderKeyList();
+    await pressButtons(user, 'Add key');
+    fireEvent.changeText(await screen.findByLabelText('Key name'), 'final');
 
-  expect(await screen.findByRole('button', { name: 'user:1042' })).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /draft|final/ })).toBeNull();
-  expect(await database.runCommand('EXISTS', 'draft', 'final')).toBe(0);
+    await pressButtons(user, 'Save', 'Back');
+
+    expect(await screen.findByRole('button', { name: 'final' })).toBeOnTheScreen();
+  });
+
+  test('shows a renamed key under its new name only', async () => {
+    const { user } = await renderKeyList();
+    await pressButtons(user, 'draft', 'More', 'Rename');
+    fireEvent.changeText(await screen.findByLabelText('Key name'), 'final');
+
+    await pressButtons(user, 'Rename', 'Back');
+
+    expect(await screen.findByRole('button', { name: 'final' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'draft' })).toBeNull();
+  });
+
+  test('drops a deleted key', async () => {
+    const { database, user } = await renderKeyList();
+
+    await pressButtons(user, 'draft', 'More', 'Delete key', 'Delete');
+
+    expect(await screen.findByRole('button', { name: 'user:1042' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'draft' })).toBeNull();
+    expect(await database.runCommand('EXISTS', 'draft')).toBe(0);
+  });
 });
 
 test('a confirmed FLUSHDB empties the key list', async () => {

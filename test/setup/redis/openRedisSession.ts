@@ -7,7 +7,8 @@ import {
 import { describeKey } from '../../../src/engines/redis/keys/describeKey';
 import type { KeySummary } from '../../../src/engines/redis/keys/KeySummary';
 import { type KeyCursor, type KeyFilter, scanKeys } from '../../../src/engines/redis/keys/scanKeys';
-import { type PageFetcher, streamItems } from '../../../src/engines/redis/ScanPage';
+import type { PageFetcher } from '../../../src/engines/redis/ScanPage';
+import { streamItems } from '../../../src/engines/redis/streamItems';
 import { QueryRunner } from '../../../src/features/query-editor/run/QueryRunner';
 import type { RunOutcome } from '../../../src/features/query-editor/run/Run';
 import { CommandSender } from '../../../src/features/redis/command/CommandSender';
@@ -43,7 +44,7 @@ export function createRedisClient(testSession: TestSession): RedisTestSession {
     session,
     sender: new CommandSender(session.editor),
     confirmRisk: async () => false,
-    onDataChanged: () => undefined,
+    onDatabaseChanged: () => undefined,
     onDatabaseSelected: () => undefined,
   };
   const describeCollection = async (key: RedisString) => (await describeKey(session.browse, key)) as CollectionDetails;

@@ -1,5 +1,5 @@
-import { findString, listElements } from '../json/JsonValue';
-import { ADMIN_DATABASE_NAME, type MongodbDatabase, runCommand } from '../MongodbExecutor';
+import { findString } from '../json/JsonValue';
+import { type MongodbDatabase, runCommand } from '../MongodbExecutor';
 
 export interface Collection {
   name: string;
@@ -12,7 +12,7 @@ export function isSystemCollection({ name }: Collection): boolean {
   return name.startsWith('system.');
 }
 
-function createCollection(databaseName: string, name: string, type: string | undefined): Collection {
+function describeCollection(databaseName: string, name: string, type: string | undefined): Collection {
   if (type === 'view' || type === 'timeseries') return { name, kind: type, hasUniqueId: false };
   const isServerLog = name === 'system.profile' || (databaseName === 'local' && name.startsWith('oplog.'));
   return { name, kind: 'collection', hasUniqueId: !isServerLog };
@@ -22,15 +22,6 @@ function createCollection(databaseName: string, name: string, type: string | und
 export async function listCollections(database: MongodbDatabase): Promise<Collection[]> {
   const { documents } = await runCommand(database, { listCollections: 1, nameOnly: true, authorizedCollections: true });
   return documents
-    .map((entry) => createCollection(database.name, findString(entry, 'name') ?? '', findString(entry, 'type')))
+    .map((entry) => describeCollection(database.name, findString(entry, 'name') ?? '', findString(entry, 'type')))
     .sort((first, second) => first.name.localeCompare(second.name));
-}
-
-/** An account without the `listDatabases` privilege gets the databases that it may use. */
-export async function listDatabaseNames(server: Omit<MongodbDatabase, 'name'>): Promise<string[]> {
-  const { documents } = await runCommand(
-    { ...server, name: ADMIN_DATABASE_NAME },
-    { listDatabases: 1, nameOnly: true },
-  );
-  return listElements(documents[0], 'databases').flatMap((entry) => findString(entry, 'name') ?? []);
 }

@@ -1,6 +1,6 @@
 import { type BsonType, findFields, getBsonType } from '../json/BsonType';
-import { formatFieldPath } from '../json/fieldNames';
-import type { JsonObject, JsonPath } from '../json/JsonValue';
+import { formatFieldPath, isQueryablePath } from '../json/fieldNames';
+import type { JsonObject } from '../json/JsonValue';
 
 export interface FieldSummary {
   /** In dot notation, which passes through arrays of documents. */
@@ -19,11 +19,6 @@ interface FieldTally {
 }
 
 type FieldTallies = Map<string, FieldTally>;
-
-/** Dot notation cannot name a field that is empty, contains a dot or starts with a dollar sign. */
-export function isQueryablePath(path: JsonPath): boolean {
-  return path.every((key) => /^[^.$][^.]*$/.test(String(key)));
-}
 
 function tallyFields(tallies: FieldTallies, fields: JsonObject, documentIndex: number): void {
   for (const [name, value] of fields) {

@@ -12,7 +12,7 @@ const OPERATOR_NAMES = `$eq $ne $gt $gte $lt $lte $in $nin $and $or $not $exists
   $match $group $project $sort $limit $skip $unwind $lookup $count $sum $avg $min $max $set $unset $inc $push $pull
   $addToSet $oid $date $numberLong $numberDecimal $uuid`.split(/\s+/);
 
-export interface CompletionNames {
+interface CompletionNames {
   collectionNames: string[];
   fieldPaths: string[];
 }

@@ -11,7 +11,7 @@ const FIELDS_BY_COMMAND_NAME = {
 
 type CollectionCommandName = keyof typeof FIELDS_BY_COMMAND_NAME;
 
-export interface CommandTemplate {
+interface CommandTemplate {
   commandName: CollectionCommandName | 'explain' | 'dbStats';
   collectionName?: string;
   text: string;

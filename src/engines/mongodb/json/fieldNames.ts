@@ -24,3 +24,8 @@ export function unescapeFieldName(key: string | number): string {
 export function formatFieldPath(path: JsonPath): string {
   return path.map(unescapeFieldName).join('.');
 }
+
+/** Dot notation cannot name a field that is empty, contains a dot or starts with a dollar sign. */
+export function isQueryablePath(path: JsonPath): boolean {
+  return path.every((key) => /^[^.$][^.]*$/.test(String(key)));
+}

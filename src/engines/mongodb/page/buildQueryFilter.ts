@@ -89,7 +89,7 @@ function buildConditionFilter(condition: FilterCondition): JsonObject {
 }
 
 /** Returns the query document that matches both the builder's `filter` and `jsonFilter`, which may be empty. */
-export function buildQueryFilter({ combinator, conditions }: Filter, jsonFilter = ''): JsonObject {
+export function buildQueryFilter({ combinator, conditions }: Filter, jsonFilter: string): JsonObject {
   const builtFilter = combineFilters(combinator === 'AND' ? '$and' : '$or', conditions.map(buildConditionFilter));
   return jsonFilter === '' ? builtFilter : combineFilters('$and', [builtFilter, parseJsonObject(jsonFilter)]);
 }

@@ -1,4 +1,4 @@
-export interface CommandSignature {
+interface CommandSignature {
   name: string;
   /** Options are in uppercase, and placeholders in lowercase. */
   parameters: string;

@@ -38,7 +38,11 @@ function listSecrets(line: Argument[]): { start: number; end: number; mask: stri
 }
 
 export function maskCommandLinePasswords(text: string): string {
-  return splitCommandLines(text)
-    .flatMap(listSecrets)
-    .reduceRight((maskedText, { start, end, mask }) => maskedText.slice(0, start) + mask + maskedText.slice(end), text);
+  let maskedText = '';
+  let copiedEnd = 0;
+  for (const { start, end, mask } of splitCommandLines(text).flatMap(listSecrets)) {
+    maskedText += text.slice(copiedEnd, start) + mask;
+    copiedEnd = end;
+  }
+  return maskedText + text.slice(copiedEnd);
 }

@@ -44,10 +44,3 @@ export function splitCommandLines(text: string): Argument[][] {
   }
   return lines;
 }
-
-/** Returns the range from the first to the last argument of the line that the cursor is on. */
-export function findLineRange(text: string, cursorIndex: number): { start: number; end: number } | undefined {
-  return splitCommandLines(text)
-    .map((line) => ({ start: line[0]?.start ?? 0, end: line.at(-1)?.end ?? 0 }))
-    .find(({ start, end }) => !/[\r\n]/.test(text.slice(cursorIndex, start) + text.slice(end, cursorIndex)));
-}

@@ -12,14 +12,13 @@ import { listCommandTemplates } from '../../../engines/mongodb/command/listComma
 import { maskCommandPasswords } from '../../../engines/mongodb/command/maskCommandPasswords';
 import type { CommandResult } from '../../../engines/mongodb/MongodbExecutor';
 import { Card } from '../../../ui/Card';
-import { useConfirm } from '../../../ui/useConfirm';
-import { ProductionBanner } from '../../data-grid/commit/ProductionBanner';
 import { highlightJson } from '../../data-grid/viewers/highlightJson';
 import type { EditorFamily } from '../../query-editor/EditorFamily';
 import { EditorTab } from '../../query-editor/EditorTab';
 import { QueryPreview } from '../../query-editor/library/QueryPreview';
 import { QueryRunner } from '../../query-editor/run/QueryRunner';
 import { DatabaseChip } from '../../workspace/DatabaseChip';
+import { useConfirmWrite } from '../../workspace/useConfirmWrite';
 import { useWorkspace } from '../../workspace/WorkspaceContext';
 import { getCollectionsQuery, getFieldSampleQuery } from '../catalogQueries';
 import { JSON_LANGUAGE } from '../jsonEditing';
@@ -32,10 +31,10 @@ const SYMBOLS = Array.from('{}":,[]$_.-');
 const PLACEHOLDER = '{"ping": 1}';
 
 export function MongodbCommandTab(): ReactNode {
-  const { t } = useTranslation(['mongodb', 'editor']);
+  const { t } = useTranslation(['mongodb', 'editor', 'workspace']);
   const scope = useMongodbScope();
-  const { profile, objectName } = useWorkspace();
-  const confirm = useConfirm();
+  const { objectName } = useWorkspace();
+  const confirmWrite = useConfirmWrite();
   const { refreshDatabase } = useRefresh();
   const [runner] = useState(() => new QueryRunner<CommandResult>());
   const { data: collections = [] } = useQuery(getCollectionsQuery(scope));
@@ -50,19 +49,15 @@ export function MongodbCommandTab(): ReactNode {
   };
 
   function confirmRisk(text: string, risk: CommandRisk, databaseName: string): Promise<boolean> {
-    return confirm({
+    return confirmWrite({
       icon: TriangleAlert,
       title: t('command.riskTitle', { databaseName }),
       message: t(`command.risks.${risk}`),
       confirmLabel: t('editor:risk.confirm'),
-      isDestructive: true,
       content: (
-        <>
-          <ProductionBanner profile={profile} />
-          <Card isPadded>
-            <QueryPreview text={text} lineCount={4} highlightText={highlightJson} />
-          </Card>
-        </>
+        <Card isPadded>
+          <QueryPreview text={text} lineCount={4} highlightText={highlightJson} />
+        </Card>
       ),
     });
   }
@@ -93,7 +88,7 @@ export function MongodbCommandTab(): ReactNode {
 
   return (
     <EditorTab
-      title={t('command.title')}
+      title={t('workspace:tabs.Command')}
       family={family}
       runner={runner}
       toolbarControl={<DatabaseChip databaseName={scope.databaseName || DEFAULT_DATABASE_NAME} />}

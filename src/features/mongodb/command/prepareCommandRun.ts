@@ -4,15 +4,14 @@ import { assertReadOnlyMongodbCommand, isReadOnlyCommand } from '../../../engine
 import { parseCommand } from '../../../engines/mongodb/command/parseCommand';
 import type { JsonObject } from '../../../engines/mongodb/json/JsonValue';
 import { type CommandResult, runCommand } from '../../../engines/mongodb/MongodbExecutor';
-import { hasErrorCode } from '../../../errors/hasErrorCode';
-import { isReplyLost } from '../../../errors/isReplyLost';
+import { createCommandTask } from '../../query-editor/run/createCommandTask';
 import { RESULT_BYTE_LIMIT, RESULT_ROW_LIMIT, type RunTask } from '../../query-editor/run/Run';
 import { findSyntaxErrorRange } from '../jsonEditing';
 import type { MongodbScope } from '../MongodbScope';
 
 interface CommandContext extends MongodbScope {
   confirmRisk(risk: CommandRisk, databaseName: string): Promise<boolean>;
-  onDatabaseChanged(): void;
+  onDatabaseChanged: () => void;
 }
 
 export async function prepareCommandRun(text: string, context: CommandContext): Promise<RunTask<CommandResult> | null> {
@@ -29,18 +28,13 @@ export async function prepareCommandRun(text: string, context: CommandContext): 
   const risk = findCommandRisk(command);
   if (risk && !(await context.confirmRisk(risk, databaseName))) return null;
 
-  return async ({ signal }) => {
-    const database = { executor: session.editor, name: databaseName, signal };
-    const isWrite = !isReadOnlyCommand(command);
-    try {
+  return createCommandTask({
+    mayWrite: !isReadOnlyCommand(command),
+    async sendCommand(signal) {
+      const database = { executor: session.editor, name: databaseName, signal };
       const output = await runCommand(database, command, { rowLimit: RESULT_ROW_LIMIT, byteLimit: RESULT_BYTE_LIMIT });
       return { output, rowCount: output.isCursor ? output.documents.length : undefined };
-    } catch (error) {
-      const isOutcomeUnknown = isWrite && (isReplyLost(error) || hasErrorCode(error, 'cancelled'));
-      return { failure: { error, consequence: isOutcomeUnknown ? 'outcomeUnknown' : undefined } };
-    } finally {
-      // A failed write may have changed some documents.
-      if (isWrite) context.onDatabaseChanged();
-    }
-  };
+    },
+    onDatabaseChanged: context.onDatabaseChanged,
+  });
 }

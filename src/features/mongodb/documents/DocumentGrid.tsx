@@ -1,6 +1,5 @@
 import { type ReactNode, useCallback, useMemo } from 'react';
-import { isQueryablePath } from '../../../engines/mongodb/catalog/summarizeFields';
-import { escapeFieldName } from '../../../engines/mongodb/json/fieldNames';
+import { escapeFieldName, isQueryablePath } from '../../../engines/mongodb/json/fieldNames';
 import type { JsonObject } from '../../../engines/mongodb/json/JsonValue';
 import type { SortSpec } from '../../../engines/sql/page/Filter';
 import type { PullToRefreshProps } from '../../../ui/useRefreshControl';

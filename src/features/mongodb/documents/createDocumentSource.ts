@@ -4,7 +4,6 @@ import type { JsonObject } from '../../../engines/mongodb/json/JsonValue';
 import { AppError } from '../../../errors/AppError';
 import type { ExportRow } from '../../../formats/export/RowWriter';
 import type { ExportSource } from '../../export/ExportSource';
-import { collectFieldNames } from './tabulateDocuments';
 import { convertToCell } from './valueDisplay';
 
 /** Documents that are still on the server. */
@@ -47,8 +46,9 @@ export function createDocumentSource(
     };
   }
 
-  function createTabularSource(furtherNames: string[]): ExportSource {
-    const fieldNames = Array.from(new Set([...collectFieldNames(documents), ...furtherNames]));
+  function createTabularSource(streamedNames: string[]): ExportSource {
+    const loadedNames = documents.flatMap((document) => Array.from(document.keys()));
+    const fieldNames = Array.from(new Set([...loadedNames, ...streamedNames]));
     return createSource(fieldNames.map(unescapeFieldName), createRowConverter(fieldNames));
   }
 

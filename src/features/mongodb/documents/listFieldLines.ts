@@ -17,7 +17,7 @@ interface Line {
   depth: number;
 }
 
-export interface ValueLine extends Line, Field {
+interface ValueLine extends Line, Field {
   kind: 'value';
   /** Undefined unless the value is an object or an array. */
   childCount: number | undefined;
@@ -25,7 +25,7 @@ export interface ValueLine extends Line, Field {
 }
 
 /** Stands for the children that an object or an array does not show yet. */
-export interface MoreLine extends Line {
+interface MoreLine extends Line {
   kind: 'more';
   parentKey: string;
   shownCount: number;

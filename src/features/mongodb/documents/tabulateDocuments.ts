@@ -24,11 +24,6 @@ function collectColumns(documents: readonly JsonObject[]): Map<string, FieldColu
   return columnsByName;
 }
 
-/** Returns the top-level field names in the order of their first appearance. */
-export function collectFieldNames(documents: readonly JsonObject[]): string[] {
-  return Array.from(collectColumns(documents).keys());
-}
-
 function getCategory(types: BsonType[]): GridColumn['category'] {
   if (types.length === 0) return 'other';
   if (types.every(isNumberType)) return 'decimal';

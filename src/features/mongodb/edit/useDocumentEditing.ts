@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createObjectId } from '../../../engines/mongodb/edit/createObjectId';
 import { formatExactJson } from '../../../engines/mongodb/json/formatExactJson';
@@ -7,14 +6,14 @@ import { useServices } from '../../../services/ServicesContext';
 import type { DocumentDraft } from '../../../storage/createDocumentDraftStore';
 import { useToast } from '../../../ui/useToast';
 import { isTooLargeToEdit } from '../../data-grid/editors/ValueDraft';
+import type { OpenDraft } from '../../workspace/useOpenDraft';
 import type { DocumentActions } from '../documents/DocumentActions';
 import { useMongodbScope } from '../useMongodbScope';
 import { formatDraftText } from './draftText';
 import { useDeleteDocument } from './useDeleteDocument';
+import { useOpenDocumentDraft } from './useOpenDocumentDraft';
 
-interface DocumentEditing {
-  openDraft: DocumentDraft | null;
-  closeDraft: () => void;
+interface DocumentEditing extends Omit<OpenDraft<DocumentDraft>, 'setOpenDraft'> {
   insertDocument: () => void;
   actions: DocumentActions;
 }
@@ -25,7 +24,7 @@ export function useDocumentEditing(collectionName: string): DocumentEditing {
   const { createUuid } = useServices();
   const toast = useToast();
   const deleteDocument = useDeleteDocument(collectionName);
-  const [openDraft, setOpenDraft] = useState<DocumentDraft | null>(null);
+  const { setOpenDraft, ...draftState } = useOpenDocumentDraft(collectionName);
 
   function startDraft(content: Pick<DocumentDraft, 'originalJson' | 'path' | 'text'>): void {
     if (isTooLargeToEdit(content.text)) toast.showInfo(t('editor.tooLarge'));
@@ -43,8 +42,7 @@ export function useDocumentEditing(collectionName: string): DocumentEditing {
   }
 
   return {
-    openDraft,
-    closeDraft: () => setOpenDraft(null),
+    ...draftState,
     insertDocument: () => startInsert(new Map()),
     actions: {
       editDocument: (document) => startEdit(document, []),

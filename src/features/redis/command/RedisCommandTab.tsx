@@ -5,15 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { getCommandLineCompletions } from '../../../engines/redis/command/getCommandLineCompletions';
 import { highlightCommandLine } from '../../../engines/redis/command/highlightCommandLine';
 import { maskCommandLinePasswords } from '../../../engines/redis/command/maskCommandLinePasswords';
-import { findLineRange } from '../../../engines/redis/command/splitCommandLines';
+import { findLineRange } from '../../../engines/redis/command/findLineRange';
 import { parseName } from '../../../engines/redis/redisStrings';
 import type { EditorLanguage } from '../../../services/CodeEditor';
-import { useConfirm } from '../../../ui/useConfirm';
-import { ProductionBanner } from '../../data-grid/commit/ProductionBanner';
 import type { EditorFamily } from '../../query-editor/EditorFamily';
 import { EditorTab } from '../../query-editor/EditorTab';
 import { QueryRunner } from '../../query-editor/run/QueryRunner';
 import { DatabaseChip } from '../../workspace/DatabaseChip';
+import { useConfirmWrite } from '../../workspace/useConfirmWrite';
 import { useDatabaseTitle } from '../../workspace/useDatabaseTitle';
 import { useWorkspace } from '../../workspace/WorkspaceContext';
 import { getDatabaseQueryKey, listLoadedKeys } from '../redisQueries';
@@ -36,11 +35,11 @@ const TEMPLATES = [
 
 export function RedisCommandTab(): ReactNode {
   const { t } = useTranslation(['redis', 'editor', 'workspace']);
-  const { session, profile, objectName, closeObject } = useWorkspace();
+  const { session, objectName, closeObject } = useWorkspace();
   const scope = useRedisScope();
   const databaseName = useDatabaseTitle();
   const queryClient = useQueryClient();
-  const confirm = useConfirm();
+  const confirmWrite = useConfirmWrite();
   const [runner] = useState(() => new QueryRunner<CommandOutput>());
   const [sender] = useState(() => new CommandSender(session.editor));
 
@@ -48,15 +47,13 @@ export function RedisCommandTab(): ReactNode {
     session,
     sender,
     confirmRisk: (name) =>
-      confirm({
+      confirmWrite({
         icon: TriangleAlert,
         title: t('command.riskTitle', { name }),
         message: t(`command.risks.${name}`, { databaseName }),
         confirmLabel: t('editor:risk.confirm'),
-        isDestructive: true,
-        content: <ProductionBanner profile={profile} />,
       }),
-    onDataChanged: () => void queryClient.invalidateQueries({ queryKey: getDatabaseQueryKey(scope) }),
+    onDatabaseChanged: () => void queryClient.invalidateQueries({ queryKey: getDatabaseQueryKey(scope) }),
     onDatabaseSelected: closeObject,
   };
 

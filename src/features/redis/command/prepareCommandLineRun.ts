@@ -5,14 +5,13 @@ import { assertReadOnlyRedisCommand, isReadOnlyCommand } from '../../../engines/
 import { parseCommandLine } from '../../../engines/redis/command/parseCommandLine';
 import type { RedisCommand } from '../../../engines/redis/RedisExecutor';
 import { AppError } from '../../../errors/AppError';
-import { hasErrorCode } from '../../../errors/hasErrorCode';
-import { isReplyLost } from '../../../errors/isReplyLost';
 import type { DatabaseSession } from '../../../sessions/DatabaseSession';
-import type { RunFailure, RunTask } from '../../query-editor/run/Run';
+import { createCommandTask } from '../../query-editor/run/createCommandTask';
+import type { RunOutcome, RunTask } from '../../query-editor/run/Run';
 import type { CommandSender } from './CommandSender';
 
 const RISKY_COMMAND_NAMES = ['FLUSHALL', 'FLUSHDB', 'SHUTDOWN'] as const;
-export type RiskyCommandName = (typeof RISKY_COMMAND_NAMES)[number];
+type RiskyCommandName = (typeof RISKY_COMMAND_NAMES)[number];
 
 export interface CommandOutput {
   reply: RedisReply;
@@ -22,7 +21,7 @@ export interface CommandContext {
   session: DatabaseSession;
   sender: CommandSender;
   confirmRisk(name: RiskyCommandName): Promise<boolean>;
-  onDataChanged(): void;
+  onDatabaseChanged: () => void;
   onDatabaseSelected(): void;
 }
 
@@ -43,11 +42,16 @@ function prepareSelect(command: RedisCommand, context: CommandContext): RunTask<
   };
 }
 
-function findConsequence({ editor }: DatabaseSession, writeName: string, error: unknown): RunFailure['consequence'] {
-  if (!isReplyLost(error) && !hasErrorCode(error, 'cancelled')) return undefined;
-  // EXEC may have run the queued commands, so the app must not also report them as discarded.
-  if (writeName === 'EXEC') editor.acknowledgeLostTransaction();
-  return editor.transaction.getState().isLost ? undefined : 'outcomeUnknown';
+/** Keeps the outcome of a command and the notice of a lost transaction from contradicting each other. */
+function reconcileLostTransaction(
+  { editor }: DatabaseSession,
+  commandName: string,
+  outcome: RunOutcome<CommandOutput>,
+): RunOutcome<CommandOutput> {
+  if (outcome.failure?.consequence !== 'outcomeUnknown') return outcome;
+  // EXEC may have run the queued commands. Any other command was only queued, and is lost with them.
+  if (commandName === 'EXEC') editor.acknowledgeLostTransaction();
+  return editor.transaction.getState().isLost ? { failure: { error: outcome.failure.error } } : outcome;
 }
 
 export async function prepareCommandLineRun(
@@ -64,15 +68,13 @@ export async function prepareCommandLineRun(
   const riskyName = RISKY_COMMAND_NAMES.find((candidate) => candidate === name);
   if (riskyName && !(await context.confirmRisk(riskyName))) return null;
 
-  const mayWrite = name === 'EXEC' || !isReadOnlyCommand(command);
-  return async ({ signal }) => {
-    try {
+  const runCommand = createCommandTask<CommandOutput>({
+    mayWrite: name === 'EXEC' || !isReadOnlyCommand(command),
+    async sendCommand(signal) {
       const reply = await context.sender.sendCommand(command, signal);
       return { output: { reply }, rowCount: Array.isArray(reply) ? reply.length : undefined };
-    } catch (error) {
-      return { failure: { error, consequence: mayWrite ? findConsequence(context.session, name, error) : undefined } };
-    } finally {
-      if (mayWrite) context.onDataChanged();
-    }
-  };
+    },
+    onDatabaseChanged: context.onDatabaseChanged,
+  });
+  return async (runContext) => reconcileLostTransaction(context.session, name, await runCommand(runContext));
 }

@@ -7,7 +7,8 @@ import { SwitchRow } from '../../../ui/SwitchRow';
 import { TextField, type TextFieldProps } from '../../../ui/TextField';
 import { useToast } from '../../../ui/useToast';
 import { TypeChips } from '../keys/TypeChips';
-import { type DraftField, getToggledValueText } from './draftText';
+import { getToggledValueText } from './draftText';
+import type { DraftField } from './findDraftProblems';
 import type { DraftEditor } from './useDraftEditor';
 
 const VALUE_LABELS = {

@@ -6,7 +6,7 @@ import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { TextPromptSheet } from '../../../ui/TextPromptSheet';
 import { ProductionBanner } from '../../data-grid/commit/ProductionBanner';
 import { useWorkspace } from '../../workspace/WorkspaceContext';
-import { isTtlText } from './draftText';
+import { isTtlText } from './findDraftProblems';
 import { useWriteKey } from './useWriteKey';
 
 const UNITS = [

@@ -1,22 +1,6 @@
-import { type DraftContent, findDraftProblems, formatEntry, getToggledValueText, NEW_KEY_CONTENT } from './draftText';
-
-test.each<[Partial<DraftContent>, string[]]>([
-  [{}, []],
-  [{ keyText: '' }, ['required']],
-  [{ ttlText: '0' }, ['ttl']],
-  [{ ttlText: '-1' }, ['ttl']],
-  [{ type: 'zset', labelText: '-inf' }, []],
-  [{ type: 'zset', labelText: '0.10000000000000001' }, []],
-  [{ type: 'zset', labelText: '1,5' }, ['score']],
-  [{ type: 'zset', labelText: '9007199254740993' }, ['scoreRounded']],
-  [{ type: 'stream', valueText: 'name Ana Lima' }, ['streamFields']],
-  [{ valueText: 'C:\\data' }, []],
-  [{ valueText: 'C:\\data', isEscaped: true }, ['escape']],
-])('the problems of %j are %j', (content, expected) => {
-  const problems = findDraftProblems({ ...NEW_KEY_CONTENT, keyText: 'key', ...content });
-
-  expect(Object.values(problems).filter(Boolean)).toEqual(expected);
-});
+import fc from 'fast-check';
+import { redisStringArbitrary } from '../../../../test/setup/redis/redisStringArbitrary';
+import { formatEntry, getToggledValueText, NEW_KEY_CONTENT, parseEntry } from './draftText';
 
 test('a carriage return is edited as an escape', () => {
   expect(formatEntry({ label: '', value: 'a\r\nb' })).toMatchObject({ valueText: 'a\\r\\nb', isEscaped: true });
@@ -28,4 +12,15 @@ test.each([
   ['\\xff', true, null],
 ])('toggling the escapes of %j keeps its bytes', (valueText, isEscaped, expected) => {
   expect(getToggledValueText({ labelText: '', valueText, isEscaped })).toBe(expected);
+});
+
+test('any field and value survive an edit that changes nothing', () => {
+  const property = fc.property(redisStringArbitrary, redisStringArbitrary, (label, value) => {
+    expect(parseEntry({ ...NEW_KEY_CONTENT, type: 'hash', ...formatEntry({ label, value }) })).toEqual({
+      label,
+      value,
+    });
+  });
+
+  fc.assert(property, { seed: 1, numRuns: 500 });
 });

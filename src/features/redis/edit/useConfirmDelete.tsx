@@ -2,9 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import type { RedisString } from '../../../../modules/database-driver/src';
 import { CodeBlock } from '../../../ui/CodeBlock';
-import { useConfirm } from '../../../ui/useConfirm';
-import { ProductionBanner } from '../../data-grid/commit/ProductionBanner';
-import { useWorkspace } from '../../workspace/WorkspaceContext';
+import { useConfirmWrite } from '../../workspace/useConfirmWrite';
 import { getPreview } from '../getPreview';
 
 interface Deletion {
@@ -15,19 +13,12 @@ interface Deletion {
 
 export function useConfirmDelete(): (deletion: Deletion) => Promise<boolean> {
   const { t } = useTranslation();
-  const { profile } = useWorkspace();
-  const confirm = useConfirm();
+  const confirmWrite = useConfirmWrite();
   return ({ name, ...texts }) =>
-    confirm({
+    confirmWrite({
       ...texts,
       icon: Trash,
       confirmLabel: t('delete'),
-      isDestructive: true,
-      content: (
-        <>
-          <ProductionBanner profile={profile} />
-          <CodeBlock shouldWrap code={getPreview(name)} />
-        </>
-      ),
+      content: <CodeBlock shouldWrap code={getPreview(name)} />,
     });
 }

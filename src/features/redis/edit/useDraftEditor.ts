@@ -10,7 +10,7 @@ import { useStores } from '../../StoresContext';
 import type { DraftControls } from '../../workspace/DraftSheetFrame';
 import { type StoredDraft, useStoredDraft } from '../../workspace/useStoredDraft';
 import { useOpenKey } from '../useOpenKey';
-import { type DraftContent, type DraftProblems, findDraftProblems } from './draftText';
+import { type DraftProblems, findDraftProblems } from './findDraftProblems';
 import { useWriteKey } from './useWriteKey';
 import { writeDraft } from './writeDraft';
 
@@ -29,7 +29,7 @@ export function useDraftEditor(initialDraft: RedisDraft, onClose: () => void): D
   const [isSubmitted, setIsSubmitted] = useState(false);
 
   const { error, isPending, mutate, reset } = useMutation({
-    async mutationFn(content: DraftContent) {
+    async mutationFn(content: RedisDraft) {
       const key = parseName(content.keyText);
       await writeKey({
         key,

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import type { RedisString } from '../../../../modules/database-driver/src';
-import { parsePattern } from '../../../engines/redis/ScanPage';
+import { parsePattern } from '../../../engines/redis/parsePattern';
 
 const DEBOUNCE_MS = 300;
 

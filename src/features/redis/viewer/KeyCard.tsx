@@ -28,7 +28,7 @@ export function KeyCard({ details, onEditTtl }: KeyCardProps): ReactNode {
   return (
     <Card isPadded>
       <KeyCaption type={type} name={getPreview(key)} />
-      <View style={styles.facts}>
+      <View style={styles.metadata}>
         <View>
           {isKeyType(type) && <Text variant="label">{t(`key.lengths.${type}`, { count: length })}</Text>}
           {memoryByteCount !== null && (
@@ -44,7 +44,7 @@ export function KeyCard({ details, onEditTtl }: KeyCardProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  facts: {
+  metadata: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -3,23 +3,18 @@ import Puzzle from 'lucide-react-native/icons/puzzle';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { KeyDetails } from '../../../engines/redis/keys/describeKey';
-import { canFetchJsonValue, fetchJsonValue } from '../../../engines/redis/keys/fetchJsonValue';
+import { canFetchJsonValue } from '../../../engines/redis/keys/fetchJsonValue';
 import { EmptyState } from '../../../ui/EmptyState';
 import { EditRestrictionNote } from '../../data-grid/table/EditRestrictionNote';
 import { ValueViewer } from '../../data-grid/viewers/ValueViewer';
 import { useWorkspace } from '../../workspace/WorkspaceContext';
-import { getKeyQueryKey } from '../redisQueries';
+import { getJsonValueQuery } from '../redisQueries';
 import { useRedisScope } from '../useRedisScope';
 import { QueryContent } from './QueryContent';
 
 function JsonViewer({ details }: { details: KeyDetails }): ReactNode {
   const { t } = useTranslation('redis');
-  const scope = useRedisScope();
-  const query = useQuery({
-    queryKey: [...getKeyQueryKey(scope, details.id), 'json'],
-    queryFn: ({ signal }) => fetchJsonValue(scope.session.browse, details, signal),
-    gcTime: 0,
-  });
+  const query = useQuery(getJsonValueQuery(useRedisScope(), details));
   return (
     <>
       <EditRestrictionNote text={t('key.viewOnly')} />

@@ -8,12 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { getCellText } from '../../../encoding/cells';
 import type { Entry } from '../../../engines/redis/collections/Collection';
 import type { KeyDetails } from '../../../engines/redis/keys/describeKey';
-import {
-  fetchStringPage,
-  getLastPageIndex,
-  isWholeString,
-  type StringPage,
-} from '../../../engines/redis/keys/fetchStringPage';
+import { getLastPageIndex, isWholeString, type StringPage } from '../../../engines/redis/keys/fetchStringPage';
 import { ActionBar } from '../../../ui/ActionBar';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
@@ -25,7 +20,7 @@ import { Pager } from '../../data-grid/Pager';
 import { ValueViewer } from '../../data-grid/viewers/ValueViewer';
 import { RESULT_BYTE_LIMIT } from '../../query-editor/run/Run';
 import { createStringSource } from '../exportSources';
-import { getKeyQueryKey } from '../redisQueries';
+import { getStringPageQuery } from '../redisQueries';
 import { useExportAction } from '../useExportAction';
 import { useRedisScope } from '../useRedisScope';
 import { QueryContent } from './QueryContent';
@@ -80,12 +75,7 @@ export function StringViewer({ details, onEdit }: StringViewerProps): ReactNode 
   const [requestedPageIndex, setPageIndex] = useState(0);
   // The string may have become shorter since the page was chosen.
   const pageIndex = Math.min(requestedPageIndex, getLastPageIndex(details.length));
-  const query = useQuery({
-    queryKey: [...getKeyQueryKey(scope, details.id), 'string', pageIndex],
-    queryFn: ({ signal }) => fetchStringPage(scope.session.browse, details.key, pageIndex, signal),
-    placeholderData: keepPreviousData,
-    gcTime: 0,
-  });
+  const query = useQuery({ ...getStringPageQuery(scope, details, pageIndex), placeholderData: keepPreviousData });
   const page = query.data;
 
   return (

@@ -3,9 +3,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { deleteDocument, deleteUnchangedDocument } from '../../../engines/mongodb/edit/writeDocument';
 import type { JsonObject } from '../../../engines/mongodb/json/JsonValue';
-import { useConfirm } from '../../../ui/useConfirm';
 import { useToast } from '../../../ui/useToast';
-import { ProductionBanner } from '../../data-grid/commit/ProductionBanner';
+import { useConfirmWrite } from '../../workspace/useConfirmWrite';
 import { getValuePreview } from '../documents/valueDisplay';
 import { getBrowseDatabase } from '../MongodbScope';
 import { useMongodbScope } from '../useMongodbScope';
@@ -15,7 +14,7 @@ import { useRefresh } from '../useRefresh';
 export function useDeleteDocument(collectionName: string): (document: JsonObject) => Promise<void> {
   const { t } = useTranslation(['mongodb', 'shared']);
   const scope = useMongodbScope();
-  const confirm = useConfirm();
+  const confirmWrite = useConfirmWrite();
   const toast = useToast();
   const { refreshDatabase } = useRefresh();
   const target = { database: getBrowseDatabase(scope), collectionName };
@@ -23,25 +22,22 @@ export function useDeleteDocument(collectionName: string): (document: JsonObject
   /** Returns false when the user keeps the changed document. */
   async function deleteUnlessDeclined(document: JsonObject): Promise<boolean> {
     if (await deleteUnchangedDocument(target, document)) return true;
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmWrite({
       icon: TriangleAlert,
       title: t('editor.changedTitle'),
       message: t('deletion.changedMessage'),
       confirmLabel: t('deletion.deleteAnyway'),
-      isDestructive: true,
     });
     if (isConfirmed) await deleteDocument(target, document);
     return isConfirmed;
   }
 
   return async (document) => {
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmWrite({
       icon: Trash,
       title: t('deletion.title'),
       message: t('deletion.message', { id: getValuePreview(document.get('_id') ?? null), name: collectionName }),
       confirmLabel: t('shared:delete'),
-      isDestructive: true,
-      content: <ProductionBanner profile={scope.session.profile} />,
     });
     if (!isConfirmed) return;
     try {

@@ -1,14 +1,4 @@
-import { parsePattern, streamItems } from './ScanPage';
-
-test.each([
-  ['', null],
-  ['cart', '*cart*'],
-  ['cart:*', 'cart:*'],
-  ['"cart"', 'cart'],
-  [String.raw`"\xff*"`, { bytes: '/yo=' }],
-])('the pattern of %j is %j', (text, expected) => {
-  expect(parsePattern(text)).toEqual(expected);
-});
+import { streamItems } from './streamItems';
 
 test('a scan passes empty pages and drops repeated items', async () => {
   const pages = [['a'], [], ['a', 'b', 'b']].map((ids, index) => ({
