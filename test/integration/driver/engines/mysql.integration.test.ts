@@ -69,6 +69,20 @@ describe.each(['mysql', 'mariadb'] as const)('%s', (engine) => {
     await expect(query([sql, 'DO 3 /**/'])).rejects.toThrow('exactly one complete statement');
   });
 
+  test.each([
+    'SELECT 1\nFROM FROM customers',
+    'SELECT 1 FROM',
+    'CREATE PROCEDURE broken() BEGIN SELECT 1 FROM; END',
+    `CREATE PROCEDURE broken() BEGIN SELECT 1 FROM; ${'DO 1; '.repeat(20)} END`,
+  ])('%j has the same syntax error in a batch as alone', async (sql) => {
+    const { query } = await openTestConnection(server);
+
+    const outcomes = await Promise.all([query([sql, 'DO 1']), query([sql])]);
+
+    const [batchError, loneError] = outcomes.map(({ errors: [error] }) => [error!.message, error!.position]);
+    expect(batchError).toEqual(loneError);
+  });
+
   test('the server cannot read a local file', async () => {
     const { query } = await openItemsDatabase(engine);
 
