@@ -1,5 +1,6 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import fc from 'fast-check';
 import { runProgram } from '../../servers/process/runProgram';
 import { readServerLog } from '../../servers/readServerLog';
 import { createSshKey, type SshKey } from '../../servers/ssh/createSshKey';
@@ -63,6 +64,30 @@ describe.each([
     const connection = connectSsh(server, { privateKey: key.privateKey });
 
     await expect(connection).rejects.toMatchObject({ code: 'passphraseRequired' });
+  });
+
+  test('has the fingerprint that ssh-keygen prints, with any indentation and line ending', async () => {
+    const driver = createTestDriver();
+    const lineBreaks = fc.stringMatching(/^\r?\n[ \t]{0,4}$/);
+
+    const property = fc.asyncProperty(lineBreaks, async (lineBreak) => {
+      const details = await driver.inspectPrivateKey(`\n${key.privateKey}`.replace(/\r?\n/g, lineBreak), passphrase);
+
+      expect(details.fingerprint).toBe(key.fingerprint);
+    });
+    await fc.assert(property, { seed: 1, numRuns: 4 });
+  });
+
+  test('causes no panic with any character replaced', async () => {
+    const driver = createTestDriver();
+    const offsets = fc.noBias(fc.nat(key.privateKey.length - 1));
+
+    const property = fc.asyncProperty(offsets, fc.constantFrom('', 'A', '/', '\n', 'é'), async (offset, text) => {
+      const damagedKey = key.privateKey.slice(0, offset) + text + key.privateKey.slice(offset + 1);
+
+      await expect(driver.inspectPrivateKey(damagedKey)).rejects.not.toMatchObject({ code: 'internal' });
+    });
+    await fc.assert(property, { seed: 1, numRuns: 200 });
   });
 });
 

@@ -78,7 +78,14 @@ describe('end', () => {
 
     await shell.close();
 
-    await waitUntil(() => existsSync(join(server.homeDirectory, 'hung-up')));
+    await expect(waitUntil(() => existsSync(join(server.homeDirectory, 'hung-up')))).resolves.toBeUndefined();
+  });
+
+  test('close is reported as such', async () => {
+    const shell = await openTestShell(await connectSsh(openssh));
+
+    await shell.close();
+
     expect(await shell.waitForEnd()).toEqual({ reason: 'closed' });
   });
 });

@@ -1,8 +1,9 @@
+import type { QueryOutcome } from '../../../../modules/database-driver/src';
 import { createTestDatabase } from '../../../servers/createTestDatabase';
 import { getSharedServers } from '../../../servers/getSharedServers';
 import { type DatabaseServer, startDatabaseServer } from '../../../servers/startDatabaseServer';
 import { startPgbouncer } from '../../../servers/startPgbouncer';
-import { openMeteredConnection, openTestConnection } from './openTestConnection';
+import { openMeteredConnection, openTestConnection, type TestConnection } from './openTestConnection';
 import { buildInsert, buildRowsQuery, openItemsDatabase } from './sqlFixtures';
 
 const server = getSharedServers().postgresql;
@@ -105,16 +106,25 @@ describe.each(['directly', 'through PgBouncer'])('COPY %s', (route) => {
     expect(results).toMatchObject([{ affectedRowCount: 20_000 }, { rows: [['東京9999']] }]);
   });
 
-  test.each([
+  describe.each([
     ['a bad row', 'a\na\nb\n', '23505'],
     ['no copyData', undefined, '57014'],
-  ])('FROM STDIN with %s fails and keeps the connection', async (_name, copyData, engineCode) => {
-    const { query, queryRows } = await openDatabase();
+  ])('FROM STDIN with %s', (_name, copyData, engineCode) => {
+    let connection: TestConnection;
+    let outcome: QueryOutcome;
 
-    const { errors } = await query([{ sql: 'COPY items FROM STDIN', copyData }], { rowLimit: 10 });
+    beforeAll(async () => {
+      connection = await openDatabase();
+      outcome = await connection.query([{ sql: 'COPY items FROM STDIN', copyData }], { rowLimit: 10 });
+    });
 
-    expect(errors).toMatchObject([{ code: 'server', engineCode }]);
-    expect(await queryRows('SELECT count(*) FROM items')).toEqual([['0']]);
+    test('fails', () => {
+      expect(outcome.errors).toMatchObject([{ code: 'server', engineCode }]);
+    });
+
+    test('leaves the connection usable', async () => {
+      expect(await connection.queryRows('SELECT count(*) FROM items')).toEqual([['0']]);
+    });
   });
 
   test('TO STDOUT returns a row for each line', async () => {

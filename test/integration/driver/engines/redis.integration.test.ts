@@ -136,7 +136,7 @@ describe('login', () => {
     ]);
   });
 
-  test('a user without the INFO permission connects and gets the version', async () => {
+  test('a user without the INFO permission gets the version', async () => {
     await database.runCommand('ACL', 'SETUSER', 'viewer', 'on', '>secret', '~*', '+@read');
 
     const { serverVersion } = await openTestConnection(database, { username: 'viewer', password: 'secret' });

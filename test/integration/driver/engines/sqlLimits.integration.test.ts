@@ -1,4 +1,6 @@
+import type { QueryOutcome } from '../../../../modules/database-driver/src';
 import { SQL_ENGINES } from '../../../servers/engines';
+import type { TestConnection } from './openTestConnection';
 import { buildInsert, buildRowsQuery, openItemsDatabase } from './sqlFixtures';
 
 const ENDLESS_QUERY = buildRowsQuery(10);
@@ -70,14 +72,26 @@ describe.each(SQL_ENGINES)('%s', (engine) => {
     expect(Math.max(...chunkRowCounts)).toBeLessThan(20_000);
   });
 
-  test('cancelling an endless stream reports a statement error and keeps the connection', async () => {
-    const { query, queryRows } = await openItemsDatabase(engine);
-    const controller = new AbortController();
+  describe('cancelling an endless stream', () => {
+    let connection: TestConnection;
+    let outcome: QueryOutcome;
 
-    const outcome = await query([ENDLESS_QUERY], { signal: controller.signal, onRows: () => controller.abort() });
+    beforeAll(async () => {
+      connection = await openItemsDatabase(engine);
+      const controller = new AbortController();
+      outcome = await connection.query([ENDLESS_QUERY], {
+        signal: controller.signal,
+        onRows: () => controller.abort(),
+      });
+    });
 
-    expect(outcome).toMatchObject({ results: [], errors: [{ code: 'cancelled' }] });
-    expect(await queryRows("SELECT 'next'")).toEqual([['next']]);
+    test('reports a statement error', () => {
+      expect(outcome).toMatchObject({ results: [], errors: [{ code: 'cancelled' }] });
+    });
+
+    test('leaves the connection usable', async () => {
+      expect(await connection.queryRows("SELECT 'next'")).toEqual([['next']]);
+    });
   });
 
   test('a consumer that fails stops an endless stream', async () => {

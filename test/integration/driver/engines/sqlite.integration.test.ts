@@ -40,15 +40,20 @@ describe('values', () => {
     expect(rows).toEqual([[{ integer: '1' }]]);
   });
 
-  test('a cell follows its stored type, and its column the declared type', async () => {
-    const { query, queryRows } = await openItemsDatabase('sqlite');
+  test('a cell has its stored type', async () => {
+    const { queryRows } = await openItemsDatabase('sqlite');
     await queryRows('CREATE TABLE readings (amount INTEGER)', "INSERT INTO readings VALUES (7), (2.75), ('n/a')");
+
+    expect(await queryRows('SELECT amount FROM readings')).toEqual([[{ integer: '7' }], [{ real: '2.75' }], ['n/a']]);
+  });
+
+  test('a column has its declared type', async () => {
+    const { query, queryRows } = await openItemsDatabase('sqlite');
+    await queryRows('CREATE TABLE readings (amount INTEGER)', "INSERT INTO readings VALUES ('n/a')");
 
     const { results } = await query(['SELECT amount FROM readings']);
 
-    expect(results).toMatchObject([
-      { columns: [{ typeName: 'INTEGER' }], rows: [[{ integer: '7' }], [{ real: '2.75' }], ['n/a']] },
-    ]);
+    expect(results).toMatchObject([{ columns: [{ typeName: 'INTEGER' }] }]);
   });
 
   test('text that is not valid UTF-8 arrives as bytes', async () => {
@@ -72,12 +77,24 @@ describe('files', () => {
     expect(existsSync(target.path)).toBe(false);
   });
 
-  test('a file that is not a database is refused and left unchanged', async () => {
-    const target = createTarget();
-    writeFileSync(target.path, 'id,name\n1,a\n');
+  describe('a file that is not a database', () => {
+    const CSV_TEXT = 'id,name\n1,a\n';
+    let target: ReturnType<typeof createTarget>;
 
-    await expect(openTestConnection(target)).rejects.toMatchObject({ code: 'notADatabase' });
-    expect(readFileSync(target.path, 'utf8')).toBe('id,name\n1,a\n');
+    beforeEach(() => {
+      target = createTarget();
+      writeFileSync(target.path, CSV_TEXT);
+    });
+
+    test('is refused', async () => {
+      await expect(openTestConnection(target)).rejects.toMatchObject({ code: 'notADatabase' });
+    });
+
+    test('is left unchanged', async () => {
+      await Promise.allSettled([openTestConnection(target)]);
+
+      expect(readFileSync(target.path, 'utf8')).toBe(CSV_TEXT);
+    });
   });
 
   test('a read-only connection cannot write', async () => {
