@@ -85,7 +85,7 @@ export class SessionConnection implements Omit<CommandExecutor, 'explain'> {
   ): Promise<Result> {
     const database = this.options.getDatabase();
     return this.queue.add(async (taskSignal) => {
-      const connection = await waitUnlessAborted(this.acquireConnection(database), taskSignal);
+      const connection = await this.acquireConnection(database, taskSignal);
       const cancelRequest = (): void => this.options.driver.cancel(connection.connectionId);
       try {
         return await runWithAbortListener(taskSignal, cancelRequest, () => task(connection));
@@ -126,8 +126,8 @@ export class SessionConnection implements Omit<CommandExecutor, 'explain'> {
     return this.managedConnection.close();
   }
 
-  private async acquireConnection(database: string): Promise<ExclusiveConnection> {
-    await this.options.waitForSession();
+  private async acquireConnection(database: string, signal: AbortSignal): Promise<ExclusiveConnection> {
+    await waitUnlessAborted(this.options.waitForSession(), signal);
     if (this.options.getDatabase() !== database) {
       throw new DriverError({ code: 'cancelled', message: `the session left the request's database ${database}` });
     }
@@ -137,7 +137,7 @@ export class SessionConnection implements Omit<CommandExecutor, 'explain'> {
       throw new AppError('transactionLost', 'the connection ended inside a transaction, so the request was not sent');
     }
     if (this.managedConnection.connectionId === null) this.options.assertOnline();
-    const { connectionId } = await this.open();
+    const { connectionId } = await waitUnlessAborted(this.open(), signal);
     if (this.guardedConnection?.connectionId !== connectionId) {
       const executor = createGuardedExecutor(this.createDriverExecutor(connectionId), this.options.policy);
       this.guardedConnection = { ...executor, connectionId };
