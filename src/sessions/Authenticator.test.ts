@@ -1,6 +1,8 @@
 import { createTestProfile } from '../../test/setup/sessions/createTestProfile';
 import { createTestSessions } from '../../test/setup/sessions/createTestSessions';
 import { startLoopbackSshServer } from '../../test/setup/sessions/startLoopbackSshServer';
+import { waitForStatus } from '../../test/setup/sessions/waitForStatus';
+import { connectShell } from '../../test/setup/terminal/connectShell';
 import type { ProfileSecrets } from '../storage/createProfileSecretStore';
 import type { CredentialsRequest } from './Prompts';
 import { saveProfileWithSecrets } from './storedSecrets';
@@ -24,69 +26,86 @@ async function prepareLogin({ storedSecrets = null, typedPasswords = ['correct']
   });
   const profile = await saveProfileWithSecrets(stores, createTestProfile('ssh', server), storedSecrets);
   const listSecrets = () => Array.from(services.secretStore.secrets.values(), (text) => JSON.parse(text));
-  return { services, requests, listSecrets, lease: sessions.acquireSsh(profile.id) };
+  return { server, services, requests, listSecrets, logIn: () => connectShell(sessions, profile.id) };
 }
 
 test('a typed password is saved once the server accepts it', async () => {
-  const { lease, listSecrets } = await prepareLogin({ typedPasswords: ['wrong', 'correct'] });
+  const { logIn, listSecrets } = await prepareLogin({ typedPasswords: ['wrong', 'correct'] });
 
-  await lease.connect();
+  await logIn();
 
   expect(listSecrets()).toMatchObject([{ password: 'correct' }]);
 });
 
-test('a refused answer asks again with the cause, until the user cancels', async () => {
-  const { lease, requests } = await prepareLogin({ typedPasswords: ['wrong'] });
+test('a refused answer asks again with the cause', async () => {
+  const { logIn, requests } = await prepareLogin({ typedPasswords: ['wrong'] });
 
-  await expect(lease.connect()).rejects.toMatchObject({ code: 'connectionCancelled' });
+  await logIn();
 
   expect(requests).toMatchObject([{ error: null }, { error: { code: 'authenticationFailed' } }]);
 });
 
+test('cancelling the repeated prompt cancels the connection', async () => {
+  const { logIn } = await prepareLogin({ typedPasswords: ['wrong'] });
+
+  const shell = await logIn();
+
+  expect(shell.state.getState().error).toMatchObject({ code: 'connectionCancelled' });
+});
+
 test('a password that is not saved still serves a reconnect', async () => {
-  const { services, lease, requests } = await prepareLogin({ shouldSave: false });
-  const firstConnectionId = await lease.connect();
+  const { server, services, logIn, requests } = await prepareLogin({ shouldSave: false });
+  const shell = await logIn();
   services.lifecycle.emitNetworkChange({ isConnected: false });
+  await waitForStatus(shell, 'offline');
 
-  expect(await lease.connect()).not.toBe(firstConnectionId);
+  await shell.connect();
 
+  expect(server.getLoginCount()).toBe(2);
   expect(requests).toHaveLength(1);
 });
 
 test('a password that the user does not save stays out of the keychain', async () => {
-  const { lease, listSecrets } = await prepareLogin({ shouldSave: false });
+  const { logIn, listSecrets } = await prepareLogin({ shouldSave: false });
 
-  await lease.connect();
+  await waitForStatus(await logIn(), 'connected');
 
   expect(listSecrets()).toEqual([]);
 });
 
 test('a password that was left empty is asked for when the server needs one', async () => {
-  const { lease, requests } = await prepareLogin({ storedSecrets: {} });
+  const { logIn, requests } = await prepareLogin({ storedSecrets: {} });
 
-  await lease.connect();
+  await waitForStatus(await logIn(), 'connected');
 
   expect(requests).toHaveLength(1);
 });
 
 test('a wrong stored password fails without a prompt', async () => {
-  const { lease } = await prepareLogin({ storedSecrets: { password: 'wrong' } });
+  const { logIn } = await prepareLogin({ storedSecrets: { password: 'wrong' } });
 
-  await expect(lease.connect()).rejects.toMatchObject({ code: 'authenticationFailed' });
+  const shell = await logIn();
+
+  expect(shell.state.getState().error).toMatchObject({ code: 'authenticationFailed' });
 });
 
 test('a missing keychain entry is asked for', async () => {
-  const { services, lease, requests } = await prepareLogin({ storedSecrets: { password: 'correct' } });
+  const { services, logIn, requests } = await prepareLogin({ storedSecrets: { password: 'correct' } });
   services.secretStore.secrets.clear();
 
-  await lease.connect();
+  await waitForStatus(await logIn(), 'connected');
 
   expect(requests).toHaveLength(1);
 });
 
-test('a failing keychain is reported', async () => {
-  const { services, lease } = await prepareLogin({ storedSecrets: { password: 'correct' } });
+test.each([
+  ['reading a stored password', { password: 'correct' }],
+  ['saving a typed password', null],
+])('a keychain failure while %s is reported', async (_description, storedSecrets) => {
+  const { services, logIn } = await prepareLogin({ storedSecrets });
   services.secretStore.setFailing(true);
 
-  await expect(lease.connect()).rejects.toMatchObject({ code: 'keychainFailed' });
+  const shell = await logIn();
+
+  expect(shell.state.getState()).toMatchObject({ status: 'offline', error: { code: 'keychainFailed' } });
 });

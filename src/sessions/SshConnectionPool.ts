@@ -3,7 +3,6 @@ import { formatAddress } from '../storage/formatAddress';
 import type { NetworkProfile, SshProfile } from '../storage/Profile';
 import { Authenticator } from './Authenticator';
 import { getSshRoute } from './getSshRoute';
-import { isProfileReadOnly } from './isProfileReadOnly';
 import { ManagedConnection } from './ManagedConnection';
 import { openTunnel } from './openTunnel';
 import type { SessionContext } from './SessionContext';
@@ -25,8 +24,7 @@ export class SshConnectionPool {
   }
 
   acquire(profile: SshProfile): SshLease {
-    const profiles = this.context.stores.profiles.getState();
-    const hops = [...getSshRoute(profile, profiles), profile];
+    const hops = [...getSshRoute(profile, this.context.stores.profiles.getState()), profile];
     // An edited profile may name another host, so it does not share the connection of its earlier version.
     const key = hops.map(({ id, updatedAt }) => `${id}@${updatedAt}`).join('>');
     const entry = this.entries.get(key) ?? this.createEntry(profile);
@@ -36,7 +34,6 @@ export class SshConnectionPool {
 
     return {
       profile,
-      isReadOnly: isProfileReadOnly(profile, profiles),
       route: hops.map(formatAddress),
       connect: async () => {
         if (isReleased) throw new DriverError({ code: 'notConnected', message: 'the SSH lease was released' });

@@ -3,8 +3,6 @@ import type { SshProfile } from '../storage/Profile';
 /** A share in an SSH profile's one connection, which closes when its last lease is released. */
 export interface SshLease {
   readonly profile: SshProfile;
-  /** True when the profile or one of its jump hosts is read-only. */
-  readonly isReadOnly: boolean;
   /** The `host:port` of each jump host, then of the profile itself. */
   readonly route: string[];
   /** Resolves the id of the live connection, and logs in first when there is none. */

@@ -7,7 +7,6 @@ import { isProfileReadOnly } from './isProfileReadOnly';
 import type { SessionContext } from './SessionContext';
 import { ShellManager } from './shells/ShellManager';
 import { SshConnectionPool } from './SshConnectionPool';
-import type { SshLease } from './SshLease';
 import { type ProfileTest, testProfile, type TestStep } from './testProfile';
 
 export interface SessionManager {
@@ -15,7 +14,6 @@ export interface SessionManager {
   readonly shells: ShellManager;
   /** Starts connecting and returns at once. Requests wait for the connection. The caller closes the session. */
   openDatabase(profile: DatabaseProfile): DatabaseSession;
-  acquireSsh(profileId: string): SshLease;
   testProfile(test: ProfileTest): Promise<TestStep[]>;
   /** Checks and restores connections when the app returns from the background or the network changes. */
   watchLifecycle(lifecycle: Lifecycle): Unsubscribe;
@@ -24,7 +22,7 @@ export interface SessionManager {
 export function createSessionManager(context: SessionContext): SessionManager {
   const { driver, stores } = context;
   const sshPool = new SshConnectionPool(context);
-  const shells = new ShellManager(context, acquireSsh);
+  const shells = new ShellManager(context, sshPool);
   const networkSessions = new Set<DatabaseSession>();
   let sessionCount = 0;
 
@@ -41,12 +39,6 @@ export function createSessionManager(context: SessionContext): SessionManager {
     if (profile.engine !== 'sqlite') networkSessions.add(session);
     void session.reconnect();
     return session;
-  }
-
-  function acquireSsh(profileId: string): SshLease {
-    const profile = stores.profiles.find(profileId);
-    if (profile?.kind !== 'ssh') throw new Error(`profileId must name an SSH profile, received ${profileId}`);
-    return sshPool.acquire(profile);
   }
 
   function resumeConnections(): void {
@@ -76,7 +68,6 @@ export function createSessionManager(context: SessionContext): SessionManager {
     driver,
     shells,
     openDatabase,
-    acquireSsh,
     testProfile: (test) => testProfile(context, test),
     watchLifecycle,
   };

@@ -6,12 +6,13 @@ import { createTestSessions } from '../setup/sessions/createTestSessions';
 import { openProfileEditor } from '../setup/sessions/openProfileEditor';
 import { startLoopbackSshServer } from '../setup/sessions/startLoopbackSshServer';
 import { storeTestProfile } from '../setup/sessions/storeTestProfile';
+import { connectShell } from '../setup/terminal/connectShell';
 
 async function connectToReplacedHost() {
   const trustedServer = await startLoopbackSshServer();
   const { services, stores, sessions } = createTestSessions(undefined, { confirmHostKey: async () => true });
   const profile = await storeTestProfile(stores, 'ssh', { ...trustedServer, name: 'Bastion' });
-  await sessions.acquireSsh(profile.id).connect();
+  await connectShell(sessions, profile.id);
   await trustedServer.stop();
   const server = await startLoopbackSshServer({ port: trustedServer.port });
 

@@ -3,10 +3,11 @@ import { hasErrorCode } from '../../errors/hasErrorCode';
 import type { ReadableStore } from '../../storage/ReadableStore';
 import { isProfileReadOnly } from '../isProfileReadOnly';
 import type { SessionContext } from '../SessionContext';
+import type { SshConnectionPool } from '../SshConnectionPool';
 import type { SshLease } from '../SshLease';
 import { ShellSession } from './ShellSession';
 
-export interface ShellList {
+interface ShellList {
   /** In the order of opening. It is a new array whenever a shell's status changes. */
   shells: ShellSession[];
   /** The shell on screen. */
@@ -19,11 +20,11 @@ export class ShellManager {
   readonly state: ReadableStore<ShellList> = this.store;
   private readonly lastSelectedNumbers = new Map<string, number>();
   private readonly context: SessionContext;
-  private readonly acquireSsh: (profileId: string) => SshLease;
+  private readonly sshPool: SshConnectionPool;
 
-  constructor(context: SessionContext, acquireSsh: (profileId: string) => SshLease) {
+  constructor(context: SessionContext, sshPool: SshConnectionPool) {
     this.context = context;
-    this.acquireSsh = acquireSsh;
+    this.sshPool = sshPool;
     context.stores.profiles.subscribe(() => this.closeShellsOfDeletedProfiles());
   }
 
@@ -37,7 +38,7 @@ export class ShellManager {
       profileId,
       number,
       driver: this.context.driver,
-      acquireLease: () => this.acquireSsh(profileId),
+      acquireLease: () => this.acquireLease(profileId),
       isReadOnly: () => this.isReadOnly(profileId),
     });
     shell.state.subscribe(({ error, hasConnected, status }) => {
@@ -52,10 +53,8 @@ export class ShellManager {
   }
 
   /** Selects the profile's last used shell, and opens one if it has none. */
-  showProfile(profileId: string): ShellSession {
-    const shell = this.findLastUsedShell(profileId) ?? this.openShell(profileId);
-    this.selectShell(shell);
-    return shell;
+  showProfile(profileId: string): void {
+    this.selectShell(this.findLastUsedShell(profileId) ?? this.openShell(profileId));
   }
 
   /** Removes the previous selection if it has exited or never connected, since there is nothing to return to. */
@@ -106,6 +105,12 @@ export class ShellManager {
   private findLastUsedShell(profileId: string): ShellSession | null {
     const shells = this.listProfileShells(profileId);
     return shells.find(({ number }) => number === this.lastSelectedNumbers.get(profileId)) ?? shells.at(-1) ?? null;
+  }
+
+  private acquireLease(profileId: string): SshLease {
+    const profile = this.context.stores.profiles.find(profileId);
+    if (profile?.kind !== 'ssh') throw new Error(`profileId must name an SSH profile, received ${profileId}`);
+    return this.sshPool.acquire(profile);
   }
 
   /** Reads the stored profile, so turning read-only on also applies to the shells that are open. */

@@ -1,13 +1,13 @@
-import { createI18n } from '../../../src/i18n/createI18n';
-import { getErrorText } from '../../../src/i18n/getErrorText';
 import type { HostKeyRequest, Prompts } from '../../../src/sessions/Prompts';
 import { getSharedServers } from '../../servers/getSharedServers';
 import { readServerLog } from '../../servers/readServerLog';
 import { createSshKey } from '../../servers/ssh/createSshKey';
 import { startOpenssh } from '../../servers/startOpenssh';
 import { createTestSessions } from '../../setup/sessions/createTestSessions';
+import { getEnglishErrorText } from '../../setup/sessions/getEnglishErrorText';
 import { queryRows } from '../../setup/sessions/queryRows';
 import { storeTestProfile } from '../../setup/sessions/storeTestProfile';
+import { connectShell } from '../../setup/terminal/connectShell';
 import { runProfileTest } from './runProfileTest';
 
 /** The user trusts new hosts, and replaces a changed key only when `shouldReplace` is set. */
@@ -23,7 +23,7 @@ function createTrustingSessions({
   return { ...createTestSessions(undefined, { confirmHostKey, ...prompts }), requests };
 }
 
-test('each port of a host is a first connection, and is asked about once', async () => {
+test('each port of a host is asked about once', async () => {
   const servers = [await startOpenssh(), await startOpenssh()];
   const { sessions, stores, requests } = createTrustingSessions();
 
@@ -45,26 +45,41 @@ describe('a host whose ECDSA key became an Ed25519 key', () => {
     return { ...testSessions, server, newKey };
   }
 
-  test('gets the changed-key warning and no authentication request', async () => {
-    const { sessions, requests, server, newKey } = await trustAndChangeHostKey({ shouldReplace: false });
-
-    await runProfileTest(sessions, server, { username: 'second-login' });
-
-    expect(requests[1]).toMatchObject({
-      hostKey: { fingerprint: newKey.fingerprint },
-      knownHost: { algorithm: 'ecdsa-sha2-nistp256' },
+  describe('after Cancel', () => {
+    let host: Awaited<ReturnType<typeof trustAndChangeHostKey>>;
+    beforeAll(async () => {
+      host = await trustAndChangeHostKey({ shouldReplace: false });
+      await runProfileTest(host.sessions, host.server, { username: 'second-login' });
     });
-    expect(await readServerLog(server)).not.toContain('second-login');
+
+    test('has raised the changed-key warning', () => {
+      expect(host.requests[1]).toMatchObject({
+        hostKey: { fingerprint: host.newKey.fingerprint },
+        knownHost: { algorithm: 'ecdsa-sha2-nistp256' },
+      });
+    });
+
+    test('has received no authentication request', async () => {
+      expect(await readServerLog(host.server)).not.toContain('second-login');
+    });
   });
 
-  test('asks nothing after Replace, and loses its ECDSA record', async () => {
-    const { sessions, stores, requests, server } = await trustAndChangeHostKey({ shouldReplace: true });
-    await runProfileTest(sessions, server);
+  describe('after Replace', () => {
+    let host: Awaited<ReturnType<typeof trustAndChangeHostKey>>;
+    beforeAll(async () => {
+      host = await trustAndChangeHostKey({ shouldReplace: true });
+      await runProfileTest(host.sessions, host.server);
+    });
 
-    await runProfileTest(sessions, server);
+    test('is not asked about again', async () => {
+      await runProfileTest(host.sessions, host.server);
 
-    expect(requests).toHaveLength(2);
-    expect(stores.knownHosts.getState()).toMatchObject([{ algorithm: 'ssh-ed25519' }]);
+      expect(host.requests).toHaveLength(2);
+    });
+
+    test('has lost its ECDSA record', () => {
+      expect(host.stores.knownHosts.getState()).toMatchObject([{ algorithm: 'ssh-ed25519' }]);
+    });
   });
 });
 
@@ -93,7 +108,7 @@ test('the passphrase of a stored key is asked for when the profile has none', as
   });
   const profile = await storeTestProfile(stores, 'ssh', { ...server, authMethod: 'privateKey', privateKey });
 
-  await sessions.acquireSsh(profile.id).connect();
+  await connectShell(sessions, profile.id);
 
   expect(await readServerLog(server)).toContain('Accepted publickey');
 });
@@ -114,7 +129,7 @@ test('a server that requires a key and a password gets both', async () => {
     password: '',
   });
 
-  await sessions.acquireSsh(profile.id).connect();
+  await connectShell(sessions, profile.id);
 
   expect(await readServerLog(server)).toMatch(/Partial publickey.*Accepted password/s);
 });
@@ -160,7 +175,6 @@ describe('a database behind a jump host and a bastion', () => {
 
     const { error } = (await openSession(profile)).state.getState();
 
-    const errorText = getErrorText(createI18n('en').getFixedT('en', 'errors'), error);
-    expect(errorText).toMatch(/^SSH host “Jump”: The server rejected the login/);
+    expect(getEnglishErrorText(error)).toMatch(/^SSH host “Jump”: The server rejected the login/);
   });
 });
