@@ -3,7 +3,7 @@ import { getSharedServers } from '../../servers/getSharedServers';
 import { createTestServices } from '../../setup/createTestServices';
 import { saveTestProfile } from '../../setup/saveTestProfile';
 import { createTestSessions } from '../../setup/sessions/createTestSessions';
-import { showShell } from '../../setup/terminal/openTestTerminal';
+import { connectShell } from '../../setup/terminal/connectShell';
 import { LEDGER_EXPORT_LOCATION } from './setup/exportLedger';
 import { openLedger } from './setup/openLedger';
 
@@ -24,7 +24,7 @@ describe.each(SERVER_ENGINES)('%s: a disk that fills up at the last row of an ex
     expect(exportError).toMatchObject({ code: 'fileAccessFailed' });
   });
 
-  test('leaves no partial file', async () => {
+  test('leaves no partial file', () => {
     expect(ledger.app.services.files.listCacheFileNames()).toEqual([]);
   });
 
@@ -41,10 +41,17 @@ async function saveProfileInFailingKeychain<Name extends ServerEngine | 'openssh
 }
 
 describe('a failing keychain', () => {
+  test.each(SERVER_ENGINES)('is named as the cause when %s cannot connect', async (engine) => {
+    const { profile, openSession } = await saveProfileInFailingKeychain(engine);
+
+    const session = await openSession(profile);
+
+    expect(session.state.getState()).toMatchObject({ status: 'offline', error: { code: 'keychainFailed' } });
+  });
+
   test.each(SERVER_ENGINES)('does not keep %s from reconnecting once it works again', async (engine) => {
     const { services, profile, openSession } = await saveProfileInFailingKeychain(engine);
     const session = await openSession(profile);
-    expect(session.state.getState()).toMatchObject({ status: 'offline', error: { code: 'keychainFailed' } });
 
     services.secretStore.setFailing(false);
     await session.reconnect();
@@ -54,11 +61,20 @@ describe('a failing keychain', () => {
 
   test('is named as the cause of a shell that cannot connect', async () => {
     const { sessions, profile } = await saveProfileInFailingKeychain('openssh');
-    const { shell } = showShell(sessions.shells.openShell(profile.id));
 
-    await shell.connect();
+    const shell = await connectShell(sessions, profile.id);
 
     expect(shell.state.getState()).toMatchObject({ status: 'offline', error: { code: 'keychainFailed' } });
+  });
+
+  test('does not keep a shell from reconnecting once it works again', async () => {
+    const { services, sessions, profile } = await saveProfileInFailingKeychain('openssh');
+    const shell = await connectShell(sessions, profile.id);
+
+    services.secretStore.setFailing(false);
+    await shell.connect();
+
+    expect(shell.state.getState().status).toBe('connected');
   });
 
   test('does not keep an open session from reconnecting', async () => {

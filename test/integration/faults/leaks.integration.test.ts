@@ -56,7 +56,8 @@ describe('500 cycles of connect, query and close', () => {
     services = createTestServices({ shouldRecordRequests: false });
     const profiles = await saveProfiles(services);
     const app = createTestSessions(services);
-    await app.sessions.driver.reset();
+    // The first reply shows that the driver has started its threads.
+    await app.sessions.driver.close(0);
     initialUsage = readDriverUsage(services);
     await Promise.all(profiles.map((profile) => runCycles(app, profile, WARM_UP_CYCLE_COUNT)));
     warmKibibytes = readDriverUsage(services).kibibytes;

@@ -9,6 +9,7 @@ import { registerCleanup } from '../../setup/registerCleanup';
 import { openTestSession, type TestSessionOptions } from '../../setup/sessions/openTestSession';
 import { queryRows } from '../../setup/sessions/queryRows';
 import { ROUTES } from '../../setup/sessions/routes';
+import { waitForStatus } from '../../setup/sessions/waitForStatus';
 import { waitUntil } from '../../setup/waitUntil';
 import { createConcurrentSetup } from './setup/createConcurrentSetup';
 import { openLedger } from './setup/openLedger';
@@ -37,10 +38,6 @@ const LONG_QUERIES: Record<ServerEngine, (session: DatabaseSession) => Promise<u
     ]),
 };
 
-function waitUntilOffline({ state }: DatabaseSession): Promise<void> {
-  return waitUntil(() => state.getState().status === 'offline', WAIT_TIMEOUT_MS);
-}
-
 function waitForProbe(proxy: TestProxy): Promise<void> {
   proxy.clearStatistics();
   return waitUntil(() => proxy.getStatistics().connectionCount > 0, WAIT_TIMEOUT_MS);
@@ -55,7 +52,7 @@ describe.each(SERVER_ENGINES)('%s', (engine) => {
   const getStateAfterIdleDrop = addSetupTask(async () => {
     const { app, proxy } = await openLedger(engine);
     proxy.dropTraffic();
-    await waitUntilOffline(app.session);
+    await waitForStatus(app.session, 'offline', WAIT_TIMEOUT_MS);
     return app.session.state.getState();
   });
 
@@ -71,7 +68,7 @@ describe.each(SERVER_ENGINES)('%s', (engine) => {
 const getStateAfterIdleTransaction = addSetupTask(async () => {
   const { session } = (await openLedger('postgresql')).app;
   await session.editor.query([{ sql: 'BEGIN' }, { sql: "SET idle_in_transaction_session_timeout = '15s'" }]);
-  await waitUntilOffline(session);
+  await waitForStatus(session, 'offline', WAIT_TIMEOUT_MS);
   return session.state.getState();
 });
 

@@ -1,7 +1,7 @@
 const SETUP_TIMEOUT_MS = 300_000;
 
 /** Adds a task to the setup, and returns the function through which a test gets its result or its error. */
-export type AddSetupTask = <Result>(task: () => Promise<Result>) => () => Promise<Result>;
+type AddSetupTask = <Result>(task: () => Promise<Result>) => () => Promise<Result>;
 
 /** Runs all the added tasks at once before the first test, so that they wait for their timeouts together. */
 export function createConcurrentSetup(): AddSetupTask {

@@ -1,18 +1,18 @@
 import { runExport } from '../../../../src/features/export/runExport';
+import { commitTransaction } from '../../../../src/sessions/commitTransaction';
 import { createTestDatabase } from '../../../servers/createTestDatabase';
 import type { SqlServerEngine } from '../../../servers/engines';
 import { TestTable } from '../../../setup/data-grid/TestTable';
 import { createTestEditor } from '../../../setup/editor/createTestEditor';
 import { createTransferClient } from '../../../setup/transfer/createTransferClient';
-import { type EngineFamily, getRunReport, type Operation } from './Ledger';
+import type { EngineFamily, Operation } from './EngineFamily';
+import { getRunReport } from './getRunReport';
 
-const TRANSACTION_SCRIPT =
-  "BEGIN; UPDATE ledger SET entry = 'first'; INSERT INTO ledger(entry) VALUES ('second'); COMMIT";
+const OPEN_TRANSACTION_SCRIPT = "BEGIN; UPDATE ledger SET entry = 'first'; INSERT INTO ledger(entry) VALUES ('second')";
+const TRANSACTION_SCRIPT = `${OPEN_TRANSACTION_SCRIPT}; COMMIT`;
 
 const prepareGridCommit: Operation['prepare'] = async (app) => {
   const table = await TestTable.open(app, 'ledger');
-  await table.editCell(0, 'entry', 'first');
-  table.addRow({ entry: 'second' });
   return () => table.commitEdits();
 };
 
@@ -39,14 +39,13 @@ const OPERATIONS: Operation[] = [
     pattern: /second/,
     prepare: prepareGridCommit,
     expectedOutcome: 'rolledBack',
-    expectedEditMarks: [false, false],
   },
   {
     name: 'the COMMIT of a grid commit',
     pattern: /COMMIT/,
     prepare: prepareGridCommit,
     expectedOutcome: 'unknown',
-    expectedEditMarks: [true, true],
+    expectedMarkedEditCount: 2,
     entriesAfterDelivery: ['first', 'second'],
   },
   {
@@ -59,6 +58,16 @@ const OPERATIONS: Operation[] = [
     name: 'the COMMIT of an editor transaction',
     pattern: /COMMIT/,
     prepare: prepareScript(TRANSACTION_SCRIPT),
+    expectedOutcome: 'unknown',
+    entriesAfterDelivery: ['first', 'second'],
+  },
+  {
+    name: 'the editor’s Commit action',
+    pattern: /COMMIT/,
+    async prepare({ session }) {
+      await createTestEditor(session).runScript(OPEN_TRANSACTION_SCRIPT);
+      return () => commitTransaction(session.editor);
+    },
     expectedOutcome: 'unknown',
     entriesAfterDelivery: ['first', 'second'],
   },
@@ -99,6 +108,11 @@ export function createSqlFamily(engine: SqlServerEngine): EngineFamily {
         login,
         readStoredEntries: async () => (await login.runSql('SELECT entry FROM ledger ORDER BY id')).flat(),
       };
+    },
+    async storeUnsavedEdits(app) {
+      const table = await TestTable.open(app, 'ledger');
+      await table.editCell(0, 'entry', 'first');
+      table.addRow({ entry: 'second' });
     },
     async readEntries(app) {
       const table = await TestTable.open(app, 'ledger');

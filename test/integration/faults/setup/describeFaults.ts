@@ -2,15 +2,14 @@ import { SERVER_ENGINES, type ServerEngine } from '../../../servers/engines';
 import { startDatabaseServer } from '../../../servers/startDatabaseServer';
 import { createConcurrentSetup } from './createConcurrentSetup';
 import { CONNECT_OPERATION, ENGINE_FAMILIES, listOperations } from './engineFamilies';
+import type { Operation } from './EngineFamily';
+import { CONNECTION_LOST_MESSAGE, TIMEOUT_MESSAGE } from './expectedMessages';
 import type { Fault } from './faults';
-import type { Operation } from './Ledger';
-import { DRAFT_TEXT, type Observation, prepareScenario, type Scenario } from './prepareScenario';
-import { runShellScenario, SHELL_PHASES, type ShellObservation, type ShellPhase } from './shellScenarios';
-
-const TIMEOUT_MESSAGE = 'The server did not answer in time. Check the host, the port and any firewall.';
+import { type Observation, prepareScenario, type Scenario } from './prepareScenario';
+import { runShellScenario, SHELL_PHASES, type ShellObservation, type ShellPhase } from './runShellScenario';
 
 function getExpectedMessage(fault: Fault, isConnect: boolean): string {
-  return isConnect && fault.isSilent ? TIMEOUT_MESSAGE : 'Connection lost';
+  return isConnect && fault.isSilent ? TIMEOUT_MESSAGE : CONNECTION_LOST_MESSAGE;
 }
 
 /** Injects `fault` into each of the engine's operations. They share one restart of their server. */
@@ -26,36 +25,45 @@ async function startScenarios(fault: Fault, engine: ServerEngine): Promise<Map<O
   return scenarios;
 }
 
-function describeScenario(
-  fault: Fault,
-  operation: Operation,
-  getObservation: () => Promise<Observation | undefined>,
-): void {
+function describeScenario(fault: Fault, operation: Operation, getObservation: () => Promise<Observation>): void {
   const isConnect = operation === CONNECT_OPERATION;
   const expectedEntries = (!fault.restartsServer && operation.entriesAfterDelivery) || ['old'];
 
   if (!fault.restartsApp) {
-    test('the app goes offline, and reports the cause and the outcome', async () => {
-      expect((await getObservation())?.failure).toEqual({
-        status: 'offline',
+    test('the status is offline', async () => {
+      expect((await getObservation()).failure?.status).toBe('offline');
+    });
+
+    test('the report names the cause and the outcome', async () => {
+      expect((await getObservation()).failure).toMatchObject({
         message: operation.expectedMessage ?? getExpectedMessage(fault, isConnect),
         outcome: operation.expectedOutcome,
-        cacheFileNames: [],
       });
     });
   }
 
+  test('the server holds all of the write or none of it', async () => {
+    expect((await getObservation()).storedEntries).toEqual(expectedEntries);
+  });
+
   if (!isConnect) {
-    test('the request takes effect once or not at all', async () => {
-      expect(await getObservation()).toMatchObject({ requestCount: 1, storedEntries: expectedEntries });
+    test('the request is sent once', async () => {
+      expect((await getObservation()).requestCount).toBe(1);
     });
   }
 
   test('pending edits and drafts are intact', async () => {
-    expect(await getObservation()).toMatchObject({
-      storedEditMarks: operation.expectedEditMarks ?? [],
-      storedDraftTexts: [DRAFT_TEXT],
-    });
+    const { unsavedWorkBefore, unsavedWorkAfter } = await getObservation();
+
+    expect(unsavedWorkAfter).toEqual(unsavedWorkBefore);
+  });
+
+  test('pending edits are marked only when they may have been written', async () => {
+    expect((await getObservation()).markedEditCount).toBe(operation.expectedMarkedEditCount ?? 0);
+  });
+
+  test('no partial file remains', async () => {
+    expect((await getObservation()).cacheFileNames).toEqual([]);
   });
 
   test('reconnecting shows the stored data', async () => {
@@ -77,7 +85,17 @@ function describeShellScenario(fault: Fault, phase: ShellPhase, getObservation: 
     });
   }
 
-  test('reconnecting gives a working shell and repeats no command', async () => {
+  if (!fault.restartsApp && !isConnect) {
+    test('the earlier output is kept', async () => {
+      expect((await getObservation()).linesAfterReconnect).toContain('before');
+    });
+  }
+
+  test('reconnecting works', async () => {
+    expect((await getObservation()).statusAfterReconnect).toBe('connected');
+  });
+
+  test('each command runs once', async () => {
     expect((await getObservation()).commandLog).toBe(isConnect ? 'after\n' : 'before\nafter\n');
   });
 }
@@ -90,7 +108,7 @@ export function describeFaults(faults: Fault[]): void {
     for (const engine of SERVER_ENGINES) {
       const getScenarios = addSetupTask(() => startScenarios(fault, engine));
       for (const operation of listOperations(engine)) {
-        const getObservation = addSetupTask(async () => (await getScenarios()).get(operation)?.observeRecovery());
+        const getObservation = addSetupTask(async () => (await getScenarios()).get(operation)!.observeRecovery());
         describe(`${engine}: ${fault.name} during ${operation.name}`, () =>
           describeScenario(fault, operation, getObservation));
       }

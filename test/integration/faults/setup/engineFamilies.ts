@@ -1,6 +1,6 @@
 import type { ServerEngine } from '../../../servers/engines';
 import { createSqlFamily } from './createSqlFamily';
-import type { EngineFamily, Operation } from './Ledger';
+import type { EngineFamily, Operation } from './EngineFamily';
 import { mongodbFamily } from './mongodbFamily';
 import { redisFamily } from './redisFamily';
 

@@ -8,8 +8,10 @@ import { createTestDatabase } from '../../../servers/createTestDatabase';
 import { FIRST_PAGE_REQUEST, readAllPages, SAMPLES } from '../../../setup/mongodb/openTestCollection';
 import { runCommandText } from '../../../setup/mongodb/runCommandText';
 import type { TestSession } from '../../../setup/sessions/openTestSession';
+import type { EngineFamily } from './EngineFamily';
+import { UNKNOWN_WRITE_MESSAGE } from './expectedMessages';
 import { exportLedger } from './exportLedger';
-import { type EngineFamily, getRunReport, UNKNOWN_WRITE_MESSAGE } from './Ledger';
+import { getRunReport } from './getRunReport';
 
 const LEDGER = { ...SAMPLES, name: 'ledger' };
 
@@ -32,6 +34,17 @@ export const mongodbFamily: EngineFamily = {
     const ledger = login.admin.collection<{ _id: string; entry: string }>(LEDGER.name);
     await ledger.insertOne({ _id: 'a', entry: 'old' });
     return { login, readStoredEntries: async () => (await ledger.find().toArray()).map(({ entry }) => entry) };
+  },
+  storeUnsavedEdits(app) {
+    app.stores.documentDrafts.save({
+      id: 'draft',
+      profileId: app.session.profile.id,
+      databaseName: getScope(app).databaseName,
+      collectionName: LEDGER.name,
+      originalJson: '{"_id":"a","entry":"old"}',
+      path: ['entry'],
+      text: 'second',
+    });
   },
   operations: [
     { name: 'a read', pattern: /ledger/, prepare: async (app) => async () => void (await readEntries(app)) },

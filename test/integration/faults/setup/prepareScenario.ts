@@ -1,25 +1,28 @@
 import { createStores } from '../../../../src/storage/createStores';
 import { getSharedServers } from '../../../servers/getSharedServers';
 import { startProxy } from '../../../servers/startProxy';
+import type { TestServices } from '../../../setup/createTestServices';
+import { getEnglishErrorText } from '../../../setup/sessions/getEnglishErrorText';
 import { openTestSession } from '../../../setup/sessions/openTestSession';
 import { waitUntil } from '../../../setup/waitUntil';
+import type { EngineFamily, Ledger, Operation, Report } from './EngineFamily';
 import type { Fault } from './faults';
-import { getMessage } from './getMessage';
-import type { EngineFamily, Ledger, Operation, Report } from './Ledger';
 import { relaunchApp } from './relaunchApp';
 
-export const DRAFT_TEXT = 'an unfinished query';
+const DRAFT_TEXT = 'an unfinished query';
 
 export interface Observation {
   /** What the app showed when the operation ended. A killed app shows nothing. */
-  failure?: { status: string; message: string; outcome?: string; cacheFileNames: string[] };
+  failure?: { status: string; message: string; outcome?: string };
+  cacheFileNames: string[];
   statusAfterReconnect: string;
   entriesAfterReconnect: unknown;
   storedEntries: unknown;
   /** How often the interrupted request was sent, up to the end of Reconnect. */
   requestCount: number;
-  storedEditMarks: boolean[];
-  storedDraftTexts: string[];
+  unsavedWorkBefore: unknown;
+  unsavedWorkAfter: unknown;
+  markedEditCount: number;
 }
 
 /** One operation of one app, with one fault. */
@@ -44,6 +47,17 @@ async function openProxiedApp({ login }: Ledger, fault: Fault) {
   return { app, serverProxy, firstProxy };
 }
 
+/** Reads from storage, as the next launch would. The marks of the pending edits are observed separately. */
+function readUnsavedWork(services: TestServices): unknown {
+  const { pendingEdits, queryDrafts, documentDrafts, redisDrafts } = createStores(services);
+  return {
+    pendingEdits: pendingEdits.getState().map((edit) => ({ ...edit, isOutcomeUnknown: undefined })),
+    queryDrafts: queryDrafts.getState(),
+    documentDrafts: documentDrafts.getState(),
+    redisDrafts: redisDrafts.getState(),
+  };
+}
+
 export async function prepareScenario(
   family: EngineFamily,
   ledger: Ledger,
@@ -52,6 +66,8 @@ export async function prepareScenario(
 ): Promise<Scenario> {
   const { app, serverProxy, firstProxy } = await openProxiedApp(ledger, fault);
   const { services } = app;
+  await family.storeUnsavedEdits(app);
+  const unsavedWorkBefore = readUnsavedWork(services);
   const runOperation = await operation.prepare(app);
   let pendingFailure: Promise<Observation['failure']>;
 
@@ -59,9 +75,8 @@ export async function prepareScenario(
     const report = (await runOperation().catch((error: unknown): Report => ({ error }))) ?? { error: 'no error' };
     return {
       status: app.session.state.getState().status,
-      message: getMessage(report.error),
+      message: getEnglishErrorText(report.error),
       outcome: report.outcome,
-      cacheFileNames: services.files.listCacheFileNames(),
     };
   }
 
@@ -84,7 +99,7 @@ export async function prepareScenario(
 
   async function reconnect() {
     if (!fault.restartsApp) return app.session.reconnect().then(() => app);
-    const newApp = relaunchApp(services);
+    const newApp = await relaunchApp(services);
     return { ...newApp, session: await newApp.openSession(app.session.profile) };
   }
 
@@ -93,15 +108,17 @@ export async function prepareScenario(
     await waitForDeliveredWrite();
     await firstProxy.resume();
     const reconnectedApp = await reconnect();
-    const { pendingEdits, queryDrafts } = createStores(services);
+    const storedEdits = createStores(services).pendingEdits.getState();
     const observation = {
       failure,
+      cacheFileNames: services.files.listCacheFileNames(),
       statusAfterReconnect: reconnectedApp.session.state.getState().status,
       requestCount: serverProxy.getSentBytes().toString('latin1').split(operation.pattern).length - 1,
-      entriesAfterReconnect: await family.readEntries(reconnectedApp).catch(getMessage),
+      entriesAfterReconnect: await family.readEntries(reconnectedApp).catch(getEnglishErrorText),
       storedEntries: await ledger.readStoredEntries(),
-      storedEditMarks: pendingEdits.getState().map((edit) => edit.isOutcomeUnknown),
-      storedDraftTexts: queryDrafts.getState().map((draft) => draft.text),
+      unsavedWorkBefore,
+      unsavedWorkAfter: readUnsavedWork(services),
+      markedEditCount: storedEdits.filter((edit) => edit.isOutcomeUnknown).length,
     };
     await reconnectedApp.services.driverTransport.stop();
     firstProxy.resetConnections();

@@ -1,13 +1,29 @@
-import { COLLECTIONS } from '../../../../src/engines/redis/collections/collections';
+import { type DraftContent, NEW_KEY_CONTENT } from '../../../../src/features/redis/edit/draftText';
+import { writeDraft } from '../../../../src/features/redis/edit/writeDraft';
 import { createMemberSource } from '../../../../src/features/redis/exportSources';
 import { createTestDatabase } from '../../../servers/createTestDatabase';
 import { createRedisClient } from '../../../setup/redis/openRedisSession';
 import type { TestSession } from '../../../setup/sessions/openTestSession';
+import type { EngineFamily, Operation } from './EngineFamily';
+import { UNKNOWN_WRITE_MESSAGE } from './expectedMessages';
 import { exportLedger } from './exportLedger';
-import { type EngineFamily, getRunReport, type Operation, UNKNOWN_WRITE_MESSAGE } from './Ledger';
+import { getRunReport } from './getRunReport';
+
+const MEMBER_DRAFT: DraftContent = {
+  ...NEW_KEY_CONTENT,
+  type: 'list',
+  isNewKey: false,
+  keyText: 'ledger',
+  valueText: 'second',
+};
 
 async function readEntries(app: TestSession): Promise<unknown> {
   return (await createRedisClient(app).listMembers('ledger')).map(({ value }) => value);
+}
+
+function prepareSave(draft: DraftContent): Operation['prepare'] {
+  return async (app) => () =>
+    app.session.browse.runExclusive((connection) => writeDraft({ connection, key: 'ledger' }, draft));
 }
 
 function prepareTransaction(lastLine: string): Operation['prepare'] {
@@ -25,15 +41,25 @@ export const redisFamily: EngineFamily = {
     await login.runCommand('RPUSH', 'ledger', 'old');
     return { login, readStoredEntries: () => login.runCommand('LRANGE', 'ledger', 0, -1) };
   },
+  storeUnsavedEdits({ session, stores }) {
+    const databaseIndex = Number(session.state.getState().database);
+    stores.redisDrafts.save({ ...MEMBER_DRAFT, id: 'draft', profileId: session.profile.id, databaseIndex });
+  },
   operations: [
     { name: 'a read', pattern: /LRANGE/, prepare: async (app) => async () => void (await readEntries(app)) },
     {
       name: 'adding a member',
       pattern: /second/,
-      prepare: async (app) => () =>
-        COLLECTIONS.list.addMember({ connection: app.session.browse, key: 'ledger' }, { label: '', value: 'second' }),
+      prepare: prepareSave(MEMBER_DRAFT),
       expectedMessage: UNKNOWN_WRITE_MESSAGE,
       entriesAfterDelivery: ['old', 'second'],
+    },
+    {
+      name: 'changing a member',
+      pattern: /second/,
+      prepare: prepareSave({ ...MEMBER_DRAFT, original: { label: '0', value: 'old' } }),
+      expectedMessage: UNKNOWN_WRITE_MESSAGE,
+      entriesAfterDelivery: ['second'],
     },
     {
       name: 'a transaction in the Command tab',

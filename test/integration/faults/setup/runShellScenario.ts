@@ -6,10 +6,10 @@ import { startProxy } from '../../../servers/startProxy';
 import { createTestServices } from '../../../setup/createTestServices';
 import { saveTestProfile } from '../../../setup/saveTestProfile';
 import { createTestSessions, type TestSessions } from '../../../setup/sessions/createTestSessions';
+import { getEnglishErrorText } from '../../../setup/sessions/getEnglishErrorText';
+import { waitForStatus } from '../../../setup/sessions/waitForStatus';
 import { showShell, type TestTerminal } from '../../../setup/terminal/openTestTerminal';
-import { waitUntil } from '../../../setup/waitUntil';
 import type { Fault } from './faults';
-import { getMessage } from './getMessage';
 import { relaunchApp } from './relaunchApp';
 
 const OFFLINE_TIMEOUT_MS = 60_000;
@@ -22,6 +22,8 @@ export type ShellPhase = (typeof SHELL_PHASES)[number];
 export interface ShellObservation {
   /** Why the shell went offline. A killed app shows nothing. */
   message?: string;
+  statusAfterReconnect: string;
+  linesAfterReconnect: string[];
   /** One line from each command that ran. */
   commandLog: string;
 }
@@ -58,16 +60,17 @@ export async function runShellScenario(fault: Fault, phase: ShellPhase): Promise
   }
 
   await (fault.restartsServer ? server.restart() : fault.inject(proxy, services));
-  if (!fault.restartsApp)
-    await waitUntil(() => terminal.shell.state.getState().status === 'offline', OFFLINE_TIMEOUT_MS);
+  if (!fault.restartsApp) await waitForStatus(terminal.shell, 'offline', OFFLINE_TIMEOUT_MS);
   const { error } = terminal.shell.state.getState();
 
   await proxy.resume();
-  if (fault.restartsApp) terminal = openTerminal(relaunchApp(services));
+  if (fault.restartsApp) terminal = openTerminal(await relaunchApp(services));
   await terminal.shell.connect();
   await startCommand(terminal, 'after');
   return {
-    message: error ? getMessage(error) : undefined,
+    message: error ? getEnglishErrorText(error) : undefined,
+    statusAfterReconnect: terminal.shell.state.getState().status,
+    linesAfterReconnect: terminal.getLines(),
     commandLog: await readFile(join(server.homeDirectory, 'log'), 'utf8'),
   };
 }

@@ -1,5 +1,3 @@
-import type { RunOutcome } from '../../../../src/features/query-editor/run/Run';
-import type { DatabaseSession } from '../../../../src/sessions/DatabaseSession';
 import type { DatabaseLogin, Login } from '../../../servers/TestServer';
 import type { TestSession } from '../../../setup/sessions/openTestSession';
 
@@ -26,8 +24,8 @@ export interface Operation {
   prepare(app: TestSession): Promise<() => Promise<Report | void>>;
   expectedOutcome?: 'rolledBack' | 'unknown';
   expectedMessage?: string;
-  /** The `isOutcomeUnknown` of each edit that stays pending. */
-  expectedEditMarks?: boolean[];
+  /** How many pending edits end with `isOutcomeUnknown`. */
+  expectedMarkedEditCount?: number;
   /** The ledger after the request has reached the server, where that alone completes the write. */
   entriesAfterDelivery?: string[];
 }
@@ -36,19 +34,8 @@ export interface EngineFamily {
   operations: Operation[];
   exportOperation: Operation;
   createLedger(server: Login | undefined, index: number): Promise<Ledger>;
+  /** Leaves what the Data tab stores before a save: pending row edits, or a draft. */
+  storeUnsavedEdits(app: TestSession): Promise<void> | void;
   /** Reads as the Data tab does. */
   readEntries(app: TestSession): Promise<unknown>;
-}
-
-export const UNKNOWN_WRITE_MESSAGE =
-  'Connection lost. The change may have been saved, so check the data before you repeat it.';
-
-/** Combines the editor's failure card with its transaction banner. */
-export function getRunReport({ editor }: DatabaseSession, run: RunOutcome<unknown> | null): Report {
-  const error = run?.failure?.error;
-  const claims = [
-    run?.failure?.consequence === 'outcomeUnknown' && 'unknown',
-    editor.transaction.getState().isLost && 'rolledBack',
-  ];
-  return { error, outcome: claims.filter(Boolean).join(' and ') || undefined };
 }
