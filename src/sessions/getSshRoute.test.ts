@@ -1,6 +1,5 @@
 import { createTestProfile } from '../../test/setup/sessions/createTestProfile';
 import { getSshRoute } from './getSshRoute';
-import { isProfileReadOnly } from './isProfileReadOnly';
 
 const outer = createTestProfile('ssh', { id: 'outer' });
 const inner = createTestProfile('ssh', { id: 'inner', tunnelProfileId: 'outer' });
@@ -28,12 +27,4 @@ test('a route of 17 hops is refused', () => {
 
 test('a missing hop is refused', () => {
   expect(() => getSshRoute(database, [inner])).toThrow(expect.objectContaining({ code: 'tunnelMissing' }));
-});
-
-test.each([
-  ['writable hops', [inner, outer], false],
-  ['a read-only jump host', [inner, { ...outer, isReadOnly: true }], true],
-  ['a missing hop', [inner], true],
-])('read-only mode of a database behind %s', (_description, profiles, expected) => {
-  expect(isProfileReadOnly(database, profiles)).toBe(expected);
 });

@@ -51,19 +51,34 @@ test('output is replayed at the size that it was written for', async () => {
   expect((await attachEmulator()).getText()).toBe('   x');
 });
 
-test('a snapshot replaces the log and keeps both screens and the modes', async () => {
-  const { output, append, appendFiller, attachEmulator } = setUpOutput();
-  await attachEmulator();
-  await append('history\r\n\x1b[?1049h\x1b[?1h\x1b[Heditor');
-  await appendFiller(COMPACTION_LENGTH + FILLER.length);
+describe('a snapshot of a full-screen program', () => {
+  async function replaySnapshot() {
+    const { output, append, appendFiller, attachEmulator } = setUpOutput();
+    await attachEmulator();
+    await append('history\r\n\x1b[?1049h\x1b[?1h\x1b[Heditor');
+    await appendFiller(COMPACTION_LENGTH + FILLER.length);
+    return { ...(await attachEmulator()), output, append };
+  }
 
-  const { getText, replayedText } = await attachEmulator();
+  test('replaces the log', async () => {
+    expect((await replaySnapshot()).replayedText.length).toBeLessThan(2 * FILLER.length);
+  });
 
-  expect(replayedText.length).toBeLessThan(2 * FILLER.length);
-  expect(getText()).toBe('editor');
-  expect(output.modes.hasApplicationCursorKeys).toBe(true);
-  await append('\x1b[?1049l');
-  expect(getText()).toBe('history');
+  test('keeps the alternate screen', async () => {
+    expect((await replaySnapshot()).getText()).toBe('editor');
+  });
+
+  test('keeps the modes', async () => {
+    expect((await replaySnapshot()).output.modes.hasApplicationCursorKeys).toBe(true);
+  });
+
+  test('keeps the normal screen', async () => {
+    const { append, getText } = await replaySnapshot();
+
+    await append('\x1b[?1049l');
+
+    expect(getText()).toBe('history');
+  });
 });
 
 test('a snapshot keeps the scroll region', async () => {
@@ -158,16 +173,26 @@ test('detaching a stalled display acknowledges its output', async () => {
   await expect(acknowledgement).resolves.toBeUndefined();
 });
 
-test('a suspended display catches up when it resumes', async () => {
-  const { output, append, attachEmulator } = setUpOutput();
-  const { getText } = await attachEmulator();
-  await append('a');
+describe('a suspended display', () => {
+  async function appendWhileSuspended() {
+    const { output, append, attachEmulator } = setUpOutput();
+    const { getText } = await attachEmulator();
+    await append('a');
+    output.setDisplaySuspended(true);
+    await append('b');
+    return { output, append, getText };
+  }
 
-  output.setDisplaySuspended(true);
-  await append('b');
-  expect(getText()).toBe('a');
+  test('receives no output', async () => {
+    expect((await appendWhileSuspended()).getText()).toBe('a');
+  });
 
-  output.setDisplaySuspended(false);
-  await append('c');
-  expect(getText()).toBe('abc');
+  test('catches up when it resumes', async () => {
+    const { output, append, getText } = await appendWhileSuspended();
+
+    output.setDisplaySuspended(false);
+    await append('c');
+
+    expect(getText()).toBe('abc');
+  });
 });

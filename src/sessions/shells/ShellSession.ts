@@ -24,7 +24,7 @@ const HIDE_CURSOR = '\x1b[?25l';
 /** Long enough for a program to notice the first of two size changes. */
 const REDRAW_DELAY_MS = 200;
 
-export interface ShellState {
+interface ShellState {
   status: 'connecting' | 'connected' | 'reconnecting' | 'offline' | 'exited';
   hasConnected: boolean;
   /** Why the shell is offline. */
@@ -32,7 +32,7 @@ export interface ShellState {
   exit: Extract<ShellEnd, { reason: 'exited' }> | null;
 }
 
-export interface ShellSessionOptions {
+interface ShellSessionOptions {
   profileId: string;
   /** Tells apart the shells of one profile, starting at 1. */
   number: number;

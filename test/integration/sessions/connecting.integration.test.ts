@@ -1,22 +1,21 @@
 import { inspect } from 'node:util';
 import { getSqlDialect } from '../../../src/engines/getSqlDialect';
-import { createI18n } from '../../../src/i18n/createI18n';
-import { getErrorText } from '../../../src/i18n/getErrorText';
+import type { DatabaseSession } from '../../../src/sessions/DatabaseSession';
 import { createTestDatabase } from '../../servers/createTestDatabase';
 import { SERVER_ENGINES, SQL_SERVER_ENGINES } from '../../servers/engines';
 import { getSharedServers } from '../../servers/getSharedServers';
 import { findFreePort } from '../../servers/process/findFreePort';
-import { startProxy } from '../../servers/startProxy';
+import { startProxy, type TestProxy } from '../../servers/startProxy';
 import { createTestServices } from '../../setup/createTestServices';
 import { saveTestProfile } from '../../setup/saveTestProfile';
 import { createTestSessions } from '../../setup/sessions/createTestSessions';
+import { getEnglishErrorText } from '../../setup/sessions/getEnglishErrorText';
 import { openTestSession } from '../../setup/sessions/openTestSession';
 import { queryRows } from '../../setup/sessions/queryRows';
 import { runProfileTest } from './runProfileTest';
 
 /** No resolver can encode a label of more than 63 characters, so looking it up sends nothing. */
 const UNKNOWN_HOST = `${'a'.repeat(64)}.invalid`;
-const t = createI18n('en').getFixedT('en', 'errors');
 
 describe.each([...SERVER_ENGINES, 'openssh'] as const)('%s', (serverName) => {
   async function getTestError(fields: { host?: string; port?: number; password?: string }) {
@@ -25,19 +24,27 @@ describe.each([...SERVER_ENGINES, 'openssh'] as const)('%s', (serverName) => {
     return step.status === 'failed' ? step.error : null;
   }
 
-  test('a wrong password is named as the cause, and is not quoted', async () => {
-    const error = await getTestError({ password: 'wrong-s3cret' });
+  describe('a wrong password', () => {
+    let error: unknown;
+    beforeAll(async () => {
+      error = await getTestError({ password: 'wrong-s3cret' });
+    });
 
-    expect(getErrorText(t, error)).toMatch(/^The server rejected the login/);
-    expect(inspect(error)).not.toContain('s3cret');
+    test('is named as the cause', () => {
+      expect(getEnglishErrorText(error)).toMatch(/^The server rejected the login/);
+    });
+
+    test('is not quoted', () => {
+      expect(inspect(error)).not.toContain('s3cret');
+    });
   });
 
   test('a closed port is named as the cause', async () => {
-    expect(getErrorText(t, await getTestError({ port: await findFreePort() }))).toMatch(/^Connection refused/);
+    expect(getEnglishErrorText(await getTestError({ port: await findFreePort() }))).toMatch(/^Connection refused/);
   });
 
   test('an unknown host is named as the cause', async () => {
-    expect(getErrorText(t, await getTestError({ host: UNKNOWN_HOST }))).toMatch(/^Host not found/);
+    expect(getEnglishErrorText(await getTestError({ host: UNKNOWN_HOST }))).toMatch(/^Host not found/);
   });
 });
 
@@ -75,26 +82,28 @@ test('a PostgreSQL password is sent with its leading and trailing spaces', async
 describe.each(SQL_SERVER_ENGINES)('%s', (engine) => {
   const databaseSql = engine === 'postgresql' ? 'SELECT current_database()' : 'SELECT database()';
 
-  test.each([false, true])(
-    'the catalog and the first query take one round trip each (read-only: %s)',
-    async (isReadOnly) => {
+  describe.each([false, true])('with isReadOnly %s', (isReadOnly) => {
+    let proxy: TestProxy;
+    let session: DatabaseSession;
+    beforeAll(async () => {
       const server = getSharedServers()[engine];
-      const proxy = await startProxy(server, { roundTripMs: 40 });
-      const { session } = await openTestSession(server, { port: proxy.port, isReadOnly });
-      const roundTripCounts = [];
+      proxy = await startProxy(server, { roundTripMs: 40 });
+      ({ session } = await openTestSession(server, { port: proxy.port, isReadOnly }));
+    });
+    beforeEach(() => proxy.clearStatistics());
 
-      for (const load of [
-        () => getSqlDialect(engine).loadCatalog(session.browse, null),
-        () => queryRows(session.editor, 'SELECT 1'),
-      ]) {
-        proxy.clearStatistics();
-        await load();
-        roundTripCounts.push(proxy.getStatistics().roundTripCount);
-      }
+    test('the catalog takes one round trip', async () => {
+      await getSqlDialect(engine).loadCatalog(session.browse, null);
 
-      expect(roundTripCounts).toEqual([1, 1]);
-    },
-  );
+      expect(proxy.getStatistics().roundTripCount).toBe(1);
+    });
+
+    test('the editor’s first query takes one round trip', async () => {
+      await queryRows(session.editor, 'SELECT 1');
+
+      expect(proxy.getStatistics().roundTripCount).toBe(1);
+    });
+  });
 
   test('switching the database moves the editor’s connection too', async () => {
     const { session } = await openTestSession(await createTestDatabase(engine));

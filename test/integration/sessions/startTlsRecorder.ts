@@ -9,7 +9,7 @@ import { registerCleanup } from '../../setup/registerCleanup';
 const POSTGRESQL_SSL_REQUEST_LENGTH = 8;
 const MYSQL_SSL_REQUEST_LENGTH = 36;
 
-export interface TlsRecorder extends Address {
+interface TlsRecorder extends Address {
   fingerprint: string;
   /** The number of bytes that clients have sent inside TLS. */
   getByteCount(): number;

@@ -10,6 +10,7 @@ import type { DatabaseLogin } from '../../servers/TestServer';
 import type { TestProfileFields } from '../../setup/sessions/createTestProfile';
 import { createTestSessions } from '../../setup/sessions/createTestSessions';
 import { queryRows } from '../../setup/sessions/queryRows';
+import { getCaFile } from '../../setup/sessions/routes';
 import { storeTestProfile } from '../../setup/sessions/storeTestProfile';
 import { runProfileTest } from './runProfileTest';
 import { startTlsRecorder } from './startTlsRecorder';
@@ -25,10 +26,6 @@ function createPromptingSessions({ acceptedCount }: { acceptedCount: number }) {
     testSessions.openSession(await storeTestProfile(testSessions.stores, server.engine, { ...server, ...fields }));
   const storeTunnel = async () => (await storeTestProfile(testSessions.stores, 'ssh', getSharedServers().openssh)).id;
   return { ...testSessions, requests, openServer, storeTunnel };
-}
-
-function getCaFile() {
-  return { fileName: 'ca.pem', pem: getSharedServers().certificate.caPem };
 }
 
 describe.each(SERVER_ENGINES)('%s', (engine) => {

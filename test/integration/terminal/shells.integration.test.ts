@@ -10,6 +10,7 @@ import { saveTestProfile } from '../../setup/saveTestProfile';
 import { createTestSessions } from '../../setup/sessions/createTestSessions';
 import { openTestSession } from '../../setup/sessions/openTestSession';
 import { queryRows } from '../../setup/sessions/queryRows';
+import { waitForStatus } from '../../setup/sessions/waitForStatus';
 import { openTestTerminal, PROMPT, showShell } from '../../setup/terminal/openTestTerminal';
 import { waitUntil } from '../../setup/waitUntil';
 
@@ -98,24 +99,32 @@ describe('output', () => {
 });
 
 describe('connection loss', () => {
-  test('reconnecting keeps the scrollback and leaves the modes of the lost program', async () => {
-    const { shell, proxy, getLines, waitForLine, waitForPrompt, waitForStatus } = await openProxiedTerminal();
-    shell.sendInput(String.raw`clear; echo before; printf '\e[?1049h\e[?1hfull screen\n'; cat` + '\r');
-    await waitForLine('full screen');
+  describe('reconnecting during a full-screen program', () => {
+    let terminal: Awaited<ReturnType<typeof openProxiedTerminal>>;
+    beforeAll(async () => {
+      terminal = await openProxiedTerminal();
+      const { shell, proxy, waitForLine, waitForPrompt } = terminal;
+      shell.sendInput(String.raw`clear; echo before; printf '\e[?1049h\e[?1hfull screen\n'; cat` + '\r');
+      await waitForLine('full screen');
+      proxy.resetConnections();
+      await waitForStatus(shell, 'offline');
+      await shell.connect();
+      await waitForPrompt();
+    });
 
-    proxy.resetConnections();
-    await waitForStatus('offline');
-    await shell.connect();
-    await waitForPrompt();
+    test('keeps the scrollback', () => {
+      expect(terminal.getLines()).toEqual(['before', '', PROMPT]);
+    });
 
-    expect(getLines()).toEqual(['before', '', PROMPT]);
-    expect(shell.output.modes.hasApplicationCursorKeys).toBe(false);
+    test('resets the program’s modes', () => {
+      expect(terminal.shell.output.modes.hasApplicationCursorKeys).toBe(false);
+    });
   });
 
   test('text typed while offline does not reach the next shell', async () => {
-    const { shell, proxy, getLines, waitForLine, waitForStatus } = await openProxiedTerminal();
+    const { shell, proxy, getLines, waitForLine } = await openProxiedTerminal();
     proxy.resetConnections();
-    await waitForStatus('offline');
+    await waitForStatus(shell, 'offline');
 
     shell.sendInput('echo stale\r');
     await shell.connect();
@@ -126,13 +135,13 @@ describe('connection loss', () => {
   });
 
   test('returning to the foreground reconnects a dropped shell', async () => {
-    const { proxy, services, waitForStatus } = await openProxiedTerminal();
+    const { shell, proxy, services } = await openProxiedTerminal();
     services.lifecycle.emitAppStatus('background');
     proxy.resetConnections();
-    await waitForStatus('offline');
+    await waitForStatus(shell, 'offline');
 
     services.lifecycle.emitAppStatus('active');
-    await waitForStatus('connected');
+    await waitForStatus(shell, 'connected');
 
     expect(proxy.getStatistics().connectionCount).toBe(2);
   });
@@ -151,25 +160,38 @@ describe('connection loss', () => {
     expect(proxy.getStatistics().connectionCount).toBe(2);
   });
 
-  test('a shell goes offline with the network and returns with it', async () => {
-    const { shell, services, waitForStatus } = await openTestTerminal(openssh);
-
+  test('a shell that lost the network reconnects when it returns', async () => {
+    const { shell, services } = await openTestTerminal(openssh);
     services.lifecycle.emitNetworkChange({ isConnected: false });
-    await waitForStatus('offline');
+    await waitForStatus(shell, 'offline');
+
     services.lifecycle.emitNetworkChange({ isConnected: true });
-    await waitForStatus('connected');
+    await waitForStatus(shell, 'connected');
 
     expect(shell.state.getState().error).toBeNull();
   });
+});
 
-  test('an exit reports its status, closes the connection and is not resumed', async () => {
-    const { shell, proxy } = await openProxiedTerminal();
+describe('a shell that exits', () => {
+  let terminal: Awaited<ReturnType<typeof openProxiedTerminal>>;
+  beforeAll(async () => {
+    terminal = await openProxiedTerminal();
+    terminal.shell.sendInput('exit 3\r');
+    await waitForStatus(terminal.shell, 'exited');
+  });
 
-    shell.sendInput('exit 3\r');
-    await waitUntil(() => proxy.getOpenConnectionCount() === 0);
-    await shell.resume();
+  test('reports its exit status', () => {
+    expect(terminal.shell.state.getState().exit).toMatchObject({ exitStatus: 3 });
+  });
 
-    expect(shell.state.getState()).toMatchObject({ status: 'exited', exit: { exitStatus: 3 } });
+  test('closes the connection', async () => {
+    await expect(waitUntil(() => terminal.proxy.getOpenConnectionCount() === 0)).resolves.toBeUndefined();
+  });
+
+  test('is not resumed', async () => {
+    await terminal.shell.resume();
+
+    expect(terminal.shell.state.getState().status).toBe('exited');
   });
 });
 

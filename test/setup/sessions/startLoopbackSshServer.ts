@@ -5,7 +5,7 @@ import { type Connection, type ParsedKey, Server, utils } from 'ssh2';
 import { LOOPBACK_HOST, type Login, TEST_PASSWORD } from '../../servers/TestServer';
 import { registerCleanup } from '../registerCleanup';
 
-export interface LoopbackSshServer extends Login {
+interface LoopbackSshServer extends Login {
   fingerprint: string;
   /** The method of each authentication request received so far. */
   authMethods: string[];

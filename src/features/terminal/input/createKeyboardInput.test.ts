@@ -123,7 +123,14 @@ test('a key press that overtakes the reset does not repeat the line', () => {
   expect(getSentText()).toBe('ls\rw');
 });
 
-test('a key sends the held text first, and confirming it later sends nothing', () => {
+test('a key sends the held text first', () => {
+  const { input, applyEdits, getSentText } = setUpKeyboard();
+  applyEdits('[한');
+  input.pressKey({ key: 'Tab' });
+  expect(getSentText()).toBe('한\t');
+});
+
+test('confirming text that a key has already sent sends nothing', () => {
   const { input, applyEdits, getSentText } = setUpKeyboard();
   applyEdits('[한');
   input.pressKey({ key: 'Tab' });
