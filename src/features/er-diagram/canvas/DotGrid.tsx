@@ -18,7 +18,6 @@ export const DotGrid = memo(function DotGrid({ width, height }: Size) {
         <Path
           d={rows.join('')}
           stroke={colors.borderStrong}
-
           strokeWidth={1.6}
           strokeLinecap="round"
           strokeDasharray={[0.01, DOT_SPACING]}

@@ -2,6 +2,7 @@ import { Graph, layout, type NodeLabel } from '@dagrejs/dagre';
 import { groupBy } from '../../../engines/sql/catalog/groupBy';
 import type { Box, DiagramModel, Entity, Relationship } from '../Diagram';
 import { BOX_GAP, measureEntity } from './boxMetrics';
+import { splitIntoComponents } from './splitIntoComponents';
 
 /** Dagre recurses along paths and slows down quadratically, so a larger component is laid out in parts. */
 const MAX_GRAPH_NODE_COUNT = 250;
@@ -19,6 +20,17 @@ function selectLayoutEdges(relationships: Relationship[]): Relationship[] {
   return Array.from(groupBy(edges, ({ child }) => child.entityId).values(), (childEdges) =>
     childEdges.reduce((best, edge) => (countSiblings(edge) < countSiblings(best) ? edge : best)),
   );
+}
+
+/** Keeps the tables that `edges` connect in one part where they fit. */
+function splitIntoParts(entities: Entity[], edges: Relationship[]): Entity[][] {
+  if (entities.length <= MAX_GRAPH_NODE_COUNT) return [entities];
+  const orderedEntities = splitIntoComponents({ entities, relationships: edges }).flatMap((group) => group.entities);
+  const parts: Entity[][] = [];
+  for (let offset = 0; offset < entities.length; offset += MAX_GRAPH_NODE_COUNT) {
+    parts.push(orderedEntities.slice(offset, offset + MAX_GRAPH_NODE_COUNT));
+  }
+  return parts;
 }
 
 function runDagre(entities: Entity[], edges: Relationship[]): Box[][] {
@@ -62,18 +74,12 @@ export function arrangeLayers({ entities, relationships }: DiagramModel): Box[][
   if (entities.length === 1) return [entities.map((entity) => ({ ...entity, ...measureEntity(entity), x: 0, y: 0 }))];
 
   const edges = selectLayoutEdges(relationships);
-  const layers: Box[][] = [];
-  for (let offset = 0; offset < entities.length; offset += MAX_GRAPH_NODE_COUNT) {
-    layers.push(...runDagre(entities.slice(offset, offset + MAX_GRAPH_NODE_COUNT), edges));
-  }
-
-  const boxes = layers.flat();
+  const parts = splitIntoParts(entities, edges).map((part) => runDagre(part, edges));
+  const boxes = parts.flat(2);
   const area = boxes.reduce((sum, box) => sum + box.width * box.height, 0);
   const maxHeight = Math.max(MIN_WRAP_HEIGHT, Math.sqrt(area) * WRAP_HEIGHT_FACTOR);
-  if (boxes.every((box) => box.y + box.height <= maxHeight)) return layers;
+  if (parts.length === 1 && boxes.every((box) => box.y + box.height <= maxHeight)) return parts.flat();
   // Dagre puts a table at the height of its parent, so this order keeps related tables in one layer.
-  return wrapLayers(
-    boxes.sort((first, second) => first.y - second.y),
-    maxHeight,
-  );
+  const orderedBoxes = parts.flatMap((layers) => layers.flat().sort((first, second) => first.y - second.y));
+  return wrapLayers(orderedBoxes, maxHeight);
 }

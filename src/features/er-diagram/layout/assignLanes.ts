@@ -1,5 +1,6 @@
 import { groupBy } from '../../../engines/sql/catalog/groupBy';
-import { type ChannelSegment, TRACK_SPACING } from './routeRelationships';
+import { TRACK_SPACING } from './createTrackAllocator';
+import type { ChannelSegment } from './routeRelationships';
 
 /** The segments at one x position of a channel. */
 type Lane = ChannelSegment[];

@@ -45,3 +45,8 @@ export function getColumnCenterY(box: Box, columnName: string): number {
   const rowIndex = box.columns.findIndex((column) => column.name === columnName);
   return rowIndex === -1 ? box.y + BOX.headerHeight / 2 : getRowCenterY(box, rowIndex);
 }
+
+/** Returns the largest y of `boxes` and `lineYs`. */
+export function getBottom(boxes: Box[], lineYs: number[]): number {
+  return [...boxes.map((box) => box.y + box.height), ...lineYs].reduce((max, y) => Math.max(max, y), 0);
+}

@@ -2,7 +2,9 @@ import { groupBy } from '../../../engines/sql/catalog/groupBy';
 import type { Box, Diagram, DiagramModel, Line, Point } from '../Diagram';
 import { arrangeLayers } from './arrangeLayers';
 import { assignLanes } from './assignLanes';
-import { type ChannelSegment, routeRelationships, TRACK_SPACING } from './routeRelationships';
+import { getBottom } from './boxMetrics';
+import { TRACK_SPACING } from './createTrackAllocator';
+import { type ChannelSegment, routeRelationships } from './routeRelationships';
 
 /** The straight part of a line next to a box, which holds the cardinality mark. */
 const CHANNEL_MARGIN = 24;
@@ -46,9 +48,6 @@ export function layOutComponent(model: DiagramModel): Diagram {
     const end = listAttachmentPoint(boxesById.get(relationship.child.entityId), corners.at(-1));
     return { ...relationship, points: [...start, ...corners, ...end] };
   });
-  const bottoms = [
-    ...boxes.map((box) => box.y + box.height),
-    ...lines.flatMap((line) => line.points.map(({ y }) => y)),
-  ];
-  return { boxes, lines, width: x - CHANNEL_MARGIN, height: bottoms.reduce((max, y) => Math.max(max, y), 0) };
+  const lineYs = lines.flatMap((line) => line.points.map(({ y }) => y));
+  return { boxes, lines, width: x - CHANNEL_MARGIN, height: getBottom(boxes, lineYs) };
 }

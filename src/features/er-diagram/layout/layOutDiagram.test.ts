@@ -9,6 +9,7 @@ import { layOutDiagram } from './layOutDiagram';
 const SCHEMAS = {
   'a small schema': generateSchemaSql(12, 20),
   'a large schema': generateSchemaSql(213, 472),
+  'a schema that is laid out in parts': generateSchemaSql(400, 800),
   'mostly unrelated tables': generateSchemaSql(30, 4),
   'a cycle and a self-reference': [
     'CREATE TABLE staff (id integer PRIMARY KEY, manager_id REFERENCES staff, store_id NOT NULL REFERENCES stores)',
@@ -55,6 +56,16 @@ describe.each(Object.entries(SCHEMAS))('with %s', (_name, statements) => {
     const segments = diagram.lines.flatMap(listSegmentBounds);
 
     expect(segments.filter((segment) => diagram.boxes.some((box) => doRectanglesOverlap(segment, box)))).toEqual([]);
+  });
+
+  test('each line has only horizontal and vertical segments', () => {
+    const segments = diagram.lines.flatMap(listSegmentBounds);
+
+    expect(segments.filter(({ width, height }) => width > 0 && height > 0)).toEqual([]);
+  });
+
+  test('no line has more than 16 points', () => {
+    expect(diagram.lines.filter(({ points }) => points.length > 16)).toEqual([]);
   });
 
   test('each line runs from the referenced column to the referencing column', () => {

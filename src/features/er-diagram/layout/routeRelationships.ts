@@ -1,9 +1,10 @@
+import { groupBy } from '../../../engines/sql/catalog/groupBy';
 import type { Box, Relationship, RelationshipEnd } from '../Diagram';
-import { getColumnCenterY } from './boxMetrics';
+import { getBottom, getColumnCenterY } from './boxMetrics';
+import { createTrackAllocator } from './createTrackAllocator';
 
-/** The distance between parallel lines. */
-export const TRACK_SPACING = 8;
-const BOX_CLEARANCE = 10;
+/** A line turns twice for each layer that it passes, so a longer one runs straight below all boxes instead. */
+const MAX_PASSED_LAYER_COUNT = 6;
 const SHARED_COLUMN_OFFSET = 6;
 
 /** A vertical segment. The channel with index `n` is the space to the right of the layer with that index. */
@@ -18,7 +19,20 @@ export interface ChannelSegment {
   endSide: 'left' | 'right';
 }
 
-export interface Route {
+/** The height at which a line leaves or enters a layer. */
+interface Waypoint {
+  layerIndex: number;
+  y: number;
+}
+
+interface PlacedRelationship {
+  relationship: Relationship;
+  bundleId: string;
+  start: Waypoint;
+  end: Waypoint;
+}
+
+interface Route {
   relationship: Relationship;
   segments: ChannelSegment[];
 }
@@ -34,88 +48,72 @@ function getAttachmentOffset(parent: RelationshipEnd, bundleIds: Set<string>): n
   return isRequired ? SHARED_COLUMN_OFFSET : -SHARED_COLUMN_OFFSET;
 }
 
-/** Heights, including both ends, at which a line can pass. */
-interface Gap {
-  top: number;
-  bottom: number;
-}
-
-/** Returns the gaps from top to bottom. The last one has no end. */
-function listGaps(layer: Box[]): Gap[] {
-  const boxes = [...layer].sort((first, second) => first.y - second.y);
-  return [0, ...boxes.map((box) => box.y + box.height + BOX_CLEARANCE)]
-    .map((top, index) => ({ top, bottom: (boxes[index]?.y ?? Infinity) - BOX_CLEARANCE }))
-    .filter(hasRoom);
-}
-
-function hasRoom({ top, bottom }: Gap): boolean {
-  return top <= bottom;
-}
-
-/** Returns the free height nearest to `preferredY`, and removes the space around it from `gaps`. */
-function takeTrack(gaps: Gap[], preferredY: number): number {
-  const gapIndex = gaps.findIndex(
-    ({ bottom }, index) => preferredY - bottom < (gaps[index + 1]?.top ?? Infinity) - preferredY,
-  );
-  const gap = gaps[gapIndex];
-  if (!gap) throw new Error(`gaps has no room for preferredY ${preferredY}`);
-  const track = Math.min(Math.max(preferredY, gap.top), gap.bottom);
-  const remainingGaps = [
-    { top: gap.top, bottom: track - TRACK_SPACING },
-    { top: track + TRACK_SPACING, bottom: gap.bottom },
-  ];
-  gaps.splice(gapIndex, 1, ...remainingGaps.filter(hasRoom));
-  return track;
-}
-
-/** Returns a function that gives each bundle its own height at which it passes between the boxes of `layer`. */
-function createTrackAllocator(layer: Box[]): (bundleId: string, preferredY: number) => number {
-  const tracksByBundle = new Map<string, number>();
-  const gaps = listGaps(layer);
-  return (bundleId, preferredY) => {
-    const track = tracksByBundle.get(bundleId) ?? takeTrack(gaps, preferredY);
-    tracksByBundle.set(bundleId, track);
-    return track;
-  };
-}
-
-/** Finds an orthogonal route for each relationship that crosses no box. */
-export function routeRelationships(layers: Box[][], relationships: Relationship[]): Route[] {
+function placeRelationships(layers: Box[][], relationships: Relationship[]): PlacedRelationship[] {
   const placements = new Map(layers.flatMap((layer, layerIndex) => layer.map((box) => [box.id, { box, layerIndex }])));
   const bundleIds = new Set(relationships.map(({ parent }) => getBundleId(parent)));
+
+  function placeEnd({ entityId, columnName }: RelationshipEnd, offset: number): Waypoint {
+    const placement = placements.get(entityId);
+    if (!placement) throw new Error(`layers has no box with id ${entityId}`);
+    return { layerIndex: placement.layerIndex, y: getColumnCenterY(placement.box, columnName) + offset };
+  }
+
+  return relationships.map((relationship) => ({
+    relationship,
+    bundleId: getBundleId(relationship.parent),
+    start: placeEnd(relationship.parent, getAttachmentOffset(relationship.parent, bundleIds)),
+    end: placeEnd(relationship.child, 0),
+  }));
+}
+
+function countPassedLayers({ start, end }: PlacedRelationship): number {
+  return Math.max(0, Math.abs(end.layerIndex - start.layerIndex) - 1);
+}
+
+function getNextLayerIndex(current: Waypoint, end: Waypoint): number {
+  return current.layerIndex + Math.sign(end.layerIndex - current.layerIndex);
+}
+
+function createRoute({ relationship, bundleId, start, end }: PlacedRelationship, waypoints: Waypoint[]): Route {
+  const isLeftward = end.layerIndex <= start.layerIndex;
+  const segments = [...waypoints, end].map(({ layerIndex, y }, index): ChannelSegment => ({
+    channelIndex: isLeftward ? layerIndex : layerIndex - 1,
+    bundleId,
+    startY: (waypoints[index - 1] ?? start).y,
+    endY: y,
+    startSide: end.layerIndex < start.layerIndex ? 'right' : 'left',
+    endSide: isLeftward ? 'left' : 'right',
+  }));
+  return { relationship, segments };
+}
+
+function routeBetweenBoxes(layers: Box[][], relationships: PlacedRelationship[]): Route[] {
   const trackAllocators = layers.map(createTrackAllocator);
-
-  return relationships.map((relationship) => {
-    const parent = placements.get(relationship.parent.entityId);
-    const child = placements.get(relationship.child.entityId);
-    if (!parent || !child) throw new Error(`layers lack an entity of relationship ${JSON.stringify(relationship)}`);
-
-    const bundleId = getBundleId(relationship.parent);
-    const isLeftward = child.layerIndex <= parent.layerIndex;
-    const startSide = child.layerIndex < parent.layerIndex ? 'right' : 'left';
-    const step = isLeftward ? -1 : 1;
-    const segments: ChannelSegment[] = [];
-    let y =
-      getColumnCenterY(parent.box, relationship.parent.columnName) +
-      getAttachmentOffset(relationship.parent, bundleIds);
-
-    function enterLayer(layerIndex: number, endY: number): void {
-      segments.push({
-        channelIndex: isLeftward ? layerIndex : layerIndex - 1,
-        bundleId,
-        startY: y,
-        endY,
-        startSide,
-        endSide: isLeftward ? 'left' : 'right',
-      });
-      y = endY;
+  return relationships.map((placed) => {
+    const waypoints: Waypoint[] = [];
+    while (waypoints.length < countPassedLayers(placed)) {
+      const previous = waypoints.at(-1) ?? placed.start;
+      const layerIndex = getNextLayerIndex(previous, placed.end);
+      waypoints.push({ layerIndex, y: trackAllocators[layerIndex]?.(placed.bundleId, previous.y) ?? previous.y });
     }
-
-    for (let distance = 1; distance < Math.abs(child.layerIndex - parent.layerIndex); distance++) {
-      const layerIndex = parent.layerIndex + distance * step;
-      enterLayer(layerIndex, trackAllocators[layerIndex]?.(bundleId, y) ?? y);
-    }
-    enterLayer(child.layerIndex, getColumnCenterY(child.box, relationship.child.columnName));
-    return { relationship, segments };
+    return createRoute(placed, waypoints);
   });
+}
+
+function routeBelow(bottom: number, relationships: PlacedRelationship[]): Route[] {
+  const allocateTrack = createTrackAllocator([{ y: 0, height: bottom }]);
+  return relationships.map((placed) => {
+    const layerIndex = getNextLayerIndex(placed.start, placed.end);
+    return createRoute(placed, [{ layerIndex, y: allocateTrack(placed.bundleId, bottom) }]);
+  });
+}
+
+/** Finds an orthogonal route for each relationship that crosses no box and has a bounded number of corners. */
+export function routeRelationships(layers: Box[][], relationships: Relationship[]): Route[] {
+  const groups = groupBy(placeRelationships(layers, relationships), (placed) =>
+    countPassedLayers(placed) > MAX_PASSED_LAYER_COUNT ? 'long' : 'short',
+  );
+  const shortRoutes = routeBetweenBoxes(layers, groups.get('short') ?? []);
+  const trackYs = shortRoutes.flatMap(({ segments }) => segments.map((segment) => segment.endY));
+  return [...shortRoutes, ...routeBelow(getBottom(layers.flat(), trackYs), groups.get('long') ?? [])];
 }
