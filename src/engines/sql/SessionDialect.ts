@@ -1,4 +1,7 @@
-/** The statements that a session adds to the batches that it sends. */
+import type { SqlExecutor } from './SqlExecutor';
+import type { ClassifiedStatement } from './syntax/classifyStatement';
+
+/** How a session sends batches, and the statements that it adds to them. */
 export interface SessionDialect {
   /** Runs once on each connection, in the same round trip as its first batch. */
   setupSql: string[];
@@ -10,4 +13,10 @@ export interface SessionDialect {
   getExactOutputSql?(sql: string): string[];
   /** True where a batch travels as one text, in which the engine cannot reject a second statement in one `sql`. */
   joinsBatches: boolean;
+  /** Present where a table can lack transactions. True when a rollback would undo every change in `statements`. */
+  canBatchChanges?(
+    executor: SqlExecutor,
+    statements: ClassifiedStatement[],
+    isInTransaction: boolean,
+  ): Promise<boolean>;
 }

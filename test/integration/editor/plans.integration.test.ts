@@ -5,7 +5,7 @@ import type { StatementPlan } from '../../../src/features/query-editor/sql/SqlOu
 import { SQL_ENGINES, SQL_SERVER_ENGINES } from '../../servers/engines';
 import { seedShop } from '../../servers/shop/seedShop';
 import { getMarkedText, getOutput, getResultRows, type TestEditor } from '../../setup/editor/createTestEditor';
-import { openLedgerEditor } from '../../setup/editor/openLedgerEditor';
+import { type LedgerEditor, openLedgerEditor } from '../../setup/editor/openLedgerEditor';
 
 /** Each query has to read all of `orders`, because `total` has no index. */
 const QUERIES = Object.entries({
@@ -28,7 +28,7 @@ function findStep(plan: StatementPlan | undefined, tableName: string) {
 }
 
 describe.each(SQL_ENGINES)('%s Explain', (engine) => {
-  let editor: Awaited<ReturnType<typeof openLedgerEditor>>;
+  let editor: LedgerEditor;
   beforeAll(async () => {
     editor = await openLedgerEditor(engine);
     await seedShop(editor.database);
@@ -109,7 +109,7 @@ test('the PostgreSQL plan of a DELETE starts with Delete and has no timings', as
 });
 
 describe.each(SQL_SERVER_ENGINES)('%s Analyze', (engine) => {
-  let editor: Awaited<ReturnType<typeof openLedgerEditor>>;
+  let editor: LedgerEditor;
   beforeAll(async () => {
     editor = await openLedgerEditor(engine);
     await seedShop(editor.database);

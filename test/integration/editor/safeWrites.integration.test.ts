@@ -2,7 +2,7 @@ import { commitTransaction } from '../../../src/sessions/commitTransaction';
 import { createTestDatabase } from '../../servers/createTestDatabase';
 import { SQL_ENGINES } from '../../servers/engines';
 import { getOutput } from '../../setup/editor/createTestEditor';
-import { openLedgerEditor } from '../../setup/editor/openLedgerEditor';
+import { type LedgerEditor, openLedgerEditor } from '../../setup/editor/openLedgerEditor';
 
 const PRODUCTION = { environment: 'production' } as const;
 
@@ -76,7 +76,7 @@ test.each([
 });
 
 describe.each(['mysql', 'mariadb'] as const)('%s on production', (engine) => {
-  let editor: Awaited<ReturnType<typeof openLedgerEditor>>;
+  let editor: LedgerEditor;
   let archiveName: string;
   beforeAll(async () => {
     const archive = await createTestDatabase(engine);

@@ -1,6 +1,6 @@
 import { SQL_ENGINES } from '../../servers/engines';
 import { getMarkedText, getOutput, getResultRows } from '../../setup/editor/createTestEditor';
-import { openLedgerEditor } from '../../setup/editor/openLedgerEditor';
+import { type LedgerEditor, openLedgerEditor } from '../../setup/editor/openLedgerEditor';
 
 describe.each(SQL_ENGINES)('%s', (engine) => {
   test('reports the affected rows of each statement', async () => {
@@ -40,7 +40,7 @@ describe.each(SQL_ENGINES)('%s', (engine) => {
   });
 
   describe('on one connection', () => {
-    let editor: Awaited<ReturnType<typeof openLedgerEditor>>;
+    let editor: LedgerEditor;
     beforeAll(async () => {
       editor = await openLedgerEditor(engine);
     });
@@ -137,6 +137,16 @@ CALL list_values();`;
 
     expect(getResultRows(await editor.runScript(text))[1]).toEqual([['2']]);
   });
+
+  test.each(['INSERT IGNORE INTO ledger VALUES (1)', "SELECT CAST('x' AS SIGNED)"])(
+    'SHOW WARNINGS lists the warning of %s',
+    async (sql) => {
+      const editor = await openLedgerEditor(engine);
+      await editor.runScript(sql);
+
+      expect(getResultRows(await editor.runScript('SHOW WARNINGS'))[0]).toHaveLength(1);
+    },
+  );
 
   test('shows the warnings of a statement', async () => {
     const editor = await openLedgerEditor(engine);

@@ -5,6 +5,7 @@ import { getSharedServers } from '../../servers/getSharedServers';
 import { startProxy } from '../../servers/startProxy';
 import { createTestEditor, getOutput, getResultRows } from '../../setup/editor/createTestEditor';
 import { CREATE_LEDGER, openLedgerEditor } from '../../setup/editor/openLedgerEditor';
+import { SLEEPING_STATEMENTS } from '../../setup/editor/sleepingStatements';
 import { openTestSession } from '../../setup/sessions/openTestSession';
 import { waitUntil } from '../../setup/waitUntil';
 
@@ -64,17 +65,8 @@ test('SQLite reports that OR ROLLBACK ended the transaction', async () => {
   expect(run?.failure?.consequence).toBe('transactionEnded');
 });
 
-const MYSQL_SLEEP = {
-  sql: 'SELECT SLEEP(120)',
-  activitySql: "SELECT 1 FROM information_schema.PROCESSLIST WHERE DB = DATABASE() AND STATE = 'User sleep'",
-};
-const POSTGRESQL_SLEEP = {
-  sql: 'SELECT pg_sleep(120)',
-  activitySql: "SELECT 1 FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'PgSleep'",
-};
-
 async function cancelSleepThroughTunnel(engine: SqlServerEngine) {
-  const { sql, activitySql } = engine === 'postgresql' ? POSTGRESQL_SLEEP : MYSQL_SLEEP;
+  const { sql, activitySql } = SLEEPING_STATEMENTS[engine];
   const editor = await openLedgerEditor(engine, { tunnel: getSharedServers().openssh });
   const countSleepers = async () => (await editor.database.runSql(activitySql)).length;
   const pendingRun = editor.runScript(`${sql}; INSERT INTO ledger VALUES (3)`);
@@ -118,7 +110,7 @@ async function openEditorThatDisconnectsAt(engine: SqlServerEngine, pattern: Reg
   const proxy = await startProxy(database);
   const { session } = await openTestSession(database, { port: proxy.port });
   proxy.setRequestTrigger({ pattern, shouldDeliver: true, action: proxy.resetConnections });
-  return createTestEditor(session);
+  return { ...createTestEditor(session), database };
 }
 
 test('connection loss during a SELECT of a writing function is an unknown outcome', async () => {
@@ -149,6 +141,17 @@ describe.each(SQL_SERVER_ENGINES)('%s connection loss', (engine) => {
 
     expect(run?.failure?.consequence).toBe(consequence);
     expect(editor.session.editor.transaction.getState()).toEqual({ status: 'idle', isLost });
+  });
+
+  test('during a batch rolls back all of its changes', async () => {
+    const editor = await openEditorThatDisconnectsAt(engine, /INSERT/);
+
+    const run = await editor.runScript(
+      'BEGIN; INSERT INTO ledger VALUES (3); DELETE FROM ledger WHERE id = 1; DELETE FROM ledger WHERE id = 2; COMMIT',
+    );
+
+    expect(run?.failure).toMatchObject({ error: { code: 'connectionLost' }, consequence: undefined });
+    expect(await editor.database.runSql('SELECT id FROM ledger ORDER BY id')).toEqual([['1'], ['2']]);
   });
 
   test('refuses the next run when it discarded session settings', async () => {

@@ -17,3 +17,5 @@ export async function openLedgerEditor(engine: SqlEngine, options?: TestSessionO
     readCommittedIds: async () => (await database.runSql('SELECT id FROM ledger ORDER BY id')).flat(),
   };
 }
+
+export type LedgerEditor = Awaited<ReturnType<typeof openLedgerEditor>>;

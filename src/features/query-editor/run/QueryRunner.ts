@@ -43,7 +43,11 @@ export class QueryRunner<Output> {
     try {
       const task = await prepareRun(getSourceText(source), signal);
       if (!task) return null;
-      const progress = createStore<RunProgress>(() => ({ statementNumber: 1, statementCount: 1 }));
+      const progress = createStore<RunProgress>(() => ({
+        statementNumber: 1,
+        lastStatementNumber: 1,
+        statementCount: 1,
+      }));
       this.store.setState({ activeRun: { startedAt: Date.now(), progress } });
       return this.completeRun(source, await task({ signal, reportProgress: progress.setState }));
     } catch (error) {

@@ -31,6 +31,8 @@ export interface RunOutcome<Output> {
 
 export interface RunProgress {
   statementNumber: number;
+  /** Above `statementNumber` while a batch runs. */
+  lastStatementNumber: number;
   statementCount: number;
 }
 

@@ -16,9 +16,10 @@ export function RunProgressCard({ activeRun, onCancel }: { activeRun: ActiveRun;
   const { t } = useTranslation(['editor', 'shared']);
   const { formatElapsedTime } = useFormatters();
   const elapsedMs = useElapsedTime(activeRun.startedAt);
-  const { statementNumber, statementCount } = useStore(activeRun.progress);
+  const { statementNumber, lastStatementNumber, statementCount } = useStore(activeRun.progress);
   const isScript = statementCount > 1;
-  const title = isScript ? t('run.progress', { statementNumber, statementCount }) : t('run.running');
+  const progressKey = lastStatementNumber > statementNumber ? 'run.batchProgress' : 'run.progress';
+  const title = isScript ? t(progressKey, { statementNumber, lastStatementNumber, statementCount }) : t('run.running');
   return (
     <Card isPadded style={styles.card}>
       <View style={styles.heading}>

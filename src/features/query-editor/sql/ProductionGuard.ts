@@ -3,7 +3,7 @@ import type { SqlDialect } from '../../../engines/sql/SqlDialect';
 import { runStatement, type SqlExecutor } from '../../../engines/sql/SqlExecutor';
 import type { ClassifiedStatement } from '../../../engines/sql/syntax/classifyStatement';
 import { AppError } from '../../../errors/AppError';
-import { throwIfAborted } from '../../../formats/createTimeSlicer';
+import { throwIfAborted } from '../../../errors/throwIfAborted';
 import type { SessionConnection } from '../../../sessions/SessionConnection';
 import { queryInScope, type Scope } from './queryInScope';
 import { queryWithLimits, type StatementRequest } from './queryWithLimits';

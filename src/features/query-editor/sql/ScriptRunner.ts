@@ -1,19 +1,22 @@
-import type { QueryOutcome, StatementResult } from '../../../../modules/database-driver/src';
+import type { QueryOutcome, StatementError, StatementResult } from '../../../../modules/database-driver/src';
 import { getSqlDialect } from '../../../engines/getSqlDialect';
 import type { SqlDialect } from '../../../engines/sql/SqlDialect';
+import type { SqlExecutor } from '../../../engines/sql/SqlExecutor';
 import { type ClassifiedStatement, classifyStatement } from '../../../engines/sql/syntax/classifyStatement';
 import { AppError } from '../../../errors/AppError';
 import { hasErrorCode } from '../../../errors/hasErrorCode';
 import { isReplyLost } from '../../../errors/isReplyLost';
-import { throwIfAborted } from '../../../formats/createTimeSlicer';
+import { throwIfAborted } from '../../../errors/throwIfAborted';
 import type { DatabaseSession } from '../../../sessions/DatabaseSession';
 import type { ExclusiveConnection } from '../../../sessions/SessionConnection';
 import { RESULT_ROW_LIMIT, type RunContext, type RunFailure, type RunOutcome, type RunTask } from '../run/Run';
 import { createStatementFailure } from './createStatementFailure';
+import { findChangeBatch } from './findChangeBatch';
 import { findRisks, type Risk } from './findRisks';
 import { ProductionGuard } from './ProductionGuard';
 import { queryWithLimits, type StatementRequest } from './queryWithLimits';
 import { createUnterminatedFailure, readScript } from './readScript';
+import { readsDiagnostics } from './readsDiagnostics';
 import { getTotalChangedRowCount, hasResultSet, type ScriptResult, type SqlOutput } from './SqlOutput';
 import { type TrackedTransaction, TransactionTracker } from './TransactionTracker';
 import { WriteDetector } from './WriteDetector';
@@ -27,7 +30,7 @@ interface PrepareOptions {
   onDatabaseChanged?(): void;
 }
 
-/** Runs scripts on a session's editor connection, one statement a request, as the engine's own client does. */
+/** Runs scripts on a session's editor connection, in order and up to the first error, as the engine's own client does. */
 export class ScriptRunner {
   private readonly session: DatabaseSession;
   private readonly dialect: SqlDialect;
@@ -36,6 +39,8 @@ export class ScriptRunner {
   private readonly transactionTracker: TransactionTracker;
   /** The connection on which the user last ran SET or USE. */
   private configuredConnectionId: number | null = null;
+  /** Whether the last statement had a row limit. */
+  private hadRowLimit = true;
 
   constructor(session: DatabaseSession) {
     this.session = session;
@@ -78,17 +83,31 @@ export class ScriptRunner {
     let mayHaveWritten = false;
     const failure = await editor.runExclusive(async (connection) => {
       this.assertSettingsIntact(connection);
+      const canBatch = await this.checkCanBatch(connection, statements);
+      let completedCount = 0;
       for (const [index, statement] of statements.entries()) {
-        context.reportProgress({ statementNumber: index + 1, statementCount: statements.length });
+        if (index < completedCount) continue;
         const transaction = this.transactionTracker.findOpenTransaction();
-        const request = { statement, isWrite: false, signal: context.signal };
+        const request = { statement, isWrite: false, hasRowLimit: true, signal: context.signal };
         try {
           if (!isReadOnly) request.isWrite = await this.writeDetector.checkIsWrite(connection, statement);
           mayHaveWritten ||= request.isWrite || statement.kind !== 'read';
-          results.push(...(await this.sendStatement(connection, request)));
+          request.hasRowLimit = !request.isWrite && (this.hadRowLimit || !readsDiagnostics(statement.sql));
+          this.hadRowLimit = request.hasRowLimit;
+          // Outside a transaction, a lost reply would leave every statement of a batch in doubt.
+          const batch = (canBatch && transaction && findChangeBatch(statements, index)) || [statement];
+          context.reportProgress({
+            statementNumber: index + 1,
+            lastStatementNumber: index + batch.length,
+            statementCount: statements.length,
+          });
+          const outcome = await this.runBatch(connection, request, batch);
+          results.push(...outcome.results);
+          completedCount += outcome.error?.statementIndex ?? batch.length;
+          if (outcome.error) throw outcome.error;
         } catch (error) {
           const consequence = this.findConsequence(request, error, transaction);
-          return { ...createStatementFailure(statement, error), consequence };
+          return { ...createStatementFailure(statements[completedCount] ?? statement, error), consequence };
         }
       }
       return undefined;
@@ -108,32 +127,56 @@ export class ScriptRunner {
     throw new AppError('sessionSettingsLost', `connection ${connectionId} replaced one with session settings`);
   }
 
-  private async sendStatement(connection: ExclusiveConnection, request: StatementRequest): Promise<ScriptResult[]> {
+  /** Costs a lookup only when the script has a batch and a transaction to run it in. */
+  private async checkCanBatch(executor: SqlExecutor, statements: ClassifiedStatement[]): Promise<boolean> {
+    const isInTransaction = this.transactionTracker.findOpenTransaction() !== null;
+    const mayBegin = this.productionGuard !== null || statements.some(({ kind }) => kind === 'transactionControl');
+    if (!isInTransaction && !mayBegin) return false;
+    if (!statements.some((_, index) => findChangeBatch(statements, index))) return false;
+    return this.dialect.session.canBatchChanges?.(executor, statements, isInTransaction) ?? true;
+  }
+
+  /** `request` describes the first statement of `batch`. Any others are writes of the same kind. */
+  private async runBatch(
+    connection: ExclusiveConnection,
+    request: StatementRequest,
+    batch: ClassifiedStatement[],
+  ): Promise<{ results: ScriptResult[]; error?: StatementError }> {
     const { statement, isWrite, signal } = request;
     const { kind } = statement;
     // The server ignores a cancel request that arrives between two statements.
     throwIfAborted(signal);
     const transaction = this.transactionTracker.findOpenTransaction();
     const startTime = performance.now();
-    const outcome = this.productionGuard
-      ? await this.productionGuard.sendStatement(connection, request)
-      : await queryWithLimits(connection, request);
+    const outcome = await this.sendBatch(connection, request, batch);
     const durationMs = performance.now() - startTime;
-    if (outcome.errors[0]) throw outcome.errors[0];
+    const [error] = outcome.errors;
+    if (error?.statementIndex === 0) return { results: [], error };
     // MySQL answers a cancelled SLEEP() or BENCHMARK() with a row instead of an error.
     if (kind === 'read' && !isWrite) throwIfAborted(signal);
 
     if (kind === 'session') this.configuredConnectionId = connection.connectionId;
-    return outcome.results.map((result) => ({
+    const results = outcome.results.map((result) => ({
       ...result,
       rows: result.rows.slice(0, RESULT_ROW_LIMIT),
       isTruncated: result.isTruncated || result.rows.length > RESULT_ROW_LIMIT,
-      statement,
+      statement: batch[result.statementIndex] ?? statement,
+      batchSize: batch.length,
       durationMs,
       // The production guard opens a transaction around a write.
       transaction: transaction ?? (isWrite ? this.transactionTracker.findOpenTransaction() : null),
       transactionEvent: transaction ? findTransactionEvent(statement, result, outcome) : null,
     }));
+    return { results, error };
+  }
+
+  private sendBatch(
+    executor: SqlExecutor,
+    request: StatementRequest,
+    batch: ClassifiedStatement[],
+  ): Promise<QueryOutcome> {
+    if (batch.length > 1) return executor.query(batch.map(({ sql }) => ({ sql })));
+    return this.productionGuard?.sendStatement(executor, request) ?? queryWithLimits(executor, request);
   }
 
   private findConsequence(

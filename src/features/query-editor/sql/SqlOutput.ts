@@ -6,6 +6,8 @@ import type { TrackedTransaction } from './TransactionTracker';
 /** One result of a script. A MySQL `CALL` has one for each of its result sets. */
 export interface ScriptResult extends StatementResult {
   statement: ClassifiedStatement;
+  /** The number of statements that shared the request. `durationMs` is the time of all of them. */
+  batchSize: number;
   durationMs: number;
   /** The transaction in which the statement ran. */
   transaction: TrackedTransaction | null;

@@ -14,5 +14,10 @@ export function useResultSummary(): (result: ScriptResult) => string {
     return result.commandTag ?? t('result.done');
   }
 
-  return (result) => `${describeEffect(result)} · ${formatDuration(result.durationMs).replace(' ', '\u00a0')}`;
+  function describeDuration({ durationMs, batchSize }: ScriptResult): string {
+    const duration = formatDuration(durationMs).replace(' ', '\u00a0');
+    return batchSize > 1 ? t('result.batchDuration', { duration, batchSize }) : duration;
+  }
+
+  return (result) => `${describeEffect(result)} · ${describeDuration(result)}`;
 }

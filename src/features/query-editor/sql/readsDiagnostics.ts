@@ -1,0 +1,10 @@
+const DIAGNOSTICS_PATTERN =
+  /\b(?:ROW_COUNT|FOUND_ROWS)\s*\(|@@(?:SESSION\.)?(?:WARNING|ERROR)_COUNT\b|^GET\b|^SHOW\s+(?:WARNINGS|ERRORS|COUNT)\b/i;
+
+/**
+ * True when `sql` reads MySQL's report on the previous statement. The driver's own commands replace that report, and
+ * it sends one whenever the row limit changes or a batch begins or ends.
+ */
+export function readsDiagnostics(sql: string): boolean {
+  return DIAGNOSTICS_PATTERN.test(sql);
+}
