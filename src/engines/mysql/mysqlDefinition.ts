@@ -1,6 +1,7 @@
 import { queryRecords } from '../sql/catalog/queryRecords';
 import type { DefinitionDialect } from '../sql/definition/DefinitionDialect';
 import { formatDdlScript } from '../sql/definition/formatDdlScript';
+import { quoteTableName } from '../sql/quoteTableName';
 import { formatMysqlLiteral, quoteMysqlIdentifier } from './mysqlQuoting';
 
 export const mysqlDefinition: DefinitionDialect = {
@@ -23,7 +24,7 @@ export const mysqlDefinition: DefinitionDialect = {
 
   async loadDdl(executor, table) {
     const objectType = table.kind === 'view' ? 'View' : 'Table';
-    const qualifiedName = `${quoteMysqlIdentifier(table.schemaName)}.${quoteMysqlIdentifier(table.name)}`;
+    const qualifiedName = quoteTableName({ quoteIdentifier: quoteMysqlIdentifier }, table);
     const { objects } = await queryRecords(executor, {
       objects: { sql: `SHOW CREATE ${objectType} ${qualifiedName}` },
     });

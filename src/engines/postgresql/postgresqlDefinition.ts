@@ -4,6 +4,7 @@ import { queryRecords, type ResultRecord } from '../sql/catalog/queryRecords';
 import type { DefinitionDialect } from '../sql/definition/DefinitionDialect';
 import { formatDdlScript } from '../sql/definition/formatDdlScript';
 import { readTriggerEvent } from '../sql/definition/readTriggerEvent';
+import { quoteTableName } from '../sql/quoteTableName';
 import { quoteStandardIdentifier } from '../sql/quoteText';
 import {
   COLUMNS_SQL,
@@ -22,7 +23,7 @@ const GENERATED_KINDS: Record<string, string> = { s: 'STORED', v: 'VIRTUAL' };
 type RelationParts = Record<'columns' | 'constraints' | 'indexes' | 'triggers' | 'comments', ResultRecord[]>;
 
 function bindTable(sql: string, table: TableName): Statement {
-  return { sql, parameters: [[table.schemaName, table.name].map(quoteStandardIdentifier).join('.')] };
+  return { sql, parameters: [quoteTableName({ quoteIdentifier: quoteStandardIdentifier }, table)] };
 }
 
 /** Returns the clause with a leading space, or an empty string when `value` is null. */

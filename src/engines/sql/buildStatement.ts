@@ -1,5 +1,4 @@
 import type { Cell, Statement } from '../../../modules/database-driver/src';
-import type { TableName } from './catalog/Catalog';
 import type { SqlDialect } from './SqlDialect';
 
 /** Returns the SQL that stands for `cell`: a placeholder or a literal. */
@@ -18,8 +17,4 @@ export function buildStatement(dialect: SqlDialect, template: SqlTemplate): Stat
     return formatPlaceholder(parameters.length);
   });
   return { sql, parameters };
-}
-
-export function quoteTableName(dialect: SqlDialect, table: TableName): string {
-  return `${dialect.quoteIdentifier(table.schemaName)}.${dialect.quoteIdentifier(table.name)}`;
 }

@@ -1,5 +1,4 @@
 import type { Cell, DriverError, Statement } from '../../../modules/database-driver/src';
-import { quoteTableName } from '../sql/buildStatement';
 import type { ForeignKey, Table } from '../sql/catalog/Catalog';
 import { queryRecords } from '../sql/catalog/queryRecords';
 import { formatInsertTarget } from '../sql/import/formatInsertTarget';
@@ -11,6 +10,7 @@ import type {
   RowRejection,
 } from '../sql/import/ImportDialect';
 import type { NewColumnCategory } from '../sql/import/NewTable';
+import { quoteTableName } from '../sql/quoteTableName';
 import type { SqlDialect } from '../sql/SqlDialect';
 import { runStatement, type SqlExecutor } from '../sql/SqlExecutor';
 

@@ -1,6 +1,7 @@
-import { quoteTableName, type BindValue, type SqlTemplate } from '../buildStatement';
+import type { BindValue, SqlTemplate } from '../buildStatement';
 import type { Table } from '../catalog/Catalog';
 import { getColumn } from '../catalog/catalogLookup';
+import { quoteTableName } from '../quoteTableName';
 import type { SqlDialect } from '../SqlDialect';
 import type { ColumnValue, RowEdit } from './RowEdit';
 

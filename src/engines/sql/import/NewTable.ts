@@ -1,6 +1,6 @@
 import type { Statement } from '../../../../modules/database-driver/src';
-import { quoteTableName } from '../buildStatement';
 import type { TableName } from '../catalog/Catalog';
+import { quoteTableName } from '../quoteTableName';
 import type { SqlDialect } from '../SqlDialect';
 
 export const NEW_COLUMN_CATEGORIES = [

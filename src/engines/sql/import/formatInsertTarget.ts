@@ -1,4 +1,4 @@
-import { quoteTableName } from '../buildStatement';
+import { quoteTableName } from '../quoteTableName';
 import type { ImportTarget } from './ImportDialect';
 
 /** Returns the table's name followed by its column list. */

@@ -1,6 +1,7 @@
 import type { Cell, Statement } from '../../../../modules/database-driver/src';
-import { buildStatement, quoteTableName, type BindValue } from '../buildStatement';
+import { buildStatement, type BindValue } from '../buildStatement';
 import type { Table } from '../catalog/Catalog';
+import { quoteTableName } from '../quoteTableName';
 import type { SqlDialect } from '../SqlDialect';
 import type { Filter, SortSpec } from './Filter';
 import { formatFilter } from './formatFilter';
