@@ -1,5 +1,6 @@
 import type { Statement } from '../../../modules/database-driver/src';
 import { formatMysqlLiteral } from './mysqlQuoting';
+import { HAS_TRANSACTIONS_SQL } from './namedObjectSql';
 
 type StatementName = 'session' | 'databases' | 'tables' | 'columns' | 'indexKeys' | 'foreignKeyColumns' | 'actions';
 
@@ -17,8 +18,7 @@ export function buildMysqlCatalogStatements(schemaName: string | null): Record<S
         ORDER BY SCHEMA_NAME IN ('information_schema', 'mysql', 'performance_schema', 'sys'), SCHEMA_NAME`,
     },
     tables: {
-      sql: `SELECT TABLE_NAME, TABLE_TYPE, TABLE_ROWS,
-          ENGINE IN (SELECT ENGINE FROM information_schema.ENGINES WHERE TRANSACTIONS = 'YES') AS HAS_TRANSACTIONS
+      sql: `SELECT TABLE_NAME, TABLE_TYPE, TABLE_ROWS, ${HAS_TRANSACTIONS_SQL} AS HAS_TRANSACTIONS
         FROM information_schema.TABLES WHERE TABLE_SCHEMA = ${schema} ORDER BY LOWER(TABLE_NAME)`,
     },
     columns: {
