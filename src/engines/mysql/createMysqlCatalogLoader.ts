@@ -6,6 +6,7 @@ import type { SqlDialect } from '../sql/SqlDialect';
 import { buildMysqlCatalogStatements } from './buildMysqlCatalogStatements';
 import { readMysqlColumn, type DefaultReader } from './mysqlColumns';
 import { quoteMysqlIdentifier } from './mysqlQuoting';
+import { unescapeExpression } from './unescapeExpression';
 
 function readIndexes(keyRecords: ResultRecord[]): Index[] {
   return Array.from(
@@ -13,8 +14,7 @@ function readIndexes(keyRecords: ResultRecord[]): Index[] {
     ([name, records]) => ({
       name,
       keys: records.map((record) => ({
-        text: record.findText('COLUMN_NAME') ?? record.getText('EXPRESSION'),
-        isExpression: record.findText('COLUMN_NAME') === null,
+        text: record.findText('COLUMN_NAME') ?? unescapeExpression(record.getText('EXPRESSION')),
         isDescending: record.getText('COLLATION') === 'D',
       })),
       isUnique: !records[0].getBoolean('NON_UNIQUE'),
@@ -31,7 +31,6 @@ function getConstraintKey(record: ResultRecord): string {
 function readForeignKeys(columnRecords: ResultRecord[], actionRecords: ResultRecord[]): ForeignKey[] {
   const actions = new Map(actionRecords.map((record) => [getConstraintKey(record), record]));
   return Array.from(groupBy(columnRecords, getConstraintKey), ([constraintKey, records]) => ({
-    name: records[0].getText('CONSTRAINT_NAME'),
     table: { schemaName: records[0].getText('CONSTRAINT_SCHEMA'), name: records[0].getText('TABLE_NAME') },
     columnNames: records.map((record) => record.getText('COLUMN_NAME')),
     referencedTable: {

@@ -3,6 +3,7 @@ import { isNumericCategory } from '../sql/catalog/catalogLookup';
 import type { ResultRecord } from '../sql/catalog/queryRecords';
 import { quoteText } from '../sql/quoteText';
 import { readMysqlType } from './mysqlTypes';
+import { unescapeExpression } from './unescapeExpression';
 
 /** Returns the default of a row of information_schema.COLUMNS as an SQL expression. */
 export type DefaultReader = (record: ResultRecord, type: ColumnType) => string | null;
@@ -14,8 +15,9 @@ export const readMysqlDefault: DefaultReader = (record, { category }) => {
   const isExpression =
     record.getText('EXTRA').includes('DEFAULT_GENERATED') ||
     (category === 'timestamp' && text.startsWith('CURRENT_TIMESTAMP'));
+  if (isExpression) return unescapeExpression(text);
   const isUnquotedLiteral = isNumericCategory(category) || category === 'boolean' || category === 'binary';
-  return isExpression || isUnquotedLiteral ? text : quoteText(text, "'");
+  return isUnquotedLiteral ? text : quoteText(text, "'");
 };
 
 /** MariaDB reports every default as an expression, so SQL NULL is the unquoted word. */

@@ -1,4 +1,4 @@
-import type { Catalog, Column, ForeignKey, Table, TableKind } from '../sql/catalog/Catalog';
+import type { Catalog, Column, ColumnType, ForeignKey, Table, TableKind } from '../sql/catalog/Catalog';
 import { groupBy } from '../sql/catalog/groupBy';
 import { queryRecords, type ResultRecord } from '../sql/catalog/queryRecords';
 import type { SqlExecutor } from '../sql/SqlExecutor';
@@ -26,21 +26,30 @@ const REFERENTIAL_ACTIONS: Record<string, string> = {
 const CAST_LITERAL_PATTERN = /^('(?:[^']|'')*')::[\w ."[\]]+$/;
 
 function createColumnReader(typeRecords: ResultRecord[]): (record: ResultRecord) => Column {
-  const types = new Map(
-    typeRecords.map((typeRecord) => [
-      typeRecord.getText('type_key'),
-      { typeRecord, type: readPostgresqlType(typeRecord) },
-    ]),
-  );
+  const typeRecordsByKey = new Map(typeRecords.map((typeRecord) => [typeRecord.getText('type_key'), typeRecord]));
+  const typesByKey = new Map<string, ColumnType>();
+
+  function getTypeRecord(typeKey: string): ResultRecord {
+    const typeRecord = typeRecordsByKey.get(typeKey);
+    if (!typeRecord) throw new Error(`type ${typeKey} changed while the catalog was loading`);
+    return typeRecord;
+  }
+
+  function getType(typeKey: string): ColumnType {
+    const type = typesByKey.get(typeKey) ?? readPostgresqlType(getTypeRecord(typeKey), getType);
+    typesByKey.set(typeKey, type);
+    return type;
+  }
+
   return (record) => {
-    const entry = types.get(record.getText('type_key'));
-    if (!entry) throw new Error(`type of column ${record.getText('name')} changed while the catalog was loading`);
-    const defaultExpression = record.findText('default_expression') ?? entry.typeRecord.findText('default_expression');
+    const typeKey = record.getText('type_key');
+    const typeRecord = getTypeRecord(typeKey);
+    const defaultExpression = record.findText('default_expression') ?? typeRecord.findText('default_expression');
     const serialIdentity = defaultExpression?.startsWith('nextval(') ? 'byDefault' : null;
     return {
-      ...entry.type,
+      ...getType(typeKey),
       name: record.getText('name'),
-      isNullable: !record.getBoolean('is_not_null') && !entry.typeRecord.getBoolean('is_not_null'),
+      isNullable: !record.getBoolean('is_not_null') && !typeRecord.getBoolean('is_not_null'),
       defaultExpression: defaultExpression?.replace(CAST_LITERAL_PATTERN, '$1') ?? null,
       identity: IDENTITY_KINDS[record.getText('identity_kind')] ?? serialIdentity,
       isGenerated: record.getBoolean('is_generated'),
@@ -55,7 +64,6 @@ function readIndexes(keyRecords: ResultRecord[]): Table['indexes'] {
       name,
       keys: records.map((record) => ({
         text: record.getText('key_text'),
-        isExpression: record.getBoolean('is_expression'),
         isDescending: record.getBoolean('is_descending'),
       })),
       isUnique: records[0].getBoolean('is_unique'),
@@ -72,7 +80,6 @@ function readRowIdExpressions(record: ResultRecord): string[] {
 
 function readForeignKey(record: ResultRecord): ForeignKey {
   return {
-    name: record.getText('name'),
     table: { schemaName: record.getText('schema_name'), name: record.getText('table_name') },
     columnNames: record.getList('column_names'),
     referencedTable: {

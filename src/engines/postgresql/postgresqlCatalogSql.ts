@@ -60,17 +60,53 @@ LEFT JOIN pg_catalog.pg_attrdef d ON d.adrelid = c.oid AND d.adnum = a.attnum AN
 WHERE ${IS_LISTED_TABLE}
 ORDER BY c.oid, a.attnum`;
 
-/** One row for each distinct column type, with domains resolved to their base type and arrays to their element. */
+/**
+ * Selects the types that the type `b` is built from: a domain's base, an array's element, a range's bound or a
+ * composite's fields. The column `rngmultitypid` exists only on PostgreSQL 14 and later, so it cannot be named.
+ */
+function selectPartTypes(modifier: string): string {
+  return `(
+    SELECT 0 AS position, b.typbasetype AS type_oid, b.typtypmod AS modifier WHERE b.typtype = 'd'
+    UNION ALL
+    SELECT 0, b.typelem, ${modifier} WHERE b.typcategory = 'A' AND b.typelem <> 0
+    UNION ALL
+    SELECT 0, g.rngsubtype, -1 FROM pg_catalog.pg_range g
+    WHERE b.typtype IN ('r', 'm') AND b.oid IN (g.rngtypid, (to_jsonb(g) ->> 'rngmultitypid')::oid)
+    UNION ALL
+    SELECT attnum, atttypid, atttypmod FROM pg_catalog.pg_attribute
+    WHERE attrelid = b.typrelid AND attnum > 0 AND NOT attisdropped)`;
+}
+
+/**
+ * The column types, then their parts, and so on, with one row of arrays for each level. With a row for each type, the
+ * planner expects so many rows that it spends a second on JIT compilation.
+ */
+const TYPE_LEVELS = `levels(type_oids, modifiers) AS (
+  SELECT array_agg(atttypid), array_agg(atttypmod)
+  FROM (SELECT DISTINCT a.atttypid, a.atttypmod FROM ${TABLE_COLUMNS} WHERE ${IS_LISTED_TABLE}) column_types
+  UNION ALL
+  SELECT next_level.* FROM levels, LATERAL (
+    SELECT array_agg(type_oid), array_agg(modifier) FROM (
+      SELECT DISTINCT p.type_oid, p.modifier FROM unnest(type_oids, modifiers) u(type_oid, modifier)
+      JOIN pg_catalog.pg_type b ON b.oid = u.type_oid, LATERAL ${selectPartTypes('u.modifier')} p
+    ) part_types
+  ) next_level
+  WHERE cardinality(type_oids) > 0
+)`;
+
+/** One row for each distinct type in `levels`, with domains resolved to their base type and arrays to their element. */
 export const TYPES_SQL = `
-WITH RECURSIVE resolved(type_oid, modifier, base_oid, base_modifier) AS (
-  SELECT DISTINCT a.atttypid, a.atttypmod, a.atttypid, a.atttypmod FROM ${TABLE_COLUMNS} WHERE ${IS_LISTED_TABLE}
+WITH RECURSIVE ${TYPE_LEVELS}, resolved(type_oid, modifier, base_oid, base_modifier) AS (
+  SELECT DISTINCT type_oid, modifier, type_oid, modifier FROM levels, unnest(type_oids, modifiers) u(type_oid, modifier)
   UNION ALL
   SELECT r.type_oid, r.modifier, t.typbasetype, t.typtypmod
   FROM resolved r JOIN pg_catalog.pg_type t ON t.oid = r.base_oid AND t.typtype = 'd'
 )
 SELECT r.type_oid || ':' || r.modifier AS type_key, format_type(r.type_oid, r.modifier) AS name,
   format_type(r.base_oid, r.base_modifier) AS formatted_base_name, e.typname AS base_name,
-  e.oid <> b.oid AS is_array, e.typtype = 'e' AS is_enum,
+  e.oid <> b.oid AS is_array, e.typtype = 'c' AS is_composite, e.typtype = 'e' AS is_enum,
+  (SELECT json_agg(p.type_oid || ':' || p.modifier ORDER BY p.position)
+    FROM ${selectPartTypes('r.base_modifier')} p) AS part_type_keys,
   declared.typnotnull AS is_not_null, declared.typdefault AS default_expression,
   (SELECT json_agg(enumlabel ORDER BY enumsortorder) FROM pg_catalog.pg_enum WHERE enumtypid = e.oid) AS enum_values,
   e.typtype IN ('r', 'm') OR (e.typtype = 'e' AND declared.typtype <> 'd') OR e.typname IN ('varchar', 'cidr')
@@ -86,7 +122,7 @@ export const INDEX_KEYS_SQL = `
 SELECT k.indrelid AS table_oid, k.name, k.indisunique AS is_unique, k.indisprimary AS is_primary,
   pg_get_expr(k.indpred, k.indrelid, true) AS predicate,
   COALESCE(a.attname::text, pg_get_indexdef(k.indexrelid, k.key_index + 1, true)) AS key_text,
-  a.attname IS NULL AS is_expression, k.indoption[k.key_index] & 1 = 1 AS is_descending
+  k.indoption[k.key_index] & 1 = 1 AS is_descending
 FROM (
   SELECT i.*, c.relname AS name, generate_series(0, i.indnkeyatts - 1) AS key_index
   FROM pg_catalog.pg_index i JOIN pg_catalog.pg_class c ON c.oid = i.indexrelid
@@ -97,7 +133,7 @@ ORDER BY k.indisprimary DESC, k.name, k.key_index`;
 
 /** Omits the copies that the server creates for each partition of a referenced table. */
 export const FOREIGN_KEYS_SQL = `
-SELECT f.conname AS name, f.confupdtype AS update_action, f.confdeltype AS delete_action,
+SELECT f.confupdtype AS update_action, f.confdeltype AS delete_action,
   cn.nspname AS schema_name, c.relname AS table_name, ${selectColumnNames('f.conrelid', 'f.conkey')} AS column_names,
   rn.nspname AS referenced_schema_name, r.relname AS referenced_table_name,
   ${selectColumnNames('f.confrelid', 'f.confkey')} AS referenced_column_names

@@ -1,5 +1,4 @@
 import type { ColumnType, TypeCategory } from '../sql/catalog/Catalog';
-import { isNumericCategory } from '../sql/catalog/catalogLookup';
 import { getIntegerRange } from '../sql/catalog/getIntegerRange';
 import type { ResultRecord } from '../sql/catalog/queryRecords';
 
@@ -30,8 +29,6 @@ const BASE_TYPES = new Map<string, TypeTraits>([
   ['timestamp', { category: 'timestamp', scale: 6, hasSpecialValues: true }],
   ['timestamptz', { category: 'timestamp', scale: 6, hasSpecialValues: true, hasTimeZone: true }],
   ['interval', { category: 'other', scale: 6 }],
-  ['tsrange', { category: 'other', scale: 6 }],
-  ['tstzrange', { category: 'other', scale: 6 }],
   ['json', { category: 'json' }],
   ['jsonb', { category: 'json' }],
   ['uuid', { category: 'uuid' }],
@@ -77,32 +74,25 @@ function abbreviateTypeName(typeName: string): string {
     .replace(/^(time|timestamp)(\(\d\))? with time zone/, '$1tz$2');
 }
 
-/** Reads a row of the `types` catalog statement. */
-export function readPostgresqlType(record: ResultRecord): ColumnType {
+/** Reads a row of the `types` catalog statement. `getType` returns the type of another row. */
+export function readPostgresqlType(record: ResultRecord, getType: (typeKey: string) => ColumnType): ColumnType {
   const baseName = record.getText('base_name');
-  const traits = BASE_TYPES.get(baseName) ?? { category: 'other' };
+  const partTypes = record.getList('part_type_keys').map(getType);
+  const [elementType] = partTypes;
   const type: ColumnType = {
     typeName: abbreviateTypeName(record.getText('name')),
     shortTypeName: baseName,
+    category: 'other',
     isComparable: record.getBoolean('is_comparable'),
-    ...traits,
-    ...parseModifiers(traits.category, record.getText('formatted_base_name')),
   };
-  if (record.getBoolean('is_array')) {
-    const { typeName, isComparable, scale, floatBitCount } = type;
-    const hasNumberElements = type.hasNumberElements ?? isNumericCategory(type.category);
-    return {
-      typeName,
-      shortTypeName: `${baseName}[]`,
-      category: 'other',
-      isComparable,
-      scale,
-      floatBitCount,
-      hasNumberElements,
-    };
+  if (elementType && record.getBoolean('is_array')) {
+    return { ...type, shortTypeName: `${baseName}[]`, container: { kind: 'array', elementType } };
   }
+  if (record.getBoolean('is_composite')) return { ...type, container: { kind: 'composite', fieldTypes: partTypes } };
+  if (elementType) return { ...type, container: { kind: 'range', elementType } };
   if (record.getBoolean('is_enum')) {
     return { ...type, shortTypeName: 'enum', category: 'enum', enumValues: record.getList('enum_values') };
   }
-  return type;
+  const traits = BASE_TYPES.get(baseName) ?? { category: 'other' };
+  return { ...type, ...traits, ...parseModifiers(traits.category, record.getText('formatted_base_name')) };
 }

@@ -70,7 +70,6 @@ function readIndexes(keyRecords: ResultRecord[]): Index[] {
       const { keyTexts, predicate } = parseIndexSql(sql ?? '');
       const keys = records.map((record, keyIndex) => ({
         text: record.findText('column_name') ?? keyTexts[keyIndex] ?? '',
-        isExpression: record.findText('column_name') === null,
         isDescending: record.getBoolean('desc'),
       }));
       const isPrimary = records[0].getText('origin') === 'pk';
@@ -128,7 +127,6 @@ function readForeignKeys(
   return Array.from(groupBy(foreignKeyColumns, (record) => record.getText('id')).values(), (records) => {
     const referencedTable = tablesByLowercaseName.get(records[0].getText('table').toLowerCase());
     return {
-      name: null,
       table: { schemaName: SCHEMA_NAME, name: object.getText('name') },
       columnNames: records.map((record) => record.getText('from')),
       referencedTable: { schemaName: SCHEMA_NAME, name: referencedTable?.name ?? records[0].getText('table') },

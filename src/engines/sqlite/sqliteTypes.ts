@@ -49,13 +49,14 @@ export function parseSqliteType(typeName: string): ColumnType {
   const category = getSqliteTypeCategory(typeName);
   const [baseName = '', modifierText = ''] = typeName.split('(');
   const modifiers = modifierText.match(/\d+/g)?.map(Number) ?? [];
-  // An unknown type name has NUMERIC affinity, which stores text that looks like a number as that number.
-  const isUnknownNumericType = category === 'other' && !/^(any)?$/i.test(typeName);
+  // A type name that SQLite does not know has NUMERIC affinity.
+  const isUnknownName = ['json', 'uuid', 'other'].includes(category) && !/^(any)?$/i.test(typeName);
   return {
     typeName,
     shortTypeName: baseName.trim().toLowerCase(),
     category,
     isComparable: true,
-    ...(isUnknownNumericType ? getConstraints('decimal', []) : getConstraints(category, modifiers)),
+    ...getConstraints(category, modifiers),
+    ...(isUnknownName && { numberTextType: parseSqliteType('NUMERIC') }),
   };
 }

@@ -33,7 +33,7 @@ export interface ColumnType {
   integerRange?: { min: string; max: string };
   /** Present when a value with a fraction is stored in binary floating point. */
   floatBitCount?: 32 | 64;
-  /** True for an array of numbers, a vector or a geometric type. The constraints then apply to each number. */
+  /** True for a vector or a geometric type. The constraints then apply to each number. */
   hasNumberElements?: boolean;
   /** True when a value may include a UTC offset. */
   hasTimeZone?: boolean;
@@ -42,7 +42,14 @@ export interface ColumnType {
   /** True when the type has PostgreSQL's `NaN`, infinities or BC dates. */
   hasSpecialValues?: boolean;
   enumValues?: string[];
+  container?: ContainerType;
+  /** The type as which the column stores text that looks like a number, under SQLite's NUMERIC affinity. */
+  numberTextType?: ColumnType;
 }
+
+/** A PostgreSQL type whose values consist of values of other types. A multirange counts as a range. */
+export type ContainerType =
+  { kind: 'array' | 'range'; elementType: ColumnType } | { kind: 'composite'; fieldTypes: ColumnType[] };
 
 export interface Column extends ColumnType {
   name: string;
@@ -58,7 +65,6 @@ export interface Column extends ColumnType {
 interface IndexKey {
   /** A column name, or the text of an expression. */
   text: string;
-  isExpression: boolean;
   isDescending: boolean;
 }
 
@@ -94,8 +100,6 @@ export interface Table extends TableName {
 }
 
 export interface ForeignKey {
-  /** Null on SQLite, which does not report constraint names. */
-  name: string | null;
   table: TableName;
   columnNames: string[];
   referencedTable: TableName;

@@ -1,7 +1,9 @@
 import { encodeUtf8, parseHex } from '../../../encoding/bytes';
 import { isValidJson, removeJsonStrings } from '../../../encoding/formatJson';
-import type { ColumnType, TypeCategory } from '../catalog/Catalog';
+import type { ColumnType, ContainerType, TypeCategory } from '../catalog/Catalog';
 import { isExactAsFloat, isIntegerInRange, isIntegerText, isNumberText, parseDecimal } from './decimals';
+import { isCalendarDate } from './isCalendarDate';
+import { listContainerParts } from './listContainerParts';
 
 export type ValueProblem =
   | { code: 'notInteger' | 'notNumber' | 'notBoolean' | 'notEnumValue' | 'notJson' | 'notUuid' | 'notHex' }
@@ -11,12 +13,14 @@ export type ValueProblem =
 
 type ValueCheck = (type: ColumnType, text: string) => ValueProblem | null;
 
-const DATE_PATTERN = /^(\d{4,6})-(\d\d)-(\d\d)$/;
 const TIME_PATTERN = /^(-?\d{1,3}):[0-5]\d(?::[0-5]\d(?:\.\d+)?)? ?(Z|[+-]\d\d(?::?\d\d){0,2})?$/;
 const UUID_PATTERN = /^[0-9a-f]{8}(?:-?[0-9a-f]{4}){3}-?[0-9a-f]{12}$/i;
 const EMBEDDED_NUMBER_PATTERN = /-?(?:\d+\.?\d*|\.\d+)(?:e[+-]?\d+)?/gi;
 const INFINITY_PATTERN = /^[+-]?infinity$/i;
 const ERA_PATTERN = / BC$/;
+const SURROGATE_PAIR_PATTERN = /[\ud800-\udbff][\udc00-\udfff]/g;
+/** PostgreSQL stores a value of these categories exactly or refuses it, and accepts more notations than the app. */
+const EXACT_CATEGORIES: TypeCategory[] = ['integer', 'boolean', 'enum', 'json', 'uuid', 'binary'];
 
 const checkInteger: ValueCheck = ({ integerRange }, text) => {
   if (!isIntegerText(text)) return { code: 'notInteger' };
@@ -36,6 +40,9 @@ const checkNumber: ValueCheck = ({ precision, scale, floatBitCount, integerRange
   if (integerRange && isIntegerInRange(text, integerRange)) return null;
   return floatBitCount && !isExactAsFloat(decimal, floatBitCount) ? { code: 'floatNotExact' } : null;
 };
+
+const checkNumberText: ValueCheck = ({ numberTextType }, text) =>
+  numberTextType && isNumberText(text.trim()) ? checkNumber(numberTextType, text.trim()) : null;
 
 const checkEachNumber: ValueCheck = (type, text) => {
   for (const numberText of text.match(EMBEDDED_NUMBER_PATTERN) ?? []) {
@@ -61,19 +68,18 @@ const checkLength: ValueCheck = ({ maxLength, maxByteCount }, text) => {
   return null;
 };
 
-/** Checks every fraction in `text`: seconds, an amount of money, or the elements of an array. */
+const checkEnum: ValueCheck = ({ enumValues = [] }, text) => {
+  // MySQL's catalog reports each 4-byte character of a value, such as an emoji, as a question mark.
+  const isListed = enumValues.includes(text) || enumValues.includes(text.replace(SURROGATE_PAIR_PATTERN, '?'));
+  return isListed ? null : { code: 'notEnumValue' };
+};
+
+/** Checks every fraction in `text`: seconds or an amount of money. */
 const checkFractions: ValueCheck = ({ scale }, text) => {
   const hasExcessDigit =
     scale !== undefined && text.match(/\.\d+/g)?.some((part) => /[1-9]/.test(part.slice(scale + 1)));
   return hasExcessDigit ? { code: 'tooManyFractionDigits', limit: scale } : null;
 };
-
-export function isCalendarDate(text: string): boolean {
-  const [year = 0, month = 0, day = 0] = DATE_PATTERN.exec(text)?.slice(1).map(Number) ?? [];
-  const isLeapYear = year % 4 === 0 && (year % 100 !== 0 || year % 400 === 0);
-  const dayCount = [31, isLeapYear ? 29 : 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31][month - 1] ?? 0;
-  return day >= 1 && day <= dayCount;
-}
 
 function removeEra(type: ColumnType, text: string): string {
   return type.hasSpecialValues ? text.replace(ERA_PATTERN, '') : text;
@@ -87,7 +93,8 @@ const checkDate: ValueCheck = (type, text) => {
 const checkTime: ValueCheck = (type, text) => {
   const [, hourText, offset] = TIME_PATTERN.exec(text) ?? [];
   if (hourText === undefined) return { code: 'notTime' };
-  const isTimeOfDay = /^([01]?\d|2[0-3])$/.test(hourText) || (type.category === 'time' && /^24:00(:00)?$/.test(text));
+  const isTimeOfDay =
+    /^([01]?\d|2[0-3])$/.test(hourText) || (type.category === 'time' && /^24:00(:00)?(?![:.])/.test(text));
   if (type.isDuration ? Math.abs(Number(hourText)) > 838 : !isTimeOfDay) return { code: 'notTime' };
   return offset && !type.hasTimeZone ? { code: 'timeZoneNotStored' } : checkFractions(type, text);
 };
@@ -107,12 +114,22 @@ const checkBinary: ValueCheck = ({ maxByteCount = Infinity }, text) => {
 
 const checkJson: ValueCheck = (type, text) => {
   if (!isValidJson(text)) return { code: 'notJson' };
-  return type.floatBitCount ? checkEachNumber(type, removeJsonStrings(text)) : null;
+  return type.floatBitCount ? checkEachNumber(type, removeJsonStrings(text)) : checkNumberText(type, text);
 };
 
+function checkContainer(container: ContainerType, containerText: string): ValueProblem | null {
+  for (const { type, text } of listContainerParts(container, containerText)) {
+    if (EXACT_CATEGORIES.includes(type.category)) continue;
+    const problem = findValueProblem(type, type.category === 'text' ? text : text.trim());
+    if (problem) return problem;
+  }
+  return null;
+}
+
 const checkOther: ValueCheck = (type, text) => {
+  if (type.container) return checkContainer(type.container, text);
   if (type.hasNumberElements) return checkEachNumber(type, text);
-  return type.floatBitCount && isNumberText(text) ? checkNumber(type, text) : checkFractions(type, text);
+  return checkNumberText(type, text) ?? checkFractions(type, text);
 };
 
 const VALUE_CHECKS: Record<TypeCategory, ValueCheck> = {
@@ -121,12 +138,12 @@ const VALUE_CHECKS: Record<TypeCategory, ValueCheck> = {
   float: checkNumber,
   boolean: checkBoolean,
   text: checkLength,
-  enum: (type, text) => (type.enumValues?.includes(text) ? null : { code: 'notEnumValue' }),
+  enum: checkEnum,
   date: checkDate,
   time: checkTime,
   timestamp: checkTimestamp,
   json: checkJson,
-  uuid: (_type, text) => (UUID_PATTERN.test(text) ? null : { code: 'notUuid' }),
+  uuid: (type, text) => (UUID_PATTERN.test(text) ? checkNumberText(type, text) : { code: 'notUuid' }),
   binary: checkBinary,
   other: checkOther,
 };

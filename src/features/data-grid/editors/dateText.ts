@@ -1,5 +1,5 @@
 import type { TypeCategory } from '../../../engines/sql/catalog/Catalog';
-import { isCalendarDate } from '../../../engines/sql/values/findValueProblem';
+import { isCalendarDate } from '../../../engines/sql/values/isCalendarDate';
 
 const MINUTE_MS = 60_000;
 const LEADING_DATE_PATTERN = /^\d{4}-\d\d-\d\d/;
