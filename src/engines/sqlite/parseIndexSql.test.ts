@@ -22,3 +22,11 @@ test('the keys and the predicate are found among any quoted names', () => {
 
   fc.assert(property, { seed: 1 });
 });
+
+test('a comment after the keys is not a predicate', () => {
+  expect(parseIndexSql('CREATE INDEX i ON t (lower(a)) /* used where case is ignored */').predicate).toBeNull();
+});
+
+test('a direction directly after a parenthesis is not part of the key', () => {
+  expect(parseIndexSql('CREATE INDEX i ON t (lower(a)DESC)').keyTexts).toEqual(['lower(a)']);
+});

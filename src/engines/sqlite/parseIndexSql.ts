@@ -1,25 +1,26 @@
-/** Matches quoted text and comments, so that the parentheses and commas matched last are outside them. */
-const TOKEN_PATTERN = /'[^']*'|"[^"]*"|`[^`]*`|\[[^\]]*\]|--.*|\/\*[\s\S]*?\*\/|[(),]/g;
+import type { Token } from '../sql/syntax/Lexer';
+import { isCodeToken, tokenizeSql } from '../sql/syntax/tokenizeSql';
+import { sqliteSyntax } from './sqliteSyntax';
+
+function getSourceText(sql: string, tokens: Token[]): string {
+  return sql.slice(tokens[0]?.start ?? 0, tokens.at(-1)?.end ?? 0);
+}
 
 /** Reads key expressions and the predicate from CREATE INDEX. SQLite's pragmas report neither. */
 export function parseIndexSql(sql: string): { keyTexts: string[]; predicate: string | null } {
+  const tokens = tokenizeSql(sql, sqliteSyntax.lexer).filter(isCodeToken);
   const keyTexts: string[] = [];
   let depth = 0;
   let keyStartIndex = 0;
-  for (const { 0: token, index } of sql.matchAll(TOKEN_PATTERN)) {
-    if (depth === 1 && (token === ',' || token === ')')) {
-      keyTexts.push(
-        sql
-          .slice(keyStartIndex, index)
-          .trim()
-          .replace(/\s+(ASC|DESC)$/i, ''),
-      );
+  for (const [index, { text }] of tokens.entries()) {
+    if (text.toUpperCase() === 'WHERE') return { keyTexts, predicate: getSourceText(sql, tokens.slice(index + 1)) };
+    if (depth === 1 && (text === ',' || text === ')')) {
+      keyTexts.push(getSourceText(sql, tokens.slice(keyStartIndex, index)).replace(/\s*\b(ASC|DESC)$/i, ''));
       keyStartIndex = index + 1;
-      if (token === ')') break;
     }
-    if (token === '(' && depth === 0) keyStartIndex = index + 1;
-    if (token === '(') depth += 1;
-    if (token === ')') depth -= 1;
+    if (text === '(' && depth === 0) keyStartIndex = index + 1;
+    if (text === '(') depth += 1;
+    if (text === ')') depth -= 1;
   }
-  return { keyTexts, predicate: /\bWHERE\b([\s\S]+)/i.exec(sql.slice(keyStartIndex))?.[1]?.trim() ?? null };
+  return { keyTexts, predicate: null };
 }
