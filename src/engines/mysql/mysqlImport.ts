@@ -39,8 +39,9 @@ const TYPE_NAMES: Record<Exclude<NewColumnCategory, 'decimal'>, string> = {
 const TIMESTAMP_WITH_OFFSET = /^([\d-]+[ T][\d:.]+)(?:Z|([+-]\d\d:\d\d))$/;
 
 function findColumnName(message: string, table: Table): string | null {
-  const [, keyName] = /for key '(.+)'$/.exec(message) ?? [];
-  const index = table.indexes.find(({ name }) => keyName === name || keyName === `${table.name}.${name}`);
+  const index = table.indexes.find(({ name }) =>
+    [name, `${table.name}.${name}`].some((keyName) => message.endsWith(`for key '${keyName}'`)),
+  );
   if (index) return index.keys.map((key) => key.text).join(', ');
   const [, columnName] =
     /FOREIGN KEY \((.+?)\) REFERENCES/.exec(message) ?? /(?:column|field) '(.+?)'/i.exec(message) ?? [];

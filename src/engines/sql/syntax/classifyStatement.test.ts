@@ -1,9 +1,7 @@
-import { mysqlSyntax } from '../../mysql/mysqlSyntax';
-import { postgresqlSyntax } from '../../postgresql/postgresqlSyntax';
-import { sqliteSyntax } from '../../sqlite/sqliteSyntax';
+import fc from 'fast-check';
+import { sqlFragments } from '../../../../test/setup/sqlFragments';
+import { getSqlDialect, SQL_ENGINES } from '../../getSqlDialect';
 import { classifyStatement } from './classifyStatement';
-
-const SYNTAXES = { postgresql: postgresqlSyntax, mysql: mysqlSyntax, sqlite: sqliteSyntax };
 
 test.each([
   ['postgresql', 'DELETE FROM jobs', 'deleteAll'],
@@ -27,7 +25,7 @@ test.each([
   ['postgresql', 'CREATE TABLE t (a int REFERENCES b ON DELETE CASCADE)', null],
   ['postgresql', 'ALTER TABLE jobs ALTER a DROP NOT NULL', null],
 ] as const)('%s: the destructive action of %s is %s', (engine, sql, expected) => {
-  expect(classifyStatement(sql, SYNTAXES[engine]).destructiveAction).toBe(expected);
+  expect(classifyStatement(sql, getSqlDialect(engine).syntax).destructiveAction).toBe(expected);
 });
 
 test.each([
@@ -46,5 +44,17 @@ test.each([
   ['sqlite', 'DROP TABLE jobs', 'definition', true],
   ['sqlite', 'VACUUM', 'other', false],
 ] as const)('%s: %s is %s with canRollBack %s', (engine, sql, kind, canRollBack) => {
-  expect(classifyStatement(sql, SYNTAXES[engine])).toMatchObject({ kind, canRollBack });
+  expect(classifyStatement(sql, getSqlDialect(engine).syntax)).toMatchObject({ kind, canRollBack });
+});
+
+test.each(SQL_ENGINES)('%s: no literal, name or subquery counts as the WHERE of an UPDATE', (engine) => {
+  const { formatLiteral, quoteIdentifier, syntax } = getSqlDialect(engine);
+  const operands = fc.oneof(sqlFragments.map(formatLiteral), sqlFragments.map(quoteIdentifier));
+  const property = fc.property(operands, operands, (first, second) => {
+    const sql = `UPDATE jobs SET a = ${first}, b = (SELECT ${second} WHERE true)`;
+
+    expect(classifyStatement(sql, syntax).destructiveAction).toBe('updateAll');
+  });
+
+  fc.assert(property, { seed: 1 });
 });
