@@ -1,6 +1,5 @@
 import type { Completion } from '../../Completion';
 import type { Catalog, ForeignKey, Table, TableName } from '../catalog/Catalog';
-import { isSameTable } from '../catalog/catalogLookup';
 import type { SqlDialect } from '../SqlDialect';
 import { formatName, formatTableName } from './formatName';
 import type { QueryScope, TableReference } from './readQueryScope';
@@ -52,12 +51,12 @@ export function listScopeColumns(source: CompletionSource): Completion[] {
 export function listTables({ catalog, dialect, scope }: CompletionSource, isSchemaTyped: boolean): Completion[] {
   if (!catalog) return [];
   const isInScope = (table: TableName): boolean => scope.references.some((reference) => refersTo(reference, table));
-  const relatedNames = [
+  const linkedTables = [
     ...catalog.foreignKeys.filter((key) => isInScope(key.table)).map((key) => key.referencedTable),
     ...catalog.foreignKeys.filter((key) => isInScope(key.referencedTable)).map((key) => key.table),
-  ];
-  const relatedTables = catalog.tables.filter((table) => relatedNames.some((name) => isSameTable(name, table)));
-  return [...relatedTables, ...catalog.tables].map(({ name }) => ({
+  ].filter(({ schemaName }) => schemaName === catalog.schemaName);
+  const linkedNames = new Set(linkedTables.map(({ name }) => name));
+  return [...catalog.tables.filter(({ name }) => linkedNames.has(name)), ...catalog.tables].map(({ name }) => ({
     label: name,
     insertText: `${isSchemaTyped ? formatName(name, dialect) : formatTableName(name, catalog, dialect)} `,
   }));
