@@ -15,7 +15,7 @@ const DIALECTS: Record<SqlEngine, SqlDialect> = {
   sqlite: sqliteDialect,
 };
 
-export function isSqlEngine(engine: string): engine is SqlEngine {
+function isSqlEngine(engine: string): engine is SqlEngine {
   return SQL_ENGINES.some((sqlEngine) => sqlEngine === engine);
 }
 

@@ -82,7 +82,7 @@ export type AppErrorCode =
   | 'writeOutcomeUnknown';
 
 /** Values that the translated text of an error interpolates. They never include a secret. */
-export type AppErrorValues = Record<string, string | number>;
+type AppErrorValues = Record<string, string | number>;
 
 export class AppError extends Error {
   override readonly name = 'AppError';

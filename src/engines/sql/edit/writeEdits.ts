@@ -15,7 +15,7 @@ type EditProblem =
 
 export type EditFailure = EditProblem & { editId: string };
 
-export interface WriteOutcome {
+interface WriteOutcome {
   failures: EditFailure[];
   /** The edits that were written to a table that cannot roll back. */
   durableEdits: TableEdit[];

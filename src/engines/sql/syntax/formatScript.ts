@@ -5,7 +5,7 @@ import type { SqlSyntax } from './SqlSyntax';
 import { tokenizeSql } from './tokenizeSql';
 
 /** Returns a layout for each statement, or null for one that it cannot parse. */
-export type StatementFormatter = (statements: string[]) => Promise<(string | null)[]>;
+type StatementFormatter = (statements: string[]) => Promise<(string | null)[]>;
 
 /**
  * Changes only the whitespace between tokens. The formatter's output is a suggestion: the result is assembled from

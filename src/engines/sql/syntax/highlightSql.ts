@@ -2,7 +2,7 @@ import type { Token } from './Lexer';
 import type { SqlSyntax } from './SqlSyntax';
 import { tokenizeSql } from './tokenizeSql';
 
-export interface SqlSpan {
+interface SqlSpan {
   text: string;
   color?: 'syntaxKeyword' | 'syntaxString' | 'syntaxNumber' | 'syntaxFunction' | 'textMuted';
 }

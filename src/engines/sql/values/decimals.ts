@@ -1,9 +1,8 @@
-const NUMBER_PATTERN = /^([+-]?)(?=\.?\d)(\d*)(?:\.(\d*))?(?:e([+-]?\d+))?$/i;
+const NUMBER_PATTERN = /^[+-]?(?=\.?\d)(\d*)(?:\.(\d*))?(?:e([+-]?\d+))?$/i;
 const MAX_FLOAT_DIGIT_COUNT = 17;
 
-/** The number `digits` × 10^`exponent`. `digits` has no leading or trailing zeros and is empty for zero. */
-export interface Decimal {
-  isNegative: boolean;
+/** The magnitude `digits` × 10^`exponent`. `digits` has no leading or trailing zeros and is empty for zero. */
+interface Decimal {
   digits: string;
   exponent: number;
 }
@@ -26,13 +25,13 @@ export function isIntegerInRange(text: string, range: { min: string; max: string
 export function parseDecimal(text: string): Decimal | null {
   const match = NUMBER_PATTERN.exec(text);
   if (!match) return null;
-  const [, sign, integerDigits = '', fractionDigits = '', exponentText = '0'] = match;
+  const [, integerDigits = '', fractionDigits = '', exponentText = '0'] = match;
   const paddedDigits = (integerDigits + fractionDigits).replace(/^0+/, '');
   // `/0+$/` takes quadratic time on a long run of zeros within the digits.
   const digits = paddedDigits.slice(0, paddedDigits.search(/[1-9]0*$/) + 1);
-  if (digits === '') return { isNegative: false, digits, exponent: 0 };
+  if (digits === '') return { digits, exponent: 0 };
   const exponent = Number(exponentText) - fractionDigits.length + paddedDigits.length - digits.length;
-  return { isNegative: sign === '-', digits, exponent };
+  return { digits, exponent };
 }
 
 function isSameNumber(text: string, digits: string, exponent: number): boolean {
