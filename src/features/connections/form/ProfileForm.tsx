@@ -1,6 +1,5 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useEffect } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,11 +10,10 @@ import { HeaderButton } from '../../../ui/HeaderButton';
 import { Screen } from '../../../ui/Screen';
 import { ScrollArea } from '../../../ui/ScrollArea';
 import { useToast } from '../../../ui/useToast';
-import { saveProfile } from '../profiles/saveProfile';
 import { STAGING_DIRECTORY } from '../sqlite/sqlitePaths';
 import { useProfileContext } from '../useProfileContext';
 import { profileFormSchema, type ProfileFormValues } from './profileFormSchema';
-import { convertToProfile, convertToSecrets } from './profileFormValues';
+import { convertToProfile } from './profileFormValues';
 import { CertificatesSection } from './sections/CertificatesSection';
 import { IdentitySection } from './sections/IdentitySection';
 import { MongodbSection } from './sections/MongodbSection';
@@ -25,6 +23,7 @@ import { ShellSection } from './sections/ShellSection';
 import { SqliteFileSection } from './sections/SqliteFileSection';
 import { SshAuthenticationSection } from './sections/SshAuthenticationSection';
 import { TestBar } from './TestBar';
+import { useProfileSave } from './useProfileSave';
 
 interface ProfileFormProps {
   profileId: string;
@@ -47,13 +46,9 @@ export function ProfileForm({ profileId, isNew, initialValues }: ProfileFormProp
     return convertToProfile(values, { id: profileId, createdAt, updatedAt });
   }
 
-  const saving = useMutation({
-    mutationFn: (values: ProfileFormValues) => saveProfile(context, buildProfile(values), convertToSecrets(values)),
-    onError: (error) => showError(error),
-    gcTime: 0,
-  });
+  const { isSaving, isSaved, saveValues } = useProfileSave(buildProfile);
 
-  useFormExit({ isDirty: form.formState.isDirty, isSaved: saving.isSuccess });
+  useFormExit({ isDirty: form.formState.isDirty, isSaved });
   useEffect(() => () => void files.delete(STAGING_DIRECTORY).catch(showError), [files, showError]);
 
   return (
@@ -66,8 +61,8 @@ export function ProfileForm({ profileId, isNew, initialValues }: ProfileFormProp
             <HeaderButton
               isPrimary
               label={t('shared:save')}
-              isDisabled={saving.isPending}
-              onPress={() => form.handleSubmit((values) => saving.mutate(values))()}
+              isDisabled={isSaving}
+              onPress={() => form.handleSubmit(saveValues)()}
             />
           }
         />
