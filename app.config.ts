@@ -1,8 +1,16 @@
 import type { ExpoConfig } from 'expo/config';
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
 import englishPermissions from './assets/permissions/en.json';
 
 const APPLICATION_ID = 'app.databasesshworkbench';
 const LANGUAGES = ['en', 'es', 'fr', 'de', 'ja', 'zh-Hans', 'ru'];
+
+/** Data that the app reads on demand, so that it is not compiled into the bytecode. */
+export const BUNDLED_JSON_PATHS = [
+  './assets/licenses.json',
+  ...readdirSync(join(__dirname, 'assets/translations')).map((fileName) => `./assets/translations/${fileName}`),
+];
 
 const config: ExpoConfig = {
   name: 'Workbench',
@@ -40,6 +48,7 @@ const config: ExpoConfig = {
   },
   extra: { isChinaMainlandBuild: process.env.STOREFRONT === 'china-mainland' },
   plugins: [
+    ['expo-asset', { assets: BUNDLED_JSON_PATHS }],
     [
       'expo-build-properties',
       {

@@ -12,6 +12,7 @@ import { createSimulatedDownloader } from './services/createSimulatedDownloader'
 import { lifecycle } from './services/lifecycle';
 import { loadFileStore } from './services/loadFileStore';
 import { loadKeyValueStore } from './services/loadKeyValueStore';
+import { readBundledJson } from './services/readBundledJson';
 
 export async function createPreviewServices(): Promise<Services> {
   const [driverTransport, callStorage] = await Promise.all([connectDriverTransport(), connectStorage()]);
@@ -51,6 +52,7 @@ export async function createPreviewServices(): Promise<Services> {
     TerminalView: XtermView,
     KeyboardCapture: BrowserKeyboardCapture,
     createUuid: () => crypto.randomUUID(),
+    readBundledJson,
     playHaptic: () => undefined,
     setColorScheme(preference) {
       document.documentElement.style.colorScheme = preference === 'system' ? 'light dark' : preference;

@@ -3,12 +3,13 @@
  * Run `npx tsx scripts/generateLicenses.ts` after changing a dependency.
  */
 import { execFileSync } from 'node:child_process';
-import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import type { LicensedPackage, LicenseList } from '../src/features/settings/licenses/LicenseList';
 
 const ROOT_DIRECTORY = path.join(__dirname, '..');
 const CARGO_MANIFEST_PATH = path.join(ROOT_DIRECTORY, 'modules/database-driver/rust/Cargo.toml');
-const OUTPUT_PATH = path.join(ROOT_DIRECTORY, 'src/features/settings/licenses/generated/licenses.json');
+const OUTPUT_PATH = path.join(ROOT_DIRECTORY, 'assets/licenses.json');
 const PHONE_TARGETS = ['aarch64-apple-ios', 'aarch64-linux-android'];
 const LICENSE_FILE_NAME = /^((un)?licen[cs]e|copying|notice)/i;
 
@@ -16,10 +17,7 @@ const LICENSE_FILE_NAME = /^((un)?licen[cs]e|copying|notice)/i;
 const BUILD_TOOL_NAME =
   /babel|metro(?!-runtime)|jest|codegen|devtools|^@types\/|^hermes-|^yargs$|^glob$|^@expo\/(cli|config|env|fingerprint|image-utils|local-build|plist|prebuild|schema-utils)|^@react-native\/.*plugin|autolinking/;
 
-interface Dependency {
-  name: string;
-  license: string;
-  source: 'npm' | 'Rust';
+interface Dependency extends Omit<LicensedPackage, 'paragraphIndexes'> {
   directory: string;
 }
 
@@ -107,5 +105,5 @@ const packages = [...dependenciesByKey.values()]
     paragraphIndexes: readLicenseParagraphs(directory).map(internParagraph),
   }));
 
-mkdirSync(path.dirname(OUTPUT_PATH), { recursive: true });
-writeFileSync(OUTPUT_PATH, `${JSON.stringify({ packages, paragraphs: [...paragraphIndexes.keys()] })}\n`);
+const licenseList: LicenseList = { packages, paragraphs: [...paragraphIndexes.keys()] };
+writeFileSync(OUTPUT_PATH, `${JSON.stringify(licenseList)}\n`);

@@ -4,6 +4,7 @@ import { useServices } from '../services/ServicesContext';
 import type { Settings } from '../storage/createSettingsStore';
 import { createFormatters } from './createFormatters';
 import { createI18n } from './createI18n';
+import { readTexts } from './readTexts';
 import { resolveLocale } from './resolveLocale';
 import { FormattersContext } from './useFormatters';
 
@@ -13,19 +14,19 @@ interface I18nProviderProps {
 }
 
 export function I18nProvider({ preference, children }: I18nProviderProps): ReactNode {
-  const { device, lifecycle } = useServices();
+  const { device, lifecycle, readBundledJson } = useServices();
   const [deviceTags, setDeviceTags] = useState(() => device.getLanguageTags());
   // Android keeps the app running when the user changes the device's language.
   useEffect(() => lifecycle.subscribeToAppStatus(() => setDeviceTags(device.getLanguageTags())), [device, lifecycle]);
 
   const { language, formatTag } = resolveLocale(preference, deviceTags);
   const { i18n, formatters } = useMemo(() => {
-    const i18n = createI18n(language);
+    const i18n = createI18n(language, readTexts(language, readBundledJson));
     const formatters = createFormatters({ language, formatTag }, i18n.getFixedT(language));
     // Makes `{{count, number}}` follow the device's region too.
     i18n.services.formatter?.add('number', (value: number) => formatters.formatDecimal(value));
     return { i18n, formatters };
-  }, [language, formatTag]);
+  }, [language, formatTag, readBundledJson]);
 
   return (
     <I18nextProvider i18n={i18n}>

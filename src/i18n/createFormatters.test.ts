@@ -1,9 +1,12 @@
+import { readBundledJson } from '../../test/setup/services/readBundledJson';
 import type { Language } from '../storage/createSettingsStore';
 import { createFormatters } from './createFormatters';
 import { createI18n } from './createI18n';
+import { readTexts } from './readTexts';
 
 function getFormatters(language: Language) {
-  return createFormatters({ language, formatTag: language }, createI18n(language).getFixedT(language));
+  const i18n = createI18n(language, readTexts(language, readBundledJson));
+  return createFormatters({ language, formatTag: language }, i18n.getFixedT(language));
 }
 
 test.each([

@@ -9,13 +9,7 @@ import '@formatjs/intl-pluralrules/locale-data/ru.js';
 import '@formatjs/intl-pluralrules/locale-data/zh.js';
 import { createInstance, type i18n, type ResourceLanguage } from 'i18next';
 import type { Language } from '../storage/createSettingsStore';
-import { de } from './de';
-import { en } from './en';
-import { es } from './es';
-import { fr } from './fr';
-import { ja } from './ja';
-import { ru } from './ru';
-import { zhHans } from './zh-Hans';
+import en from './en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -24,14 +18,12 @@ declare module 'i18next' {
   }
 }
 
-export const RESOURCES: Record<Language, ResourceLanguage> = { de, en, es, fr, ja, ru, 'zh-Hans': zhHans };
-
-export function createI18n(language: Language): i18n {
+export function createI18n(language: Language, texts: ResourceLanguage = en): i18n {
   const instance = createInstance();
   void instance.init({
     lng: language,
     fallbackLng: 'en',
-    resources: RESOURCES,
+    resources: { en, [language]: texts },
     ns: Object.keys(en),
     defaultNS: 'shared',
     initAsync: false,

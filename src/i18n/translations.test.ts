@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
+import { readBundledJson } from '../../test/setup/services/readBundledJson';
 import { type Language, LANGUAGES } from '../storage/createSettingsStore';
-import { RESOURCES } from './createI18n';
+import en from './en.json';
+import { readTexts } from './readTexts';
 
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
 /** Matches `{{name}}`, `{{count, number}}` and the tags of a `Trans` component. */
@@ -21,10 +23,10 @@ function listPermissionKeys(language: Language): string[] {
   return listTexts(permissions).map(([key]) => key);
 }
 
-const ENGLISH_TEXTS = new Map(listTexts(RESOURCES.en));
+const ENGLISH_TEXTS = new Map(listTexts(en));
 
 describe.each(LANGUAGES)('%s', (language) => {
-  const texts = listTexts(RESOURCES[language]);
+  const texts = listTexts(readTexts(language, readBundledJson));
   const keys = texts.map(([key]) => key);
   const pluralRules = new Intl.PluralRules(language);
   const { pluralCategories } = pluralRules.resolvedOptions();

@@ -96,6 +96,8 @@ export interface Services {
   TerminalView: ComponentType<TerminalViewProps>;
   KeyboardCapture: ComponentType<KeyboardCaptureProps>;
   createUuid(): string;
+  /** Reads a file that ships beside the code: one of `BUNDLED_JSON_PATHS` in `app.config.ts`. */
+  readBundledJson(fileName: string): unknown;
   playHaptic(kind: HapticKind): void;
   /** Makes system views, such as pickers, share sheets and scroll indicators, follow the app's theme. */
   setColorScheme(preference: ThemePreference): void;

@@ -12,6 +12,7 @@ import { createTestLifecycle, type TestLifecycle } from './services/createTestLi
 import { createTestSecretStore, type TestSecretStore } from './services/createTestSecretStore';
 import { createTestShareSheet, type TestShareSheet } from './services/createTestShareSheet';
 import { createTestTransport, type TestTransport } from './services/createTestTransport';
+import { readBundledJson } from './services/readBundledJson';
 import { TestCodeEditor } from './services/TestCodeEditor';
 import { TestTerminalView } from './services/TestTerminalView';
 
@@ -65,6 +66,7 @@ export function createTestServices({ device, shouldRecordRequests }: TestService
     TerminalView: TestTerminalView,
     KeyboardCapture: (props) => createElement('KeyboardCapture', props),
     createUuid: () => randomUUID(),
+    readBundledJson,
     playHaptic() {},
     setColorScheme() {},
     openedUrls,

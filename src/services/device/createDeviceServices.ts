@@ -14,6 +14,7 @@ import { fileStore } from './fileStore';
 import { lifecycle } from './lifecycle';
 import { NativeKeyboardCapture } from './NativeKeyboardCapture';
 import { playHaptic } from './playHaptic';
+import { readBundledJson } from './readBundledJson';
 import { secretStore } from './secretStore';
 import { setColorScheme } from './setColorScheme';
 import { shareSheet } from './shareSheet';
@@ -39,6 +40,7 @@ export function createDeviceServices(): Services {
     TerminalView: XtermView,
     KeyboardCapture: NativeKeyboardCapture,
     createUuid: randomUUID,
+    readBundledJson,
     playHaptic,
     setColorScheme,
     openUrl: (url) => Linking.openURL(url),

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { RootScreenProps } from '../../../navigation/routes';
+import { useServices } from '../../../services/ServicesContext';
 import { Card, CardItem } from '../../../ui/Card';
 import { Header } from '../../../ui/Header';
 import { ListRow } from '../../../ui/ListRow';
@@ -12,15 +13,19 @@ import { Sheet } from '../../../ui/Sheet';
 import { Text } from '../../../ui/Text';
 import { READABLE_COLUMN } from '../../../ui/theme/metrics';
 import { useIsAiAvailable } from '../../ai/useIsAiAvailable';
-import LICENSES from './generated/licenses.json';
+import type { LicensedPackage, LicenseList } from './LicenseList';
 
 const AI_PACKAGE_NAME = 'llama.rn';
 
-type LicensedPackage = (typeof LICENSES.packages)[number];
+interface LicenseSheetProps {
+  entry: LicensedPackage;
+  paragraphs: string[];
+  onClose(): void;
+}
 
-function LicenseSheet({ entry, onClose }: { entry: LicensedPackage; onClose: () => void }): ReactNode {
+function LicenseSheet({ entry, paragraphs, onClose }: LicenseSheetProps): ReactNode {
   const { t } = useTranslation('settings');
-  const text = entry.paragraphIndexes.map((index) => LICENSES.paragraphs[index]).join('\n\n');
+  const text = entry.paragraphIndexes.map((index) => paragraphs[index]).join('\n\n');
   return (
     <Sheet title={entry.name} closeButton="done" onClose={onClose}>
       <Section label={entry.license} detail={entry.source}>
@@ -37,13 +42,15 @@ function LicenseSheet({ entry, onClose }: { entry: LicensedPackage; onClose: () 
 export function LicensesScreen({ navigation }: RootScreenProps<'Licenses'>): ReactNode {
   const { t } = useTranslation('settings');
   const isAiAvailable = useIsAiAvailable();
+  const { readBundledJson } = useServices();
+  const [{ packages, paragraphs }] = useState(() => readBundledJson('licenses.json') as LicenseList);
   const [openEntry, setOpenEntry] = useState<LicensedPackage | null>(null);
   return (
     <Screen>
       <Header title={t('about.licenses')} onBack={navigation.goBack} />
       <View style={styles.column}>
         <SearchableList
-          items={LICENSES.packages.filter(({ name }) => isAiAvailable || name !== AI_PACKAGE_NAME)}
+          items={packages.filter(({ name }) => isAiAvailable || name !== AI_PACKAGE_NAME)}
           getSearchText={(entry) => entry.name}
           renderItem={(entry, index, { length }) => (
             <CardItem isFirst={index === 0} isLast={index === length - 1}>
@@ -59,7 +66,7 @@ export function LicensesScreen({ navigation }: RootScreenProps<'Licenses'>): Rea
           )}
         />
       </View>
-      {openEntry && <LicenseSheet entry={openEntry} onClose={() => setOpenEntry(null)} />}
+      {openEntry && <LicenseSheet entry={openEntry} paragraphs={paragraphs} onClose={() => setOpenEntry(null)} />}
     </Screen>
   );
 }
