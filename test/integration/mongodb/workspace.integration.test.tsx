@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Long } from 'mongodb';
 import { createStores } from '../../../src/storage/createStores';
 import { createTestDatabase, type TestDatabase } from '../../servers/createTestDatabase';
+import { startProxy } from '../../servers/startProxy';
 import { pressButtons } from '../../setup/pressButtons';
 import type { RenderedApp } from '../../setup/renderApp';
 import { renderWorkspace } from '../../setup/renderWorkspace';
@@ -44,6 +45,19 @@ test('an edit whose collection is dropped can still be continued', async () => {
   await pressButtons(user, 'Save', 'Continue');
 
   expect(await screen.findByDisplayValue('7')).toBeOnTheScreen();
+});
+
+test('a document without an _id is inserted once when its insert is repeated after a lost reply', async () => {
+  const proxy = await startProxy(database);
+  const { user } = await renderWorkspace(database, { port: proxy.port });
+  await pressButtons(user, 'stock', 'Insert document');
+  fireEvent.changeText(await screen.findByLabelText('Extended JSON'), '{"count": 9}');
+  proxy.setRequestTrigger({ pattern: /insert/, shouldDeliver: true, action: proxy.resetConnections });
+
+  await pressButtons(user, 'Insert', 'Reconnect', 'Insert');
+
+  expect(await screen.findByText(/duplicate key/)).toBeOnTheScreen();
+  expect(await database.admin.collection('stock').countDocuments({ count: 9 })).toBe(1);
 });
 
 test('an export of the collection follows the filter', async () => {

@@ -60,10 +60,13 @@ async function runWrite({ database }: WriteTarget, command: JsonInput): Promise<
   return findNumber(documents[0], 'n') === 1;
 }
 
+function addMissingId(document: JsonObject, id: JsonValue | undefined): JsonObject {
+  return id === undefined || document.has('_id') ? document : new Map([['_id', id], ...document]);
+}
+
 function keepId(original: JsonObject, edited: JsonObject): JsonObject {
-  const id = original.get('_id') ?? null;
-  if (!edited.has('_id')) return new Map([['_id', id], ...edited]);
-  if (areValuesIdentical(id, edited.get('_id'))) return edited;
+  const editedWithId = addMissingId(edited, original.get('_id'));
+  if (areValuesIdentical(original.get('_id'), editedWithId.get('_id'))) return editedWithId;
   throw new AppError('documentIdChanged', 'the _id of edited differs from the _id of original');
 }
 
@@ -87,8 +90,9 @@ function isChangeAccepted(change: ConcurrentChange, acceptedChanges: ConcurrentC
   );
 }
 
-export async function insertDocument(target: WriteTarget, document: JsonObject): Promise<void> {
-  await runWrite(target, { insert: target.collectionName, documents: [document] });
+/** A document without an `_id` gets `defaultId`. The server would choose a new one for each attempt. */
+export async function insertDocument(target: WriteTarget, document: JsonObject, defaultId?: JsonValue): Promise<void> {
+  await runWrite(target, { insert: target.collectionName, documents: [addMissingId(document, defaultId)] });
 }
 
 /** Writes nothing while the stored document has a change that is not among `acceptedChanges`. */

@@ -26,7 +26,7 @@ export function useDocumentEditing(collectionName: string): DocumentEditing {
   const deleteDocument = useDeleteDocument(collectionName);
   const { setOpenDraft, ...draftState } = useOpenDocumentDraft(collectionName);
 
-  function startDraft(content: Pick<DocumentDraft, 'originalJson' | 'path' | 'text'>): void {
+  function startDraft(content: Pick<DocumentDraft, 'originalJson' | 'path' | 'text' | 'defaultId'>): void {
     if (isTooLargeToEdit(content.text)) toast.showInfo(t('editor.tooLarge'));
     else setOpenDraft({ id: createUuid(), profileId: session.profile.id, databaseName, collectionName, ...content });
   }
@@ -37,8 +37,9 @@ export function useDocumentEditing(collectionName: string): DocumentEditing {
 
   /** With its `_id` chosen here, an insert that is repeated after a lost reply cannot add a second document. */
   function startInsert(template: JsonObject): void {
-    const document = new Map(template).set('_id', createObjectId(createUuid()));
-    startDraft({ originalJson: null, path: [], text: formatDraftText(document, []) });
+    const defaultId = createObjectId(createUuid());
+    const document = new Map(template).set('_id', new Map([['$oid', defaultId]]));
+    startDraft({ originalJson: null, path: [], text: formatDraftText(document, []), defaultId });
   }
 
   return {

@@ -31,7 +31,7 @@ export function useDraftEditor(initialDraft: DocumentDraft, onClose: () => void)
   const toast = useToast();
   const { refreshDatabase } = useRefresh();
   const { changeDraft, ...storedDraft } = useStoredDraft(useStores().documentDrafts, initialDraft, onClose);
-  const { databaseName, collectionName, originalJson, path, text } = storedDraft.draft;
+  const { databaseName, collectionName, originalJson, path, text, defaultId } = storedDraft.draft;
   const [conflict, setConflict] = useState<SaveOutcome | null>(null);
   const original = useMemo(() => (originalJson === null ? null : parseJsonObject(originalJson)), [originalJson]);
   const isInsert = original === null || conflict?.status === 'missing';
@@ -40,9 +40,9 @@ export function useDraftEditor(initialDraft: DocumentDraft, onClose: () => void)
   async function writeDraft(): Promise<SaveOutcome> {
     const target = { database: getBrowseDatabase({ session, databaseName }), collectionName };
     const edited = parseDraftText(original, path, text);
-    if (!isInsert)
-      return saveDocument(target, original, edited, conflict?.status === 'changed' ? conflict.changes : []);
-    await insertDocument(target, edited);
+    const acceptedChanges = conflict?.status === 'changed' ? conflict.changes : [];
+    if (!isInsert) return saveDocument(target, original, edited, acceptedChanges);
+    await insertDocument(target, edited, defaultId ? new Map([['$oid', defaultId]]) : original?.get('_id'));
     return { status: 'saved' };
   }
 

@@ -40,13 +40,19 @@ export function useDraftEditor(initialDraft: RedisDraft, onClose: () => void): D
       closeDraft();
       if (content.isNewKey) openKey(key);
     },
-    onError: () => playHaptic('error'),
+    onError(writeError, { isOutcomeUnknown }) {
+      playHaptic('error');
+      // This attempt wrote nothing, but an earlier one may have.
+      if (!hasErrorCode(writeError, 'writeOutcomeUnknown')) changeDraft({ isOutcomeUnknown });
+    },
   });
 
   function saveDraft(original: RedisDraft['original']): void {
     setIsSubmitted(true);
-    if (Object.values(findDraftProblems(draft)).some(Boolean)) playHaptic('error');
-    else mutate({ ...draft, original });
+    if (Object.values(findDraftProblems(draft)).some(Boolean)) return playHaptic('error');
+    // The mark is stored first, because the app may end before the reply arrives.
+    changeDraft({ isOutcomeUnknown: true });
+    mutate({ ...draft, original });
   }
 
   function continueAsNew(isNewKey: boolean): void {
