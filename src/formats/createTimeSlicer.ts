@@ -3,8 +3,6 @@ import { throwIfAborted } from '../errors/throwIfAborted';
 
 const SLICE_DURATION_MS = 16;
 
-export { throwIfAborted };
-
 /**
  * Returns a function to await between small steps of a long job. It lets the event loop run once per time slice,
  * and throws once `signal` is aborted.

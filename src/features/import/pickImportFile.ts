@@ -1,5 +1,5 @@
 import { AppError } from '../../errors/AppError';
-import { throwFileError } from '../../errors/throwFileError';
+import { copyPickedDocument } from '../../services/copyPickedDocument';
 import type { FileLocation } from '../../services/FileStore';
 import type { Services } from '../../services/Services';
 import { getTemporaryLocation } from '../../services/temporaryFiles';
@@ -32,18 +32,6 @@ export async function pickImportFile(services: Services): Promise<ImportFile | n
   if (!document) return null;
 
   const location = { ...IMPORT_DIRECTORY, path: `${IMPORT_DIRECTORY.path}/${services.createUuid()}` };
-  try {
-    assertImportSize(document.byteCount ?? 0);
-    await document.copyTo(location);
-    // Some document providers report no size.
-    const byteCount = (await services.files.getSize(location)) ?? 0;
-    assertImportSize(byteCount);
-    return { name: document.name, byteCount, location };
-  } catch (error) {
-    await services.files.delete(location);
-    if (error instanceof AppError) throw error;
-    return throwFileError(error);
-  } finally {
-    document.release();
-  }
+  const byteCount = await copyPickedDocument(services.files, document, location, assertImportSize);
+  return { name: document.name, byteCount, location };
 }

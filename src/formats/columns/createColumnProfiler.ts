@@ -1,9 +1,9 @@
 import type { CsvField } from '../csv/CsvRecord';
 import { readBoolean } from '../values/readBoolean';
-import type { Readings } from '../values/Readings';
+import { findFirstReading } from '../values/Readings';
 import { readNumber } from '../values/readNumber';
 import { readTime } from '../values/readTime';
-import { readTimestamp } from '../values/readTimestamp';
+import { DATE_START, readTimestamp } from '../values/readTimestamp';
 import { trimTypedValue } from '../values/trimTypedValue';
 import { hasUtcOffset, isUtcTimestamp } from '../values/utcOffsets';
 import { createNotationDetector, type NotationOptions } from './createNotationDetector';
@@ -37,7 +37,7 @@ const DATE_LENGTH = 'YYYY-MM-DD'.length;
 
 /** Common spellings in which every value adds the same facts, so that a run of them needs only its first. */
 const UNIFORM_SHAPES = [
-  /^-?[1-9]\d{0,14}$/,
+  /^(?:0|-?[1-9]\d{0,14})$/,
   /^0\d+$/,
   /^-?(?:0|[1-9]\d{0,10})\.\d\d$/,
   /^\d{4}-\d\d-\d\d$/,
@@ -45,8 +45,11 @@ const UNIFORM_SHAPES = [
   /^\d{4}-\d\d-\d\d[ T]\d\d:\d\d:\d\d(?:\.\d+)?(?:Z|\+00)$/,
   /^(?:true|false|t|f)$/,
 ];
-/** Neither a number nor a date, so it adds nothing to a column that is known to hold text. */
-const TEXT_WITHOUT_DIGITS = /^[^\d０-９]*$/;
+/**
+ * Text without digits, or ASCII text that starts with a letter and not like a date. It is neither a number nor a
+ * date, so it adds nothing to a column that is known to hold text.
+ */
+const TEXT_SHAPE = new RegExp(`^(?:[^\\d０-９]*|(?!${DATE_START.source})[a-z][ -~]*)$`, 'i');
 
 function getNumberKind(text: string, reading: string): ValueKind {
   if (NUMBER_WITH_MEANINGFUL_SPELLING.test(text)) return 'text';
@@ -60,10 +63,6 @@ function getScale(reading: string | null): number {
   return reading && pointIndex !== -1 ? reading.length - pointIndex - 1 : 0;
 }
 
-function findReading(readings: Readings): string | undefined {
-  return readings.find((reading) => reading !== null);
-}
-
 export function createColumnProfiler(): ColumnProfiler {
   const kinds = new Set<ValueKind>();
   const scales: number[] = [];
@@ -75,8 +74,8 @@ export function createColumnProfiler(): ColumnProfiler {
 
   function addNumber(text: string): ValueKind | null {
     const readings = readNumber(text);
-    const firstReading = findReading(readings);
-    if (firstReading === undefined) return null;
+    const firstReading = findFirstReading(readings);
+    if (firstReading === null) return null;
     numberDetector.addValue(text, readings);
     readings.forEach((reading, index) => {
       scales[index] = Math.max(scales[index] ?? 0, getScale(reading));
@@ -86,8 +85,8 @@ export function createColumnProfiler(): ColumnProfiler {
 
   function addTimestamp(text: string): ValueKind | null {
     const readings = readTimestamp(text);
-    const timestamp = findReading(readings);
-    if (timestamp === undefined) return null;
+    const timestamp = findFirstReading(readings);
+    if (timestamp === null) return null;
     dateDetector.addValue(text, readings);
     if (timestamp.length === DATE_LENGTH) return 'date';
     const isBetterExample = offsetExample === null || (isUtcTimestamp(offsetExample) && !isUtcTimestamp(timestamp));
@@ -109,7 +108,7 @@ export function createColumnProfiler(): ColumnProfiler {
       example ??= text;
       const parsedKind = addNumber(text) ?? addTimestamp(text) ?? findOtherKind(text);
       kinds.add(parsedKind ?? 'text');
-      lastShape = parsedKind ? UNIFORM_SHAPES.find((shape) => shape.test(field)) : TEXT_WITHOUT_DIGITS;
+      lastShape = parsedKind ? UNIFORM_SHAPES.find((shape) => shape.test(field)) : TEXT_SHAPE;
     },
     getProfile: () => ({
       example,

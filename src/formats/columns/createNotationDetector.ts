@@ -1,4 +1,4 @@
-import type { Readings } from '../values/Readings';
+import { findFirstReading, type Readings } from '../values/Readings';
 
 export interface NotationOption {
   notationIndex: number;
@@ -16,6 +16,7 @@ export interface NotationOptions {
 }
 
 interface NotationDetector {
+  /** At least one notation must allow `text`. */
   addValue(text: string, readings: Readings): void;
   getOptions(): NotationOptions;
 }
@@ -45,10 +46,7 @@ export function createNotationDetector(): NotationDetector {
 
   return {
     addValue(text, readings) {
-      const firstReading = readings.find((reading) => reading !== null);
-      if (firstReading === undefined) {
-        return;
-      }
+      const firstReading = findFirstReading(readings);
       readings.forEach((reading, index) => reading === null && ruledOutIndexes.add(index));
       if (readings.some((reading) => reading !== null && reading !== firstReading)) {
         const pattern = readings.map((reading) => reading && readings.indexOf(reading)).join();

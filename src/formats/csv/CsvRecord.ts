@@ -11,9 +11,14 @@ export function isBlankField(field: CsvField | undefined): boolean {
   return !field || field.trim() === '';
 }
 
-/** True for an empty line and for a line of only delimiters and spaces. `""` is a value, so it does not count. */
+/** `""` is a value, and padding is not. */
+function hasValue(field: CsvField): boolean {
+  return field === '' || !isBlankField(field);
+}
+
+/** True for an empty line and for a line of only delimiters and spaces. */
 export function isEmptyRecord(record: CsvRecord): boolean {
-  return record.fields.every((field) => field !== '' && isBlankField(field));
+  return !record.fields.some(hasValue);
 }
 
 /** Returns the field count without trailing blank fields. */

@@ -55,16 +55,14 @@ export function createCsvParser({ delimiter: separator, hasQuotedFields }: CsvSy
   let pendingText = '';
   let lineNumber = 1;
 
-  /** Without quotes each line is a record, so Papa Parse's slow row-by-row reporting is not needed. */
+  /** Without quotes each line is a record, and each delimiter ends a field. */
   function parseUnquotedText(text: string): CsvRecord[] {
-    const endOffset = text.lastIndexOf('\n');
-    const lines = text.slice(0, endOffset + 1).replaceAll('\r\n', '\n');
-    const { data } = Papa.parse<string[]>(lines, { delimiter, newline: '\n', fastMode: true });
-    pendingText = text.slice(endOffset + 1);
-    return data.slice(1, -1).map((values) => ({
-      lineNumber: lineNumber++,
-      fields: values.includes('') ? values.map((value) => value || null) : values,
-    }));
+    const lines = text.replaceAll('\r\n', '\n').split('\n');
+    pendingText = lines.pop() ?? '';
+    return lines.slice(1).map((line) => {
+      const values = line.split(delimiter);
+      return { lineNumber: lineNumber++, fields: values.includes('') ? values.map((value) => value || null) : values };
+    });
   }
 
   function parseText(newText: string, isLastChunk: boolean): CsvRecord[] {
@@ -85,7 +83,8 @@ export function createCsvParser({ delimiter: separator, hasQuotedFields }: CsvSy
     }
 
     let offset = 1;
-    const records = rows.slice(1).map(({ data, errors, meta }) => {
+    // `splice` empties `rows`, which Papa Parse's closures would keep alive until a full garbage collection.
+    const records = rows.splice(1).map(({ data, errors, meta }) => {
       if (errors[0]) {
         const line = lineNumber + countOccurrences(lineFeedText.slice(offset, errors[0].index), '\n');
         throw new AppError('csvUnclosedQuote', `quoted field on line ${line} has no valid closing quote`, { line });

@@ -1,7 +1,8 @@
 import { hasErrorCode } from '../../errors/hasErrorCode';
 import { createTimeSlicer } from '../createTimeSlicer';
-import { readTimestamp } from '../values/readTimestamp';
+import { findFirstReading } from '../values/Readings';
 import { readNumber } from '../values/readNumber';
+import { readTimestamp } from '../values/readTimestamp';
 import {
   CSV_DELIMITERS,
   type CsvDelimiter,
@@ -54,7 +55,7 @@ function getTypicalWidth(rows: Rows): number {
 
 function isNumberOrDate(field: CsvField | undefined): boolean {
   const text = field?.trim() ?? '';
-  return [...readNumber(text), ...readTimestamp(text)].some((reading) => reading !== null);
+  return findFirstReading([...readNumber(text), ...readTimestamp(text)]) !== null;
 }
 
 /** A title fills few cells and lies above a row of names. */

@@ -1,6 +1,6 @@
 import { type ColumnProfile, type ColumnProfiler, createColumnProfiler } from '../columns/createColumnProfiler';
 import type { CsvOptions } from './CsvOptions';
-import { isEmptyRecord } from './CsvRecord';
+import { type CsvField, isEmptyRecord } from './CsvRecord';
 import type { OpenByteReader } from './readCsvRecords';
 import { readCsvTable } from './readCsvTable';
 
@@ -25,6 +25,7 @@ export async function summarizeCsv(
 
   for await (const { headers, records } of readCsvTable(openReader, options, signal)) {
     columns ??= headers.map((header) => ({ header, profiler: createColumnProfiler() }));
+    const rows: CsvField[][] = [];
     for (const record of records) {
       if (isEmptyRecord(record)) {
         counts.emptyRowCount += Number(record.fields.length === columns.length);
@@ -32,8 +33,9 @@ export async function summarizeCsv(
       }
       counts.rowCount += 1;
       counts.shortRowCount += Number(record.fields.length < columns.length);
-      columns.forEach(({ profiler }, index) => profiler.addField(record.fields[index] ?? null));
+      rows.push(record.fields);
     }
+    columns.forEach(({ profiler }, index) => rows.forEach((fields) => profiler.addField(fields[index] ?? null)));
     onProgress?.(counts.rowCount);
   }
   return {

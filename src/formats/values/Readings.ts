@@ -5,6 +5,15 @@
  */
 export type Readings = readonly (string | null)[];
 
+function isReading(reading: string | null): reading is string {
+  return reading !== null;
+}
+
+/** Returns the reading in the first notation that allows the text, or null. */
+export function findFirstReading(readings: Readings): string | null {
+  return readings.find(isReading) ?? null;
+}
+
 /** Returns the reading in the column's notation. Without one, the text must have exactly one meaning. */
 export function selectReading(readings: Readings, notationIndex: number | null): string | null {
   if (readings.length <= 1) {
@@ -13,6 +22,6 @@ export function selectReading(readings: Readings, notationIndex: number | null):
   if (notationIndex !== null) {
     return readings[notationIndex] ?? null;
   }
-  const firstReading = readings.find((reading) => reading !== null) ?? null;
+  const firstReading = findFirstReading(readings);
   return readings.every((reading) => reading === null || reading === firstReading) ? firstReading : null;
 }

@@ -6,7 +6,7 @@ import type { ValueDialect } from '../../engines/sql/values/ValueDialect';
 import type { CsvField } from '../csv/CsvRecord';
 import { getPlainValuePattern } from './getPlainValuePattern';
 import { readBoolean } from './readBoolean';
-import { type Readings, selectReading } from './Readings';
+import { findFirstReading, type Readings, selectReading } from './Readings';
 import { readNumber } from './readNumber';
 import { readTime } from './readTime';
 import { readTimestamp } from './readTimestamp';
@@ -20,7 +20,10 @@ export interface ColumnNotation {
 }
 
 export type FieldProblem = ValueProblem | { code: 'required' | 'otherNotation' | 'timeNotStored' };
-export type ConvertedField = { cell: Cell } | { problem: FieldProblem };
+
+export function isCell(converted: Cell | FieldProblem): converted is Cell {
+  return typeof converted === 'string' || converted === null || !('code' in converted);
+}
 
 /** Returns canonical text, or null for a value in another notation. Unreadable text is left for the column's check. */
 type Normalizer = (text: string, notation: ColumnNotation, column: Column) => string | null;
@@ -29,7 +32,7 @@ const DATE_WITH_TIME = /^[\d-]{10}[ T]\d\d:/;
 const MIDNIGHT = /[ T]00:00:00(?:\.0+)?(?:Z|\+00:00)?$/;
 
 function normalizeReadings(text: string, readings: Readings, { notationIndex }: ColumnNotation): string | null {
-  return selectReading(readings, notationIndex) ?? (readings.some((reading) => reading !== null) ? null : text);
+  return selectReading(readings, notationIndex) ?? (findFirstReading(readings) === null ? text : null);
 }
 
 function normalizeNumber(text: string, notation: ColumnNotation): string | null {
@@ -77,19 +80,19 @@ export function createFieldConverter(
   column: Column,
   notation: ColumnNotation,
   values: ValueDialect,
-): (field: CsvField) => ConvertedField {
+): (field: CsvField) => Cell | FieldProblem {
   const normalize = NORMALIZERS[column.category];
   const acceptsNull = column.isNullable || column.identity !== null;
   const plainValuePattern = getPlainValuePattern(column, notation.notationIndex);
 
   return (field) => {
-    if (field !== null && plainValuePattern?.test(field)) return { cell: values.parseText(column, field) };
+    if (field !== null && plainValuePattern?.test(field)) return values.parseText(column, field);
     const trimmedText = field === null ? null : trimField(field, column, values);
-    if (trimmedText === null) return acceptsNull ? { cell: null } : { problem: { code: 'required' } };
+    if (trimmedText === null) return acceptsNull ? null : { code: 'required' };
     const text = normalize ? normalize(trimmedText, notation, column) : trimmedText;
-    if (text === null) return { problem: { code: 'otherNotation' } };
+    if (text === null) return { code: 'otherNotation' };
     const problem = findValueProblem(column, text);
-    if (problem?.code === 'notDate' && DATE_WITH_TIME.test(text)) return { problem: { code: 'timeNotStored' } };
-    return problem ? { problem } : { cell: parseColumnText(values, column, text) };
+    if (problem?.code === 'notDate' && DATE_WITH_TIME.test(text)) return { code: 'timeNotStored' };
+    return problem ?? parseColumnText(values, column, text);
   };
 }

@@ -7,7 +7,7 @@ const ISO_TIMESTAMP = /^\d{4}-\d\d-\d\d(?:[ T]\d\d:\d\d:\d\d(?:\.\d+)?(?:Z|[+-]\
 const HOUR_OFFSET = /:[\d.]+[+-]\d\d$/;
 const TIME_SEPARATOR = /(?:T|,?\s+(?:at\s)?)(?=\d\d?:\d\d)/;
 /** Up to two words, then a date's first number. Checking this first keeps ordinary text cheap. */
-const DATE_START = /^(?:[a-z]{3,9}[-.,\s]+){0,2}(?:\d{8}\b|\d{1,4}(?:st|nd|rd|th|er)?[-/.,\s年])/i;
+export const DATE_START = /^(?:[a-z]{3,9}[-.,\s]+){0,2}(?:\d{8}\b|\d{1,4}(?:st|nd|rd|th|er)?[-/.,\s年])/i;
 
 /**
  * Reads a date with an optional time as `YYYY-MM-DD` or `YYYY-MM-DD HH:MM:SS`, with the time's fraction and offset.

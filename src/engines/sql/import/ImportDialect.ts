@@ -30,7 +30,7 @@ export interface DeferredConstraints {
 }
 
 export interface RowInserter {
-  /** The total length of the values that one request should carry. */
+  /** A request is sent once its statements, with their values, reach this many characters. */
   batchLength: number;
   buildBulkInsert(rows: Cell[][]): Statement;
   buildRowInsert(row: Cell[]): Statement;

@@ -11,11 +11,8 @@ export interface Batch {
   statements: Statement[];
 }
 
-function appendRows(batch: Batch, rows: ImportRow[], inserter: RowInserter): void {
-  for (const group of splitRows(rows, rows[0]?.cells.length ?? 1)) {
-    batch.rowCount += group.length;
-    batch.statements.push(inserter.buildBulkInsert(group.map((row) => row.cells)));
-  }
+function getStatementLength({ sql, parameters = [], copyData = '' }: Statement): number {
+  return sql.length + JSON.stringify(parameters).length + copyData.length;
 }
 
 /** Groups rows into batches. Statements are built chunk by chunk, so that no step formats a whole batch. */
@@ -23,23 +20,24 @@ export async function* buildBatches(
   rowChunks: AsyncIterable<ImportRow[]>,
   inserter: RowInserter,
 ): AsyncGenerator<Batch, void> {
-  let batch: Batch = { firstLineNumber: 1, rowCount: 0, statements: [] };
+  let batch: Batch | null = null;
   let batchLength = 0;
 
   for await (const rows of rowChunks) {
-    let pendingRows: ImportRow[] = [];
-    for (const row of rows) {
-      if (batchLength > 0 && batchLength + row.length > inserter.batchLength) {
-        appendRows(batch, pendingRows, inserter);
-        yield batch;
-        batch = { firstLineNumber: row.lineNumber, rowCount: 0, statements: [] };
-        batchLength = 0;
-        pendingRows = [];
-      }
-      pendingRows.push(row);
-      batchLength += row.length;
+    const [firstRow] = rows;
+    if (!firstRow) continue;
+    batch ??= { firstLineNumber: firstRow.lineNumber, rowCount: 0, statements: [] };
+    batch.rowCount += rows.length;
+    for (const group of splitRows(rows, firstRow.cells.length)) {
+      const statement = inserter.buildBulkInsert(group.map((row) => row.cells));
+      batch.statements.push(statement);
+      batchLength += getStatementLength(statement);
     }
-    appendRows(batch, pendingRows, inserter);
+    if (batchLength >= inserter.batchLength) {
+      yield batch;
+      batch = null;
+      batchLength = 0;
+    }
   }
-  if (batchLength > 0) yield batch;
+  if (batch) yield batch;
 }

@@ -5,20 +5,16 @@ import { getColumn } from '../../../engines/sql/catalog/catalogLookup';
 import { getImportColumn } from '../../../engines/sql/import/getImportColumn';
 import { type CsvRecord, getFilledWidth, isEmptyRecord } from '../../../formats/csv/CsvRecord';
 import { readCsvTable } from '../../../formats/csv/readCsvTable';
-import { createFieldConverter } from '../../../formats/values/createFieldConverter';
+import { createFieldConverter, isCell } from '../../../formats/values/createFieldConverter';
 import type { RowFailure } from './ImportReport';
 import type { ImportRequest } from './ImportRequest';
 
 export interface ImportRow {
   lineNumber: number;
   cells: Cell[];
-  /** An estimate of the characters that the row takes in a statement. */
-  length: number;
 }
 
 const MAX_REPORTED_VALUE_LENGTH = 200;
-/** The quotes and separator around a value. */
-const VALUE_OVERHEAD_LENGTH = 3;
 
 function createRecordConverter(
   request: ImportRequest,
@@ -36,17 +32,16 @@ function createRecordConverter(
       return { lineNumber, columnName: null, value: null, problem };
     }
 
-    const row: ImportRow = { lineNumber, cells: [], length: 0 };
-    for (const { fieldIndex, columnName, convertField } of converters) {
+    let failure: RowFailure | undefined;
+    const cells = converters.map(({ fieldIndex, columnName, convertField }) => {
       const field = fields[fieldIndex] ?? null;
       const converted = convertField(field);
-      if ('problem' in converted) {
-        return { lineNumber, columnName, value: field && truncateText(field, MAX_REPORTED_VALUE_LENGTH), ...converted };
-      }
-      row.cells.push(converted.cell);
-      row.length += (field?.length ?? 0) + VALUE_OVERHEAD_LENGTH;
-    }
-    return row;
+      if (isCell(converted)) return converted;
+      const value = field && truncateText(field, MAX_REPORTED_VALUE_LENGTH);
+      failure ??= { lineNumber, columnName, value, problem: converted };
+      return null;
+    });
+    return failure ?? { lineNumber, cells };
   };
 }
 
