@@ -48,7 +48,7 @@ export function StatusLine({ tone, status, name }: StatusLineProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: 4, maxWidth: '100%' },
+  line: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: 4, maxWidth: '100%' },
   dot: { width: 7, height: 7, marginRight: 1, borderRadius: 4 },
   name: { flexShrink: 1 },
   status: { flexShrink: 0 },

@@ -1,7 +1,8 @@
 import type { Locator } from '@playwright/test';
 import { createTestDatabase } from '../servers/createTestDatabase';
 import { startProxy } from '../servers/startProxy';
-import { closeSheet, editCell, getButton, getCell } from './setup/dataGridActions';
+import { closeSheet, getButton } from './setup/controls';
+import { editCell, getCell } from './setup/dataGridActions';
 import { expect, test } from './setup/fixtures';
 
 async function getColumnBounds(locator: Locator): Promise<{ left: number; width: number }> {
@@ -36,6 +37,15 @@ test('the next page starts at its first row', async ({ app, page }) => {
   await expect(getButton(page, 'id: 101')).toBeInViewport();
 });
 
+test('a phone in landscape shows five rows', async ({ app, page, setDisplay }) => {
+  await app.openSample();
+  await getButton(page, 'orders').click();
+
+  await setDisplay({ window: 'landscape' });
+
+  await expect(getCell(page, 4, 'id')).toBeInViewport({ ratio: 0.99 });
+});
+
 test('a column that was widened by a drag keeps its width after a restart', async ({ app, page }) => {
   await app.openSample();
   await getButton(page, 'orders').click();
@@ -46,7 +56,7 @@ test('a column that was widened by a drag keeps its width after a restart', asyn
   await page.mouse.down();
   await page.mouse.move(left + width + 100, (await handle.boundingBox())?.y ?? 0, { steps: 10 });
   await page.mouse.up();
-  await expect.poll(async () => (await app.readStores()).columnPreferences.getState()).toHaveLength(1);
+  await expect.poll(() => app.readStores().columnPreferences.getState()).toHaveLength(1);
   await app.openSample();
   await getButton(page, 'orders').click();
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   editCell,
   getCell,
@@ -9,6 +9,8 @@ import {
 import { fillInputs } from '../../../test/setup/fillInputs';
 import { pressButtons } from '../../../test/setup/pressButtons';
 import { pressTwice } from '../../../test/setup/pressTwice';
+import { setWindowSize } from '../../../test/setup/setWindowSize';
+import { WINDOW_SIZES } from '../../../test/setup/windowSizes';
 
 const TASKS = [
   "CREATE TABLE tasks(id INTEGER PRIMARY KEY, title TEXT DEFAULT 'untitled', hours INTEGER NOT NULL, due_at DATETIME)",
@@ -44,6 +46,16 @@ test('the editor keeps its text when the edit cannot be stored', async () => {
   services.keyValueStore.setFailing(true);
 
   await pressButtons(user, 'Save');
+
+  expect(screen.getByLabelText('title')).toHaveDisplayValue('new');
+});
+
+test('the editor keeps its text when the phone is rotated', async () => {
+  const { user } = await renderSqliteTable('tasks', TASKS);
+  await openCellEditor(user, 0, 'title');
+  fillInputs({ title: 'new' });
+
+  await act(async () => setWindowSize(WINDOW_SIZES.landscape));
 
   expect(screen.getByLabelText('title')).toHaveDisplayValue('new');
 });

@@ -57,7 +57,8 @@ function RangeText({ offset, rowCount, total, durationMs }: PagerProps): ReactNo
   );
 }
 
-export function Pager(props: PagerProps): ReactNode {
+/** With `isInline` it fits inside another bar, and leaves out the duration. */
+export function Pager({ isInline = false, ...props }: PagerProps & { isInline?: boolean }): ReactNode {
   const { rowCount, onCount, onCancel, onPrevious, onNext } = props;
   const { t } = useTranslation(['dataGrid', 'shared']);
   const { colors } = useTheme();
@@ -65,9 +66,9 @@ export function Pager(props: PagerProps): ReactNode {
   if (rowCount === 0 && !onCancel && !onPrevious) return null;
   const actionLabel = onCancel ? t('shared:cancel') : t('pager.count');
   return (
-    <View style={styles.pager}>
-      <View style={styles.status}>
-        {rowCount > 0 && <RangeText {...props} durationMs={onCancel ? undefined : props.durationMs} />}
+    <View style={[styles.pager, isInline ? styles.inline : styles.bar]}>
+      <View style={[styles.status, !isInline && styles.fill]}>
+        {rowCount > 0 && <RangeText {...props} durationMs={onCancel || isInline ? undefined : props.durationMs} />}
         {onCancel && <ActivityIndicator size="small" color={colors.textMuted} aria-label={t('shared:loading')} />}
         {(onCancel ?? onCount) && (
           <Touchable label={actionLabel} style={styles.action} onPress={onCancel ?? onCount}>
@@ -89,16 +90,17 @@ export function Pager(props: PagerProps): ReactNode {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  pager: {
-    flexDirection: 'row',
-    alignItems: 'center',
+  pager: { flexDirection: 'row', alignItems: 'center' },
+  inline: { maxWidth: '60%' },
+  bar: {
     paddingLeft: SCREEN_MARGIN,
     paddingRight: 4,
     borderTopWidth: 1,
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
-  status: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  fill: { flex: 1 },
+  status: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
   range: { flexShrink: 1, fontWeight: '400' },
   action: { minWidth: TOUCH_TARGET_SIZE, minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
 }));

@@ -2,44 +2,29 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useWorkspaceNavigation } from '../../navigation/routes';
-import { dismissKeyboard } from '../../ui/dismissKeyboard';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { createStyles } from '../../ui/theme/createStyles';
-import { TOUCH_TARGET_SIZE } from '../../ui/theme/metrics';
 import { BAR_MAX_FONT_SCALE } from '../../ui/theme/typography';
 import { Touchable } from '../../ui/Touchable';
-import { useIsShortWindow } from '../../ui/useIsShortWindow';
 import { TAB_ICONS } from './tabs';
-import { useHandover } from './useHandover';
 import { useWorkspace } from './WorkspaceContext';
 
-/** How far the tabs of a short window reach into the bottom inset, which is taller than the home indicator. */
-const COMPACT_INSET_OVERLAP = 8;
+interface TabBarProps extends BottomTabBarProps {
+  position: 'bottom' | 'left';
+}
 
-/** Carries out `openTab` in both layouts, and draws the bar where there is no sidebar. */
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+export function TabBar({ state, insets, position }: TabBarProps): ReactNode {
   const { t } = useTranslation('workspace');
   const styles = useStyles();
-  const stackNavigation = useWorkspaceNavigation();
-  const { hasSidebar, tabNames, requestedTab, openTab } = useWorkspace();
-  const isCompact = useIsShortWindow();
-
-  useHandover(requestedTab, (tabName) => {
-    dismissKeyboard();
-    if (!stackNavigation.isFocused()) stackNavigation.popTo('Tabs');
-    navigation.navigate(tabName);
-  });
-
-  if (hasSidebar) return null;
-  const paddingBottom = isCompact ? Math.max(0, insets.bottom - COMPACT_INSET_OVERLAP) : insets.bottom;
+  const { tabNames, openTab } = useWorkspace();
+  const insetPadding = {
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+    ...(position === 'left' ? { paddingTop: insets.top } : { paddingRight: insets.right }),
+  };
   return (
-    <View
-      role="tablist"
-      aria-label={t('tabList')}
-      style={[styles.bar, { paddingBottom, paddingLeft: insets.left, paddingRight: insets.right }]}
-    >
+    <View role="tablist" aria-label={t('tabList')} style={[styles.bar, styles[`${position}Bar`], insetPadding]}>
       {tabNames.map((name) => {
         const isSelected = state.routeNames[state.index] === name;
         const color = isSelected ? 'accent' : 'textMuted';
@@ -49,17 +34,17 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             role="tab"
             label={t(`tabs.${name}`)}
             aria-selected={isSelected}
-            style={isCompact ? styles.compactTab : styles.tab}
+            style={[styles.tab, styles[`${position}Tab`]]}
             onPress={() => openTab(name)}
           >
-            <Icon icon={TAB_ICONS[name]} size={isCompact ? 19 : 23} color={color} />
+            <Icon icon={TAB_ICONS[name]} size={23} color={color} />
             <Text
-              variant={isCompact ? 'label' : 'badge'}
+              variant="badge"
               color={color}
               numberOfLines={1}
               adjustsFontSizeToFit
               maxFontScale={BAR_MAX_FONT_SCALE}
-              style={[styles.label, !isSelected && styles.unselectedLabel]}
+              style={!isSelected && styles.unselectedLabel}
             >
               {t(`tabs.${name}`)}
             </Text>
@@ -70,17 +55,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  bar: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
-  tab: { flex: 1, alignItems: 'center', gap: 3, paddingTop: 8, paddingBottom: 5 },
-  compactTab: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 6,
-    minHeight: TOUCH_TARGET_SIZE,
-  },
-  label: { flexShrink: 1 },
+const useStyles = createStyles(({ colors, fontScale }) => ({
+  bar: { borderColor: colors.border, backgroundColor: colors.surface },
+  bottomBar: { flexDirection: 'row', borderTopWidth: 1 },
+  leftBar: { borderRightWidth: 1 },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 3 },
+  bottomTab: { paddingTop: 8, paddingBottom: 5 },
+  leftTab: { minWidth: 64 * Math.min(fontScale, BAR_MAX_FONT_SCALE) },
   unselectedLabel: { fontWeight: '500' },
 }));

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useSystemBack } from '../../navigation/useSystemBack';
 import { Screen } from '../../ui/Screen';
 import type { ColorName } from '../../ui/theme/colors';
+import { useIsShortWindow } from '../../ui/useIsShortWindow';
 import { ConnectionBanner } from './ConnectionBanner';
 import { TabHeader } from './TabHeader';
 import type { HeaderContent } from './useStatusHeaderProps';
@@ -26,9 +27,10 @@ export function WorkspaceScreenFrame({
   // The sidebar already shows the list, so there is only a way back along a followed foreign key.
   const goBack = hasSidebar && objectFilter === null ? undefined : onBack;
   useSystemBack(goBack);
+  const hasBottomTabBar = !useIsShortWindow() && !hasSidebar;
 
   return (
-    <Screen background={background} insets={hasSidebar ? { left: 0 } : { bottom: 0 }}>
+    <Screen background={background} insets={hasBottomTabBar ? { bottom: 0 } : { left: 0 }}>
       <TabHeader onBack={goBack} {...headerProps} />
       <ConnectionBanner offlineDetail={offlineDetail} />
       {children}

@@ -17,7 +17,7 @@ export function WorkspaceStatus(): ReactNode {
   const { status, encryption } = useSessionState();
   const getProfileName = useProfileName();
   return (
-    <View style={styles.lines}>
+    <View style={styles.line}>
       <StatusLine
         tone={CONNECTION_STATUS_TONES[status]}
         name={getProfileName(profile)}
@@ -41,13 +41,6 @@ export function WorkspaceStatus(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  lines: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'center',
-    columnGap: 5,
-    rowGap: 2,
-  },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   marks: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 });

@@ -2,8 +2,10 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { renderScreenLayout } from '../../navigation/renderScreenLayout';
+import { useIsShortWindow } from '../../ui/useIsShortWindow';
 import { Sidebar } from './Sidebar';
 import { TabBar } from './TabBar';
+import { TabRequestHandler } from './TabRequestHandler';
 import type { TabName, TabRoutes } from './tabs';
 import { useWorkspace } from './WorkspaceContext';
 import { WORKSPACE_FAMILIES } from './workspaceFamilies';
@@ -15,9 +17,10 @@ export function WorkspaceTabs(): ReactNode {
   const { profile, hasSidebar, tabNames } = useWorkspace();
   const { tabs, ObjectList } = WORKSPACE_FAMILIES[profile.engine];
   const [focusedTabName, setFocusedTabName] = useState<TabName | null>(null);
+  const tabBarPosition = useIsShortWindow() ? 'left' : 'bottom';
   return (
     <View style={styles.columns}>
-      {hasSidebar && ObjectList && (
+      {hasSidebar && (
         <Sidebar tabName={focusedTabName}>
           <ObjectList />
         </Sidebar>
@@ -25,10 +28,13 @@ export function WorkspaceTabs(): ReactNode {
       <View style={styles.content}>
         <Tab.Navigator
           backBehavior="none"
-          screenOptions={{ headerShown: false }}
+          screenOptions={{ headerShown: false, tabBarPosition }}
+          layout={({ navigation, children }) => (
+            <TabRequestHandler onNavigate={navigation.navigate}>{children}</TabRequestHandler>
+          )}
           screenLayout={renderScreenLayout}
           screenListeners={({ route }) => ({ focus: () => setFocusedTabName(route.name) })}
-          tabBar={(props) => <TabBar {...props} />}
+          tabBar={(props) => !hasSidebar && <TabBar position={tabBarPosition} {...props} />}
         >
           {tabNames.map((name) => {
             const component = tabs[name];

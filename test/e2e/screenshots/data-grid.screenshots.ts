@@ -1,6 +1,7 @@
 import { createTestDatabase } from '../../servers/createTestDatabase';
 import { startProxy } from '../../servers/startProxy';
-import { closeSheet, editCell, fillFilter, getButton, getCell } from '../setup/dataGridActions';
+import { closeSheet, getButton } from '../setup/controls';
+import { editCell, fillFilter, getCell } from '../setup/dataGridActions';
 import { expect, test } from '../setup/fixtures';
 
 const ORDERS = [

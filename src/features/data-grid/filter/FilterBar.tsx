@@ -28,7 +28,9 @@ interface FilterBarProps {
   filter: Filter;
   layout: RowLayout;
   /** More chips, after those of the conditions. */
-  children?: ReactNode;
+  children: ReactNode;
+  /** Is shown between the chips and the layout control. */
+  pager: ReactNode;
   onEditFilter: () => void;
   onFilterChange: (filter: Filter) => void;
   onLayoutChange: (layout: RowLayout) => void;
@@ -38,6 +40,7 @@ export function FilterBar({
   filter,
   layout,
   children,
+  pager,
   onEditFilter,
   onFilterChange,
   onLayoutChange,
@@ -84,6 +87,7 @@ export function FilterBar({
         ))}
         {children}
       </ScrollView>
+      {pager}
       <SegmentedControl
         shouldFitContent
         label={t('layout.label')}

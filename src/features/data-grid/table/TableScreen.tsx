@@ -10,10 +10,7 @@ import { IconButton } from '../../../ui/IconButton';
 import { useWorkspace } from '../../workspace/WorkspaceContext';
 import { WorkspaceScreenFrame } from '../../workspace/WorkspaceScreenFrame';
 import { useRefreshDatabase } from '../catalogQuery';
-import { FilterBar } from '../filter/FilterBar';
-import { Pager } from '../Pager';
-import { RefreshFailure } from '../RefreshFailure';
-import { EditRestrictionNote } from './EditRestrictionNote';
+import { PagedRowsFrame } from './PagedRowsFrame';
 import { TableRows } from './TableRows';
 import { TableSheets, type TableSheetName } from './TableSheets';
 import { useColumnPreference } from './useColumnPreference';
@@ -76,25 +73,24 @@ export function TableScreen({
       onTitlePress={hasSidebar ? undefined : () => setOpenSheet('tables')}
       onBack={closeObject}
     >
-      <FilterBar
-        filter={view.filter}
-        layout={view.layout}
+      <PagedRowsFrame
+        view={view}
+        pagedQuery={tablePage}
+        chips={
+          hiddenColumnCount > 0 && (
+            <Chip
+              label={t('table.hiddenColumns', { count: hiddenColumnCount })}
+              icon={EyeOff}
+              onPress={() => setOpenSheet('columns')}
+            />
+          )
+        }
+        editRestriction={editRestriction && t(`editingDisabled.${editRestriction}`)}
         onEditFilter={() => setOpenSheet('filter')}
-        onFilterChange={view.setFilter}
-        onLayoutChange={view.setLayout}
+        onRetry={refreshDatabase}
       >
-        {hiddenColumnCount > 0 && (
-          <Chip
-            label={t('table.hiddenColumns', { count: hiddenColumnCount })}
-            icon={EyeOff}
-            onPress={() => setOpenSheet('columns')}
-          />
-        )}
-      </FilterBar>
-      {editRestriction && <EditRestrictionNote text={t(`editingDisabled.${editRestriction}`)} />}
-      {tablePage.page && tablePage.error && <RefreshFailure error={tablePage.error} onRetry={refreshDatabase} />}
-      <TableRows catalog={catalog} table={table} view={view} tablePage={tablePage} editing={editing} />
-      <Pager {...tablePage.pagerProps} />
+        <TableRows catalog={catalog} table={table} view={view} tablePage={tablePage} editing={editing} />
+      </PagedRowsFrame>
       {footer}
 
       {editing.editorSheet}

@@ -10,18 +10,14 @@ import type { Collection } from '../../../engines/mongodb/catalog/listCollection
 import type { DocumentCursor } from '../../../engines/mongodb/page/buildReadCommand';
 import { Chip } from '../../../ui/Chip';
 import { IconButton } from '../../../ui/IconButton';
-import { FilterBar } from '../../data-grid/filter/FilterBar';
-import { Pager } from '../../data-grid/Pager';
-import { RefreshFailure } from '../../data-grid/RefreshFailure';
-import { EditRestrictionNote } from '../../data-grid/table/EditRestrictionNote';
 import { EmptyPage } from '../../data-grid/table/EmptyPage';
+import { PagedRowsFrame } from '../../data-grid/table/PagedRowsFrame';
 import type { TableView } from '../../data-grid/table/useTableView';
 import { useWorkspace } from '../../workspace/WorkspaceContext';
 import { WorkspaceScreenFrame } from '../../workspace/WorkspaceScreenFrame';
 import { DocumentBrowser } from '../documents/DocumentBrowser';
 import { SkeletonCards } from '../documents/SkeletonCards';
 import { DocumentEditorSheet } from '../edit/DocumentEditorSheet';
-import { DraftBanner } from '../edit/DraftBanner';
 import { useDocumentEditing } from '../edit/useDocumentEditing';
 import { useRefresh } from '../useRefresh';
 import { type CollectionSheetName, CollectionSheets } from './CollectionSheets';
@@ -86,6 +82,30 @@ export function CollectionScreen({ collection, tableView }: CollectionScreenProp
     );
   }
 
+  const chips = (
+    <>
+      {jsonFilter !== '' && (
+        <Chip
+          label={truncateText(jsonFilter.replace(/\s+/g, ' '), MAX_CHIP_LENGTH)}
+          tone="accent"
+          isMono
+          onPress={() => setOpenSheet('jsonFilter')}
+          onRemove={() => view.setFilters(filter, '')}
+        />
+      )}
+      {sort && (
+        <Chip
+          label={sort.columnName}
+          accessibilityLabel={`${sort.columnName}, ${t(`dataGrid:grid.sorted.${sort.direction}`)}`}
+          icon={sort.direction === 'asc' ? ArrowUp : ArrowDown}
+          isMono
+          onPress={() => view.setSort({ ...sort, direction: sort.direction === 'asc' ? 'desc' : 'asc' })}
+          onRemove={() => view.setSort(null)}
+        />
+      )}
+    </>
+  );
+
   return (
     <WorkspaceScreenFrame
       title={collection.name}
@@ -98,38 +118,17 @@ export function CollectionScreen({ collection, tableView }: CollectionScreenProp
       onTitlePress={hasSidebar ? undefined : () => setOpenSheet('collections')}
       onBack={closeObject}
     >
-      <FilterBar
-        filter={filter}
-        layout={view.layout}
+      <PagedRowsFrame
+        view={view}
+        pagedQuery={pagedDocuments}
+        chips={chips}
+        editRestriction={editRestriction}
         onEditFilter={() => setOpenSheet('filter')}
-        onFilterChange={view.setFilter}
-        onLayoutChange={view.setLayout}
+        onRetry={refreshDatabase}
       >
-        {jsonFilter !== '' && (
-          <Chip
-            label={truncateText(jsonFilter.replace(/\s+/g, ' '), MAX_CHIP_LENGTH)}
-            tone="accent"
-            isMono
-            onPress={() => setOpenSheet('jsonFilter')}
-            onRemove={() => view.setFilters(filter, '')}
-          />
-        )}
-        {sort && (
-          <Chip
-            label={sort.columnName}
-            accessibilityLabel={`${sort.columnName}, ${t(`dataGrid:grid.sorted.${sort.direction}`)}`}
-            icon={sort.direction === 'asc' ? ArrowUp : ArrowDown}
-            isMono
-            onPress={() => view.setSort({ ...sort, direction: sort.direction === 'asc' ? 'desc' : 'asc' })}
-            onRemove={() => view.setSort(null)}
-          />
-        )}
-      </FilterBar>
-      {editRestriction !== null && <EditRestrictionNote text={editRestriction} />}
-      {!editing.openDraft && <DraftBanner collectionName={collection.name} />}
-      {page && error && <RefreshFailure error={error} onRetry={refreshDatabase} />}
-      {renderDocuments()}
-      <Pager {...pagedDocuments.pagerProps} />
+        {editing.banner}
+        {renderDocuments()}
+      </PagedRowsFrame>
 
       {editing.openDraft && <DocumentEditorSheet initialDraft={editing.openDraft} onClose={editing.closeDraft} />}
       <CollectionSheets
