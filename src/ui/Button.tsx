@@ -21,8 +21,6 @@ const VARIANT_COLORS = {
   surface: { foreground: 'text', background: 'surface' },
 } satisfies Record<string, { foreground: ColorName; background: ColorName | null }>;
 
-export type ButtonVariant = keyof typeof VARIANT_COLORS;
-
 /** What a component needs to draw a button of its own style. */
 export interface Action {
   label: string;
@@ -32,8 +30,8 @@ export interface Action {
   isLoading?: boolean;
 }
 
-export interface ButtonProps extends Action {
-  variant?: ButtonVariant;
+interface ButtonProps extends Action {
+  variant?: keyof typeof VARIANT_COLORS;
   size?: 'large' | 'small';
   /** Replaces the variant's text color. */
   color?: ColorName;

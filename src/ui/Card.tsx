@@ -42,7 +42,7 @@ export function Card({
   );
 }
 
-interface CardItemProps extends Omit<CardProps, 'isPadded'> {
+interface CardItemProps extends Pick<CardProps, 'children' | 'separatorInset'> {
   isFirst: boolean;
   isLast: boolean;
 }
@@ -53,11 +53,10 @@ export function CardItem({
   isFirst,
   isLast,
   separatorInset = SEPARATOR_INSET.text,
-  style,
 }: CardItemProps): ReactNode {
   const backgroundColor = useCardColor();
   return (
-    <View style={[isFirst && styles.top, isLast && styles.bottom, { backgroundColor }, style]}>
+    <View style={[isFirst && styles.top, isLast && styles.bottom, { backgroundColor }]}>
       {children}
       {/* Every item has one height, because FlashList ignores a change of one point in a recycled item. */}
       {!isLast && (

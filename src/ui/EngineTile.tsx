@@ -5,6 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 import ENGINE_GLYPHS from './generated/engineGlyphs.json';
 import { WHITE } from './theme/colors';
 
+const TILE_SIZE = 40;
 const TILE_COLORS = {
   postgresql: '#336791',
   mysql: '#00758F',
@@ -15,22 +16,11 @@ const TILE_COLORS = {
   ssh: '#343B4D',
 };
 
-interface EngineTileProps {
-  engine: keyof typeof TILE_COLORS;
-  size?: number;
-}
-
-export function EngineTile({ engine, size = 40 }: EngineTileProps): ReactNode {
+export function EngineTile({ engine }: { engine: keyof typeof TILE_COLORS }): ReactNode {
   // The MySQL logo is a wide wordmark, which is unreadable at the size of the others.
-  const glyphSize = size * (engine === 'mysql' ? 0.72 : 0.58);
+  const glyphSize = TILE_SIZE * (engine === 'mysql' ? 0.72 : 0.58);
   return (
-    <View
-      aria-hidden
-      style={[
-        styles.tile,
-        { width: size, height: size, borderRadius: size * 0.275, backgroundColor: TILE_COLORS[engine] },
-      ]}
-    >
+    <View aria-hidden style={[styles.tile, { backgroundColor: TILE_COLORS[engine] }]}>
       {engine === 'ssh' ? (
         <Terminal size={glyphSize} color={WHITE} />
       ) : (
@@ -43,5 +33,12 @@ export function EngineTile({ engine, size = 40 }: EngineTileProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tile: { alignItems: 'center', justifyContent: 'center', marginVertical: 3 },
+  tile: {
+    width: TILE_SIZE,
+    height: TILE_SIZE,
+    borderRadius: 11,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginVertical: 3,
+  },
 });

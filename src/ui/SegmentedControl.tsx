@@ -10,7 +10,7 @@ import { Touchable } from './Touchable';
 const SEGMENT_HEIGHT = 30;
 const SEGMENT_HIT_SLOP = { top: getHitSlop(SEGMENT_HEIGHT), bottom: getHitSlop(SEGMENT_HEIGHT) };
 
-export interface Segment<Value> {
+interface Segment<Value> {
   value: Value;
   label: string;
   /** Is drawn in place of the label. */

@@ -22,7 +22,7 @@ export function SwitchIndicator({ isOn }: { isOn: boolean }): ReactNode {
   );
 }
 
-interface SwitchRowProps extends Pick<ListRowProps, 'icon' | 'iconColor' | 'subtitle' | 'isDisabled'> {
+interface SwitchRowProps extends Pick<ListRowProps, 'icon' | 'subtitle' | 'isDisabled'> {
   label: string;
   value: boolean;
   onValueChange: (value: boolean) => void;

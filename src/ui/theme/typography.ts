@@ -5,7 +5,7 @@ export const MONO_FONT_FAMILY = 'JetBrainsMono-Regular';
 /** The advance width of a JetBrains Mono glyph divided by its font size. */
 export const MONO_CHARACTER_WIDTH_RATIO = 0.6;
 
-export interface FontStyle extends Pick<TextStyle, 'fontFamily' | 'fontWeight' | 'letterSpacing'> {
+interface FontStyle extends Pick<TextStyle, 'fontFamily' | 'fontWeight' | 'letterSpacing'> {
   fontSize: number;
   lineHeight: number;
 }

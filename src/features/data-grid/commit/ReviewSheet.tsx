@@ -31,6 +31,7 @@ export function ReviewSheet({ commit, secondaryAction }: ReviewSheetProps): Reac
   const copyToClipboard = useCopyToClipboard();
   const { edits, tableEdits, isCommitting } = commit;
   const script = formatEditScript(dialect, tableEdits);
+  const failuresByEditId = new Map(commit.report?.failures.map((failure) => [failure.editId, failure]));
   const hasSeveralSchemas = new Set(edits.map(({ table }) => table.schemaName)).size > 1;
   const editsByTable = groupBy(edits, ({ table }) =>
     hasSeveralSchemas ? `${table.schemaName}.${table.name}` : table.name,
@@ -68,8 +69,8 @@ export function ReviewSheet({ commit, secondaryAction }: ReviewSheetProps): Reac
               <EditReview
                 key={edit.id}
                 edit={edit}
-                failure={commit.report?.failures.find(({ editId }) => editId === edit.id)}
-                isOrphaned={commit.orphanedEdits.includes(edit)}
+                failure={failuresByEditId.get(edit.id)}
+                isOrphaned={commit.isOrphaned(edit)}
                 isDisabled={isCommitting}
               />
             ))}

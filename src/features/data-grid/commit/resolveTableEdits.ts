@@ -8,8 +8,9 @@ export function resolveTableEdits(edits: RowEdit[], catalogs: Catalog[]): TableE
   return edits.flatMap((edit) => {
     const catalog = catalogs.find(({ schemaName }) => schemaName === edit.table.schemaName);
     const table = catalog && findTable(catalog, edit.table.name);
+    const columnNames = new Set(table?.columns.map(({ name }) => name));
     const hasAllColumns = [...edit.key, ...edit.oldValues, ...edit.newValues].every(({ columnName }) =>
-      table?.columns.some(({ name }) => name === columnName),
+      columnNames.has(columnName),
     );
     return table && hasAllColumns ? { table, edit } : [];
   });

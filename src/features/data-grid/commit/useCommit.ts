@@ -1,29 +1,23 @@
-import { useMutation, useQueries, useQueryClient } from '@tanstack/react-query';
+import { useQueries } from '@tanstack/react-query';
 import GitCommitHorizontal from 'lucide-react-native/icons/git-commit-horizontal';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TableEdit } from '../../../engines/sql/edit/editTemplates';
-import { useServices } from '../../../services/ServicesContext';
 import type { PendingEdit } from '../../../storage/createPendingEditStore';
 import { useConfirm } from '../../../ui/useConfirm';
-import { useToast } from '../../../ui/useToast';
-import { useStores } from '../../StoresContext';
 import { useSessionState, useWorkspace } from '../../workspace/WorkspaceContext';
-import { getCatalogQuery, useRefreshDatabase } from '../catalogQuery';
-import { getQueryKey } from '../DatabaseScope';
+import { getCatalogQuery } from '../catalogQuery';
 import { countChanges, listEffectiveEdits } from '../edits/editList';
-import { useEditQueue, usePendingEdits } from '../edits/usePendingEdits';
-import { applyEditsToCachedPages, refreshRows } from '../rowQueries';
+import { usePendingEdits } from '../edits/usePendingEdits';
 import { useDatabaseScope } from '../useDatabaseScope';
-import { commitEdits, type CommitReport } from './commitEdits';
+import type { CommitReport } from './commitEdits';
 import { resolveTableEdits } from './resolveTableEdits';
+import { useCommitMutation } from './useCommitMutation';
 
 export interface Commit {
   edits: PendingEdit[];
   tableEdits: TableEdit[];
-  /** The edits whose table or column no longer exists. */
-  orphanedEdits: PendingEdit[];
   changeCount: number;
   /** The attempt that just failed. */
   report: CommitReport | undefined;
@@ -31,6 +25,8 @@ export interface Commit {
   isWritable: boolean;
   isCommitting: boolean;
   isReviewOpen: boolean;
+  /** True when the table or a column of `edit` no longer exists. */
+  isOrphaned(edit: PendingEdit): boolean;
   openReview(): void;
   closeReview(): void;
   /** Opens the review first when the user needs to see it. */
@@ -38,19 +34,13 @@ export interface Commit {
   cancelCommit(): void;
 }
 
+/** The pending edits of the open database, with the review and the confirmations that precede their commit. */
 export function useCommit(): Commit {
   const { t } = useTranslation('dataGrid');
   const { session, profile, openTab } = useWorkspace();
   const { status } = useSessionState();
-  const { history } = useStores();
-  const services = useServices();
-  const { showSuccess, showError } = useToast();
   const confirm = useConfirm();
-  const queryClient = useQueryClient();
   const scope = useDatabaseScope();
-  const queue = useEditQueue();
-  const refreshDatabase = useRefreshDatabase();
-  const abortController = useRef<AbortController>(null);
   const [isReviewOpen, setIsReviewOpen] = useState(false);
 
   const edits = listEffectiveEdits(usePendingEdits());
@@ -58,47 +48,13 @@ export function useCommit(): Commit {
   const catalogQueries = useQueries({ queries: schemaNames.map((schemaName) => getCatalogQuery(scope, schemaName)) });
   const catalogs = catalogQueries.flatMap(({ data }) => data ?? []);
   const tableEdits = resolveTableEdits(edits, catalogs);
-  const unresolvedEdits = edits.filter((edit) => !tableEdits.some((tableEdit) => tableEdit.edit === edit));
-
-  function showReport({ outcome, writtenEdits }: CommitReport): void {
-    applyEditsToCachedPages(queryClient, scope, writtenEdits);
-    const hasExactRowCounts = writtenEdits.some(({ table }) => table.isRowCountExact);
-    void (hasExactRowCounts ? refreshDatabase() : refreshRows(queryClient, scope));
-    if (outcome === 'committed') {
-      showSuccess(t('commit.committed', { count: countChanges(writtenEdits.map(({ edit }) => edit)) }));
-    } else {
-      services.playHaptic('error');
-      setIsReviewOpen(true);
-    }
-  }
-
-  const mutation = useMutation({
-    async mutationFn(signal: AbortSignal) {
-      // A slow count or prefetch would hold the connection. The rows are refreshed afterwards.
-      await queryClient.cancelQueries({ queryKey: getQueryKey(scope, 'count') });
-      await queryClient.cancelQueries({ queryKey: getQueryKey(scope, 'rows') });
-      return commitEdits({ scope, queue, history, signal }, tableEdits);
-    },
-    onSuccess: showReport,
-    onError(error) {
-      showError(error);
-      void refreshRows(queryClient, scope);
-    },
-    onSettled() {
-      abortController.current = null;
-    },
-  });
-  const report = mutation.data?.outcome === 'committed' ? undefined : mutation.data;
-
-  /** Checks the ref, because a second tap can arrive before `isPending` disables the button. */
-  function startCommit(): void {
-    if (abortController.current) return;
-    abortController.current = new AbortController();
-    mutation.mutate(abortController.current.signal);
-  }
+  const resolvedEdits = new Set(tableEdits.map(({ edit }) => edit));
+  const { report, isCommitting, startCommit, cancelCommit, clearReport } = useCommitMutation(tableEdits, () =>
+    setIsReviewOpen(true),
+  );
 
   function openReview(): void {
-    if (!mutation.isPending) mutation.reset();
+    clearReport();
     setIsReviewOpen(true);
   }
 
@@ -134,24 +90,24 @@ export function useCommit(): Commit {
       edits.some((edit) => edit.isOutcomeUnknown) ||
       tableEdits.some(({ table }) => !table.canRollBack);
     if (session.editor.transaction.getState().status !== 'idle') await askToFinishTransaction();
-    else if (unresolvedEdits.length > 0 || (needsReview && !isReviewOpen)) openReview();
+    else if (tableEdits.length < edits.length || (needsReview && !isReviewOpen)) openReview();
     else if (await confirmRepeatedInserts()) startCommit();
   }
 
-  if (isReviewOpen && edits.length === 0 && !mutation.isPending && !report?.writtenEdits.length) setIsReviewOpen(false);
+  if (isReviewOpen && edits.length === 0 && !isCommitting && !report?.writtenEdits.length) setIsReviewOpen(false);
 
   return {
     edits,
     tableEdits,
-    orphanedEdits: catalogs.length === schemaNames.length ? unresolvedEdits : [],
     changeCount: countChanges(edits),
     report,
     isWritable: status === 'connected' && !session.isReadOnly,
-    isCommitting: mutation.isPending,
+    isCommitting,
     isReviewOpen,
+    isOrphaned: (edit) => catalogs.length === schemaNames.length && !resolvedEdits.has(edit),
     openReview,
     closeReview: () => setIsReviewOpen(false),
     requestCommit,
-    cancelCommit: () => abortController.current?.abort(),
+    cancelCommit,
   };
 }

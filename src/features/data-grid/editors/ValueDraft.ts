@@ -18,7 +18,7 @@ export type ValueDraft = { cell: Cell | undefined } | { text: string };
 
 export type DraftProblem = ValueProblem | { code: 'required' };
 
-export interface ResolvedDraft {
+interface ResolvedDraft {
   cell: Cell | undefined;
   problem: DraftProblem | null;
 }

@@ -3,8 +3,8 @@ import { areCellsEqual } from '../../../encoding/cells';
 import type { Table } from '../../../engines/sql/catalog/Catalog';
 import { findColumnValue, type ColumnValue, type RowEdit } from '../../../engines/sql/edit/RowEdit';
 import type { PendingEdit, PendingEditStore } from '../../../storage/createPendingEditStore';
-import { getColumnValues } from './applyEdits';
 import { getEditKey, omitColumn } from './editList';
+import { getColumnValues } from './getColumnValues';
 
 type EditScope = Pick<PendingEdit, 'profileId' | 'databaseName'>;
 

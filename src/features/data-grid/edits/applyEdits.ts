@@ -1,26 +1,16 @@
 import type { Cell } from '../../../../modules/database-driver/src';
 import type { Table } from '../../../engines/sql/catalog/Catalog';
 import { isSameTable } from '../../../engines/sql/catalog/catalogLookup';
-import { findColumnValue, type ColumnValue, type RowEdit } from '../../../engines/sql/edit/RowEdit';
+import { findColumnValue, type RowEdit } from '../../../engines/sql/edit/RowEdit';
 import type { GridRow } from '../grid/GridRow';
 import { getEditKey } from './editList';
+import { getColumnValues } from './getColumnValues';
 
 export interface TableRow extends GridRow {
   /** The row as it was read. Null for a new row. */
   storedCells: Cell[] | null;
   /** The pending edit that the row shows. */
   edit: RowEdit | null;
-}
-
-export function getColumnValues(
-  table: Table,
-  cells: readonly (Cell | undefined)[],
-  columnNames: string[],
-): ColumnValue[] {
-  return columnNames.map((columnName) => ({
-    columnName,
-    value: cells[table.columns.findIndex((column) => column.name === columnName)] ?? null,
-  }));
 }
 
 function applyEdit(table: Table, storedCells: Cell[] | null, edit: RowEdit): TableRow {

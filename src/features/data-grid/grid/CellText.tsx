@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type TextStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Cell } from '../../../../modules/database-driver/src';
 import { getCellPreview, isBytesCell, isNumberCell } from '../../../encoding/cells';
 import type { TypeCategory } from '../../../engines/sql/catalog/Catalog';
@@ -29,12 +29,11 @@ export interface CellTextProps {
   color?: ColorName;
   isStruckOut?: boolean;
   numberOfLines?: number;
-  style?: StyleProp<TextStyle>;
 }
 
 /** The start of a value, on one line unless `numberOfLines` allows more. */
-export function CellText({ cell, category, color, isStruckOut, numberOfLines = 1, style }: CellTextProps): ReactNode {
-  const textStyle = [styles.text, isStruckOut && styles.struckOut, style];
+export function CellText({ cell, category, color, isStruckOut, numberOfLines = 1 }: CellTextProps): ReactNode {
+  const textStyle = [styles.text, isStruckOut && styles.struckOut];
   if (cell === null) return <NullBadge color={color} style={textStyle} />;
   if (cell === undefined) {
     return (

@@ -10,13 +10,13 @@ import type { GridColumn } from './GridColumn';
 import { getMountedColumns, getMountedRows, getRowHeight, type ColumnLayout } from './gridLayout';
 import type { CellListener, GridRow } from './GridRow';
 import { GridRowView } from './GridRowView';
-import { HeaderCells, type HeaderProps } from './HeaderCells';
+import { HeaderCells, type GridHeaderProps } from './HeaderCells';
 import { SkeletonRows } from './SkeletonRows';
 import { type ColumnWidths, useColumnLayouts } from './useColumnLayouts';
 import { useMountedRange } from './useMountedRange';
 
 /** `columns`, `rows` and the cell listeners must keep their identity between renders, or every cell renders again. */
-export interface DataGridProps extends HeaderProps {
+export interface DataGridProps extends GridHeaderProps {
   columns: readonly GridColumn[];
   rows: readonly GridRow[];
   hiddenColumnIndexes?: readonly number[];

@@ -13,7 +13,7 @@ import { KeyMark } from './KeyMark';
 import { ResizeHandle } from './ResizeHandle';
 import type { ColumnResizeListener } from './useColumnLayouts';
 
-export interface HeaderProps {
+export interface GridHeaderProps {
   sort?: GridSort | null;
   onHeaderPress?: (columnIndex: number) => void;
   onHeaderLongPress?: (columnIndex: number) => void;
@@ -25,7 +25,7 @@ function HeaderCell({
   sort,
   onHeaderPress,
   onHeaderLongPress,
-}: HeaderProps & { layout: ColumnLayout }): ReactNode {
+}: GridHeaderProps & { layout: ColumnLayout }): ReactNode {
   const { t } = useTranslation('dataGrid');
   const { column, columnIndex, left, width } = layout;
   const direction = sort?.columnIndex === columnIndex ? sort.direction : null;
@@ -63,7 +63,7 @@ function HeaderCell({
   );
 }
 
-interface HeaderCellsProps extends HeaderProps {
+interface HeaderCellsProps extends GridHeaderProps {
   layouts: ColumnLayout[];
   onResize: ColumnResizeListener;
 }

@@ -15,12 +15,12 @@ import { RowCards } from './RowCards';
 import { useCellSelection } from './useCellSelection';
 import { useCopyMenuItems } from './useCopyMenuItems';
 
-interface ResultGridProps extends Omit<DataGridProps, 'rows' | 'onCellPress' | 'onCellLongPress'> {
+interface ResultGridProps extends Pick<DataGridProps, 'columns' | 'emptyState'> {
   rows: readonly GridRow['cells'][];
 }
 
 /** A read-only grid with a row sheet, a copy menu, and a header menu for hidden columns and the card layout. */
-export function ResultGrid({ columns, rows: resultRows, ...gridProps }: ResultGridProps): ReactNode {
+export function ResultGrid({ columns, rows: resultRows, emptyState }: ResultGridProps): ReactNode {
   const { t } = useTranslation('dataGrid');
   const rows = useMemo(() => resultRows.map((cells) => ({ cells })), [resultRows]);
   const { getCopyCellItem, listCopyRowItems } = useCopyMenuItems(columns);
@@ -47,10 +47,10 @@ export function ResultGrid({ columns, rows: resultRows, ...gridProps }: ResultGr
         columns={columns}
         rows={rows}
         hiddenColumnIndexes={hiddenColumnIndexes}
+        emptyState={emptyState}
         onHeaderPress={setMenuColumnIndex}
         onCellPress={sheet.selectCell}
         onCellLongPress={menu.selectCell}
-        {...gridProps}
       />
       {sheet.position && (
         <RowSheet

@@ -8,9 +8,9 @@ import type { Table } from '../../../engines/sql/catalog/Catalog';
 import { MenuSheet } from '../../../ui/MenuSheet';
 import { isTooLargeToEdit } from '../editors/ValueDraft';
 import type { TableRow } from '../edits/applyEdits';
+import { createCellCondition } from '../filter/createCellCondition';
 import { narrowFilter } from '../filter/narrowFilter';
 import { useCopyMenuItems } from '../grid/useCopyMenuItems';
-import { createCellCondition } from './foreignKeyLinks';
 import type { RowEditing } from './useRowEditing';
 import type { TableView } from './useTableView';
 

@@ -15,7 +15,7 @@ interface ColumnsSheetProps {
 export function ColumnsSheet({ table, onClose }: ColumnsSheetProps): ReactNode {
   const { t } = useTranslation('dataGrid');
   const { hiddenColumnNames, setHiddenColumnNames } = useColumnPreference(table);
-  const visibleColumns = table.columns.filter(({ name }) => !hiddenColumnNames.includes(name));
+  const visibleColumns = new Set(table.columns.filter(({ name }) => !hiddenColumnNames.includes(name)));
 
   function setColumnVisible(columnName: string, isVisible: boolean): void {
     setHiddenColumnNames(
@@ -41,8 +41,8 @@ export function ColumnsSheet({ table, onClose }: ColumnsSheetProps): ReactNode {
           <SwitchRow
             key={column.name}
             label={column.name}
-            value={visibleColumns.includes(column)}
-            isDisabled={visibleColumns.length === 1 && visibleColumns.includes(column)}
+            value={visibleColumns.has(column)}
+            isDisabled={visibleColumns.size === 1 && visibleColumns.has(column)}
             onValueChange={(isVisible) => setColumnVisible(column.name, isVisible)}
           />
         ))}

@@ -1,20 +1,15 @@
-import { getCellText, type NonNullCell } from '../../../encoding/cells';
 import type { Catalog, ForeignKey, Table, TableName } from '../../../engines/sql/catalog/Catalog';
 import { listIncomingForeignKeys, listOutgoingForeignKeys } from '../../../engines/sql/catalog/catalogLookup';
 import type { ColumnValue } from '../../../engines/sql/edit/RowEdit';
 import type { Filter, FilterCondition } from '../../../engines/sql/page/Filter';
-import { getColumnValues } from '../edits/applyEdits';
+import { getColumnValues } from '../edits/getColumnValues';
+import { createCellCondition } from '../filter/createCellCondition';
 import type { GridRow } from '../grid/GridRow';
 
 /** The rows at the other end of a foreign key. */
 export interface RowLink {
   table: TableName;
   filter: Filter;
-}
-
-export function createCellCondition(columnName: string, cell: NonNullCell | null): FilterCondition {
-  if (cell === null) return { columnName, operator: 'IS NULL', value: '' };
-  return { columnName, operator: '=', value: getCellText(cell), cell };
 }
 
 /** A key that contains NULL refers to nothing. */

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import type { Table } from '../../../engines/sql/catalog/Catalog';
-import { getColumnValues, type TableRow } from '../edits/applyEdits';
+import type { TableRow } from '../edits/applyEdits';
+import { getColumnValues } from '../edits/getColumnValues';
 import { type CellSelection, useCellSelection } from '../grid/useCellSelection';
 
 function getRowId(table: Table, { storedCells, edit }: TableRow): string | undefined {
