@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { revertSmartPunctuation } from './revertSmartPunctuation';
 
 test.each([
@@ -22,4 +23,13 @@ test.each([
   ['an IME conversion', 'にほん', '日本'],
 ])('keeps %s', (_name, previousText, nextText) => {
   expect(revertSmartPunctuation(previousText, nextText)).toBe(nextText);
+});
+
+test('a letter that is typed anywhere in any text leaves its punctuation unchanged', () => {
+  const text = fc.string({ unit: fc.constantFrom('a', '-', '—', '’', '“', '«', '\u00A0', "'") });
+  const property = fc.property(text, text, (prefix, suffix) => {
+    expect(revertSmartPunctuation(prefix + suffix, `${prefix}a${suffix}`)).toBe(`${prefix}a${suffix}`);
+  });
+
+  fc.assert(property, { seed: 1 });
 });

@@ -15,7 +15,7 @@ const EVENTS = [
   'UPDATE events SET notes = hex(zeroblob(5000)) WHERE id = 1',
 ];
 
-test('a header sorts ascending and then descending', async () => {
+test('the second press on a header sorts descending', async () => {
   const { user } = await renderSqliteTable('events', EVENTS);
 
   await pressButtons(user, 'id', 'id');
@@ -64,17 +64,30 @@ test('a page size that cannot be stored is reported', async () => {
   expect(screen.getByText(/^Something went wrong/)).toBeOnTheScreen();
 });
 
-test('a foreign key leads to its row, and Back returns to the same page', async () => {
-  const { user } = await renderSqliteTable('events', EVENTS);
-  await pressButtons(user, 'Next page');
-  await waitForCellText(0, 'id', '101');
+describe('a foreign key that is followed from the second page', () => {
+  async function followForeignKey() {
+    const { user } = await renderSqliteTable('events', EVENTS);
+    await pressButtons(user, 'Next page');
+    await waitForCellText(0, 'id', '101');
+    fireEvent.press(getCell(0, 'id'));
+    await pressButtons(user, 'Open the row in venues');
+    return { user };
+  }
 
-  fireEvent.press(getCell(0, 'id'));
-  await pressButtons(user, 'Open the row in venues');
-  await waitForCellText(0, 'city', 'Graz');
-  await pressButtons(user, 'Back');
+  test('leads to its row', async () => {
+    await followForeignKey();
 
-  await waitForCellText(0, 'id', '101');
+    await waitForCellText(0, 'city', 'Graz');
+  });
+
+  test('leads back to that page', async () => {
+    const { user } = await followForeignKey();
+    await screen.findByTestId('cell-0-city');
+
+    await pressButtons(user, 'Back');
+
+    await waitForCellText(0, 'id', '101');
+  });
 });
 
 test('a row lists the rows that refer to it', async () => {

@@ -171,22 +171,41 @@ async function queueEditThroughProxy(engine: SqlServerEngine) {
 }
 
 describe.each(SQL_SERVER_ENGINES)('%s', (engine) => {
-  test('an edit survives a lost connection and is written only by the next commit', async () => {
-    const { database, proxy, table, session } = await queueEditThroughProxy(engine);
-    await proxy.stopListening();
+  describe('a commit without a connection', () => {
+    async function commitWithoutConnection() {
+      const fixture = await queueEditThroughProxy(engine);
+      await fixture.proxy.stopListening();
+      const report = await fixture.table.commitEdits();
+      await fixture.proxy.resume();
+      return { ...fixture, report };
+    }
 
-    expect(await table.commitEdits()).toMatchObject({
-      outcome: 'rolledBack',
-      error: { code: expect.stringMatching(/^(connectionLost|notConnected)$/) },
+    test('reports the lost connection', async () => {
+      const { report, session } = await commitWithoutConnection();
+
+      expect(report).toMatchObject({
+        outcome: 'rolledBack',
+        error: { code: expect.stringMatching(/^(connectionLost|notConnected)$/) },
+      });
+      expect(session.state.getState().status).toBe('offline');
     });
-    expect(session.state.getState().status).toBe('offline');
 
-    await proxy.resume();
-    await session.reconnect();
-    expect(await database.runSql(SELECT_TITLES)).toEqual([['old'], ['other']]);
+    test('is not repeated by a reconnect', async () => {
+      const { database, session } = await commitWithoutConnection();
 
-    await table.commitEdits();
-    expect(await database.runSql(SELECT_TITLES)).toEqual([['new'], ['other']]);
+      await session.reconnect();
+
+      expect(await database.runSql(SELECT_TITLES)).toEqual([['old'], ['other']]);
+    });
+
+    test('keeps the edit for the next commit', async () => {
+      const { database, table, session } = await commitWithoutConnection();
+      await session.reconnect();
+
+      await table.commitEdits();
+
+      expect(await database.runSql(SELECT_TITLES)).toEqual([['new'], ['other']]);
+    });
   });
 
   test('a connection that ends before COMMIT is answered leaves the outcome unknown', async () => {

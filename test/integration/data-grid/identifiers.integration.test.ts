@@ -12,10 +12,15 @@ describe('a postgresql table with quotes, spaces, capitals and keywords in its n
     ]);
   }
 
-  test('is sorted and filtered', async () => {
+  test('is sorted', async () => {
     const { table } = await createLineItems();
 
     expect(await table.readIdPages({ sort: { columnName: 'order', direction: 'desc' } })).toEqual([[2, 1]]);
+  });
+
+  test('is filtered', async () => {
+    const { table } = await createLineItems();
+
     expect(await table.readIdPages({ filter: createFilter('Id', '=', '2') })).toEqual([[2]]);
   });
 

@@ -12,6 +12,8 @@ function sortIds(pages: number[][]): number[] {
   return pages.flat().sort((first, second) => first - second);
 }
 
+const IDS_BY_PRIORITY = [...createRange(3, 300, 3), ...createRange(1, 298, 3), ...createRange(2, 299, 3)];
+
 describe.each(SQL_ENGINES)('%s', (engine) => {
   let openTable: (name: string) => Promise<TestTable>;
   let tickets: TestTable;
@@ -79,21 +81,21 @@ describe.each(SQL_ENGINES)('%s', (engine) => {
     expect(rows[0]).toEqual(['51', '0']);
   });
 
-  test('a composite key pages in both directions', async () => {
-    const ranks = await openTable('ranks');
-    const expectedIds = [...createRange(3, 300, 3), ...createRange(1, 298, 3), ...createRange(2, 299, 3)];
+  test('a composite key pages in ascending order', async () => {
+    const pages = await (await openTable('ranks')).readIdPages({ pageSize: 70 });
 
-    const ascendingPages = await ranks.readIdPages({ pageSize: 70 });
-    const descendingPages = await ranks.readIdPages({
-      pageSize: 70,
-      sort: { columnName: 'priority', direction: 'desc' },
-    });
-
-    expect(ascendingPages.flat()).toEqual(expectedIds);
-    expect(descendingPages.flat().reverse()).toEqual(expectedIds);
+    expect(pages.flat()).toEqual(IDS_BY_PRIORITY);
   });
 
-  test('the next page keeps the filter, and the last offers no further one', async () => {
+  test('a composite key pages in descending order', async () => {
+    const ranks = await openTable('ranks');
+
+    const pages = await ranks.readIdPages({ pageSize: 70, sort: { columnName: 'priority', direction: 'desc' } });
+
+    expect(pages.flat().reverse()).toEqual(IDS_BY_PRIORITY);
+  });
+
+  test('the pages of a filter hold exactly its rows', async () => {
     expect(await tickets.readIdPages({ filter: createFilter('id', '<', '61') })).toEqual([
       createRange(1, 50),
       createRange(51, 60),

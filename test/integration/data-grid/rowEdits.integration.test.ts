@@ -1,6 +1,7 @@
 import { isWritableColumn } from '../../../src/engines/sql/catalog/catalogLookup';
 import { SQL_ENGINES } from '../../servers/engines';
 import { createTestTable } from '../../setup/data-grid/createTestTable';
+import type { TestTable } from '../../setup/data-grid/TestTable';
 
 describe.each(SQL_ENGINES)('%s', (engine) => {
   const MEMOS = [
@@ -56,16 +57,24 @@ describe.each(SQL_ENGINES)('%s', (engine) => {
     expect(table.queue.listEdits()).toEqual([]);
   });
 
-  test('the editor refuses what the column would round or cut', async () => {
-    const { table } = await createTestTable(engine, 'items', [
-      'CREATE TABLE items(id INT PRIMARY KEY, price DECIMAL(6,2), code VARCHAR(3), weight DOUBLE PRECISION, due DATE)',
-    ]);
+  describe('a value that the column would round or cut', () => {
+    let table: TestTable;
 
-    expect(() => table.addRow({ id: '1.5' })).toThrow('notInteger');
-    expect(() => table.addRow({ price: '1.005' })).toThrow('tooManyFractionDigits');
-    expect(() => table.addRow({ code: 'abc ' })).toThrow('tooLong');
-    expect(() => table.addRow({ weight: '9007199254740993' })).toThrow('floatNotExact');
-    expect(() => table.addRow({ due: '2024-01-05 10:00' })).toThrow('notDate');
+    beforeAll(async () => {
+      ({ table } = await createTestTable(engine, 'items', [
+        'CREATE TABLE items(id INT PRIMARY KEY, price DECIMAL(6,2), code VARCHAR(3), weight DOUBLE PRECISION, due DATE)',
+      ]));
+    });
+
+    test.each([
+      ['id', '1.5', 'notInteger'],
+      ['price', '1.005', 'tooManyFractionDigits'],
+      ['code', 'abc ', 'tooLong'],
+      ['weight', '9007199254740993', 'floatNotExact'],
+      ['due', '2024-01-05 10:00', 'notDate'],
+    ])('%s refuses %j as %s', (columnName, text, expectedCode) => {
+      expect(() => table.addRow({ [columnName]: text })).toThrow(expectedCode);
+    });
   });
 });
 

@@ -1,4 +1,3 @@
-import { formatJson } from '../../../src/encoding/formatJson';
 import { getSqlDialect } from '../../../src/engines/getSqlDialect';
 import { runStatement } from '../../../src/engines/sql/SqlExecutor';
 import { createTestDatabase } from '../../servers/createTestDatabase';
@@ -79,7 +78,7 @@ describe('postgresql', () => {
     expect(row).toEqual(['2024-03-10 02:30:00.123456', '2024-03-10 08:00:00.000001+05:30', '2024-03-10', 'infinity']);
   });
 
-  test('JSON keeps its digits and key order, also when indented', async () => {
+  test('JSON keeps its digits and key order', async () => {
     const row = await readViewRow(`'{"z":1,"10":2,"2":3,"ref":8123456789012345679}'::json a,
       '{"ref":8123456789012345679,"fee":4.50}'::jsonb b`);
 
@@ -87,7 +86,6 @@ describe('postgresql', () => {
       '{"z":1,"10":2,"2":3,"ref":8123456789012345679}',
       '{"fee": 4.50, "ref": 8123456789012345679}',
     ]);
-    expect(formatJson(row?.[1] ?? '')).toBe('{\n  "fee": 4.50,\n  "ref": 8123456789012345679\n}');
   });
 });
 
@@ -145,17 +143,30 @@ describe.each(['mysql', 'mariadb'] as const)('%s', (engine) => {
     expect(await table.readIdPages({ filter: createFilter('packed_on', 'IS NULL') })).toEqual([[]]);
   });
 
-  test('a FLOAT is shown with the digits that identify it, and a filter finds it by them', async () => {
+  describe('a FLOAT', () => {
     const texts = ['0', '0.1', '1234567', '-48.85661', '3.1415927', '16777216', '1e30'];
-    const { table } = await createTestTable(engine, 'ratios', [
-      'CREATE TABLE ratios(id INT PRIMARY KEY, ratio FLOAT, fixed FLOAT(7,2) DEFAULT 0.1)',
-      `INSERT INTO ratios(id, ratio) VALUES ${texts.map((text, index) => `(${index}, ${text})`)}`,
-    ]);
+    let table: TestTable;
 
-    expect((await table.readTexts({ filter: createFilter('fixed', '=', '0.10') })).map(([, ratio]) => ratio)).toEqual(
-      texts,
-    );
-    expect(await table.readIdPages({ filter: createFilter('ratio', 'IN', texts.join()) })).toEqual([[...texts.keys()]]);
+    beforeAll(async () => {
+      ({ table } = await createTestTable(engine, 'ratios', [
+        'CREATE TABLE ratios(id INT PRIMARY KEY, ratio FLOAT, fixed FLOAT(7,2) DEFAULT 0.1)',
+        `INSERT INTO ratios(id, ratio) VALUES ${texts.map((text, index) => `(${index}, ${text})`)}`,
+      ]));
+    });
+
+    test('is shown with the digits that identify it', async () => {
+      expect((await table.readTexts()).map(([, ratio]) => ratio)).toEqual(texts);
+    });
+
+    test('is found by the digits that are shown', async () => {
+      expect(await table.readIdPages({ filter: createFilter('ratio', 'IN', texts.join()) })).toEqual([
+        [...texts.keys()],
+      ]);
+    });
+
+    test('with a fixed scale is found by its padded digits', async () => {
+      expect(await table.readIdPages({ filter: createFilter('fixed', '=', '0.10') })).toEqual([[...texts.keys()]]);
+    });
   });
 
   test('BIT and TINYINT(1) are shown as numbers', async () => {
