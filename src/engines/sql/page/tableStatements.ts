@@ -66,10 +66,10 @@ function formatSelect(
   return `${selectParts.filter(Boolean).join(' ')}${whereClause}${orderList && ` ORDER BY ${orderList}`}`;
 }
 
-/** Selects every matching row, with the columns of the pages. */
+/** Selects every matching row, with the columns of the pages. A bulk read takes no parameters, so values are literals. */
 export function buildTableSelect(dialect: SqlDialect, table: Table, { filter, sort }: RowSelection): Statement {
   const order = getRowOrder(dialect.values, table, sort);
-  return buildStatement(dialect, (bind) => formatSelect(dialect, table, filter, order, null, bind));
+  return { sql: formatSelect(dialect, table, filter, order, null, dialect.formatLiteral) };
 }
 
 /** Selects one row more than `pageSize`, which tells whether a next page exists. */
