@@ -1,6 +1,6 @@
 import { hasErrorCode } from '../errors/hasErrorCode';
 import type { ProfileSecrets } from '../storage/createProfileSecretStore';
-import type { NetworkProfile } from '../storage/Profile';
+import { type NetworkProfile, usesPassword } from '../storage/Profile';
 import { connectToHost, type HostTarget } from './connectToHost';
 import type { ConnectAttempt, OpenConnection } from './ManagedConnection';
 import { requireAnswer } from './requireAnswer';
@@ -70,7 +70,7 @@ export class Authenticator {
 /** A stored secret that is wrong is an error to show. One that was left empty is asked for. */
 function isSecretMissing(profile: NetworkProfile, secrets: ProfileSecrets, error: unknown): boolean {
   if (hasErrorCode(error, 'passphraseRequired')) return true;
-  const isKeyOnly = profile.kind === 'ssh' && profile.authMethod === 'privateKey';
+  const isKeyOnly = profile.kind === 'ssh' && !usesPassword(profile.authMethod);
   const isEmpty = (isKeyOnly ? secrets.privateKey : secrets.password) === undefined;
   return isEmpty && hasErrorCode(error, 'authenticationFailed', 'authenticationUnsupported');
 }

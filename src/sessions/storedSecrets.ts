@@ -4,6 +4,7 @@ import { getEndpointId } from '../storage/createTrustStores';
 import { formatAddress } from '../storage/formatAddress';
 import type { NetworkProfile } from '../storage/Profile';
 import { getSshRoute } from './getSshRoute';
+import { switchSecretRef } from './switchSecretRef';
 
 type SecretStores = Pick<Stores, 'profiles' | 'profileSecrets'>;
 
@@ -49,14 +50,8 @@ export async function saveProfileWithSecrets<SavedProfile extends NetworkProfile
   const { profiles, profileSecrets } = stores;
   const secretRef = secrets && (await profileSecrets.add({ ...secrets, serverId: getServerId(profile, route) }));
   const previousProfile = profiles.find(profile.id);
+  const previousSecretRef = previousProfile && previousProfile.engine !== 'sqlite' ? previousProfile.secretRef : null;
   const savedProfile = { ...profile, secretRef };
-  let unusedSecretRef = secretRef;
-  try {
-    profiles.save(savedProfile);
-    unusedSecretRef = previousProfile && previousProfile.engine !== 'sqlite' ? previousProfile.secretRef : null;
-  } finally {
-    // No profile refers to this entry, so failing to delete it does not change the outcome of the save.
-    await Promise.allSettled([profileSecrets.remove(unusedSecretRef)]);
-  }
+  await switchSecretRef(profileSecrets, { previousSecretRef, secretRef }, () => profiles.save(savedProfile));
   return savedProfile;
 }

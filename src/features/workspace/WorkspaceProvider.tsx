@@ -19,13 +19,13 @@ interface WorkspaceProviderProps {
 }
 
 export function WorkspaceProvider({ session, children }: WorkspaceProviderProps): ReactNode {
-  const { tabs, ObjectList, DatabaseSwitcher } = WORKSPACE_FAMILIES[session.profile.engine];
+  const { tabs, DatabaseSwitcher } = WORKSPACE_FAMILIES[session.profile.engine];
   const { showError } = useToast();
   const isAiAvailable = useIsAiAvailable();
   const { width } = useWindowDimensions();
   // A phone is turned to landscape to see more columns.
   const isShortWindow = useIsShortWindow();
-  const hasSidebar = width >= SIDEBAR_MIN_WINDOW_WIDTH && !isShortWindow && ObjectList !== undefined;
+  const hasSidebar = width >= SIDEBAR_MIN_WINDOW_WIDTH && !isShortWindow;
   const { addLeaveGuard, confirmLeave } = useLeaveGuardRegistry();
   const [selection, dispatch] = useReducer(reduceSelection, EMPTY_SELECTION);
   const [actions] = useState(() => createWorkspaceActions(dispatch, tabs.Sql ? 'Sql' : 'Command'));

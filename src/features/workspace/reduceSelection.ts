@@ -6,7 +6,7 @@ interface ObjectVisit extends TableName {
   filter: Filter | null;
 }
 
-export interface Selection {
+interface Selection {
   schemaName: string | null;
   /** The path along foreign keys that led to the selected object, which is the last entry. */
   visits: ObjectVisit[];

@@ -3,7 +3,7 @@ import { useLeaveConfirmation } from '../../navigation/useLeaveConfirmation';
 import { createRequiredContext } from '../../services/createRequiredContext';
 
 /** Resolves to true when the user agrees to leave. */
-export type LeaveGuard = () => Promise<boolean>;
+type LeaveGuard = () => Promise<boolean>;
 
 /** Returns a function that removes the guard. */
 type AddLeaveGuard = (guard: LeaveGuard) => () => void;

@@ -19,10 +19,10 @@ import { SqlDatabaseSwitcher } from './SqlDatabaseSwitcher';
 import type { TabName } from './tabs';
 
 /** The screens of a workspace for one family of engines. */
-export interface WorkspaceFamily {
+interface WorkspaceFamily {
   tabs: Partial<Record<TabName, ComponentType>>;
   /** The content of the sidebar. */
-  ObjectList?: ComponentType;
+  ObjectList: ComponentType;
   DatabaseSwitcher?: ComponentType<{ onClose: () => void }>;
 }
 

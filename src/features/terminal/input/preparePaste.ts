@@ -3,7 +3,7 @@ import type { InputModes } from '../../../services/TerminalView';
 /** ESC could end a bracketed paste early, and characters such as Ctrl-O run a line without Enter. */
 const CONTROL_CHARACTERS = /[\x00-\x08\x0b-\x1f\x7f-\x9f]/g;
 
-export interface Paste {
+interface Paste {
   data: string;
   /** The lines that the program receives, without an empty last one. */
   lines: string[];

@@ -15,7 +15,7 @@ import { preparePaste } from './preparePaste';
 const PREVIEW_LINE_COUNT = 8;
 const PREVIEW_LENGTH = 2000;
 
-export interface ShellInput {
+interface ShellInput {
   keyboard: KeyboardInput;
   /** Asks first when the text would run without the user pressing Enter. */
   insertText(text: string): Promise<void>;
