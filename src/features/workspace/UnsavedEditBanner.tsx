@@ -5,13 +5,20 @@ import { StyleSheet } from 'react-native';
 import { Banner } from '../../ui/Banner';
 import { SCREEN_MARGIN } from '../../ui/theme/metrics';
 
-export function UnsavedEditBanner({ onContinue }: { onContinue: () => void }): ReactNode {
-  const { t } = useTranslation('workspace');
+interface UnsavedEditBannerProps {
+  /** The edit was sent and no reply arrived, so saving it again could write it twice. */
+  isOutcomeUnknown?: boolean;
+  onContinue: () => void;
+}
+
+export function UnsavedEditBanner({ isOutcomeUnknown, onContinue }: UnsavedEditBannerProps): ReactNode {
+  const { t } = useTranslation(['workspace', 'errors']);
   return (
     <Banner
       tone="warning"
       icon={Pencil}
       title={t('unsavedEdit.title')}
+      message={isOutcomeUnknown ? t('errors:writeOutcomeUnknown') : undefined}
       action={{ label: t('unsavedEdit.continue'), onPress: onContinue }}
       style={styles.banner}
     />
