@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createTestServices } from '../../../test/setup/createTestServices';
 import { fillInputs } from '../../../test/setup/fillInputs';
 import { pressButtons } from '../../../test/setup/pressButtons';
+import { pressTwice } from '../../../test/setup/pressTwice';
 import { renderApp } from '../../../test/setup/renderApp';
 import { openProfileEditor } from '../../../test/setup/sessions/openProfileEditor';
 import { startLoopbackSshServer } from '../../../test/setup/sessions/startLoopbackSshServer';
@@ -17,6 +18,15 @@ async function renderNewProfile(typeName: string) {
   await pressButtons(user, 'Add connection', typeName);
   const getSavedProfile = () => createStores(services).profiles.getState()[1];
   return { services, user, getSavedProfile };
+}
+
+async function renderNewSqliteProfile() {
+  const app = await renderNewProfile('SQLite');
+  await pressButtons(app.user, 'Create new database');
+  fillInputs({ 'File name': 'notes' });
+  await pressButtons(app.user, 'Create');
+  await screen.findByText('notes.sqlite');
+  return app;
 }
 
 describe('Connections', () => {
@@ -35,11 +45,7 @@ describe('Connections', () => {
   });
 
   test('deleting a SQLite profile says that it deletes the only copy', async () => {
-    const { user } = await renderNewProfile('SQLite');
-    await pressButtons(user, 'Create new database');
-    fillInputs({ 'File name': 'notes' });
-    await pressButtons(user, 'Create');
-    await screen.findByText('notes.sqlite');
+    const { user } = await renderNewSqliteProfile();
 
     await pressButtons(user, 'Save', 'Actions for notes.sqlite', 'Delete');
 
@@ -113,6 +119,16 @@ describe('profile editor', () => {
     await screen.findByRole('button', { name: 'Actions for localhost' });
     expect(getSavedProfile()).toMatchObject({ host: 'localhost', tlsMode: 'require' });
     expect([...services.secretStore.secrets.values()]).toEqual([expect.stringContaining('"password":" two words "')]);
+  });
+
+  test('a double tap on Save moves a new SQLite file once', async () => {
+    const { services, getSavedProfile } = await renderNewSqliteProfile();
+    const moveFile = jest.spyOn(services.files, 'move');
+
+    await pressTwice('Save');
+
+    await waitFor(() => expect(getSavedProfile()).toBeDefined());
+    expect(moveFile).toHaveBeenCalledTimes(1);
   });
 
   test('a host of only spaces is refused as missing', async () => {
