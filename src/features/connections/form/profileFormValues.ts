@@ -1,6 +1,6 @@
 import type { ProfileSecrets } from '../../../storage/createProfileSecretStore';
 import { formatAddress } from '../../../storage/formatAddress';
-import { getProfileType, type Profile, type ProfileType, usesPrivateKey } from '../../../storage/Profile';
+import { getProfileType, type Profile, type ProfileType, usesPassword, usesPrivateKey } from '../../../storage/Profile';
 import { DEFAULT_PORTS } from '../profiles/defaultPorts';
 import { SAMPLE_PROFILE_ID } from '../sample/sampleDatabase';
 import { getSqliteFileName } from '../sqlite/sqlitePaths';
@@ -96,12 +96,12 @@ export function convertToProfile(values: ProfileFormValues, metadata: ProfileMet
 /** Returns only the secrets that the chosen type and authentication method use. */
 export function convertToSecrets(values: ProfileFormValues): ProfileSecrets {
   const isSsh = values.type === 'ssh';
-  const usesPassword = !isSsh || values.authMethod !== 'privateKey';
-  const usesKey = isSsh ? usesPrivateKey(values.authMethod) : values.clientCertificate !== null;
+  const needsPassword = !isSsh || usesPassword(values.authMethod);
+  const needsKey = isSsh ? usesPrivateKey(values.authMethod) : values.clientCertificate !== null;
   const password = values.password || findSavedPassword(values);
   return {
-    ...(usesPassword && password !== null && { password }),
-    ...(usesKey && values.privateKey !== '' && { privateKey: values.privateKey }),
-    ...(usesKey && isSsh && values.passphrase !== '' && { passphrase: values.passphrase }),
+    ...(needsPassword && password !== null && { password }),
+    ...(needsKey && values.privateKey !== '' && { privateKey: values.privateKey }),
+    ...(needsKey && isSsh && values.passphrase !== '' && { passphrase: values.passphrase }),
   };
 }

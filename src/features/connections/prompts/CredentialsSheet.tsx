@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CredentialsAnswer, CredentialsRequest } from '../../../sessions/Prompts';
 import type { ProfileSecrets } from '../../../storage/createProfileSecretStore';
-import { usesPrivateKey } from '../../../storage/Profile';
+import { usesPassword, usesPrivateKey } from '../../../storage/Profile';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { ErrorBanner } from '../../../ui/ErrorBanner';
@@ -22,7 +22,7 @@ export function CredentialsSheet({ request, onAnswer }: PromptProps<CredentialsR
   const { privateKey = '', passphrase = '' } = secrets;
 
   const needsSshKey = profile.kind === 'ssh' && usesPrivateKey(profile.authMethod);
-  const needsPassword = profile.kind !== 'ssh' || profile.authMethod !== 'privateKey';
+  const needsPassword = profile.kind !== 'ssh' || usesPassword(profile.authMethod);
   const needsClientKey =
     profile.kind === 'database' && profile.tlsMode !== 'disable' && profile.clientCertificate !== null;
   const isComplete = privateKey !== '' || !(needsSshKey || needsClientKey);

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SSH_AUTH_METHODS, usesPrivateKey } from '../../../../storage/Profile';
+import { SSH_AUTH_METHODS, usesPassword, usesPrivateKey } from '../../../../storage/Profile';
 import { Card } from '../../../../ui/Card';
 import { PickerRow } from '../../../../ui/PickerRow';
 import { Section } from '../../../../ui/Section';
@@ -37,7 +37,7 @@ export function SshAuthenticationSection(): ReactNode {
           />
         )}
         {usesKey && <ProfileInputRow name="passphrase" placeholder={t('editor.askWhenNeeded')} />}
-        {authMethod.value !== 'privateKey' && <PasswordRow />}
+        {usesPassword(authMethod.value) && <PasswordRow />}
       </Card>
     </Section>
   );
