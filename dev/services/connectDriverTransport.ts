@@ -6,10 +6,6 @@ export async function connectDriverTransport(): Promise<DriverTransport> {
   const socket = await openChannel('driver');
   return {
     send: (request) => socket.send(request),
-    subscribe(listener) {
-      const handleMessage = (event: MessageEvent<string>): void => listener(event.data);
-      socket.addEventListener('message', handleMessage);
-      return () => socket.removeEventListener('message', handleMessage);
-    },
+    subscribe: (listener) => socket.addEventListener('message', (event: MessageEvent<string>) => listener(event.data)),
   };
 }

@@ -43,7 +43,6 @@ export function startDriverProcess(): DriverProcess {
     },
     subscribe(listener) {
       listeners.add(listener);
-      return () => listeners.delete(listener);
     },
     async stop() {
       listeners.clear();
