@@ -61,6 +61,6 @@ const useStyles = createStyles(({ colors, fontScale }) => ({
   leftBar: { borderRightWidth: 1 },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 3 },
   bottomTab: { paddingTop: 8, paddingBottom: 5 },
-  leftTab: { minWidth: 64 * Math.min(fontScale, BAR_MAX_FONT_SCALE) },
+  leftTab: { minWidth: 64 * Math.min(fontScale, BAR_MAX_FONT_SCALE), paddingHorizontal: 6 },
   unselectedLabel: { fontWeight: '500' },
 }));

@@ -1,7 +1,7 @@
 import type { Catalog, ForeignKey, Table, TableName } from '../../../engines/sql/catalog/Catalog';
 import { listIncomingForeignKeys, listOutgoingForeignKeys } from '../../../engines/sql/catalog/catalogLookup';
 import type { ColumnValue } from '../../../engines/sql/edit/RowEdit';
-import type { Filter, FilterCondition } from '../../../engines/sql/page/Filter';
+import type { Filter } from '../../../engines/sql/page/Filter';
 import { getColumnValues } from '../edits/getColumnValues';
 import { createCellCondition } from '../filter/createCellCondition';
 import type { GridRow } from '../grid/GridRow';

@@ -40,7 +40,7 @@ export function CollectionScreen({ collection, tableView }: CollectionScreenProp
   const editing = useDocumentEditing(collection.name);
   const [openSheet, setOpenSheet] = useState<CollectionSheetName | null>(null);
   const { filter, jsonFilter, sort } = view;
-  const { page, error } = pagedDocuments;
+  const { page } = pagedDocuments;
 
   function findEditRestriction(): string | null {
     if (session.isReadOnly) return t('dataGrid:editingDisabled.readOnlyProfile');
