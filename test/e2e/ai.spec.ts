@@ -1,6 +1,7 @@
 import { saveFakeProvider } from '../../dev/ai/saveFakeProvider';
 import { getSharedServers } from '../servers/getSharedServers';
-import { clickButtons, openAiTab, sendFirstQuestion, sendQuestion, startModelDownload } from './setup/aiPage';
+import { openAiTab, sendFirstQuestion, sendQuestion, startModelDownload } from './setup/aiPage';
+import { clickButtons } from './setup/controls';
 import { expect, test } from './setup/fixtures';
 
 for (const [engine, expectedCommand] of [

@@ -1,17 +1,14 @@
 import type { Page } from '@playwright/test';
 import { getSharedServers } from '../servers/getSharedServers';
 import { startDatabaseServer } from '../servers/startDatabaseServer';
+import { clickButtons, getButton } from './setup/controls';
 import { expect, test } from './setup/fixtures';
+import type { PreviewApp } from './setup/PreviewApp';
 
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-test('a PostgreSQL profile made in the editor lists its tables over TLS', async ({ app, page }) => {
+async function fillPostgresqlProfile(app: PreviewApp, page: Page): Promise<void> {
   const { host, port, database, username, password } = getSharedServers().postgresql;
   await app.open();
-  await getButton(page, 'Add connection').click();
-  await getButton(page, 'PostgreSQL').click();
+  await clickButtons(page, 'Add connection', 'PostgreSQL');
   const texts = {
     Name: 'Orders',
     Host: host,
@@ -23,11 +20,20 @@ test('a PostgreSQL profile made in the editor lists its tables over TLS', async 
   for (const [label, text] of Object.entries(texts)) await page.getByLabel(label, { exact: true }).fill(text);
   await app.pickFile(getButton(page, 'CA file'), { name: 'ca.pem', content: getSharedServers().certificate.caPem });
   await expect(page.getByText('ca.pem')).toBeVisible();
-  await getButton(page, 'Test').click();
-  await expect(page.getByText(/^PostgreSQL \d.* · TLS verified$/)).toBeVisible();
+}
 
-  await getButton(page, 'Save').click();
-  await getButton(page, 'Orders').click();
+test('Test verifies the server with a picked CA file', async ({ app, page }) => {
+  await fillPostgresqlProfile(app, page);
+
+  await clickButtons(page, 'Test');
+
+  await expect(page.getByText(/^PostgreSQL \d.* · TLS verified$/)).toBeVisible();
+});
+
+test('a PostgreSQL profile made in the editor lists its tables over TLS', async ({ app, page }) => {
+  await fillPostgresqlProfile(app, page);
+
+  await clickButtons(page, 'Save', 'Orders');
 
   await expect(page.getByText('order_items', { exact: true })).toBeVisible();
 });
@@ -36,8 +42,7 @@ test('a server without TLS offers to change the profile, and the connection is t
   await app.saveProfile(await startDatabaseServer('postgresql'), { name: 'Orders', tlsMode: 'require' });
   await app.openProfile('Orders');
 
-  await getButton(page, 'Allow without TLS').click();
-  await getButton(page, 'Change profile').click();
+  await clickButtons(page, 'Allow without TLS', 'Change profile');
 
   await expect(page.getByLabel('Not encrypted').or(page.getByText('Not encrypted')).first()).toBeVisible();
 });

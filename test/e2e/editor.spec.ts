@@ -1,10 +1,7 @@
 import type { Page } from '@playwright/test';
+import { clickButtons, getButton } from './setup/controls';
 import { getSqlEditor, openSqlTab, runEditorText } from './setup/editorPage';
 import { expect, test } from './setup/fixtures';
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function expectLines(page: Page, ...lines: string[]) {
   await expect(page.locator('.cm-line')).toHaveText(lines);
@@ -34,9 +31,7 @@ test('typed and pasted punctuation reaches the engine unchanged on Ctrl+Enter', 
 test('completions and the symbol bar write a join', async ({ page }) => {
   await getSqlEditor(page).fill('SELECT * FROM orders o JOIN cust');
 
-  for (const name of ['customers', 'ON customers.id = o.customer_id', 'Move cursor left', ';']) {
-    await getButton(page, name).click();
-  }
+  await clickButtons(page, 'customers', 'ON customers.id = o.customer_id', 'Move cursor left', ';');
 
   await expectLines(page, 'SELECT * FROM orders o JOIN customers ON customers.id = o.customer_id;');
 });
@@ -44,10 +39,9 @@ test('completions and the symbol bar write a join', async ({ page }) => {
 test('Format is one undo step that survives a tab switch', async ({ page }) => {
   await runEditorText(page, 'select id from orders', 'Format');
   await expectLines(page, 'select', 'id', 'from', 'orders');
-  await getButton(page, 'New query tab').click();
-  await getButton(page, 'Query 1').click();
+  await clickButtons(page, 'New query tab', 'Query 1');
 
-  await getButton(page, 'Undo').click();
+  await clickButtons(page, 'Undo');
 
   await expectLines(page, 'select id from orders');
   await expect(getButton(page, 'Redo')).toBeEnabled();
@@ -57,7 +51,7 @@ test('Go to error puts the cursor at the underlined token', async ({ page }) => 
   await runEditorText(page, 'SELECT id,\n  otal\nFROM orders');
   await expect(page.locator('.cm-errorMark')).toHaveText('otal');
 
-  await getButton(page, 'Go to error').click();
+  await clickButtons(page, 'Go to error');
   await page.keyboard.type('t');
 
   await expectLines(page, 'SELECT id,', 'total', 'FROM orders');

@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import { createSqliteDatabase } from '../setup/createSqliteDatabase';
 import { generateSchemaSql } from '../setup/schema/generateSchemaSql';
+import { clickButtons, getInput } from './setup/controls';
 import { expect, test } from './setup/fixtures';
 import type { PreviewApp } from './setup/PreviewApp';
 
@@ -45,14 +46,24 @@ test('a pinch zooms the diagram', async ({ app, page, context }) => {
   await expect.poll(async () => (await box.boundingBox())!.width).toBeGreaterThan(width * 1.3);
 });
 
-test('search brings a distant table into view, and fit brings all of them', async ({ app, page }) => {
+async function findDistantTable(app: PreviewApp, page: Page): Promise<void> {
   await openDiagram(app, page, generateSchemaSql(80, 160));
-  await page.getByRole('button', { name: 'Find table' }).click();
-  await page.getByRole('textbox', { name: 'Search' }).fill('79');
+  await clickButtons(page, 'Find table');
+  await getInput(page, 'Search').fill('79');
   await page.getByRole('radio', { name: 'table_79' }).click();
-  await expect(getBox(page, 'table_79')).toBeInViewport({ ratio: 0.99 });
+  await getBox(page, 'table_79').waitFor();
+}
 
-  await page.getByRole('button', { name: 'Fit to screen' }).click();
+test('search brings a distant table into view', async ({ app, page }) => {
+  await findDistantTable(app, page);
+
+  await expect(getBox(page, 'table_79')).toBeInViewport({ ratio: 0.99 });
+});
+
+test('Fit to screen shows every table', async ({ app, page }) => {
+  await findDistantTable(app, page);
+
+  await clickButtons(page, 'Fit to screen');
 
   await expect(getBox(page, /^table_/)).toHaveCount(80);
 });
@@ -60,7 +71,7 @@ test('search brings a distant table into view, and fit brings all of them', asyn
 test('the shared SVG is well-formed and keeps names that contain markup', async ({ app, page }) => {
   await openDiagram(app, page, ['CREATE TABLE "<b>&" ("名前" text)']);
 
-  const { text } = await app.readSharedFile(page.getByRole('button', { name: 'Share as SVG' }));
+  const text = await app.readSharedFile(page.getByRole('button', { name: 'Share as SVG' }));
 
   const labels = await page.evaluate((svg) => {
     const svgDocument = new DOMParser().parseFromString(svg, 'image/svg+xml');

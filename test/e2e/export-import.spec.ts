@@ -1,15 +1,16 @@
 import type { Page } from '@playwright/test';
 import { createTestDatabase, type TestDatabase } from '../servers/createTestDatabase';
+import { clickButtons, getButton } from './setup/controls';
 import { expect, test } from './setup/fixtures';
 import type { PreviewApp } from './setup/PreviewApp';
-import { chooseImportFile, getButton, openTableAction } from './setup/transferPage';
+import { chooseImportFile, openTableAction } from './setup/transferPage';
 
 async function openColumnsStep(app: PreviewApp, page: Page, database: TestDatabase): Promise<void> {
   await app.saveProfile(database, { name: 'Metrics' });
   await app.openProfile('Metrics');
   await openTableAction(page, 'tags', 'Import');
   await chooseImportFile(app, page, 'tags.csv', 'name\nred\ngreen');
-  await getButton(page, 'Continue').click();
+  await clickButtons(page, 'Continue');
 }
 
 test('a table exported as CSV imports into a new table with the same rows', async ({ app, page }) => {
@@ -21,13 +22,11 @@ test('a table exported as CSV imports into a new table with the same rows', asyn
   await app.openProfile('Metrics');
   await openTableAction(page, 'readings', 'Export');
   await page.getByRole('radio', { name: 'Table', exact: true }).click();
-  const { text } = await app.readSharedFile(getButton(page, 'Export all rows'));
+  const text = await app.readSharedFile(getButton(page, 'Export all rows'));
 
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Import a file as a new table').click();
+  await clickButtons(page, 'Back', 'Import a file as a new table');
   await chooseImportFile(app, page, 'Readings copy.csv', text);
-  await getButton(page, 'Continue').click();
-  await getButton(page, 'Import 3,000 rows').click();
+  await clickButtons(page, 'Continue', 'Import 3,000 rows');
 
   await expect(page.getByText('3,000 rows imported')).toBeVisible();
   expect(await database.runSql('TABLE readings EXCEPT TABLE readings_copy')).toEqual([]);
@@ -37,9 +36,9 @@ test('Cancel ends an import that waits for a lock', async ({ app, page }) => {
   const database = await createTestDatabase('postgresql');
   await database.runSql('CREATE TABLE tags(name text)', 'BEGIN', 'LOCK tags IN SHARE MODE');
   await openColumnsStep(app, page, database);
-  await getButton(page, 'Import 2 rows').click();
+  await clickButtons(page, 'Import 2 rows');
 
-  await getButton(page, 'Cancel import').click();
+  await clickButtons(page, 'Cancel import');
 
   await expect(page.getByText('Import cancelled')).toBeVisible();
   expect(await database.runSql('COMMIT', 'TABLE tags')).toEqual([]);

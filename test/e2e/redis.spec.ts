@@ -1,9 +1,9 @@
 import type { TestDatabase } from '../servers/createTestDatabase';
 import { createCacheDatabase } from '../setup/redis/createCacheDatabase';
 import { repeatCommand } from '../setup/redis/repeatCommand';
-import { closeSheet } from './setup/dataGridActions';
+import { clickButtons, closeSheet, getInput } from './setup/controls';
 import { expect, test } from './setup/fixtures';
-import { clickButtons, getInput, PROFILE_NAME, typeStringValue } from './setup/redisPage';
+import { PROFILE_NAME, typeStringValue } from './setup/redisPage';
 
 let database: TestDatabase<'redis'>;
 
@@ -13,16 +13,23 @@ test.beforeEach(async ({ app }) => {
   await app.openProfile(PROFILE_NAME);
 });
 
-test('an edit survives a restart, and replaces a newer value only when asked to', async ({ page }) => {
-  await typeStringValue(page, 'user:1043:session', 'locked');
-  await database.runCommand('SET', 'user:1043:session', 'signed out');
-  await page.reload();
+test.describe('an edit that is saved after a restart and a concurrent change', () => {
+  test.beforeEach(async ({ page }) => {
+    await typeStringValue(page, 'user:1043:session', 'locked');
+    await database.runCommand('SET', 'user:1043:session', 'signed out');
+    await page.reload();
+    await clickButtons(page, PROFILE_NAME, 'Continue', 'Save');
+  });
 
-  await clickButtons(page, PROFILE_NAME, 'Continue', 'Save');
-  await expect(page.getByText('signed out')).toBeVisible();
-  await closeSheet(page, 'Replace with my value');
+  test('shows the newer value', async ({ page }) => {
+    await expect(page.getByText('signed out')).toBeVisible();
+  });
 
-  expect(await database.runCommand('GET', 'user:1043:session')).toBe('locked');
+  test('replaces the newer value when asked to', async ({ page }) => {
+    await closeSheet(page, 'Replace with my value');
+
+    expect(await database.runCommand('GET', 'user:1043:session')).toBe('locked');
+  });
 });
 
 test('a hash found among many keys exports every field', async ({ app, page }) => {
@@ -31,7 +38,7 @@ test('a hash found among many keys exports every field', async ({ app, page }) =
   await getInput(page, 'Key pattern').fill('report');
   await clickButtons(page, 'report', 'Export');
 
-  const file = await app.readSharedFile(page.getByRole('button', { name: /^Export all/ }));
+  const text = await app.readSharedFile(page.getByRole('button', { name: /^Export all/ }));
 
-  expect(file.text.trim().split('\n')).toHaveLength(3001);
+  expect(text.trim().split('\n')).toHaveLength(3001);
 });

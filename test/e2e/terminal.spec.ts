@@ -4,17 +4,9 @@ import type { Page } from '@playwright/test';
 import { getSharedServers } from '../servers/getSharedServers';
 import { startOpenssh } from '../servers/startOpenssh';
 import { startProxy } from '../servers/startProxy';
+import { clickButtons } from './setup/controls';
 import { expect, test } from './setup/fixtures';
-import {
-  chooseMenuItem,
-  dragFingers,
-  getRow,
-  getRows,
-  openTerminal,
-  pressButton,
-  runCommand,
-  tapRow,
-} from './setup/terminalPage';
+import { chooseMenuItem, dragFingers, getRow, getRows, openTerminal, runCommand, tapRow } from './setup/terminalPage';
 
 const FLOOD_DURATION_MS = 15_000;
 const SWIPE_DOWN = [{ from: { x: 200, y: 200 }, to: { x: 200, y: 600 } }];
@@ -23,9 +15,10 @@ const PINCH_OUT = [
   { from: { x: 200, y: 400 }, to: { x: 200, y: 600 } },
 ];
 
+/** Runs `print_size`, which a new shell would not have. */
 async function expectPtyToMatchVisibleCells(page: Page): Promise<void> {
   await expect(async () => {
-    await runCommand(page, 'seq 200; stty size');
+    await runCommand(page, 'print_size');
     const surface = (await page.getByTestId('terminal-surface').boundingBox())!;
     const lastRow = (await getRows(page).last().boundingBox())!;
     const escapeKey = (await page.getByRole('button', { name: 'Escape' }).boundingBox())!;
@@ -45,13 +38,13 @@ test('a file is edited and saved in vim, with a visit to Connections in between'
   await runCommand(page, 'vim --clean app.conf; echo "vim exited: $?"');
   await expect(getRow(page, '[New]')).toBeVisible();
   await page.keyboard.type('iport = 80');
-  await pressButton(page, 'Left');
+  await clickButtons(page, 'Left');
 
-  await pressButton(page, 'Back');
+  await clickButtons(page, 'Back');
   await page.getByText('1 open').click();
   await expect(getRow(page, '-- INSERT --')).toBeVisible();
   await page.keyboard.type('08');
-  await pressButton(page, 'Escape');
+  await clickButtons(page, 'Escape');
   await runCommand(page, ':wq');
 
   await expect(getRow(page, 'vim exited: 0')).toBeVisible();
@@ -66,7 +59,7 @@ test('a tmux window and its history are found again after the connection is cut'
   await expect(getRow(page, '0:deploys')).toBeVisible();
 
   proxy.resetConnections();
-  await pressButton(page, 'Reconnect');
+  await clickButtons(page, 'Reconnect');
   await expect(page.getByText('Connected', { exact: true })).toBeVisible();
   await expect(getRow(page, '0:deploys')).toBeVisible();
   await dragFingers(page, SWIPE_DOWN);
@@ -74,26 +67,32 @@ test('a tmux window and its history are found again after the connection is cut'
   await expect(getRows(page).first()).toContainText(/\[\d+\/2\d\d\]/);
 });
 
-test('the PTY has the visible rows and columns after a change of height, a pinch and a rotation', async ({
-  app,
-  page,
-  setDisplay,
-}) => {
-  await openTerminal({ app, page }, getSharedServers().openssh);
-  await runCommand(page, 'MARK=same');
-  await expectPtyToMatchVisibleCells(page);
+test.describe('the PTY of the same shell has the visible rows and columns after', () => {
+  test.beforeEach(async ({ app, page }) => {
+    await openTerminal({ app, page }, getSharedServers().openssh);
+    await runCommand(page, 'print_size() { seq 200; stty size; }');
+    await expectPtyToMatchVisibleCells(page);
+  });
 
-  await page.getByRole('switch', { name: 'More keys' }).click();
-  await expectPtyToMatchVisibleCells(page);
-  await dragFingers(page, PINCH_OUT);
-  await expect(getRows(page).first()).not.toHaveCSS('font-size', '12px');
-  await expect.poll(() => app.readStores().settings.getState().terminalFontSize).toBeGreaterThan(12);
-  await expectPtyToMatchVisibleCells(page);
-  await setDisplay({ window: 'landscape' });
-  await expectPtyToMatchVisibleCells(page);
+  test('a change of height', async ({ page }) => {
+    await page.getByRole('switch', { name: 'More keys' }).click();
 
-  await runCommand(page, 'echo $MARK session');
-  await expect(getRow(page, 'same session')).toBeVisible();
+    await expectPtyToMatchVisibleCells(page);
+  });
+
+  test('a pinch', async ({ app, page }) => {
+    await dragFingers(page, PINCH_OUT);
+
+    await expect(getRows(page).first()).not.toHaveCSS('font-size', '12px');
+    await expect.poll(() => app.readStores().settings.getState().terminalFontSize).toBeGreaterThan(12);
+    await expectPtyToMatchVisibleCells(page);
+  });
+
+  test('a rotation', async ({ page, setDisplay }) => {
+    await setDisplay({ window: 'landscape' });
+
+    await expectPtyToMatchVisibleCells(page);
+  });
 });
 
 test('Ctrl and c stop a flood, and the shell goes on', async ({ app, page }) => {
@@ -124,35 +123,49 @@ test('an input method and hardware keys send their bytes once', async ({ app, pa
   await expect(getRow(page, 'e6 97 a5 e6 9c ac 03 1b 1b 5b 41')).toBeVisible();
 });
 
-test('scrollback is reached by a swipe and by search', async ({ app, page }) => {
-  await openTerminal({ app, page }, getSharedServers().openssh);
-  await runCommand(page, 'seq -f line-%g 500');
-  await expect(getRow(page, 'line-500')).toBeVisible();
+test.describe('scrollback is reached by', () => {
+  test.beforeEach(async ({ app, page }) => {
+    await openTerminal({ app, page }, getSharedServers().openssh);
+    await runCommand(page, 'seq -f line-%g 500');
+    await getRow(page, 'line-500').waitFor();
+  });
 
-  await dragFingers(page, SWIPE_DOWN);
-  await expect(getRow(page, 'line-500')).toBeHidden();
+  test('a swipe', async ({ page }) => {
+    await dragFingers(page, SWIPE_DOWN);
 
-  await chooseMenuItem(page, 'Find');
-  await page.getByLabel('Find in output').fill('line-7');
-  await expect(page.getByText('11 of 11')).toBeVisible();
-  await expect(getRow(page, 'line-79')).toBeVisible();
+    await expect(getRow(page, 'line-500')).toBeHidden();
+  });
+
+  test('search', async ({ page }) => {
+    await chooseMenuItem(page, 'Find');
+
+    await page.getByLabel('Find in output').fill('line-7');
+
+    await expect(page.getByText('11 of 11')).toBeVisible();
+    await expect(getRow(page, 'line-79')).toBeVisible();
+  });
 });
 
-test('output cannot write the clipboard or hide the target of a link', async ({ app, page }) => {
+for (const { name, output, rowText } of [
+  { name: 'a plain URL', output: 'http://localhost/target', rowText: /^http:/ },
+  { name: 'a labeled link', output: String.raw`\e]8;;http://localhost/target\aManual\e]8;;\a`, rowText: /^Manual/ },
+]) {
+  test(`a tap on ${name} shows its target`, async ({ app, page }) => {
+    await openTerminal({ app, page }, getSharedServers().openssh);
+    await runCommand(page, String.raw`clear; printf '${output}\n'`);
+
+    await tapRow(page, rowText);
+
+    await expect(page.getByRole('dialog', { name: 'Open this link?' })).toContainText('http://localhost/target');
+  });
+}
+
+test('output cannot write the clipboard', async ({ app, page }) => {
   await openTerminal({ app, page }, getSharedServers().openssh);
   await page.evaluate(() => navigator.clipboard.writeText('private'));
-  await runCommand(
-    page,
-    String.raw`clear; printf '\e]52;c;aGk=\ahttp://localhost/plain\n\e]8;;http://localhost/target\aManual\e]8;;\a\n'`,
-  );
-  const dialog = page.getByRole('dialog', { name: 'Open this link?' });
 
-  await tapRow(page, /^Manual/);
-  await expect(dialog).toContainText('http://localhost/target');
-  await pressButton(page, 'Cancel');
-  await expect(page.getByText('Open this link?')).toBeHidden();
+  await runCommand(page, String.raw`printf '\e]52;c;aGk=\a%s-%s\n' sequence sent`);
+  await getRow(page, 'sequence-sent').waitFor();
 
-  await tapRow(page, /^http:/);
-  await expect(dialog).toContainText('http://localhost/plain');
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('private');
 });

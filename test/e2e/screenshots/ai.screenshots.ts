@@ -1,7 +1,8 @@
 import { getSharedServers } from '../../servers/getSharedServers';
 import { FAKE_AI_ENDPOINT } from '../../../dev/ai/fakeAi';
 import { saveFakeProvider } from '../../../dev/ai/saveFakeProvider';
-import { clickButtons, openAiTab, sendFirstQuestion, sendQuestion, startModelDownload } from '../setup/aiPage';
+import { openAiTab, sendFirstQuestion, sendQuestion, startModelDownload } from '../setup/aiPage';
+import { clickButtons } from '../setup/controls';
 import { expect, test } from '../setup/fixtures';
 
 test('first question', async ({ app, page, captureScreen }) => {

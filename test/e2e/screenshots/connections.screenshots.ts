@@ -3,11 +3,8 @@ import { getSharedServers } from '../../servers/getSharedServers';
 import { createSshKey } from '../../servers/ssh/createSshKey';
 import { startDatabaseServer } from '../../servers/startDatabaseServer';
 import { startOpenssh } from '../../servers/startOpenssh';
+import { clickButtons } from '../setup/controls';
 import { expect, test } from '../setup/fixtures';
-
-async function clickButtons(page: Page, ...names: string[]) {
-  for (const name of names) await page.getByRole('button', { name, exact: true }).click();
-}
 
 async function waitForText(page: Page, text: string | RegExp) {
   await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();

@@ -3,6 +3,7 @@ import { createTestDatabase } from '../../servers/createTestDatabase';
 import type { SqlServerEngine } from '../../servers/engines';
 import { seedShop } from '../../servers/shop/seedShop';
 import { startProxy } from '../../servers/startProxy';
+import { clickButtons } from '../setup/controls';
 import { getSqlEditor, openSqlTab, runEditorText } from '../setup/editorPage';
 import { test } from '../setup/fixtures';
 import type { PreviewApp } from '../setup/PreviewApp';
@@ -27,10 +28,6 @@ async function openShop(app: PreviewApp, page: Page, engine: SqlServerEngine, is
   return proxy;
 }
 
-async function clickButton(page: Page, name: string) {
-  await page.getByRole('button', { name, exact: true }).click();
-}
-
 test('typing', async ({ app, page, captureScreen }) => {
   await app.openSample();
   await openSqlTab(page);
@@ -44,7 +41,7 @@ test('typing', async ({ app, page, captureScreen }) => {
 
 test('result and charts', async ({ app, page, captureScreen }) => {
   await openShop(app, page, 'postgresql');
-  await clickButton(page, 'Begin transaction');
+  await clickButtons(page, 'Begin transaction');
   await runEditorText(page, REVENUE_SQL);
   await page.getByText(/rows ·/).waitFor();
   await captureScreen('editor-result', { isMainScreen: true });
@@ -52,10 +49,10 @@ test('result and charts', async ({ app, page, captureScreen }) => {
   await runEditorText(page, REVENUE_SQL);
   await page.getByRole('radio', { name: 'Chart' }).click();
   await captureScreen('editor-chart-bar');
-  await clickButton(page, 'Chart options');
+  await clickButtons(page, 'Chart options');
   await page.getByRole('radio', { name: 'Pie' }).click();
   await captureScreen('editor-chart-options');
-  await clickButton(page, 'Done');
+  await clickButtons(page, 'Done');
   await captureScreen('editor-chart-pie');
 });
 
@@ -68,9 +65,9 @@ test('line chart and truncated result', async ({ app, page, captureScreen }) => 
   await runEditorText(page, 'SELECT * FROM products;\nSELECT * FROM order_items;');
   await page.getByText('Truncated').waitFor();
   await captureScreen('editor-truncated');
-  await clickButton(page, 'Hide editor');
+  await clickButtons(page, 'Hide editor');
   await captureScreen('editor-expanded');
-  await clickButton(page, 'Show editor');
+  await clickButtons(page, 'Show editor');
   await runEditorText(page, 'SELECT * FROM products WHERE price < 0;');
   await page.getByText('No rows').waitFor();
   await captureScreen('editor-no-rows');
@@ -82,10 +79,10 @@ for (const engine of ['postgresql', 'mysql', 'mariadb'] as const) {
     await runEditorText(page, REVENUE_SQL, 'Explain');
     await page.getByText('Estimated plan').waitFor();
     await captureScreen(`editor-plan-${engine}`);
-    await clickButton(page, 'Analyze');
+    await clickButtons(page, 'Analyze');
     await page.getByText('Slowest').waitFor();
     await captureScreen(`editor-analyze-${engine}`, { isMainScreen: engine === 'postgresql' });
-    await clickButton(page, 'Raw plan');
+    await clickButtons(page, 'Raw plan');
     await captureScreen(`editor-raw-plan-${engine}`);
   });
 }
@@ -101,8 +98,7 @@ test('error, script, progress and lost transaction', async ({ app, page, capture
   await runEditorText(page, 'SELECT 1;\nSELECT pg_sleep(60);');
   await page.getByText('Running 2 of 2').waitFor();
   await captureScreen('editor-running');
-  await clickButton(page, 'Cancel');
-  await clickButton(page, 'Begin transaction');
+  await clickButtons(page, 'Cancel', 'Begin transaction');
   await page.getByText(/In transaction/).waitFor();
   proxy.resetConnections();
   await page.getByText('Transaction rolled back').waitFor();
@@ -114,7 +110,7 @@ test('production write', async ({ app, page, captureScreen }) => {
   await runEditorText(page, "UPDATE orders\nSET status = 'paid';");
   await page.getByText('Run this statement?').waitFor();
   await captureScreen('editor-confirmation');
-  await clickButton(page, 'Run anyway');
+  await clickButtons(page, 'Run anyway');
   await page.getByText('Nothing is saved until you tap Commit.').waitFor();
   await captureScreen('editor-production');
 });
@@ -122,22 +118,21 @@ test('production write', async ({ app, page, captureScreen }) => {
 test('history and saved queries', async ({ app, page, captureScreen }) => {
   await app.openSample();
   await openSqlTab(page);
-  await clickButton(page, 'History');
+  await clickButtons(page, 'History');
   await captureScreen('editor-history-empty');
-  await clickButton(page, 'Close');
+  await clickButtons(page, 'Close');
   for (const text of ['SELECT * FROM products LIMIT 20', 'SELECT totl FROM orders', REVENUE_SQL]) {
     await runEditorText(page, text);
   }
   await page.getByText(/rows ·/).waitFor();
-  await clickButton(page, 'History');
+  await clickButtons(page, 'History');
   await captureScreen('editor-history');
-  await clickButton(page, 'Close');
-  await clickButton(page, 'Saved queries');
+  await clickButtons(page, 'Close', 'Saved queries');
   await captureScreen('editor-saved-empty');
-  await clickButton(page, 'Save current query');
+  await clickButtons(page, 'Save current query');
   await page.getByRole('textbox', { name: 'Name' }).fill('Revenue by country');
   await page.getByRole('switch', { name: 'Show in all connections' }).click();
   await captureScreen('editor-save');
-  await clickButton(page, 'Save');
+  await clickButtons(page, 'Save');
   await captureScreen('editor-saved');
 });

@@ -1,9 +1,10 @@
 import { createTestDatabase, type TestDatabase } from '../../servers/createTestDatabase';
 import { createNumberedCsv } from '../../setup/transfer/createNumberedCsv';
+import { clickButtons, getButton } from '../setup/controls';
 import { openSqlTab, runEditorText } from '../setup/editorPage';
 import { test } from '../setup/fixtures';
 import type { PreviewApp } from '../setup/PreviewApp';
-import { chooseImportFile, getButton, openTableAction } from '../setup/transferPage';
+import { chooseImportFile, openTableAction } from '../setup/transferPage';
 
 const NAMES = ['Zoë Example', 'Kenji Sample', 'Amara Test', 'Lars Muster'];
 const COUNTRIES = ['France', 'Japan', 'Nigeria', 'Germany', 'Chile'];
@@ -40,9 +41,9 @@ test('export of a truncated result with a formula', async ({ app, page, captureS
   await app.openSample();
   await openSqlTab(page);
   await runEditorText(page, "SELECT a.id, '=SUM(A1:A9)' AS note FROM customers a, customers b");
-  await getButton(page, 'Export').click();
+  await clickButtons(page, 'Export');
   await captureScreen('export-truncated');
-  await getButton(page, 'Export 10,000 rows').click();
+  await clickButtons(page, 'Export 10,000 rows');
   await getButton(page, 'Protect cells').waitFor();
   await captureScreen('export-formulas');
 });
@@ -53,7 +54,7 @@ test('export that runs, then fails', async ({ app, page, captureScreen }) => {
   await openTableAction(page, 'customers', 'Export');
   await page.getByRole('radio', { name: 'Table', exact: true }).click();
   await database.runSql('BEGIN', 'DROP TABLE customers');
-  await getButton(page, 'Export all rows').click();
+  await clickButtons(page, 'Export all rows');
   await captureScreen('export-running');
   await database.runSql('COMMIT');
   await page.getByText('Nothing was exported').waitFor();
@@ -67,27 +68,27 @@ test('import into a table', async ({ app, page, captureScreen }) => {
   await chooseImportFile(app, page, 'january-signups.csv', SIGNUPS);
   await page.getByText(/^1,204 rows ·/).waitFor();
   await captureScreen('import-preview', { isMainScreen: true });
-  await getButton(page, 'Continue').click();
+  await clickButtons(page, 'Continue');
   await captureScreen('import-columns', { isMainScreen: true });
   await database.runSql('BEGIN', 'LOCK customers');
-  await getButton(page, 'Import 1,204 rows').click();
+  await clickButtons(page, 'Import 1,204 rows');
   await captureScreen('import-running');
   await database.runSql('COMMIT');
   await page.getByText('Nothing was imported').waitFor();
   await captureScreen('import-report', { isMainScreen: true });
-  await getButton(page, 'Skip bad rows and import 1,202').click();
+  await clickButtons(page, 'Skip bad rows and import 1,202');
   await page.getByText('1,202 rows imported').waitFor();
   await captureScreen('import-committed');
 });
 
 test('import into a new table', async ({ app, page, captureScreen }) => {
   await openOrdersDatabase(app);
-  await getButton(page, 'Import a file as a new table').click();
+  await clickButtons(page, 'Import a file as a new table');
   await chooseImportFile(app, page, 'Invoices 2024.csv', INVOICES);
-  await getButton(page, 'Continue').click();
+  await clickButtons(page, 'Continue');
   await page.getByRole('radio', { name: 'Apr 3, 2024' }).click();
   await captureScreen('import-questions');
-  await getButton(page, 'Amount: amount').click();
+  await clickButtons(page, 'Amount: amount');
   await captureScreen('import-new-column');
 });
 

@@ -1,7 +1,7 @@
 import type { TestDatabase } from '../../servers/createTestDatabase';
 import { startProxy } from '../../servers/startProxy';
 import { createCheckoutDatabase, FIRST_CHECKOUT_ID } from '../../setup/mongodb/createCheckoutDatabase';
-import { closeSheet, getButton } from '../setup/dataGridActions';
+import { clickButtons, closeSheet, getButton } from '../setup/controls';
 import { expect, test } from '../setup/fixtures';
 import {
   chooseDocumentAction,
@@ -27,9 +27,7 @@ test('browsing', async ({ app, page, captureScreen }) => {
   await expect(page.getByText('~250')).toBeVisible();
   await captureScreen('mongodb-collections');
 
-  await getButton(page, 'checkouts').click();
-  await getButton(page, 'Filter').click();
-  await getButton(page, 'Field').click();
+  await clickButtons(page, 'checkouts', 'Filter', 'Field');
   await page.getByRole('radio', { name: 'step', exact: true }).click();
   await page.getByRole('textbox', { name: 'Value' }).fill('paid');
   await captureScreen('mongodb-filter');
@@ -39,8 +37,7 @@ test('browsing', async ({ app, page, captureScreen }) => {
   await page.getByRole('radio', { name: 'Grid' }).click();
   await captureScreen('mongodb-grid');
 
-  await getButton(page, 'More').click();
-  await getButton(page, 'JSON filter').click();
+  await clickButtons(page, 'More', 'JSON filter');
   await page.getByRole('textbox', { name: 'Query' }).fill('{"amount": {"$gt": 90000}}');
   await captureScreen('mongodb-json-filter');
   await closeSheet(page, 'Apply');
@@ -55,26 +52,26 @@ test('browsing', async ({ app, page, captureScreen }) => {
 test('editing', async ({ app, page, captureScreen }) => {
   await app.saveProfile(database, { name: PROFILE_NAME });
   await openCheckouts(app, page);
-  await getButton(page, `Open ${FIRST_CHECKOUT_ID}`).click();
+  await clickButtons(page, `Open ${FIRST_CHECKOUT_ID}`);
   await captureScreen('mongodb-document');
   await page
     .getByRole('dialog')
     .getByRole('button', { name: /^visitor/ })
     .click();
   await captureScreen('mongodb-field-menu');
-  await getButton(page, 'Edit value').click();
+  await clickButtons(page, 'Edit value');
   await page.getByRole('textbox', { name: 'visitor' }).fill('1.5');
-  await getButton(page, 'Save').click();
+  await clickButtons(page, 'Save');
   await captureScreen('mongodb-value-error');
   await page.getByRole('textbox', { name: 'visitor' }).fill('15');
-  await getButton(page, 'Save').click();
+  await clickButtons(page, 'Save');
   await expect(getButton(page, 'visitor: 15, Int64')).toBeVisible();
   await closeSheet(page, 'Done');
 
   await typeStep(page, 'refunded');
   await captureScreen('mongodb-editor');
   await database.admin.collection('checkouts').updateMany({}, { $set: { step: 'shipped', carrier: 'gls' } });
-  await getButton(page, 'Save').click();
+  await clickButtons(page, 'Save');
   await expect(page.getByText('Their changes')).toBeVisible();
   await captureScreen('mongodb-conflict', { isMainScreen: true });
   await closeSheet(page, 'Apply my edit');
@@ -88,8 +85,7 @@ test('commands', async ({ app, page, captureScreen }) => {
   await page.getByRole('tab', { name: 'Command' }).click();
   await expect(getButton(page, 'Find in checkouts')).toBeVisible();
   await captureScreen('mongodb-templates');
-  await getButton(page, 'Find in checkouts').click();
-  await getButton(page, 'Run').click();
+  await clickButtons(page, 'Find in checkouts', 'Run');
   await expect(page.getByText(/^100 documents/)).toBeVisible();
   await captureScreen('mongodb-command', { isMainScreen: true });
   await runCommand(page, 'db.checkouts.find()');
@@ -109,19 +105,19 @@ test('loading, empty, failure and offline', async ({ app, page, captureScreen })
     ['broken_report', 'Could not load the documents', 'error'],
     ['refunds', 'No documents yet', 'empty'],
   ] as const) {
-    await getButton(page, collectionName).click();
+    await clickButtons(page, collectionName);
     await expect(page.getByText(text)).toBeVisible();
     await captureScreen(`mongodb-${screenName}`);
-    await getButton(page, 'Back').click();
+    await clickButtons(page, 'Back');
   }
 
-  await getButton(page, 'checkouts').click();
+  await clickButtons(page, 'checkouts');
   await getButton(page, `Open ${FIRST_CHECKOUT_ID}`).waitFor();
   await proxy.stopListening();
   await expect(getButton(page, 'Reconnect')).toBeVisible();
   await captureScreen('mongodb-offline');
   await typeStep(page, 'refunded');
-  await getButton(page, 'Save').click();
+  await clickButtons(page, 'Save');
   await captureScreen('mongodb-editor-offline');
 });
 
@@ -130,7 +126,7 @@ test('choosing a database', async ({ app, page, captureScreen }) => {
   await app.openProfile(PROFILE_NAME);
   await expect(page.getByText('No database selected')).toBeVisible();
   await captureScreen('mongodb-no-database');
-  await getButton(page, 'Choose a database').click();
+  await clickButtons(page, 'Choose a database');
   await expect(page.getByRole('radio', { name: 'shop' })).toBeVisible();
   await captureScreen('mongodb-databases');
 });
@@ -142,16 +138,16 @@ test('a new database', async ({ app, page, captureScreen }) => {
   await expect(page.getByText('No collections yet')).toBeVisible();
   await captureScreen('mongodb-no-collections');
 
-  await getButton(page, 'New collection').click();
+  await clickButtons(page, 'New collection');
   await page.getByRole('textbox', { name: 'Name' }).fill('notes');
   await closeSheet(page, 'Create');
-  await getButton(page, 'Insert the first document').click();
+  await clickButtons(page, 'Insert the first document');
   await captureScreen('mongodb-insert');
 
   await getDocumentInput(page).fill('{"title": ');
-  await expect.poll(async () => (await app.readStores()).documentDrafts.getState().length).toBe(1);
+  await expect.poll(() => app.readStores().documentDrafts.getState().length).toBe(1);
   await app.openProfile(PROFILE_NAME);
-  await getButton(page, 'notes').click();
+  await clickButtons(page, 'notes');
   await expect(page.getByText('No documents yet')).toBeVisible();
   await captureScreen('mongodb-draft');
 });

@@ -3,10 +3,10 @@ import { startProxy, type TestProxy } from '../../servers/startProxy';
 import { createCacheDatabase } from '../../setup/redis/createCacheDatabase';
 import { createModuleTypeDatabase } from '../../setup/redis/createModuleTypeDatabase';
 import { repeatCommand } from '../../setup/redis/repeatCommand';
-import { closeSheet, getButton } from '../setup/dataGridActions';
+import { clickButtons, closeSheet, getButton, getInput } from '../setup/controls';
 import { test } from '../setup/fixtures';
 import { runCommand } from '../setup/mongodbPage';
-import { clickButtons, getInput, openKey, PROFILE_NAME, typeStringValue } from '../setup/redisPage';
+import { openKey, PROFILE_NAME, typeStringValue } from '../setup/redisPage';
 
 let database: TestDatabase<'redis'>;
 
@@ -32,7 +32,7 @@ test.describe('connected', () => {
     await page.getByText('9 keys').waitFor();
     await captureScreen('redis-databases');
     await page.getByRole('radio', { name: 'db1', exact: true }).click();
-    await getButton(page, 'Clear filter').click();
+    await clickButtons(page, 'Clear filter');
     await page.getByText('No keys').waitFor();
     await captureScreen('redis-empty');
   });

@@ -5,9 +5,10 @@ import { getSharedServers } from '../../servers/getSharedServers';
 import { startOpenssh } from '../../servers/startOpenssh';
 import { startProxy } from '../../servers/startProxy';
 import type { TestProfileOptions } from '../../setup/saveTestProfile';
+import { clickButtons } from '../setup/controls';
 import { expect, test } from '../setup/fixtures';
 import type { PreviewApp } from '../setup/PreviewApp';
-import { chooseMenuItem, getRow, openTerminal, pressButton, runCommand, tapRow } from '../setup/terminalPage';
+import { chooseMenuItem, getRow, openTerminal, runCommand, tapRow } from '../setup/terminalPage';
 
 const SAMPLE_COMMANDS = String.raw`
 PS1='\[\e[32m\]deploy@web-1\[\e[m\]:\[\e[34m\]\w\[\e[m\]$ '
@@ -54,11 +55,11 @@ test('terminal menu, search, selection and link', async ({ app, page, captureScr
   await tapRow(page, 'https:');
   await expect(page.getByText('Open this link?')).toBeVisible();
   await captureScreen('terminal-link');
-  await pressButton(page, 'Cancel');
+  await clickButtons(page, 'Cancel');
 
-  await pressButton(page, 'More');
+  await clickButtons(page, 'More');
   await captureScreen('terminal-menu');
-  await pressButton(page, 'Find');
+  await clickButtons(page, 'Find');
   await page.getByLabel('Find in output').fill('pgbouncer');
   await captureScreen('terminal-search');
 
@@ -73,16 +74,16 @@ test('terminal snippets and paste', async ({ app, page, captureScreen }) => {
   await chooseMenuItem(page, 'Snippets');
   await captureScreen('terminal-snippets-empty');
 
-  await pressButton(page, 'New snippet');
+  await clickButtons(page, 'New snippet');
   await page.getByRole('textbox', { name: 'Name' }).fill('Restart the pooler');
   await page
     .getByRole('textbox', { name: 'Command' })
     .fill('sudo systemctl restart pgbouncer\njournalctl -fu pgbouncer');
   await captureScreen('terminal-snippet-form');
-  await pressButton(page, 'Save');
+  await clickButtons(page, 'Save');
   await captureScreen('terminal-snippets');
 
-  await pressButton(page, 'Restart the pooler');
+  await clickButtons(page, 'Restart the pooler');
   await expect(page.getByText('Run 2 lines?')).toBeVisible();
   await captureScreen('terminal-paste');
 });
@@ -94,10 +95,9 @@ test('terminal switcher, exit and drop', async ({ app, page, captureScreen }) =>
   await expect(page.getByText('Exit status 3')).toBeVisible();
   await captureScreen('terminal-exited');
 
-  await pressButton(page, 'Bastion (2)');
+  await clickButtons(page, 'Bastion (2)');
   await captureScreen('terminal-switcher');
-  await pressButton(page, 'Bastion');
-  await pressButton(page, 'Back');
+  await clickButtons(page, 'Bastion', 'Back');
   await captureScreen('terminal-open-count');
 
   await page.getByText('1 open').click();
@@ -106,7 +106,7 @@ test('terminal switcher, exit and drop', async ({ app, page, captureScreen }) =>
   await captureScreen('terminal-offline');
 
   proxy.dropTraffic();
-  await pressButton(page, 'Reconnect');
+  await clickButtons(page, 'Reconnect');
   await captureScreen('terminal-reconnecting');
 });
 
@@ -124,7 +124,7 @@ test('terminal connecting, failed and read-only', async ({ app, page, captureScr
   await captureScreen('terminal-failed');
 
   await proxy.resume();
-  await pressButton(page, 'Try again');
+  await clickButtons(page, 'Try again');
   await expect(getRow(page, 'deploy@web-1')).toBeVisible();
   await captureScreen('terminal-read-only');
 });

@@ -32,12 +32,11 @@ export class PreviewApp {
     return saveTestProfile(this.install, target, options);
   }
 
-  /** Launches the app. `storefront: 'CHN'` installs it from the China mainland storefront. */
-  async open(parameters: { storefront?: string } = {}): Promise<void> {
-    const query = new URLSearchParams({ install: this.installName, ...parameters });
+  /** Launches the app. */
+  async open(): Promise<void> {
     const [bundle] = await Promise.all([
       this.page.waitForResponse(/\.bundle\?/, { timeout: 0 }),
-      this.page.goto(`${process.env.PREVIEW_URL}/?${query}`),
+      this.page.goto(`${process.env.PREVIEW_URL}/?install=${this.installName}`),
     ]);
     if (!bundle.ok()) throw new Error(`Metro could not bundle the app: ${await (await fetch(bundle.url())).text()}`);
   }
@@ -58,10 +57,10 @@ export class PreviewApp {
     await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
   }
 
-  /** Taps `trigger` and returns what it hands to the share sheet. */
-  async readSharedFile(trigger: Locator): Promise<{ name: string; text: string }> {
+  /** Taps `trigger` and returns the text that it hands to the share sheet. */
+  async readSharedFile(trigger: Locator): Promise<string> {
     const [download] = await Promise.all([this.page.waitForEvent('download'), trigger.click()]);
-    return { name: download.suggestedFilename(), text: await readFile(await download.path(), 'utf8') };
+    return readFile(await download.path(), 'utf8');
   }
 
   deleteData(): Promise<void> {

@@ -1,11 +1,8 @@
 import type { Page } from '@playwright/test';
 import type { ProviderInput } from '../../../src/features/ai/providers/providerRecords';
 import { saveFakeProvider } from '../../../dev/ai/saveFakeProvider';
+import { clickButtons } from './controls';
 import type { PreviewApp } from './PreviewApp';
-
-export async function clickButtons(page: Page, ...names: string[]): Promise<void> {
-  for (const name of names) await page.getByRole('button', { name, exact: true }).click();
-}
 
 /** Opens the AI tab of the sample, with the fake service as the cloud provider. */
 export async function openAiTab(app: PreviewApp, page: Page, changes?: Partial<ProviderInput>): Promise<void> {

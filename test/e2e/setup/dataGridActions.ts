@@ -1,31 +1,22 @@
-import { expect, type Locator, type Page } from '@playwright/test';
-
-export function getButton(page: Page, name: string): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
+import type { Locator, Page } from '@playwright/test';
+import { clickButtons, closeSheet } from './controls';
 
 export function getCell(page: Page, rowIndex: number, columnName: string): Locator {
   return page.getByTestId(`cell-${rowIndex}-${columnName}`);
 }
 
-export async function closeSheet(page: Page, buttonName: string): Promise<void> {
-  await getButton(page, buttonName).click();
-  await expect(page.getByTestId('sheet-backdrop')).toHaveCount(0);
-}
-
 /** Queues `text`, or NULL, through the row sheet and the cell editor. */
 export async function editCell(page: Page, rowIndex: number, columnName: string, text: string | null): Promise<void> {
   await getCell(page, rowIndex, columnName).click();
-  await getButton(page, `Edit ${columnName}`).click();
+  await clickButtons(page, `Edit ${columnName}`);
   if (text !== null) await page.getByRole('textbox', { name: columnName }).fill(text);
-  await getButton(page, text === null ? 'Set NULL' : 'Save').click();
+  await clickButtons(page, text === null ? 'Set NULL' : 'Save');
   await closeSheet(page, 'Done');
 }
 
 export async function fillFilter(page: Page, columnName: string, operator: string, value: string): Promise<void> {
-  await getButton(page, 'Filter').click();
-  await getButton(page, 'Column').click();
+  await clickButtons(page, 'Filter', 'Column');
   await page.getByRole('radio', { name: columnName, exact: true }).click();
-  await getButton(page, operator).click();
+  await clickButtons(page, operator);
   await page.getByRole('textbox', { name: 'Value' }).fill(value);
 }

@@ -35,7 +35,7 @@ interface Fixtures {
   /** Saves and audits the screen in light and dark, and a main screen in every variant too. */
   captureScreen(name: string, options?: { isMainScreen?: boolean }): Promise<void>;
   /** The fast form of `captureScreen`: it audits fewer displays and saves nothing. */
-  expectAuditToPass(name: string): Promise<void>;
+  expectAuditToPass(): Promise<void>;
 }
 
 export { expect };
@@ -103,10 +103,10 @@ export const test = base.extend<Fixtures>({
   },
 
   async expectAuditToPass({ page, setDisplay }, provide) {
-    await provide(async (name) => {
+    await provide(async () => {
       for (const [changes, findFaults] of COMBINED_AUDITS) {
         await setDisplay({ ...DEFAULT_DISPLAY, ...changes });
-        expect.soft(await findFaults(page), `audit of ${name} with ${JSON.stringify(changes)}`).toEqual([]);
+        expect.soft(await findFaults(page), `audit with ${JSON.stringify(changes)}`).toEqual([]);
       }
       await setDisplay(DEFAULT_DISPLAY);
     });

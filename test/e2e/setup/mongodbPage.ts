@@ -1,13 +1,13 @@
 import type { Locator, Page } from '@playwright/test';
 import { FIRST_CHECKOUT_ID } from '../../setup/mongodb/createCheckoutDatabase';
-import { getButton } from './dataGridActions';
+import { clickButtons, getButton } from './controls';
 import type { PreviewApp } from './PreviewApp';
 
 export const PROFILE_NAME = 'Events';
 
 export async function openCheckouts(app: PreviewApp, page: Page): Promise<void> {
   await app.openProfile(PROFILE_NAME);
-  await getButton(page, 'checkouts').click();
+  await clickButtons(page, 'checkouts');
   await getButton(page, `Open ${FIRST_CHECKOUT_ID}`).waitFor();
 }
 
@@ -16,8 +16,7 @@ export function getDocumentInput(page: Page): Locator {
 }
 
 export async function chooseDocumentAction(page: Page, name: string): Promise<void> {
-  await getButton(page, `Actions for ${FIRST_CHECKOUT_ID}`).click();
-  await getButton(page, name).click();
+  await clickButtons(page, `Actions for ${FIRST_CHECKOUT_ID}`, name);
 }
 
 /** Opens the editor of the first checkout and types another step. */
@@ -29,5 +28,5 @@ export async function typeStep(page: Page, step: string): Promise<void> {
 
 export async function runCommand(page: Page, text: string): Promise<void> {
   await page.getByRole('textbox', { name: 'Command editor' }).fill(text);
-  await getButton(page, 'Run').click();
+  await clickButtons(page, 'Run');
 }

@@ -1,18 +1,10 @@
-import type { Locator, Page } from '@playwright/test';
-import { getButton } from './dataGridActions';
+import type { Page } from '@playwright/test';
+import { clickButtons, getButton, getInput } from './controls';
 
 export const PROFILE_NAME = 'Cache';
 
-export function getInput(page: Page, name: string): Locator {
-  return page.getByRole('textbox', { name, exact: true });
-}
-
-export async function clickButtons(page: Page, ...names: string[]): Promise<void> {
-  for (const name of names) await getButton(page, name).click();
-}
-
 export async function openKey(page: Page, name: string): Promise<void> {
-  await getButton(page, name).click();
+  await clickButtons(page, name);
   await page.getByText('in memory').waitFor();
   await getButton(page, 'Export').waitFor();
 }

@@ -1,6 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { SshServerInfo } from '../../servers/TestServer';
 import type { TestProfileOptions } from '../../setup/saveTestProfile';
+import { clickButtons } from './controls';
 import type { PreviewApp } from './PreviewApp';
 
 interface Point {
@@ -32,12 +33,8 @@ export async function runCommand(page: Page, command: string): Promise<void> {
   await page.keyboard.press('Enter');
 }
 
-export async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}
-
 export async function chooseMenuItem(page: Page, name: string): Promise<void> {
-  await pressButton(page, 'More');
+  await clickButtons(page, 'More');
   await page.getByRole('dialog').getByRole('button', { name }).click();
 }
 

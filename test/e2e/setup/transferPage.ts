@@ -1,12 +1,9 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
+import { clickButtons, getButton } from './controls';
 import type { PreviewApp } from './PreviewApp';
 
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
 export async function openTableAction(page: Page, tableName: string, action: 'Export' | 'Import'): Promise<void> {
-  for (const name of [tableName, 'More', action]) await getButton(page, name).click();
+  await clickButtons(page, tableName, 'More', action);
 }
 
 export function chooseImportFile(
