@@ -1,11 +1,17 @@
 import { DriverError } from '../../../../modules/database-driver/src';
 import type { RunFailure } from './Run';
 
+/**
+ * The excerpt of a syntax error holds quotes of its own, so it ends at the last one. Elsewhere, such as in a translated
+ * message, a quote after a space or an operator opens a string and does not end the quotation.
+ */
+const QUOTATION_PATTERN = /(?<=near )(['"])([^]*)\1|(?<!\w)(['"])([^]*?)(?:(?<![\s'"=(])\3(?!\w)|$)/g;
+
 /** Cuts `message` at its first quotation that `maskedText` does not contain: it may be a secret or a row's value. */
 export function removeUnknownQuotations(message: string, maskedText: string): string {
   const lowercaseText = maskedText.toLowerCase();
-  const unknownQuotation = Array.from(message.matchAll(/(?<!\w)(['"])([^]*?)(?:\1(?!\w)|$)/g)).find(
-    ([, , quotedText = '']) => !lowercaseText.includes(quotedText.toLowerCase()),
+  const unknownQuotation = Array.from(message.matchAll(QUOTATION_PATTERN)).find(
+    ([, , excerpt, , quotedText]) => !lowercaseText.includes((excerpt ?? quotedText ?? '').toLowerCase()),
   );
   return unknownQuotation ? `${message.slice(0, unknownQuotation.index)}…` : message;
 }
