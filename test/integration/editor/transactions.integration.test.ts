@@ -1,3 +1,4 @@
+import { isAwaitingCommit } from '../../../src/features/query-editor/sql/SqlOutput';
 import { commitTransaction } from '../../../src/sessions/commitTransaction';
 import { createTestDatabase } from '../../servers/createTestDatabase';
 import { SQL_ENGINES, SQL_SERVER_ENGINES, type SqlServerEngine } from '../../servers/engines';
@@ -55,6 +56,17 @@ test.each(['mysql', 'mariadb'] as const)('%s reports the implicit commit of DDL'
   const run = await editor.runScript('BEGIN; INSERT INTO ledger VALUES (3); CREATE TABLE notes (id INT)');
 
   expect(getOutput(run).results.map((result) => result.transactionEvent)).toEqual([null, null, 'committedImplicitly']);
+});
+
+test.each([
+  ['postgresql', 'COMMIT AND CHAIN'],
+  ['mysql', 'BEGIN'],
+] as const)('on %s a change is not awaiting Commit after %s has committed it', async (engine, sql) => {
+  const editor = await openLedgerEditor(engine);
+
+  const run = await editor.runScript(`BEGIN; INSERT INTO ledger VALUES (3); ${sql}`);
+
+  expect(isAwaitingCommit(getOutput(run).results)).toBe(false);
 });
 
 test('SQLite reports that OR ROLLBACK ended the transaction', async () => {

@@ -25,6 +25,7 @@ test.each([
   [`BEGIN; ${INSERT}`, 'SELECT 1', true],
   [INSERT, 'BEGIN', false],
   [`BEGIN; ${INSERT}`, 'ROLLBACK; BEGIN', false],
+  [`SAVEPOINT a; ${INSERT}`, 'ROLLBACK TO a', false],
   [`${INSERT}; BEGIN; ${INSERT}`, 'SELECT 1', false],
   [`SAVEPOINT a; ${INSERT}; ROLLBACK TO a`, 'SELECT 1', false],
 ])('isAwaitingCommit of "%s" after "%s" is %s', async (text, laterText, expected) => {

@@ -156,6 +156,7 @@ export class ScriptRunner {
     if (kind === 'read' && !isWrite) throwIfAborted(signal);
 
     if (kind === 'session') this.configuredConnectionId = connection.connectionId;
+    this.transactionTracker.recordSuccess(statement);
     const results = outcome.results.map((result) => ({
       ...result,
       rows: result.rows.slice(0, RESULT_ROW_LIMIT),

@@ -42,7 +42,7 @@ export function getTotalChangedRowCount(results: ScriptResult[]): number | null 
 /** True when Commit would save, and Rollback would undo, every change that `results` report. */
 export function isAwaitingCommit(results: ScriptResult[]): boolean {
   const isPending = ({ statement, transaction }: ScriptResult): boolean =>
-    transaction?.isOpen === true && statement.canRollBack && !/^ROLLBACK/i.test(statement.sql);
+    transaction?.isOpen === true && statement.canRollBack;
   const changes = results.filter(({ statement, transaction }) => transaction !== null || isWriteKind(statement.kind));
   return changes.length > 0 && changes.every(isPending);
 }

@@ -1,5 +1,8 @@
+import type { ClassifiedStatement } from '../../../engines/sql/syntax/classifyStatement';
 import type { TransactionState } from '../../../sessions/SessionConnection';
 import type { ReadableStore } from '../../../storage/ReadableStore';
+
+const SAVEPOINT_PATTERN = /^(?:SAVEPOINT|RELEASE)/i;
 
 /** One transaction. `isOpen` stays false once it has ended, also while a later one is open. */
 export interface TrackedTransaction {
@@ -26,5 +29,15 @@ export class TransactionTracker {
     });
     this.lastTransaction = transaction;
     return transaction;
+  }
+
+  /**
+   * COMMIT AND CHAIN, ROLLBACK TO and MySQL's second BEGIN leave the status open, although the earlier changes may no
+   * longer be pending. What follows them counts as another transaction.
+   */
+  recordSuccess({ kind, sql }: ClassifiedStatement): void {
+    if (this.lastTransaction && kind === 'transactionControl' && !SAVEPOINT_PATTERN.test(sql)) {
+      this.lastTransaction.isOpen = false;
+    }
   }
 }
