@@ -47,6 +47,8 @@ export type EditorCommand =
   /** Does nothing if the user has typed since `expectedText` was read. */
   | { type: 'replaceText'; expectedText: string; text: string }
   | { type: 'setCursor'; index: number }
+  /** Releases the text and undo history of a document that will not be opened again. */
+  | { type: 'close'; documentId: string }
   | { type: 'moveLeft' | 'moveRight' | 'undo' | 'redo' | 'blur' };
 
 export interface CodeEditorHandle {

@@ -70,6 +70,11 @@ export function EditorTab<Output>(props: EditorTabProps<Output>): ReactNode {
     return confirm({ ...texts, icon: CircleStop, isDestructive: true });
   }
 
+  function releaseDocument(documentId: string): void {
+    runner.discardRun(documentId);
+    editorRef.current?.executeCommand({ type: 'close', documentId });
+  }
+
   useHandover(editorText, tabs.openText);
   useLeaveGuard(activeRun ? confirmLeave : null);
 
@@ -82,7 +87,7 @@ export function EditorTab<Output>(props: EditorTabProps<Output>): ReactNode {
       {banner}
       <View style={styles.fill} onLayout={layout.handleLayout}>
         {layout.hasTabBar && (
-          <QueryTabBar tabs={tabs} onTabClosed={(id) => runner.discardRun(id)}>
+          <QueryTabBar tabs={tabs} onTabClosed={releaseDocument}>
             {!isEditorHidden && (
               <EditActions document={document} editorRef={editorRef} formatText={family.formatText} />
             )}

@@ -33,6 +33,7 @@ export class QueryRunner<Output> {
   readonly state: ReadableStore<RunnerState<Output>> = this.store;
   private abortController = new AbortController();
   private lastRunId = 0;
+  private readonly closedDocumentIds = new Set<string>();
 
   /** Resolves to null when another run is in progress or the user declined. It never rejects. */
   async startRun(source: RunSource, prepareRun: RunPreparer<Output>): Promise<CompletedRun<Output> | null> {
@@ -61,7 +62,9 @@ export class QueryRunner<Output> {
     this.abortController.abort();
   }
 
+  /** Releases the result of a closed tab, including that of a run that is still in progress. */
   discardRun(documentId: string): void {
+    this.closedDocumentIds.add(documentId);
     this.setCompletedRun(documentId, undefined);
   }
 
@@ -69,7 +72,7 @@ export class QueryRunner<Output> {
     const { activeRun } = this.state.getState();
     const durationMs = activeRun ? Math.max(0, Date.now() - activeRun.startedAt) : 0;
     const run = { ...outcome, id: ++this.lastRunId, source, durationMs };
-    this.setCompletedRun(source.documentId, run);
+    if (!this.closedDocumentIds.has(source.documentId)) this.setCompletedRun(source.documentId, run);
     return run;
   }
 

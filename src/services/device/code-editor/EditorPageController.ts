@@ -91,6 +91,10 @@ export class EditorPageController {
       case 'blur':
         view.contentDOM.blur();
         return;
+      case 'close':
+        this.inactiveStates.delete(command.documentId);
+        if (this.documentId === command.documentId) this.documentId = null;
+        return;
       case 'replaceText':
         if (doc.toString() !== command.expectedText) return;
         view.dispatch({
