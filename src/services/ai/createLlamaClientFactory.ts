@@ -1,6 +1,7 @@
 import type { CompletionParams, ContextParams } from 'llama.rn';
 import { AppError } from '../../errors/AppError';
 import { getErrorMessage } from '../../errors/getErrorMessage';
+import { throwIfAborted } from '../../errors/throwIfAborted';
 import { type AiClient, ANSWER_TOKEN_COUNT, type ChatMessage, ON_DEVICE_CONTEXT_TOKEN_COUNT } from '../AiClient';
 import { extractAnswer } from './extractAnswer';
 
@@ -13,18 +14,14 @@ export interface LlamaContext {
   release(): Promise<void>;
 }
 
-export type InitLlama = (parameters: ContextParams) => Promise<LlamaContext>;
-
-function assertNotAborted(signal: AbortSignal | undefined): void {
-  if (signal?.aborted) throw new Error('completion was aborted');
-}
+type InitLlama = (parameters: ContextParams) => Promise<LlamaContext>;
 
 async function generateText(context: LlamaContext, messages: ChatMessage[], signal?: AbortSignal): Promise<string> {
   function stopIfAborted(): void {
     if (signal?.aborted) context.stopCompletion();
   }
 
-  assertNotAborted(signal);
+  throwIfAborted(signal);
   signal?.addEventListener('abort', stopIfAborted);
   try {
     // llama.rn clears its stop flag when generation starts, so the signal is checked again at each token.
@@ -32,7 +29,7 @@ async function generateText(context: LlamaContext, messages: ChatMessage[], sign
       { messages, n_predict: ANSWER_TOKEN_COUNT, temperature: 0.2, enable_thinking: false },
       stopIfAborted,
     );
-    assertNotAborted(signal);
+    throwIfAborted(signal);
     return content ?? text;
   } finally {
     signal?.removeEventListener('abort', stopIfAborted);
@@ -46,7 +43,7 @@ export function createLlamaClientFactory(initLlama: InitLlama): (modelPath: stri
   async function runModel(modelPath: string, messages: ChatMessage[], signal?: AbortSignal): Promise<string> {
     let context: LlamaContext | undefined;
     try {
-      assertNotAborted(signal);
+      throwIfAborted(signal);
       context = await initLlama({ model: modelPath, n_ctx: ON_DEVICE_CONTEXT_TOKEN_COUNT, n_parallel: 1 });
       return await generateText(context, messages, signal);
     } catch (error) {

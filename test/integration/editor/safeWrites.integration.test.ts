@@ -1,7 +1,7 @@
 import { commitTransaction } from '../../../src/sessions/commitTransaction';
 import { createTestDatabase } from '../../servers/createTestDatabase';
 import { SQL_ENGINES } from '../../servers/engines';
-import { getOutput } from '../../setup/editor/createTestEditor';
+import { getOutput, type TestRun } from '../../setup/editor/createTestEditor';
 import { type LedgerEditor, openLedgerEditor } from '../../setup/editor/openLedgerEditor';
 
 const PRODUCTION = { environment: 'production' } as const;
@@ -15,13 +15,22 @@ describe.each(SQL_ENGINES)('%s', (engine) => {
     expect(await editor.readCommittedIds()).toEqual(['1', '2']);
   });
 
-  test('a production write reports its row count and stays uncommitted', async () => {
-    const editor = await openLedgerEditor(engine, PRODUCTION);
+  describe('a production write', () => {
+    let editor: LedgerEditor;
+    let run: TestRun;
+    beforeAll(async () => {
+      editor = await openLedgerEditor(engine, PRODUCTION);
+      run = await editor.runScript('UPDATE ledger SET id = id + 10 WHERE id > 0');
+    });
 
-    const run = await editor.runScript('UPDATE ledger SET id = id + 10 WHERE id > 0');
+    test('reports its row count', () => {
+      expect(run?.rowCount).toBe(2);
+    });
 
-    expect([run?.rowCount, editor.getTransactionStatus()]).toEqual([2, 'open']);
-    expect(await editor.readCommittedIds()).toEqual(['1', '2']);
+    test('stays uncommitted', async () => {
+      expect(editor.getTransactionStatus()).toBe('open');
+      expect(await editor.readCommittedIds()).toEqual(['1', '2']);
+    });
   });
 
   test('Commit saves a production write', async () => {

@@ -15,15 +15,26 @@ async function insertInTypedTransaction() {
   return { user, proxy };
 }
 
-test('Commit of a failed transaction is reported as a rollback', async () => {
+async function commitFailedTransaction() {
   const { user } = await insertInTypedTransaction();
   await runEditorText(user, 'SELECT 1/0');
   await screen.findByText('22012');
-
   await pressButtons(user, 'Commit');
+  return user;
+}
+
+test('Commit of a failed transaction is reported as a rollback', async () => {
+  await commitFailedTransaction();
 
   expect(await screen.findByText('Rolled back, not committed')).toBeOnTheScreen();
+});
+
+test('a query after the Commit of a failed transaction sees none of its changes', async () => {
+  const user = await commitFailedTransaction();
+  await screen.findByText('Rolled back, not committed');
+
   await runEditorText(user, 'SELECT count(*) FROM ledger');
+
   expect(await screen.findByLabelText('count: 0')).toBeOnTheScreen();
 });
 

@@ -8,7 +8,7 @@ import { Badge } from '../../../ui/Badge';
 import { Icon } from '../../../ui/Icon';
 import { ProgressBar } from '../../../ui/ProgressBar';
 import { Text } from '../../../ui/Text';
-import { CARD_PADDING } from '../../../ui/theme/metrics';
+import { CARD_PADDING, TOUCH_TARGET_SIZE } from '../../../ui/theme/metrics';
 import { Touchable } from '../../../ui/Touchable';
 
 interface PlanStepRowProps {
@@ -77,7 +77,13 @@ export function PlanStepRow({ step, metric, indentation }: PlanStepRowProps): Re
 }
 
 const styles = StyleSheet.create({
-  row: { justifyContent: 'center', gap: 2, minHeight: 44, paddingRight: CARD_PADDING, paddingVertical: 9 },
+  row: {
+    justifyContent: 'center',
+    gap: 2,
+    minHeight: TOUCH_TARGET_SIZE,
+    paddingRight: CARD_PADDING,
+    paddingVertical: 9,
+  },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 2 },
   operation: { flexShrink: 1 },

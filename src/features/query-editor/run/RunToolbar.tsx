@@ -60,7 +60,6 @@ export function RunToolbar(props: RunToolbarProps): ReactNode {
             onPress={createPressHandler(() => onRun('statement'))}
           />
         )}
-
         <Button
           size="small"
           icon={Play}

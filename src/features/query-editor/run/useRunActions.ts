@@ -15,7 +15,7 @@ import { type CompletedRun, getSourceText, type RunPreparer, type RunSource } fr
 /** What runs when nothing is selected: the whole tab, or the statement at the cursor. */
 export type RunScope = 'document' | 'statement';
 
-export interface RunActions<Output> {
+interface RunActions<Output> {
   /** Runs the text and records it in the history. */
   runText(scope: RunScope): void;
   /** Runs another action, such as Explain, on the selection or the statement at the cursor. */

@@ -29,14 +29,30 @@ describe('running', () => {
     expect(screen.queryByText('Result 2')).toBeNull();
   });
 
-  test('an unterminated comment gets an error with its position, and the text is kept', async () => {
+  test('an unterminated comment gets an error with its position', async () => {
     const { user } = await renderLedger();
 
     await runEditorText(user, 'SELECT 1;\nSELECT /* open');
 
     expect(await screen.findByText('A comment is never closed. Add the missing */.')).toBeOnTheScreen();
     expect(screen.getByText('Line 2, column 8')).toBeOnTheScreen();
-    expect(getSqlEditor()).toHaveDisplayValue('SELECT 1;\nSELECT /* open');
+  });
+
+  test('a failed run keeps the text', async () => {
+    const { user } = await renderLedger();
+
+    await runEditorText(user, 'SELECT /* open');
+    await screen.findByText('Query failed');
+
+    expect(getSqlEditor()).toHaveDisplayValue('SELECT /* open');
+  });
+
+  test('the duration of a batched statement is labeled as that of its batch', async () => {
+    const { user } = await renderLedger();
+
+    await runEditorText(user, `BEGIN; ${'INSERT INTO ledger VALUES (3);'.repeat(3)}`);
+
+    expect(await screen.findAllByText(/^1 row changed · .+ for a batch of 3$/)).toHaveLength(3);
   });
 
   test('a new table appears in the object list', async () => {
@@ -98,17 +114,27 @@ describe('an open transaction', () => {
 });
 
 describe('query tabs', () => {
-  test('keep their drafts across a restart', async () => {
+  async function restartWithTwoDrafts() {
     const { user, restartApp } = await renderLedger();
     fireEvent.changeText(getSqlEditor(), 'SELECT 1');
     await pressButtons(user, 'New query tab');
     fireEvent.changeText(getSqlEditor(), 'SELECT 2');
-
     await restartApp();
     await openSqlTab(user);
+    return user;
+  }
+
+  test('reopen the active draft after a restart', async () => {
+    await restartWithTwoDrafts();
 
     expect(getSqlEditor()).toHaveDisplayValue('SELECT 2');
+  });
+
+  test('keep an inactive draft across a restart', async () => {
+    const user = await restartWithTwoDrafts();
+
     await pressButtons(user, 'Query 1');
+
     expect(getSqlEditor()).toHaveDisplayValue('SELECT 1');
   });
 

@@ -19,12 +19,19 @@ test('a response resolves the request with its id', async () => {
   expect(await results).toEqual(['first', 'second']);
 });
 
-test('a reload resolves unanswered requests with null and gives a new handle', async () => {
+test('a reload resolves unanswered requests with null', async () => {
   const { views, emitEvent } = loadPage();
   const result = views[0]?.createSnapshot();
 
   emitEvent({ type: 'ready' });
 
   expect(await result).toBeNull();
+});
+
+test('a reload gives a new handle', () => {
+  const { views, emitEvent } = loadPage();
+
+  emitEvent({ type: 'ready' });
+
   expect(new Set(views).size).toBe(2);
 });
