@@ -3,20 +3,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { useStore } from 'zustand';
-import type { RootScreenProps } from '../../navigation/routes';
 import type { ShellSession } from '../../sessions/shells/ShellSession';
 import { Button } from '../../ui/Button';
 import { ErrorState } from '../../ui/ErrorState';
 import { Text } from '../../ui/Text';
 import { createStyles } from '../../ui/theme/createStyles';
-import { READABLE_COLUMN, SCREEN_MARGIN } from '../../ui/theme/metrics';
 import { useTheme } from '../../ui/theme/ThemeProvider';
 import { useShellProfile } from './useShellProfile';
 
 /** Covers the terminal, which loads behind it, with the progress or the failure of a shell's first connection. */
 export function ShellOpening({ shell }: { shell: ShellSession }): ReactNode {
-  const { t } = useTranslation(['terminal', 'shared', 'workspace']);
-  const navigation = useNavigation<RootScreenProps<'Terminal'>['navigation']>();
+  const { t } = useTranslation(['terminal', 'shared']);
+  const navigation = useNavigation();
   const { colors } = useTheme();
   const styles = useStyles();
   const { status, error } = useStore(shell.state);
@@ -36,14 +34,6 @@ export function ShellOpening({ shell }: { shell: ShellSession }): ReactNode {
   return (
     <View style={styles.cover}>
       <ErrorState title={t('openFailed')} error={error} />
-      <View style={styles.actions}>
-        <Button label={t('shared:retry')} onPress={() => void shell.connect()} />
-        <Button
-          variant="secondary"
-          label={t('workspace:editConnection')}
-          onPress={() => navigation.replace('ProfileEditor', { profileId: shell.profileId })}
-        />
-      </View>
     </View>
   );
 }
@@ -51,5 +41,4 @@ export function ShellOpening({ shell }: { shell: ShellSession }): ReactNode {
 const useStyles = createStyles(({ colors }) => ({
   cover: { position: 'absolute', inset: 0, backgroundColor: colors.background },
   progress: { alignItems: 'center', justifyContent: 'center', gap: 16, padding: 24, paddingBottom: 72 },
-  actions: { ...READABLE_COLUMN, gap: 10, padding: SCREEN_MARGIN },
 }));

@@ -5,6 +5,7 @@ import type { TerminalViewHandle } from '../../services/TerminalView';
 import type { ShellSession } from '../../sessions/shells/ShellSession';
 import { Screen } from '../../ui/Screen';
 import { useToast } from '../../ui/useToast';
+import { ConnectionFailureActions } from '../workspace/ConnectionFailureActions';
 import { SearchBar } from './display/SearchBar';
 import { SelectTextSheet } from './display/SelectTextSheet';
 import { TerminalSurface } from './display/TerminalSurface';
@@ -30,6 +31,7 @@ export function ShellScreen({ shell }: { shell: ShellSession }): ReactNode {
   const input = useShellInput(shell, view);
   // The keyboard stays through a drop, so the layout does not jump on a flaky network.
   const hasKeyboard = hasConnected && status !== 'exited' && !isReadOnly;
+  const hasFailedToOpen = !hasConnected && status === 'offline';
 
   const showKeyboard = (): void => fieldRef.current?.showKeyboard();
   const closePanel = (): void => setPanel(null);
@@ -52,15 +54,15 @@ export function ShellScreen({ shell }: { shell: ShellSession }): ReactNode {
   const handleShellReady = useEffectEvent(showKeyboardUnlessCovered);
   useEffect(() => handleShellReady(), [shell, hasKeyboard]);
 
-  const footer =
-    panel === 'search' && view ? (
-      <SearchBar view={view} onClose={resumeTyping} />
-    ) : (
-      hasKeyboard && <TerminalKeyBar input={input.keyboard} onShowSnippets={() => setPanel('snippets')} />
-    );
+  function renderFooter(): ReactNode {
+    if (hasFailedToOpen)
+      return <ConnectionFailureActions profileId={shell.profileId} onRetry={() => void shell.connect()} />;
+    if (panel === 'search' && view) return <SearchBar view={view} onClose={resumeTyping} />;
+    return hasKeyboard && <TerminalKeyBar input={input.keyboard} onShowSnippets={() => setPanel('snippets')} />;
+  }
 
   return (
-    <Screen footerBackground="surfaceRaised" footer={footer}>
+    <Screen footerBackground={hasFailedToOpen ? 'surface' : 'surfaceRaised'} footer={renderFooter()}>
       <TerminalHeader
         shell={shell}
         onShowSwitcher={() => setPanel('switcher')}

@@ -3,19 +3,18 @@ import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../errors/hasErrorCode';
 import type { RootScreenProps } from '../../navigation/routes';
-import { ActionBar } from '../../ui/ActionBar';
-import { Button } from '../../ui/Button';
 import { ErrorState } from '../../ui/ErrorState';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
 import { AllowWithoutTlsButton } from '../connections/AllowWithoutTlsButton';
+import { ConnectionFailureActions } from './ConnectionFailureActions';
 import { useDatabaseTitle } from './useDatabaseTitle';
 import { useSessionState, useWorkspace } from './WorkspaceContext';
 import { WorkspaceStatus } from './WorkspaceStatus';
 
 /** Replaces the tabs when the first connection fails. */
 export function ConnectionFailure(): ReactNode {
-  const { t } = useTranslation(['workspace', 'shared']);
+  const { t } = useTranslation('workspace');
   const navigation = useNavigation<RootScreenProps<'Workspace'>['navigation']>();
   const { session, profile } = useWorkspace();
   const { error } = useSessionState();
@@ -28,18 +27,7 @@ export function ConnectionFailure(): ReactNode {
 
   if (isCancelled) return null;
   return (
-    <Screen
-      footer={
-        <ActionBar>
-          <Button label={t('shared:retry')} onPress={() => void session.reconnect()} />
-          <Button
-            label={t('editConnection')}
-            variant="secondary"
-            onPress={() => navigation.replace('ProfileEditor', { profileId: profile.id })}
-          />
-        </ActionBar>
-      }
-    >
+    <Screen footer={<ConnectionFailureActions profileId={profile.id} onRetry={() => void session.reconnect()} />}>
       <Header title={title} subtitle={<WorkspaceStatus />} onBack={navigation.goBack} />
       <ErrorState title={t('connectionFailed')} error={error}>
         <AllowWithoutTlsButton
