@@ -76,6 +76,7 @@ const config: ExpoConfig = {
     'llama.rn',
     '@kesha-antonov/react-native-background-downloader',
     './plugins/withBackgroundDownloadHandler',
+    './plugins/withReleaseSourceMap',
   ],
 };
 
