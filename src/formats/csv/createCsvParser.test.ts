@@ -43,9 +43,18 @@ test('a record has the number of the line that it starts on', () => {
 test.each([
   ['at the end of the file', 'a,b\n1,2\n3,"open\n4,5\n'],
   ['before another quoted field', 'a,b\n1,2\n3,"open\n4,"closed"\n'],
+  ['with text after its second quote', 'a,b\n1,2\n3,"Big" sale\n'],
   ['after a multiline field', 'a,b\n"1\n1","open\n4,5\n'],
 ])('an unclosed quote %s names its line', (_, text) => {
   expect(() => parseFields(text)).toThrow(expect.objectContaining({ code: 'csvUnclosedQuote', values: { line: 3 } }));
+});
+
+test('a quote inside an unquoted field is an ordinary character', () => {
+  expect(parseFields('5" disk,a""b')).toEqual([['5" disk', 'a""b']]);
+});
+
+test('padding after a closing quote is ignored', () => {
+  expect(parseFields('"a " ,"b"\t')).toEqual([['a ', 'b']]);
 });
 
 test('quotes are ordinary characters when quoted fields are off', () => {

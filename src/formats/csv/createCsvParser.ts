@@ -1,4 +1,3 @@
-import Papa from 'papaparse';
 import { AppError } from '../../errors/AppError';
 import type { CsvSyntax } from './CsvOptions';
 import type { CsvField, CsvRecord } from './CsvRecord';
@@ -9,105 +8,97 @@ interface CsvParser {
   parseLastChunk(text: string): CsvRecord[];
 }
 
+interface QuotedField {
+  lineNumber: number;
+  /** The source after the opening quote, with each quote still doubled. */
+  content: string;
+}
+
 /** A carriage return that ends a chunk is left out, because the next chunk can start with its line feed. */
 const LONE_CARRIAGE_RETURN = /\r(?!\n|$)/g;
 
-function countOccurrences(text: string, character: string): number {
-  let count = 0;
-  for (let index = text.indexOf(character); index !== -1; index = text.indexOf(character, index + 1)) {
-    count += 1;
-  }
-  return count;
+function createUnclosedQuoteError({ lineNumber: line }: QuotedField): AppError {
+  return new AppError('csvUnclosedQuote', `quoted field on line ${line} has no valid closing quote`, { line });
 }
 
-function convertUnquotedValue(value: string): CsvField {
-  return (value.endsWith('\r') ? value.slice(0, -1) : value) || null;
+function endsWithClosingQuote(content: string): boolean {
+  return content.trimEnd().replaceAll('""', '').endsWith('"');
 }
 
-/** Walks the record's source to find which values were quoted, which Papa Parse does not report. */
-function restoreFields(values: string[], source: string, delimiter: string): CsvField[] {
-  let offset = 0;
-  return values.map((value) => {
-    if (source[offset] !== '"') {
-      offset += value.length + delimiter.length;
-      return convertUnquotedValue(value);
-    }
-    const quoteCount = countOccurrences(value, '"');
-    const closingQuoteOffset = offset + 1 + value.length + quoteCount;
-    const content = source.slice(offset + 1, closingQuoteOffset);
-    offset = source.indexOf(delimiter, closingQuoteOffset) + delimiter.length;
-    return quoteCount === 0 ? content : content.replaceAll('""', '"');
-  });
-}
-
-/** Removes the spaces that follow `delimiter` outside quoted fields, for which Papa Parse has no option. */
-function removeInitialSpaces(text: string, delimiter: string, hasQuotedFields: boolean): string {
-  const quotedField = hasQuotedFields ? '(?:"[^"]*"?)*' : '';
-  return text.replace(new RegExp(`(?:(${delimiter}) *|([\\r\\n]))(${quotedField})`, 'g'), '$1$2$3');
+function unescapeQuotes(field: QuotedField): string {
+  if (!field.content.includes('"')) return field.content;
+  if (field.content.replaceAll('""', '').includes('"')) throw createUnclosedQuoteError(field);
+  return field.content.replaceAll('""', '"');
 }
 
 /**
- * Parses CSV text in chunks. Papa Parse takes one line ending per file, so it gets a copy of equal length in which
- * every line ends in a line feed, and quoted values are read from the original.
+ * Parses CSV text in chunks. It splits the text at every line ending and delimiter, and joins the parts of a quoted
+ * field again, which without a JIT is faster than a loop over the characters.
  */
 export function createCsvParser({ delimiter: separator, hasQuotedFields }: CsvSyntax): CsvParser {
   const delimiter = separator.charAt(0);
+  const hasInitialSpaces = separator.endsWith(' ');
   let pendingText = '';
-  let lineNumber = 1;
+  let lineNumber = 0;
+  /** Both are set while a quoted field continues on the next line. */
+  let openRecord: CsvRecord | null = null;
+  let openField: QuotedField | null = null;
 
-  /** Without quotes each line is a record, and each delimiter ends a field. */
-  function parseUnquotedText(text: string): CsvRecord[] {
-    const lines = text.replaceAll('\r\n', '\n').split('\n');
-    pendingText = lines.pop() ?? '';
-    return lines.slice(1).map((line) => {
-      const values = line.split(delimiter);
-      return { lineNumber: lineNumber++, fields: values.includes('') ? values.map((value) => value || null) : values };
-    });
+  /** Returns the field that `part` completes, if any. `terminator` is the delimiter or line ending after it. */
+  function parsePart(part: string, terminator: string): CsvField | undefined {
+    if (!openField && !(hasQuotedFields && part.startsWith('"'))) return part || null;
+    const content = openField ? part : part.slice(1);
+    const field = openField ?? { lineNumber, content: '' };
+    const isClosed = endsWithClosingQuote(content);
+    field.content += isClosed ? content.trimEnd().slice(0, -1) : content + terminator;
+    openField = isClosed ? null : field;
+    return isClosed ? unescapeQuotes(field) : undefined;
   }
 
-  function parseText(newText: string, isLastChunk: boolean): CsvRecord[] {
-    // The leading line feed stops Papa Parse from removing a U+FEFF that starts a record.
-    const rawText = `\n${pendingText}${newText}`;
-    const text = separator.endsWith(' ') ? removeInitialSpaces(rawText, delimiter, hasQuotedFields) : rawText;
-    const lineFeedText = text.replace(LONE_CARRIAGE_RETURN, '\n');
-    if (!hasQuotedFields || !text.includes('"')) return parseUnquotedText(lineFeedText);
-
-    const rows: Papa.ParseStepResult<string[]>[] = [];
-    Papa.parse<string[]>(lineFeedText, {
-      delimiter,
-      newline: '\n',
-      step: (row) => rows.push(row),
-    });
-    if (!isLastChunk || rows.at(-1)?.errors.length === 0) {
-      rows.pop();
+  /** Returns the record that `line` completes, or null. */
+  function parseLine(line: string, lineEnding: string): CsvRecord | null {
+    lineNumber += 1;
+    const hasQuote = line.includes('"');
+    if (!hasQuote && openField) {
+      openField.content += line + lineEnding;
+      return null;
+    }
+    const parts = line.split(delimiter);
+    if (!hasQuote && !hasInitialSpaces) {
+      return { lineNumber, fields: parts.includes('') ? parts.map((part) => part || null) : parts };
     }
 
-    let offset = 1;
-    // `splice` empties `rows`, which Papa Parse's closures would keep alive until a full garbage collection.
-    const records = rows.splice(1).map(({ data, errors, meta }) => {
-      if (errors[0]) {
-        const line = lineNumber + countOccurrences(lineFeedText.slice(offset, errors[0].index), '\n');
-        throw new AppError('csvUnclosedQuote', `quoted field on line ${line} has no valid closing quote`, { line });
-      }
-      const source = text.slice(offset, meta.cursor);
-      const hasQuotes = source.includes('"');
-      const record = {
-        lineNumber,
-        fields: hasQuotes ? restoreFields(data, source, delimiter) : data.map(convertUnquotedValue),
-      };
-      lineNumber += hasQuotes ? countOccurrences(lineFeedText.slice(offset, meta.cursor), '\n') : 1;
-      offset = meta.cursor;
-      return record;
+    const record = openRecord ?? { lineNumber, fields: [] };
+    parts.forEach((part, index) => {
+      const text = hasInitialSpaces && index > 0 && !openField ? part.replace(/^ +/, '') : part;
+      const field = parsePart(text, index < parts.length - 1 ? delimiter : lineEnding);
+      if (field !== undefined) record.fields.push(field);
     });
-    pendingText = text.slice(offset);
-    return records;
+    openRecord = openField ? record : null;
+    return openField ? null : record;
+  }
+
+  function parseChunk(newText: string): CsvRecord[] {
+    const text = pendingText + newText;
+    const rawLines = text.replace(LONE_CARRIAGE_RETURN, '\n').split('\n');
+    pendingText = rawLines.pop() ?? '';
+
+    let offset = 0;
+    const records = rawLines.map((rawLine) => {
+      offset += rawLine.length + 1;
+      const hasCrLf = rawLine.endsWith('\r');
+      return hasCrLf ? parseLine(rawLine.slice(0, -1), '\r\n') : parseLine(rawLine, text.charAt(offset - 1));
+    });
+    return records.filter((record) => record !== null);
   }
 
   return {
-    parseChunk: (text) => parseText(text, false),
+    parseChunk,
     parseLastChunk(text) {
-      const remainingText = pendingText + text;
-      return parseText(remainingText === '' || remainingText.endsWith('\n') ? text : `${text}\n`, true);
+      const records = parseChunk(text);
+      if (pendingText !== '') records.push(...parseChunk('\n'));
+      if (openField) throw createUnclosedQuoteError(openField);
+      return records;
     },
   };
 }

@@ -45,7 +45,7 @@ export async function* readCsvRecords(
       const records = parser.parseChunk(decodeChunk(bytes));
       yield records;
       await yieldWhenDue();
-      // An incomplete record is parsed again with each chunk. Doubling keeps that work linear in its length.
+      // An incomplete line is searched again with each chunk. Doubling keeps that work linear in its length.
       byteCount = records.length === 0 ? byteCount * 2 : CHUNK_BYTE_COUNT;
       bytes = await reader.read(byteCount);
     }
