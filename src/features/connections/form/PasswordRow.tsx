@@ -25,7 +25,7 @@ export function PasswordRow(): ReactNode {
         control={isSaved && <RemoveButton name={t('fields.password')} onPress={() => savedPassword.setValue(null)} />}
       />
       {savedPassword.value !== null && !isSaved && isEmpty && (
-        <Text variant="footnote" color="textMuted" aria-live="polite" style={styles.note}>
+        <Text variant="footnote" color="textMuted" accessibilityLiveRegion="polite" style={styles.note}>
           {t('editor.passwordServerChanged')}
         </Text>
       )}
