@@ -23,7 +23,7 @@ export function ShellOpening({ shell }: { shell: ShellSession }): ReactNode {
   if (status !== 'offline') {
     return (
       <View style={[styles.cover, styles.progress]}>
-        <ActivityIndicator aria-label={t('shared:status.connecting')} color={colors.accent} />
+        <ActivityIndicator accessible accessibilityLabel={t('shared:status.connecting')} color={colors.accent} />
         <Text variant="callout" color="textMuted" align="center">
           {t('connectingTo', { login })}
         </Text>
