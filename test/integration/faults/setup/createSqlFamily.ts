@@ -83,7 +83,8 @@ const OPERATIONS: Operation[] = [
 
 const EXPORT_OPERATION: Operation = {
   name: 'an export',
-  pattern: /ledger/,
+  // PostgreSQL also gets the SELECT inside a COPY, in the same request.
+  pattern: /(?<!COPY \()SELECT [^\0]*ledger/,
   async prepare(app) {
     const request = await createTransferClient(app).planTableExport('ledger', 'csv');
     return async () => void (await runExport(app.services.files, request));
