@@ -7,7 +7,7 @@ import { createStub } from './createStub';
 const ERROR_LOG_LEVEL = 3;
 
 /** Both lists grow while the app runs. */
-export interface LaunchLog {
+interface LaunchLog {
   renderedTexts: string[];
   errors: string[];
 }

@@ -15,7 +15,7 @@ import type { StatementPlan } from './SqlOutput';
 
 export type ExplainMode = 'explain' | 'analyze';
 
-export interface ExplainOutcome {
+interface ExplainOutcome {
   plan?: StatementPlan;
   failure?: RunFailure;
 }
