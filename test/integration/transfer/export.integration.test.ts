@@ -1,4 +1,6 @@
+import fc from 'fast-check';
 import { SQL_ENGINES } from '../../servers/engines';
+import { createFilter } from '../../setup/data-grid/TestTable';
 import { setUpTransfer } from '../../setup/transfer/setUpTransfer';
 
 function splitLines(text: string): string[] {
@@ -39,6 +41,28 @@ test('a table without a primary key exports every row once, past the result cap'
   const distinctNumbers = [...new Set(rows.map((row) => row.serial_number))];
   expect(rows).toHaveLength(25_003);
   expect(distinctNumbers.reduce((sum, number) => sum + number)).toBe(312_587_506);
+});
+
+test.each(SQL_ENGINES)('a filter value with a quote and a backslash selects its row on %s', async (engine) => {
+  const { exportTable, importCsv } = await setUpTransfer(engine, 'CREATE TABLE paths(path TEXT)');
+  await importCsv('paths', "path\nO'Neil\\\nO'Neil");
+
+  const text = await exportTable('paths', 'csv', { filter: createFilter('path', '=', "O'Neil\\") });
+
+  expect(text).toBe("path\r\nO'Neil\\\r\n");
+});
+
+test('a filter on any SQLite REAL selects its row', async () => {
+  const { exportTable, session } = await setUpTransfer('sqlite', 'CREATE TABLE samples(value REAL UNIQUE)');
+  const property = fc.asyncProperty(fc.double({ noNaN: true, noDefaultInfinity: true }).map(String), async (real) => {
+    await session.browse.query([{ sql: 'REPLACE INTO samples VALUES (?)', parameters: [{ real }] }]);
+
+    const text = await exportTable('samples', 'json', { filter: createFilter('value', '=', real) });
+
+    expect(JSON.parse(text)).toEqual([{ value: Number(real) }]);
+  });
+
+  await fc.assert(property, { seed: 9, numRuns: 600 });
 });
 
 test('an update during a table export does not reach the file', async () => {

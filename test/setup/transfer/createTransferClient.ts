@@ -20,6 +20,7 @@ import type { TestSession } from '../sessions/openTestSession';
 import { openMemoryReader } from './openMemoryReader';
 
 type ImportOverrides = Partial<ImportRequest> & { choices?: ColumnChoices };
+type TableExportOverrides = Partial<ExportRequest> & { filter?: Filter };
 
 /** Makes the calls that the import wizard and the export sheet make, without their screens. */
 export interface TransferClient extends TestSession {
@@ -28,7 +29,7 @@ export interface TransferClient extends TestSession {
   importCsv(tableName: string, content: string | Uint8Array, overrides?: ImportOverrides): Promise<ImportReport>;
   planTableExport(tableName: string, format: ExportFormat, filter?: Filter): Promise<ExportRequest>;
   /** Returns the exported file's text, as does `exportResult`. */
-  exportTable(tableName: string, format: ExportFormat, overrides?: Partial<ExportRequest>): Promise<string>;
+  exportTable(tableName: string, format: ExportFormat, overrides?: TableExportOverrides): Promise<string>;
   exportResult(sql: string, format: ExportFormat, overrides?: Partial<ExportRequest>): Promise<string>;
 }
 
@@ -66,8 +67,8 @@ export function createTransferClient(testSession: TestSession): TransferClient {
     planTableExport,
     importCsv: async (tableName, content, { choices, ...overrides } = {}) =>
       runImport(browse, { ...(await planImport(tableName, () => openMemoryReader(content), choices)), ...overrides }),
-    exportTable: async (tableName, format, overrides) =>
-      exportText({ ...(await planTableExport(tableName, format)), ...overrides }),
+    exportTable: async (tableName, format, { filter, ...overrides } = {}) =>
+      exportText({ ...(await planTableExport(tableName, format, filter)), ...overrides }),
     exportResult: async (sql, format, overrides) =>
       exportText({ ...planExport('result', await runStatement(browse, { sql }), format), ...overrides }),
   };
