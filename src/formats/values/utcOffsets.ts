@@ -2,6 +2,7 @@ import { isCalendarDate } from '../../engines/sql/values/isCalendarDate';
 
 /** Splits a canonical timestamp into its date and time, its fraction, and its UTC offset. */
 const TIMESTAMP_WITH_OFFSET = /^(\d{4}-\d\d-\d\d)[ T](\d\d:\d\d:\d\d)(\.\d+)?(Z|[+-]\d\d:\d\d)$/;
+const VALID_TIME_WITH_OFFSET = /^(?:(?:[01]\d|2[0-3])(?::[0-5]\d){2}|24:00:00)[+-](?:[01]\d|2[0-3]):[0-5]\d$/;
 
 /** How a timestamp with a UTC offset goes into a column that stores none. */
 export type OffsetHandling = 'convertToUtc' | 'keepLocalTime';
@@ -20,8 +21,7 @@ export function removeUtcOffset(timestamp: string, handling: OffsetHandling | nu
   const [, date = '', time, fraction = '', offset] = TIMESTAMP_WITH_OFFSET.exec(timestamp) ?? [];
   if (!offset) return timestamp;
   if (handling === 'keepLocalTime' || isUtcTimestamp(timestamp)) return `${date} ${time}${fraction}`;
-  const instant = new Date(`${date}T${time}${offset}`);
-  // Date would turn February 30 into March 1.
-  if (handling === null || !isCalendarDate(date) || Number.isNaN(instant.getTime())) return timestamp;
-  return instant.toISOString().replace('T', ' ').replace('.000Z', fraction);
+  // Date would roll a field that is out of range over into the next, and turn February 30 into March 1.
+  if (handling === null || !isCalendarDate(date) || !VALID_TIME_WITH_OFFSET.test(`${time}${offset}`)) return timestamp;
+  return new Date(`${date}T${time}${offset}`).toISOString().replace('T', ' ').replace('.000Z', fraction);
 }
