@@ -17,8 +17,11 @@ export function isIntegerText(text: string): boolean {
 
 export function isIntegerInRange(text: string, range: { min: string; max: string }): boolean {
   if (!isIntegerText(text)) return false;
-  // An import checks every cell, and BigInt is slow. Rounding keeps order, so only a value at a bound needs it.
-  if (Number(text) > Number(range.min) && Number(text) < Number(range.max)) return true;
+  // BigInt is slow, and on Hermes it throws at 20,000 digits. Rounding keeps order, so only a value at a bound needs it.
+  const value = Number(text);
+  const min = Number(range.min);
+  const max = Number(range.max);
+  if (value !== min && value !== max) return value > min && value < max;
   return BigInt(text) >= BigInt(range.min) && BigInt(text) <= BigInt(range.max);
 }
 
