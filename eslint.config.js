@@ -66,6 +66,18 @@ module.exports = defineConfig([
           message: 'Network access goes through Services, where tests observe it.',
         })),
       ],
+      // The testing library and the browser honor these attributes, so no test fails on them.
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'JSXOpeningElement[name.name=/^(ActivityIndicator|ScrollView)$/] > [name.name="aria-label"]',
+          message: 'React Native ignores aria-label on this component. Use accessibilityLabel.',
+        },
+        {
+          selector: 'JSXOpeningElement[name.name="Text"] > [name.name="aria-live"]',
+          message: 'React Native ignores aria-live on Text. Use accessibilityLiveRegion.',
+        },
+      ],
     },
   },
   {

@@ -23,7 +23,7 @@ export function KeyScroller({ label, children }: { label: string; children: Reac
     <ScrollView
       horizontal
       role="toolbar"
-      aria-label={label}
+      accessibilityLabel={label}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="always"
       contentContainerStyle={styles.scrollerContent}

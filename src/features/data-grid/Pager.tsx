@@ -69,7 +69,14 @@ export function Pager({ isInline = false, ...props }: PagerProps & { isInline?: 
     <View style={[styles.pager, isInline ? styles.inline : styles.bar]}>
       <View style={[styles.status, !isInline && styles.fill]}>
         {rowCount > 0 && <RangeText {...props} durationMs={onCancel || isInline ? undefined : props.durationMs} />}
-        {onCancel && <ActivityIndicator size="small" color={colors.textMuted} aria-label={t('shared:loading')} />}
+        {onCancel && (
+          <ActivityIndicator
+            size="small"
+            color={colors.textMuted}
+            accessible
+            accessibilityLabel={t('shared:loading')}
+          />
+        )}
         {(onCancel ?? onCount) && (
           <Touchable label={actionLabel} style={styles.action} onPress={onCancel ?? onCount}>
             <Text variant="control" color="accent" maxFontScale={BAR_MAX_FONT_SCALE}>

@@ -39,7 +39,7 @@ function FontSizeRow({ icon, setting }: FontSizeRowProps): ReactNode {
           style={styles.button}
           onPress={() => updateSettings({ [setting]: fontSize - 1 })}
         />
-        <Text role="status" aria-live="polite" variant="control" align="center" style={styles.value}>
+        <Text role="status" accessibilityLiveRegion="polite" variant="control" align="center" style={styles.value}>
           {formatCount(fontSize)}
         </Text>
         <IconButton

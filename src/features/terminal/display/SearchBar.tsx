@@ -58,7 +58,13 @@ export function SearchBar({ view, onClose }: { view: TerminalViewHandle; onClose
             isDisabled={!hasMatches}
             onPress={() => findText(query, 'next')}
           />
-          <Text role="status" aria-live="polite" variant="caption" color="textMuted" style={styles.summary}>
+          <Text
+            role="status"
+            accessibilityLiveRegion="polite"
+            variant="caption"
+            color="textMuted"
+            style={styles.summary}
+          >
             {getSummary()}
           </Text>
           <Button variant="plain" size="small" label={t('shared:done')} onPress={onClose} />

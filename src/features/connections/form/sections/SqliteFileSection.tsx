@@ -69,7 +69,11 @@ export function SqliteFileSection(): ReactNode {
             {...fileAction}
             titleColor="accent"
             isDisabled={isRunning}
-            trailing={isRunning && <ActivityIndicator aria-label={t('shared:loading')} color={colors.accent} />}
+            trailing={
+              isRunning && (
+                <ActivityIndicator accessible accessibilityLabel={t('shared:loading')} color={colors.accent} />
+              )
+            }
           />
           <RowError message={errorText ?? sqlitePath.errorText} />
         </>
