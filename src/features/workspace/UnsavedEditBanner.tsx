@@ -12,13 +12,13 @@ interface UnsavedEditBannerProps {
 }
 
 export function UnsavedEditBanner({ isOutcomeUnknown, onContinue }: UnsavedEditBannerProps): ReactNode {
-  const { t } = useTranslation(['workspace', 'errors']);
+  const { t } = useTranslation('workspace');
   return (
     <Banner
       tone="warning"
       icon={Pencil}
-      title={t('unsavedEdit.title')}
-      message={isOutcomeUnknown ? t('errors:writeOutcomeUnknown') : undefined}
+      title={t(isOutcomeUnknown ? 'unsavedEdit.unknownTitle' : 'unsavedEdit.title')}
+      message={isOutcomeUnknown ? t('unsavedEdit.unknownMessage') : undefined}
       action={{ label: t('unsavedEdit.continue'), onPress: onContinue }}
       style={styles.banner}
     />

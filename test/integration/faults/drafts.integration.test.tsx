@@ -56,5 +56,5 @@ test('redis: a draft whose save ends in an app restart warns that it may have be
 
   await pressButtons(user, 'Test');
 
-  expect(await screen.findByText(UNKNOWN_WRITE_MESSAGE)).toBeOnTheScreen();
+  expect(await screen.findByText('The last save was not confirmed')).toBeOnTheScreen();
 });
