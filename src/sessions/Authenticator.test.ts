@@ -65,6 +65,18 @@ test('a password that is not saved still serves a reconnect', async () => {
   expect(requests).toHaveLength(1);
 });
 
+test('a password that is not saved is asked for again after it changes on the server', async () => {
+  const { server, logIn } = await prepareLogin({ typedPasswords: ['correct', 'changed'], shouldSave: false });
+  const shell = await logIn();
+  await server.stop();
+  await waitForStatus(shell, 'offline');
+  await startLoopbackSshServer({ port: server.port, password: 'changed' });
+
+  await shell.connect();
+
+  expect(shell.state.getState().status).toBe('connected');
+});
+
 test('a password that the user does not save stays out of the keychain', async () => {
   const { logIn, listSecrets } = await prepareLogin({ shouldSave: false });
 

@@ -10,6 +10,8 @@ import { readProfileSecrets, saveProfileWithSecrets } from './storedSecrets';
 /** Supplies a profile's secrets from the keychain or a prompt, and keeps accepted ones for later connections. */
 export class Authenticator {
   private acceptedSecrets: ProfileSecrets | null = null;
+  /** The accepted secrets were typed and not saved, so only another prompt can replace them. */
+  private areSecretsUnsaved = false;
   private readonly context: SessionContext;
   private readonly profile: NetworkProfile;
 
@@ -27,6 +29,9 @@ export class Authenticator {
       this.acceptedSecrets = secrets;
       return connection;
     } catch (error) {
+      if (this.areSecretsUnsaved && hasErrorCode(error, 'authenticationFailed')) {
+        return this.logInWithPrompt(target, attempt, { secrets, error });
+      }
       if (!isSecretMissing(this.profile, secrets, error)) throw error;
       return this.logInWithPrompt(target, attempt, { secrets, error: null });
     }
@@ -50,6 +55,7 @@ export class Authenticator {
     try {
       connection = await connectToHost(this.context, { ...target, secrets }, attempt);
       this.acceptedSecrets = secrets;
+      this.areSecretsUnsaved = !shouldSave;
       if (shouldSave) await this.saveSecrets(secrets, target.tunnel?.route ?? []);
       return connection;
     } catch (error) {
