@@ -22,7 +22,7 @@ const BASE_TYPES = new Map<string, TypeTraits>([
   ['varchar', { category: 'text' }],
   ['bpchar', { category: 'text' }],
   ['name', { category: 'text', maxByteCount: 63 }],
-  ['char', { category: 'text', maxByteCount: 1 }],
+  ['char', { category: 'text', maxByteCount: 1, hasSpecialValues: true }],
   ['date', { category: 'date', hasSpecialValues: true }],
   ['time', { category: 'time', scale: 6 }],
   ['timetz', { category: 'time', scale: 6, hasTimeZone: true }],

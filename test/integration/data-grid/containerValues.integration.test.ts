@@ -21,7 +21,7 @@ beforeAll(async () => {
     'CREATE TYPE types.textrange AS RANGE (subtype = text, collation = "C")',
     `CREATE TABLE samples(id int PRIMARY KEY, sale types.sale, checked_sale types.checked_sale, receipt types.receipt,
       fees types.fee[], days date[], stay tsrange, seasons datemultirange, pair types.pair, texts text[],
-      span types.textrange)`,
+      span types.textrange, flags "char"[])`,
   ]));
 });
 
@@ -54,6 +54,9 @@ test.each([
   ['sale', '(,,,)'],
   ['receipt', '(1.005,"{NULL,""(NaN,,infinity,t)""}")'],
   ['days', '[0:1]={ NULL , "0044-03-15 BC" }'],
+  ['days', '{"0005-02-29 BC",5874897-12-31}'],
+  ['flags', String.raw`{a,"\\303"}`],
+  ['stay', '["0001-02-29 01:00:00 BC",)'],
   ['stay', 'empty'],
   ['stay', '("2024-03-10 02:30:00.123456",infinity]'],
   ['seasons', '{(,2024-01-01), [2024-03-10,)}'],

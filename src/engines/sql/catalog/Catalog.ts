@@ -39,7 +39,7 @@ export interface ColumnType {
   hasTimeZone?: boolean;
   /** True for MySQL's TIME, which also holds negative values and up to 838 hours. */
   isDuration?: boolean;
-  /** True when the type has PostgreSQL's `NaN`, infinities or BC dates. */
+  /** True when the type has PostgreSQL's `NaN`, infinities, BC dates or the octal bytes of `"char"`. */
   hasSpecialValues?: boolean;
   enumValues?: string[];
   container?: ContainerType;

@@ -18,6 +18,9 @@ const UUID_PATTERN = /^[0-9a-f]{8}(?:-?[0-9a-f]{4}){3}-?[0-9a-f]{12}$/i;
 const EMBEDDED_NUMBER_PATTERN = /-?(?:\d+\.?\d*|\.\d+)(?:e[+-]?\d+)?/gi;
 const INFINITY_PATTERN = /^[+-]?infinity$/i;
 const ERA_PATTERN = / BC$/;
+/** A dot that groups thousands, as in the money value `1.234,56 €`, starts no fraction. */
+const FRACTION_PATTERN = /\.(?!\d{3}[.,]\d)\d+/g;
+const OCTAL_BYTE_PATTERN = /^\\[0-3][0-7]{2}$/;
 const SURROGATE_PAIR_PATTERN = /[\ud800-\udbff][\udc00-\udfff]/g;
 /** PostgreSQL stores a value of these categories exactly or refuses it, and accepts more notations than the app. */
 const EXACT_CATEGORIES: TypeCategory[] = ['integer', 'boolean', 'enum', 'json', 'uuid', 'binary'];
@@ -57,7 +60,8 @@ const checkBoolean: ValueCheck = (type, text) => {
   return /^(t|f|true|false|1|0)$/i.test(text) ? null : { code: 'notBoolean' };
 };
 
-const checkLength: ValueCheck = ({ maxLength, maxByteCount }, text) => {
+const checkLength: ValueCheck = ({ maxLength, maxByteCount, hasSpecialValues }, text) => {
+  if (hasSpecialValues && OCTAL_BYTE_PATTERN.test(text)) return null;
   if (maxLength !== undefined && text.length > maxLength && Array.from(text).length > maxLength) {
     return { code: 'tooLong', limit: maxLength };
   }
@@ -77,7 +81,7 @@ const checkEnum: ValueCheck = ({ enumValues = [] }, text) => {
 /** Checks every fraction in `text`: seconds or an amount of money. */
 const checkFractions: ValueCheck = ({ scale }, text) => {
   const hasExcessDigit =
-    scale !== undefined && text.match(/\.\d+/g)?.some((part) => /[1-9]/.test(part.slice(scale + 1)));
+    scale !== undefined && text.match(FRACTION_PATTERN)?.some((part) => /[1-9]/.test(part.slice(scale + 1)));
   return hasExcessDigit ? { code: 'tooManyFractionDigits', limit: scale } : null;
 };
 
@@ -87,7 +91,7 @@ function removeEra(type: ColumnType, text: string): string {
 
 const checkDate: ValueCheck = (type, text) => {
   if (type.hasSpecialValues && INFINITY_PATTERN.test(text)) return null;
-  return isCalendarDate(removeEra(type, text)) ? null : { code: 'notDate' };
+  return isCalendarDate(removeEra(type, text), ERA_PATTERN.test(text)) ? null : { code: 'notDate' };
 };
 
 const checkTime: ValueCheck = (type, text) => {
@@ -103,7 +107,8 @@ const checkTimestamp: ValueCheck = (type, text) => {
   if (type.hasSpecialValues && INFINITY_PATTERN.test(text)) return null;
   const [, dateText = '', timeText = '00:00'] = /^([\d-]+)(?:[ T](.+))?$/.exec(removeEra(type, text)) ?? [];
   const timeProblem = checkTime(type, timeText);
-  return !isCalendarDate(dateText) || timeProblem?.code === 'notTime' ? { code: 'notTimestamp' } : timeProblem;
+  const isDate = isCalendarDate(dateText, ERA_PATTERN.test(text));
+  return !isDate || timeProblem?.code === 'notTime' ? { code: 'notTimestamp' } : timeProblem;
 };
 
 const checkBinary: ValueCheck = ({ maxByteCount = Infinity }, text) => {
