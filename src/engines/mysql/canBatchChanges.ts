@@ -7,13 +7,7 @@ import { formatNameCondition, HAS_TRANSACTIONS_SQL } from './namedObjectSql';
  * False when a change names a table without transactions, or a view, a table with a trigger or a stored function, each
  * of which can write to such a table. Also false whenever that cannot be known.
  */
-export async function canBatchChanges(
-  executor: SqlExecutor,
-  statements: ClassifiedStatement[],
-  isInTransaction: boolean,
-): Promise<boolean> {
-  // The lookup would start the transaction's snapshot, so a later SELECT could miss rows that it sees otherwise.
-  if (isInTransaction) return false;
+export async function canBatchChanges(executor: SqlExecutor, statements: ClassifiedStatement[]): Promise<boolean> {
   // DDL or a CALL could outdate the answer.
   if (statements.some(({ canRollBack }) => !canRollBack)) return false;
 

@@ -14,9 +14,5 @@ export interface SessionDialect {
   /** True where a batch travels as one text, in which the engine cannot reject a second statement in one `sql`. */
   joinsBatches: boolean;
   /** Present where a table can lack transactions. True when a rollback would undo every change in `statements`. */
-  canBatchChanges?(
-    executor: SqlExecutor,
-    statements: ClassifiedStatement[],
-    isInTransaction: boolean,
-  ): Promise<boolean>;
+  canBatchChanges?: (executor: SqlExecutor, statements: ClassifiedStatement[]) => Promise<boolean>;
 }

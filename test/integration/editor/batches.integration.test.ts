@@ -1,9 +1,10 @@
 import type { SqlEngine } from '../../../src/engines/getSqlDialect';
 import type { ScriptResult } from '../../../src/features/query-editor/sql/SqlOutput';
 import { SQL_ENGINES, SQL_SERVER_ENGINES } from '../../servers/engines';
-import { getMarkedText, getResultRows, type TestRun } from '../../setup/editor/createTestEditor';
+import { createTestEditor, getMarkedText, getResultRows, type TestRun } from '../../setup/editor/createTestEditor';
 import { type LedgerEditor, openLedgerEditor } from '../../setup/editor/openLedgerEditor';
 import { SLEEPING_STATEMENTS } from '../../setup/editor/sleepingStatements';
+import { openTestSession } from '../../setup/sessions/openTestSession';
 import { waitUntil } from '../../setup/waitUntil';
 
 function formatInserts(...values: (number | string)[]): string {
@@ -47,6 +48,20 @@ describe.each(SQL_ENGINES)('%s in a transaction', (engine) => {
       { batchSize: 3, statement: { sql: expect.stringMatching(/^UPDATE/) }, affectedRowCount: 3 },
       { batchSize: 3, statement: { sql: expect.stringMatching(/^DELETE/) }, affectedRowCount: 2 },
     ]);
+  });
+
+  test('batches in the transaction of an earlier run', async () => {
+    await editor.runScript('BEGIN');
+
+    expect(listBatchSizes(await editor.runScript(formatInserts(3, 4, 5)))).toEqual([3, 3, 3]);
+  });
+
+  test('ROLLBACK TO undoes only the batch after its savepoint', async () => {
+    await runInTransaction(`${formatInserts(3, 4, 5)} SAVEPOINT a; ${formatInserts(6, 1, 7)}`);
+
+    const run = await editor.runScript('ROLLBACK TO a; SELECT max(id) FROM ledger');
+
+    expect(getResultRows(run).at(-1)).toEqual([['5']]);
   });
 
   test('a failed batch reports the changes before its error', async () => {
@@ -119,12 +134,6 @@ describe('PostgreSQL', () => {
     "CREATE FUNCTION log_id(id INT) RETURNS INT LANGUAGE plpgsql AS $$ BEGIN RAISE NOTICE '%', id; RETURN id; END $$",
   );
 
-  test('batches in the transaction of an earlier run', async () => {
-    await editor.runScript('BEGIN');
-
-    expect(listBatchSizes(await editor.runScript(formatInserts(3, 4, 5)))).toEqual([3, 3, 3]);
-  });
-
   test('a notice stays with its statement', async () => {
     const run = await runInTransaction(formatInserts('log_id(3)', 4, 'log_id(5)'));
 
@@ -176,6 +185,28 @@ describe.each(['mysql', 'mariadb'] as const)('%s only', (engine) => {
     const run = await runInTransaction(`${formatInserts(3, 4, 5)} DELETE FROM ledger WHERE id > 1; SELECT ROW_COUNT()`);
 
     expect(getResultRows(run).at(-1)).toEqual([['4']]);
+  });
+
+  test('ROW_COUNT() in the next run counts the rows of the last change of a batch', async () => {
+    await runInTransaction(`${formatInserts(3, 4, 5)} DELETE FROM ledger WHERE id > 1`);
+
+    expect(getResultRows(await editor.runScript('SELECT ROW_COUNT()'))).toEqual([[['4']]]);
+  });
+
+  test('a deadlock does not leave the rest of a batch to autocommit', async () => {
+    const { session } = await openTestSession(editor.database);
+    const otherEditor = createTestEditor(session);
+    // InnoDB rolls back the transaction that has changed fewer rows.
+    await otherEditor.runScript(`BEGIN; ${formatInserts(10, 11, 12, 13, 14, 15, 16, 17)}`);
+    await runInTransaction(formatInserts(3));
+
+    const [run] = await Promise.all([
+      editor.runScript(formatInserts(4, 10, 5)),
+      otherEditor.runScript(`${formatInserts(3)} ROLLBACK`),
+    ]);
+
+    expect(run?.failure).toMatchObject({ error: { engineCode: '1213' }, consequence: 'transactionEnded' });
+    expect(await editor.readCommittedIds()).toEqual(['1', '2']);
   });
 
   test('a table that the script creates is not written in a batch', async () => {

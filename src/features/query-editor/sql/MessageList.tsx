@@ -64,6 +64,7 @@ export function MessageList({ results, syntax, failureCard }: MessageListProps):
             />
             <Text variant="caption" color="textMuted">
               {summarizeResult(item)}
+              {item.isTruncated && ` · ${t('result.truncated')}`}
             </Text>
             {item.transactionEvent && (
               <Text variant="label" color="warning">

@@ -5,6 +5,7 @@ import type { ClassifiedStatement } from '../../../engines/sql/syntax/classifySt
 import { AppError } from '../../../errors/AppError';
 import { throwIfAborted } from '../../../errors/throwIfAborted';
 import type { SessionConnection } from '../../../sessions/SessionConnection';
+import type { LookupRouter } from './LookupRouter';
 import { queryInScope, type Scope } from './queryInScope';
 import { queryWithLimits, type StatementRequest } from './queryWithLimits';
 
@@ -23,11 +24,16 @@ export class ProductionGuard {
   }
 
   /** Clears `canRollBack` where only the server knows that ROLLBACK cannot undo the statement. */
-  async markIrreversible(statements: ClassifiedStatement[], signal?: AbortSignal): Promise<ClassifiedStatement[]> {
+  async markIrreversible(
+    statements: ClassifiedStatement[],
+    router: LookupRouter,
+    signal?: AbortSignal,
+  ): Promise<ClassifiedStatement[]> {
     // A failed transaction refuses every lookup.
     if (this.editor.transaction.getState().status === 'failed') return statements;
-    const executor: SqlExecutor = { query: (batch) => this.editor.query(batch, { signal }) };
-    const matches = new Set(await this.dialect.syntax.findIrreversibleStatements?.(executor, statements));
+    const executor = router.selectExecutor(this.editor, signal);
+    const { syntax } = this.dialect;
+    const matches = new Set(await syntax.findIrreversibleStatements?.(executor, router.prependLastUse(statements)));
     return statements.map((statement) => (matches.has(statement) ? { ...statement, canRollBack: false } : statement));
   }
 

@@ -1,7 +1,8 @@
 import { createSqliteDatabase } from '../../../../test/setup/createSqliteDatabase';
 import { createTestEditor, getOutput } from '../../../../test/setup/editor/createTestEditor';
+import { OVER_BUDGET_SQL } from '../../../../test/setup/editor/overBudgetSql';
 import { openTestSession } from '../../../../test/setup/sessions/openTestSession';
-import { isAwaitingCommit } from './SqlOutput';
+import { isAwaitingCommit, type ScriptResult } from './SqlOutput';
 
 const INSERT = 'INSERT INTO ledger VALUES (1)';
 
@@ -59,6 +60,28 @@ test('a result of more than 32 MB is truncated', async () => {
   const { results } = getOutput(await editor.runScript("VALUES ('a'), (zeroblob(33 * 1024 * 1024))"));
 
   expect(results).toMatchObject([{ rows: [['a']], isTruncated: true }]);
+});
+
+describe('a script whose results exceed 128 MB', () => {
+  let results: ScriptResult[];
+
+  beforeAll(async () => {
+    const editor = await openEditor();
+    const text = `${OVER_BUDGET_SQL}; ${INSERT} RETURNING zeroblob(40000); SELECT count(*) FROM ledger`;
+    ({ results } = getOutput(await editor.runScript(text)));
+  });
+
+  test('keeps the rows up to the limit', () => {
+    expect(results.map(({ rows }) => rows.length)).toEqual([4194, 0, 1]);
+  });
+
+  test('marks each result that lost rows as truncated', () => {
+    expect(results.map(({ isTruncated }) => isTruncated)).toEqual([true, true, false]);
+  });
+
+  test('still runs a write whose rows are dropped', () => {
+    expect(results.at(-1)?.rows).toEqual([[{ integer: '1' }]]);
+  });
 });
 
 test('a SQLite value of more than 64 MB is an error', async () => {

@@ -9,15 +9,17 @@ import { isReplyLost } from '../../../errors/isReplyLost';
 import { throwIfAborted } from '../../../errors/throwIfAborted';
 import type { DatabaseSession } from '../../../sessions/DatabaseSession';
 import type { ExclusiveConnection } from '../../../sessions/SessionConnection';
-import { RESULT_ROW_LIMIT, type RunContext, type RunFailure, type RunOutcome, type RunTask } from '../run/Run';
+import type { RunContext, RunFailure, RunOutcome, RunTask } from '../run/Run';
 import { createStatementFailure } from './createStatementFailure';
 import { findChangeBatch } from './findChangeBatch';
 import { findRisks, type Risk } from './findRisks';
+import { LookupRouter } from './LookupRouter';
 import { ProductionGuard } from './ProductionGuard';
 import { queryWithLimits, type StatementRequest } from './queryWithLimits';
 import { createUnterminatedFailure, readScript } from './readScript';
 import { readsDiagnostics } from './readsDiagnostics';
-import { getTotalChangedRowCount, hasResultSet, type ScriptResult, type SqlOutput } from './SqlOutput';
+import { ResultBudget } from './ResultBudget';
+import { getHistoryRowCount, type ScriptResult, type SqlOutput } from './SqlOutput';
 import { type TrackedTransaction, TransactionTracker } from './TransactionTracker';
 import { WriteDetector } from './WriteDetector';
 
@@ -37,6 +39,7 @@ export class ScriptRunner {
   private readonly productionGuard: ProductionGuard | null;
   private readonly writeDetector: WriteDetector;
   private readonly transactionTracker: TransactionTracker;
+  private lookupRouter: LookupRouter;
   /** The connection on which the user last ran SET or USE. */
   private configuredConnectionId: number | null = null;
   /** Whether the last statement had a row limit. */
@@ -49,6 +52,7 @@ export class ScriptRunner {
     this.productionGuard = needsGuard ? new ProductionGuard(session.editor, this.dialect) : null;
     this.transactionTracker = new TransactionTracker(session.editor.transaction);
     this.writeDetector = new WriteDetector(this.dialect);
+    this.lookupRouter = new LookupRouter(session, this.dialect.syntax);
   }
 
   /** Checks the whole script before any part of it is sent. Resolves to null when the user declines its risks. */
@@ -67,7 +71,8 @@ export class ScriptRunner {
       ...classifyStatement(statement.sql, this.dialect.syntax, statement.lexer),
     }));
     const statements =
-      (await this.productionGuard?.markIrreversible(classifiedStatements, signal)) ?? classifiedStatements;
+      (await this.productionGuard?.markIrreversible(classifiedStatements, this.lookupRouter, signal)) ??
+      classifiedStatements;
     const risks = findRisks(statements, this.productionGuard !== null);
     if (risks.length > 0 && !(await confirmRisks(risks))) return null;
     return (context) => this.runScript(statements, context, onDatabaseChanged);
@@ -80,17 +85,19 @@ export class ScriptRunner {
   ): Promise<RunOutcome<SqlOutput>> {
     const { editor, isReadOnly } = this.session;
     const results: ScriptResult[] = [];
+    const budget = new ResultBudget();
     let mayHaveWritten = false;
     const failure = await editor.runExclusive(async (connection) => {
       this.assertSettingsIntact(connection);
-      const canBatch = await this.checkCanBatch(connection, statements);
+      const canBatch = await this.checkCanBatch(connection, statements, context.signal);
       let completedCount = 0;
       for (const [index, statement] of statements.entries()) {
         if (index < completedCount) continue;
         const transaction = this.transactionTracker.findOpenTransaction();
         const request = { statement, isWrite: false, hasRowLimit: true, signal: context.signal };
         try {
-          if (!isReadOnly) request.isWrite = await this.writeDetector.checkIsWrite(connection, statement);
+          const lookupExecutor = this.lookupRouter.selectExecutor(connection, context.signal);
+          if (!isReadOnly) request.isWrite = await this.writeDetector.checkIsWrite(lookupExecutor, statement);
           mayHaveWritten ||= request.isWrite || statement.kind !== 'read';
           request.hasRowLimit = !request.isWrite && (this.hadRowLimit || !readsDiagnostics(statement.sql));
           this.hadRowLimit = request.hasRowLimit;
@@ -101,7 +108,7 @@ export class ScriptRunner {
             lastStatementNumber: index + batch.length,
             statementCount: statements.length,
           });
-          const outcome = await this.runBatch(connection, request, batch);
+          const outcome = await this.runBatch(connection, request, batch, budget);
           results.push(...outcome.results);
           completedCount += outcome.error?.statementIndex ?? batch.length;
           if (outcome.error) throw outcome.error;
@@ -116,24 +123,32 @@ export class ScriptRunner {
     // Other connections see nothing of an open transaction, and a reload could wait on its locks.
     if (mayHaveWritten && !this.transactionTracker.findOpenTransaction()) onDatabaseChanged?.();
 
-    const rowCount = getTotalChangedRowCount(results) ?? results.filter(hasResultSet).at(-1)?.rows.length;
-    return { output: results.length > 0 ? { results } : undefined, failure, rowCount };
+    return { output: results.length > 0 ? { results } : undefined, failure, rowCount: getHistoryRowCount(results) };
   }
 
   /** After a reconnect, a statement written for `USE archive` would otherwise run in the profile's database. */
   private assertSettingsIntact({ connectionId }: ExclusiveConnection): void {
     if (this.configuredConnectionId === null || this.configuredConnectionId === connectionId) return;
     this.configuredConnectionId = null;
+    this.lookupRouter = new LookupRouter(this.session, this.dialect.syntax);
     throw new AppError('sessionSettingsLost', `connection ${connectionId} replaced one with session settings`);
   }
 
   /** Costs a lookup only when the script has a batch and a transaction to run it in. */
-  private async checkCanBatch(executor: SqlExecutor, statements: ClassifiedStatement[]): Promise<boolean> {
+  private async checkCanBatch(
+    editor: SqlExecutor,
+    statements: ClassifiedStatement[],
+    signal: AbortSignal,
+  ): Promise<boolean> {
     const isInTransaction = this.transactionTracker.findOpenTransaction() !== null;
     const mayBegin = this.productionGuard !== null || statements.some(({ kind }) => kind === 'transactionControl');
     if (!isInTransaction && !mayBegin) return false;
     if (!statements.some((_, index) => findChangeBatch(statements, index))) return false;
-    return this.dialect.session.canBatchChanges?.(executor, statements, isInTransaction) ?? true;
+    const { canBatchChanges } = this.dialect.session;
+    if (!canBatchChanges) return true;
+    if (this.lookupRouter.needsEditor) return false;
+    const executor = this.lookupRouter.selectExecutor(editor, signal);
+    return canBatchChanges(executor, this.lookupRouter.prependLastUse(statements));
   }
 
   /** `request` describes the first statement of `batch`. Any others are writes of the same kind. */
@@ -141,6 +156,7 @@ export class ScriptRunner {
     connection: ExclusiveConnection,
     request: StatementRequest,
     batch: ClassifiedStatement[],
+    budget: ResultBudget,
   ): Promise<{ results: ScriptResult[]; error?: StatementError }> {
     const { statement, isWrite, signal } = request;
     const { kind } = statement;
@@ -157,10 +173,10 @@ export class ScriptRunner {
 
     if (kind === 'session') this.configuredConnectionId = connection.connectionId;
     this.transactionTracker.recordSuccess(statement);
+    this.lookupRouter.recordSuccess(statement);
     const results = outcome.results.map((result) => ({
       ...result,
-      rows: result.rows.slice(0, RESULT_ROW_LIMIT),
-      isTruncated: result.isTruncated || result.rows.length > RESULT_ROW_LIMIT,
+      ...budget.limitRows(result),
       statement: batch[result.statementIndex] ?? statement,
       batchSize: batch.length,
       durationMs,

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createSqliteDatabase } from '../../../../test/setup/createSqliteDatabase';
 import { createTestServices } from '../../../../test/setup/createTestServices';
 import { getSqlEditor, openSqlTab, renderSqlTab, runEditorText } from '../../../../test/setup/editor/editorScreen';
+import { OVER_BUDGET_SQL } from '../../../../test/setup/editor/overBudgetSql';
 import { fillInputs } from '../../../../test/setup/fillInputs';
 import { pressButtons } from '../../../../test/setup/pressButtons';
 import { renderApp } from '../../../../test/setup/renderApp';
@@ -53,6 +54,26 @@ describe('running', () => {
     await runEditorText(user, `BEGIN; ${'INSERT INTO ledger VALUES (3);'.repeat(3)}`);
 
     expect(await screen.findAllByText(/^1 row changed · .+ for a batch of 3$/)).toHaveLength(3);
+  });
+
+  test('a result past the size limit of its run says why it has no rows', async () => {
+    const { user } = await renderLedger();
+
+    await runEditorText(user, `${OVER_BUDGET_SQL}; SELECT hex(zeroblob(20000))`);
+
+    expect(await screen.findByText(/^The statement ran and returned rows/)).toBeOnTheScreen();
+  });
+
+  test('Messages marks the row count of a truncated result', async () => {
+    const { user } = await renderLedger();
+    await runEditorText(
+      user,
+      'WITH RECURSIVE ids(id) AS (SELECT 1 UNION ALL SELECT 1 FROM ids) SELECT id FROM ids; SELECT 1',
+    );
+
+    await user.press(await screen.findByText('Messages'));
+
+    expect(await screen.findByText(/^10,000 rows · .+ · Truncated$/)).toBeOnTheScreen();
   });
 
   test('a new table appears in the object list', async () => {

@@ -9,6 +9,8 @@ export interface ScriptResult extends StatementResult {
   /** The number of statements that shared the request. `durationMs` is the time of all of them. */
   batchSize: number;
   durationMs: number;
+  /** True when it is truncated because the run's results have reached their total size limit. */
+  isOverBudget: boolean;
   /** The transaction in which the statement ran. */
   transaction: TrackedTransaction | null;
   /** Set when the statement ended the transaction in a way that its text does not suggest. */
@@ -37,6 +39,12 @@ export function getChangedRowCount(result: ScriptResult): number | null {
 export function getTotalChangedRowCount(results: ScriptResult[]): number | null {
   const counts = results.flatMap((result) => getChangedRowCount(result) ?? []);
   return counts.length === 0 ? null : counts.reduce((total, count) => total + count, 0);
+}
+
+/** Returns the rows changed, or else those of the last result set, unless the run dropped some of them. */
+export function getHistoryRowCount(results: ScriptResult[]): number | undefined {
+  const lastResultSet = results.filter(hasResultSet).at(-1);
+  return getTotalChangedRowCount(results) ?? (lastResultSet?.isOverBudget ? undefined : lastResultSet?.rows.length);
 }
 
 /** True when Commit would save, and Rollback would undo, every change that `results` report. */

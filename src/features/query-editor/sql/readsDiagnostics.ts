@@ -3,7 +3,7 @@ const DIAGNOSTICS_PATTERN =
 
 /**
  * True when `sql` reads MySQL's report on the previous statement. The driver's own commands replace that report, and
- * it sends one whenever the row limit changes or a batch begins or ends.
+ * it sends one when the row limit changes, and can send one where a batch begins or ends.
  */
 export function readsDiagnostics(sql: string): boolean {
   return DIAGNOSTICS_PATTERN.test(sql);
