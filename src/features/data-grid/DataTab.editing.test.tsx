@@ -71,6 +71,20 @@ test('a pending edit survives an app restart', async () => {
   expect(getCell(0, 'title')).toHaveAccessibilityValue({ text: 'Edited' });
 });
 
+test('Cancel stops a running commit', async () => {
+  const { user } = await renderSqliteTable('tasks', [
+    ...TASKS,
+    'CREATE VIEW endless AS WITH RECURSIVE n AS (SELECT 1 UNION ALL SELECT 1 FROM n) SELECT * FROM n',
+    'CREATE TRIGGER count_endless AFTER UPDATE ON tasks BEGIN SELECT count(*) FROM endless; END',
+  ]);
+  await editCell(user, 0, 'title', 'new');
+  await pressButtons(user, 'Commit');
+
+  await pressButtons(user, 'Cancel');
+
+  expect(await screen.findByText('Nothing was written')).toBeOnTheScreen();
+});
+
 test('Undo brings back discarded edits', async () => {
   const { user } = await renderSqliteTable('tasks', TASKS);
   await editCell(user, 0, 'title', 'new');

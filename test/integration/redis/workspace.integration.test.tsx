@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestDatabase } from '../../servers/createTestDatabase';
 import { pressButtons } from '../../setup/pressButtons';
+import { pressTwice } from '../../setup/pressTwice';
 import { createCacheDatabase } from '../../setup/redis/createCacheDatabase';
 import { createModuleTypeDatabase } from '../../setup/redis/createModuleTypeDatabase';
 import { renderWorkspace } from '../../setup/renderWorkspace';
@@ -56,6 +57,19 @@ describe('the key list', () => {
     expect(screen.queryByRole('button', { name: 'draft' })).toBeNull();
     expect(await database.runCommand('EXISTS', 'draft')).toBe(0);
   });
+});
+
+test('a double tap on Save appends one element', async () => {
+  const database = await createTestDatabase('redis');
+  await database.runCommand('RPUSH', 'jobs', 'first');
+  const { user } = await renderWorkspace(database);
+  await pressButtons(user, 'jobs', 'Append element');
+  fireEvent.changeText(await screen.findByLabelText('Value'), 'second');
+
+  await pressTwice('Save');
+
+  await waitFor(() => expect(screen.queryByLabelText('Value')).toBeNull());
+  expect(await database.runCommand('LRANGE', 'jobs', 0, -1)).toEqual(['first', 'second']);
 });
 
 test('a confirmed FLUSHDB empties the key list', async () => {

@@ -1,6 +1,5 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -14,6 +13,7 @@ import { Screen } from '../../../ui/Screen';
 import { ScrollArea } from '../../../ui/ScrollArea';
 import { useConfirm } from '../../../ui/useConfirm';
 import { useStores } from '../../StoresContext';
+import { useExclusiveMutation } from '../../useExclusiveMutation';
 import { AiErrorBanner } from '../AiErrorBanner';
 import { ProviderFields } from './ProviderFields';
 import { createEmptyProvider, providerFormSchema } from './providerFormSchema';
@@ -34,7 +34,10 @@ export function ProviderForm({ type, savedValues }: ProviderFormProps): ReactNod
     defaultValues: savedValues ?? createEmptyProvider(type),
     resolver: valibotResolver(providerFormSchema),
   });
-  const write = useMutation({ mutationFn: (writeRecords: () => Promise<unknown>) => writeRecords(), gcTime: 0 });
+  const write = useExclusiveMutation({
+    mutationFn: (writeRecords: () => Promise<unknown>) => writeRecords(),
+    gcTime: 0,
+  });
 
   useFormExit({ isDirty: form.formState.isDirty, isSaved: write.isSuccess });
 

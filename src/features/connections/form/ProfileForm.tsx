@@ -10,10 +10,12 @@ import { HeaderButton } from '../../../ui/HeaderButton';
 import { Screen } from '../../../ui/Screen';
 import { ScrollArea } from '../../../ui/ScrollArea';
 import { useToast } from '../../../ui/useToast';
+import { useExclusiveMutation } from '../../useExclusiveMutation';
+import { saveProfile } from '../profiles/saveProfile';
 import { STAGING_DIRECTORY } from '../sqlite/sqlitePaths';
 import { useProfileContext } from '../useProfileContext';
 import { profileFormSchema, type ProfileFormValues } from './profileFormSchema';
-import { convertToProfile } from './profileFormValues';
+import { convertToProfile, convertToSecrets } from './profileFormValues';
 import { CertificatesSection } from './sections/CertificatesSection';
 import { IdentitySection } from './sections/IdentitySection';
 import { MongodbSection } from './sections/MongodbSection';
@@ -23,7 +25,6 @@ import { ShellSection } from './sections/ShellSection';
 import { SqliteFileSection } from './sections/SqliteFileSection';
 import { SshAuthenticationSection } from './sections/SshAuthenticationSection';
 import { TestBar } from './TestBar';
-import { useProfileSave } from './useProfileSave';
 
 interface ProfileFormProps {
   profileId: string;
@@ -46,9 +47,12 @@ export function ProfileForm({ profileId, isNew, initialValues }: ProfileFormProp
     return convertToProfile(values, { id: profileId, createdAt, updatedAt });
   }
 
-  const { isSaving, isSaved, saveValues } = useProfileSave(buildProfile);
+  const saving = useExclusiveMutation({
+    mutationFn: (values: ProfileFormValues) => saveProfile(context, buildProfile(values), convertToSecrets(values)),
+    onError: (error) => showError(error),
+  });
 
-  useFormExit({ isDirty: form.formState.isDirty, isSaved });
+  useFormExit({ isDirty: form.formState.isDirty, isSaved: saving.isSuccess });
   useEffect(() => () => void files.delete(STAGING_DIRECTORY).catch(showError), [files, showError]);
 
   return (
@@ -61,8 +65,8 @@ export function ProfileForm({ profileId, isNew, initialValues }: ProfileFormProp
             <HeaderButton
               isPrimary
               label={t('shared:save')}
-              isDisabled={isSaving}
-              onPress={() => form.handleSubmit(saveValues)()}
+              isDisabled={saving.isPending || saving.isSuccess}
+              onPress={() => form.handleSubmit((values) => saving.mutate(values))()}
             />
           }
         />

@@ -1,10 +1,10 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import type { TableEdit } from '../../../engines/sql/edit/editTemplates';
 import { useServices } from '../../../services/ServicesContext';
 import { useToast } from '../../../ui/useToast';
 import { useStores } from '../../StoresContext';
+import { useExclusiveMutation } from '../../useExclusiveMutation';
 import { useRefreshDatabase } from '../catalogQuery';
 import { getQueryKey } from '../DatabaseScope';
 import { countChanges } from '../edits/editList';
@@ -32,7 +32,6 @@ export function useCommitMutation(tableEdits: TableEdit[], onFailure: () => void
   const scope = useDatabaseScope();
   const queue = useEditQueue();
   const refreshDatabase = useRefreshDatabase();
-  const abortController = useRef<AbortController>(null);
 
   function showReport({ outcome, writtenEdits }: CommitReport): void {
     applyEditsToCachedPages(queryClient, scope, writtenEdits);
@@ -46,8 +45,8 @@ export function useCommitMutation(tableEdits: TableEdit[], onFailure: () => void
     }
   }
 
-  const mutation = useMutation({
-    async mutationFn(signal: AbortSignal) {
+  const mutation = useExclusiveMutation({
+    async mutationFn({ signal }: AbortController) {
       // A slow count or prefetch would hold the connection. The rows are refreshed afterwards.
       await queryClient.cancelQueries({ queryKey: getQueryKey(scope, 'count') });
       await queryClient.cancelQueries({ queryKey: getQueryKey(scope, 'rows') });
@@ -58,23 +57,13 @@ export function useCommitMutation(tableEdits: TableEdit[], onFailure: () => void
       showError(error);
       void refreshRows(queryClient, scope);
     },
-    onSettled() {
-      abortController.current = null;
-    },
   });
-
-  /** Checks the ref, because a second tap can arrive before `isPending` disables the button. */
-  function startCommit(): void {
-    if (abortController.current) return;
-    abortController.current = new AbortController();
-    mutation.mutate(abortController.current.signal);
-  }
 
   return {
     report: mutation.data?.outcome === 'committed' ? undefined : mutation.data,
     isCommitting: mutation.isPending,
-    startCommit,
-    cancelCommit: () => abortController.current?.abort(),
+    startCommit: () => mutation.mutate(new AbortController()),
+    cancelCommit: () => mutation.variables?.abort(),
     clearReport() {
       if (!mutation.isPending) mutation.reset();
     },

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { insertDocument, saveDocument, type SaveOutcome } from '../../../engines/mongodb/edit/writeDocument';
@@ -9,6 +8,7 @@ import type { DocumentDraft } from '../../../storage/createDocumentDraftStore';
 import { dismissKeyboard } from '../../../ui/dismissKeyboard';
 import { useToast } from '../../../ui/useToast';
 import { useStores } from '../../StoresContext';
+import { useExclusiveMutation } from '../../useExclusiveMutation';
 import type { DraftControls } from '../../workspace/DraftSheetFrame';
 import { useStoredDraft } from '../../workspace/useStoredDraft';
 import { useWorkspace } from '../../workspace/WorkspaceContext';
@@ -57,7 +57,11 @@ export function useDraftEditor(initialDraft: DocumentDraft, onClose: () => void)
     }
   }
 
-  const write = useMutation({ mutationFn: writeDraft, onSuccess: handleOutcome, onError: () => playHaptic('error') });
+  const write = useExclusiveMutation({
+    mutationFn: writeDraft,
+    onSuccess: handleOutcome,
+    onError: () => playHaptic('error'),
+  });
 
   function changeText(nextText: string): void {
     changeDraft({ text: nextText });

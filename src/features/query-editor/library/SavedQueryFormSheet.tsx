@@ -1,6 +1,6 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
@@ -36,14 +36,13 @@ export function SavedQueryFormSheet({ query, maskSecrets, onClose }: SavedQueryF
   const confirm = useConfirm();
   const toast = useToast();
   const { id } = query;
+  // With the id chosen once, a double tap on Save adds one query.
+  const [savedId] = useState(() => id ?? createUuid());
   const { control, formState, handleSubmit } = useForm({ resolver: valibotResolver(formSchema), defaultValues: query });
   const profileField = useController({ control, name: 'profileId' }).field;
 
   const saveQuery = handleSubmit((values) => {
-    savedQueries.save(
-      { ...values, id: id ?? createUuid(), updatedAt: new Date().toISOString() },
-      maskSecrets(values.text),
-    );
+    savedQueries.save({ ...values, id: savedId, updatedAt: new Date().toISOString() }, maskSecrets(values.text));
     onClose();
   });
 

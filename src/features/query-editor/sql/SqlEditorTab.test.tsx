@@ -5,6 +5,7 @@ import { getSqlEditor, openSqlTab, renderSqlTab, runEditorText } from '../../../
 import { OVER_BUDGET_SQL } from '../../../../test/setup/editor/overBudgetSql';
 import { fillInputs } from '../../../../test/setup/fillInputs';
 import { pressButtons } from '../../../../test/setup/pressButtons';
+import { pressTwice } from '../../../../test/setup/pressTwice';
 import { renderApp } from '../../../../test/setup/renderApp';
 import type { SavedQuery } from '../../../storage/createSavedQueryStore';
 import { createStores } from '../../../storage/createStores';
@@ -225,6 +226,16 @@ describe('saved queries', () => {
     expect(createStores(services).savedQueries.getState()).toMatchObject([
       { title: 'Reset', text: "ALTER USER ann PASSWORD '********'", profileId: null },
     ]);
+  });
+
+  test('gain one query from a double tap on Save', async () => {
+    const { user, services } = await openSavedQueries();
+    await pressButtons(user, 'Save current query');
+    fillInputs({ Name: 'Reset' });
+
+    await pressTwice('Save');
+
+    expect(createStores(services).savedQueries.getState()).toMatchObject([{ title: 'Reset' }]);
   });
 
   test('can be renamed and edited', async () => {

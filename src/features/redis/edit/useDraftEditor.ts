@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ValueChangedError } from '../../../engines/redis/edit/ValueChangedError';
@@ -7,6 +6,7 @@ import { hasErrorCode } from '../../../errors/hasErrorCode';
 import { useServices } from '../../../services/ServicesContext';
 import type { RedisDraft } from '../../../storage/createRedisDraftStore';
 import { useStores } from '../../StoresContext';
+import { useExclusiveMutation } from '../../useExclusiveMutation';
 import type { DraftControls } from '../../workspace/DraftSheetFrame';
 import { type StoredDraft, useStoredDraft } from '../../workspace/useStoredDraft';
 import { useOpenKey } from '../useOpenKey';
@@ -28,7 +28,7 @@ export function useDraftEditor(initialDraft: RedisDraft, onClose: () => void): D
   const { draft, changeDraft, closeDraft } = storedDraft;
   const [isSubmitted, setIsSubmitted] = useState(false);
 
-  const { error, isPending, mutate, reset } = useMutation({
+  const { error, isPending, mutate, reset } = useExclusiveMutation({
     async mutationFn(content: RedisDraft) {
       const key = parseName(content.keyText);
       await writeKey({
