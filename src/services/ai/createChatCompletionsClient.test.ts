@@ -59,6 +59,13 @@ test('lists the models in order', async () => {
   const server = await startAiServer(createResponder(200, { data: [{ id: 'small' }, { id: 'large' }] }));
 
   expect(await createClient(server.endpoint).listModels()).toEqual(['large', 'small']);
+});
+
+test('requests the models with a GET', async () => {
+  const server = await startAiServer(createResponder(200, { data: [] }));
+
+  await createClient(server.endpoint).listModels();
+
   expect(server.requests).toMatchObject([{ method: 'GET', path: '/v1/models', body: '' }]);
 });
 

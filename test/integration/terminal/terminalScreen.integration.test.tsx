@@ -84,16 +84,24 @@ describe('keys', () => {
     expect(await readRecordedBytes()).toBe('1b 5b 43 1b 5b 43 1b 5b 43');
   });
 
-  test('Ctrl and Alt each latch for one typed key', async () => {
+  test('Ctrl latches for one typed key', async () => {
     const { user } = await renderTerminal(openssh);
-    await startRecorder(4);
+    await startRecorder(2);
 
     await pressControls(user, 'Control');
-    await typeText('c');
+    await typeText('cc');
+
+    expect(await readRecordedBytes()).toBe('03 63');
+  });
+
+  test('Alt latches for one typed key', async () => {
+    const { user } = await renderTerminal(openssh);
+    await startRecorder(3);
+
     await pressControls(user, 'More keys', 'Alt');
     await typeText('bb');
 
-    expect(await readRecordedBytes()).toBe('03 1b 62 62');
+    expect(await readRecordedBytes()).toBe('1b 62 62');
   });
 
   test('the input turns off capitalization, correction and spell checking', async () => {
