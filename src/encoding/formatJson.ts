@@ -4,11 +4,13 @@ import { format } from 'jsonc-parser';
 export const MAX_JSON_DEPTH = 256;
 
 const STRING_PATTERN = /"[^"\\]*(?:\\.[^"\\]*)*"/g;
+/** Hermes's `JSON.parse` accepts `1.`, `-.5` and `-01`. */
+const MALFORMED_NUMBER_PATTERN = /\.(?!\d)|-\.|(?<!e)-0\d/i;
 
 export function isValidJson(text: string): boolean {
   try {
     JSON.parse(text);
-    return true;
+    return !MALFORMED_NUMBER_PATTERN.test(removeJsonStrings(text));
   } catch {
     return false;
   }
