@@ -33,13 +33,17 @@ test.each(['hex', 'escape'])('a bulk read returns any text and bytes with bytea_
   await fc.assert(property, { seed: 9, numRuns: 200 });
 });
 
-test('a bulk read is answered as the first request through PgBouncer', async () => {
-  const { query } = await openTestConnection(await startPgbouncer(server));
+test.each([2, 20_000])(
+  'a bulk read of %d rows is answered as the first request through PgBouncer',
+  async (rowCount) => {
+    const { query } = await openTestConnection(await startPgbouncer(server));
+    const sql = `SELECT generate_series(1, ${rowCount})`;
 
-  const { results } = await query([{ sql: 'SELECT generate_series(1, 20000)', isBulkRead: true }, "SELECT 'next'"]);
+    const { results } = await query([{ sql, isBulkRead: true }, "SELECT 'next'"]);
 
-  expect(results).toMatchObject([{ rows: { length: 20_000 } }, { rows: [['next']] }]);
-});
+    expect(results).toMatchObject([{ rows: { length: rowCount } }, { rows: [['next']] }]);
+  },
+);
 
 test('a bulk read takes one byte to separate two values', async () => {
   const { queryRows, proxy } = await openMeteredConnection(server);
