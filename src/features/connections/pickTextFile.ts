@@ -15,7 +15,9 @@ type PickerServices = Pick<Services, 'documentPicker' | 'files'>;
 
 export function assertByteCount(byteCount: number, maxByteCount: number): void {
   if (byteCount > maxByteCount) {
-    throw new AppError('fileTooLarge', `byteCount must be at most ${maxByteCount}, received ${byteCount}`);
+    throw new AppError('fileTooLarge', `byteCount must be at most ${maxByteCount}, received ${byteCount}`, {
+      kilobyteCount: maxByteCount / 1024,
+    });
   }
 }
 
