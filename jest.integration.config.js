@@ -5,5 +5,6 @@ module.exports = {
   testTimeout: 120_000,
   globalSetup: '<rootDir>/test/servers/jestGlobalSetup.ts',
   globalTeardown: '<rootDir>/test/servers/jestGlobalTeardown.ts',
-  projects: createJestProjects('.integration.test'),
+  filter: '<rootDir>/test/setup/selectIntegrationTests.js',
+  projects: createJestProjects('.test'),
 };

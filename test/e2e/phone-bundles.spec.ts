@@ -1,5 +1,7 @@
+import { existsSync } from 'node:fs';
 import { LIGHT_ANSI_COLORS } from '../../src/ui/theme/ansiColors';
 import { LIGHT_COLORS } from '../../src/ui/theme/colors';
+import { compileBytecode } from '../setup/phone-bundle/compileBytecode';
 import { exportPhoneBundles, PHONE_PLATFORMS, type PhoneBundles } from '../setup/phone-bundle/exportPhoneBundles';
 import { launchBundle } from '../setup/phone-bundle/launchBundle';
 import { openDomPage } from '../setup/phone-bundle/openDomPage';
@@ -22,6 +24,12 @@ test.beforeAll(async () => {
 test.afterAll(() => closeScope());
 
 for (const platform of PHONE_PLATFORMS) {
+  test(`Hermes compiles the ${platform} bundle`, async () => {
+    const bytecodePath = await compileBytecode(bundles.getBundlePath(platform));
+
+    expect(existsSync(bytecodePath)).toBe(true);
+  });
+
   test(`the ${platform} bundle launches and lists the sample in the device's language`, async () => {
     const log = launchBundle(bundles.getBundlePath(platform), 'de-DE');
 

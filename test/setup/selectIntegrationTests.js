@@ -1,0 +1,3 @@
+module.exports = function selectIntegrationTests(testPaths) {
+  return { filtered: testPaths.filter((path) => path.includes('.integration.test.')).map((test) => ({ test })) };
+};
