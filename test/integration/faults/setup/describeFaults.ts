@@ -7,6 +7,7 @@ import { CONNECTION_LOST_MESSAGE, TIMEOUT_MESSAGE } from './expectedMessages';
 import type { Fault } from './faults';
 import { type Observation, prepareScenario, type Scenario } from './prepareScenario';
 import { runShellScenario, SHELL_PHASES, type ShellObservation, type ShellPhase } from './runShellScenario';
+import { waitForAcceptedConnections } from './waitForAcceptedConnections';
 
 function getExpectedMessage(fault: Fault, isConnect: boolean): string {
   return isConnect && fault.isSilent ? TIMEOUT_MESSAGE : CONNECTION_LOST_MESSAGE;
@@ -21,7 +22,11 @@ async function startScenarios(fault: Fault, engine: ServerEngine): Promise<Map<O
     scenarios.set(operation, await prepareScenario(family, await family.createLedger(server, index), operation, fault));
   }
   for (const scenario of scenarios.values()) await scenario.injectFault();
-  await server?.restart();
+  if (server) {
+    // PostgreSQL keeps a connection that it accepts during its shutdown open until the login request arrives.
+    await waitForAcceptedConnections(server);
+    await server.restart();
+  }
   return scenarios;
 }
 
